@@ -1,0 +1,4 @@
+<resources>
+    <color name="background">#FFFFFF</color>
+    <color name="text">#000000</color>
+</resources>
