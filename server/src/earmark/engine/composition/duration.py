@@ -51,7 +51,7 @@ def get_line_syllable_range(genre: Genre, kind: SectionKind) -> tuple[int, int]:
     style = load_genre_style(genre)
     timing = DELIVERY_TIMINGS[style.get_delivery(kind)]
     phrase_seconds = TICKS_PER_PHRASE * get_tick_seconds(median_high(list_tempos_bpm(style)))
-    body_seconds = phrase_seconds - timing.last_note_seconds - timing.rest_seconds
+    body_seconds = phrase_seconds - timing.min_tail_seconds
     syllable_seconds = MEAN_SPOKEN_SYLLABLE_SECONDS * timing.min_stretch_ratio
     max_count = min(int(body_seconds / syllable_seconds), MAX_LINE_SYLLABLE_COUNT)
     return max_count * 3 // 5, max_count

@@ -3,9 +3,8 @@
 import math
 from dataclasses import dataclass
 from enum import StrEnum
-from itertools import pairwise
 
-from earmark.engine.composition.prosody import estimate_spoken_intervals
+from earmark.engine.composition.prosody import compute_accents, estimate_spoken_intervals
 from earmark.engine.composition.score import BEATS_PER_BAR
 from earmark.engine.composition.styles import Delivery, GenreStyle
 from earmark.engine.lyrics.types import LyricLine, LyricSection
@@ -13,6 +12,7 @@ from earmark.engine.lyrics.types import LyricLine, LyricSection
 TICKS_PER_BEAT = 4
 TICKS_PER_BAR = TICKS_PER_BEAT * BEATS_PER_BAR
 TICKS_PER_PHRASE = 2 * TICKS_PER_BAR
+PICKUP_TICKS = 2
 
 
 class Pacing(StrEnum):
@@ -25,14 +25,19 @@ class DeliveryTiming:
     min_stretch_ratio: float  # Relative to speech.
     preferred_stretch_ratio: float
     min_interval_seconds: float
-    last_note_seconds: float
+    min_last_note_seconds: float
+    max_last_note_seconds: float
     rest_seconds: float  # Includes the first consonants of the next line.
+
+    @property
+    def min_tail_seconds(self) -> float:
+        return self.min_last_note_seconds + self.rest_seconds
 
 
 DELIVERY_TIMINGS = {
-    Delivery.RAPPED: DeliveryTiming(0.92, 1.05, 0.13, 0.28, 0.2),
-    Delivery.SUNG: DeliveryTiming(1.0, 1.3, 0.15, 0.36, 0.22),
-    Delivery.SUSTAINED: DeliveryTiming(1.15, 1.45, 0.24, 0.62, 0.22),
+    Delivery.RAPPED: DeliveryTiming(0.92, 1.05, 0.16, 0.28, 0.4, 0.2),
+    Delivery.SUNG: DeliveryTiming(1.0, 1.3, 0.15, 0.36, 0.65, 0.22),
+    Delivery.SUSTAINED: DeliveryTiming(1.15, 1.45, 0.24, 0.65, 1.15, 0.22),
 }
 
 
@@ -41,8 +46,9 @@ class LineSlot:
     """The ticks, from the start of its section, that a line and the rest after it occupy."""
 
     line: LyricLine
+    earliest_tick: int  # Before `start_tick` when there is room for a pickup.
     start_tick: int
-    tick_count: int
+    end_tick: int
 
 
 @dataclass(frozen=True)
@@ -66,7 +72,7 @@ def count_required_ticks(line: LyricLine, delivery: Delivery, tempo_bpm: float) 
         max(interval * timing.min_stretch_ratio, timing.min_interval_seconds, tick_seconds)
         for interval in estimate_spoken_intervals(line)[:-1]
     )
-    return math.ceil((body_seconds + timing.last_note_seconds + timing.rest_seconds) / tick_seconds)
+    return math.ceil((body_seconds + timing.min_tail_seconds) / tick_seconds)
 
 
 def align_to_phrase(start_tick: int, tick_count: int) -> int:
@@ -96,16 +102,21 @@ def lay_out_section(
     section: LyricSection, style: GenreStyle, tempo_bpm: float, pacing: Pacing
 ) -> SectionLayout:
     delivery = style.get_delivery(section.kind)
-    start_ticks = []
-    free_tick = 0
+    start_ticks, earliest_ticks = [], []
+    free_tick = -PICKUP_TICKS  # Every section leaves room for the pickup of the next.
     for line in section.lines:
         tick_count = count_required_ticks(line, delivery, tempo_bpm)
-        start_ticks.append(get_line_start_tick(free_tick, tick_count, delivery, pacing))
-        free_tick = start_ticks[-1] + tick_count
-    end_tick = round_up(free_tick, TICKS_PER_PHRASE if pacing is Pacing.REGULAR else TICKS_PER_BAR)
-    boundaries = pairwise([*start_ticks, end_tick])
-    slots = tuple(
-        LineSlot(line, start, end - start)
-        for line, (start, end) in zip(section.lines, boundaries, strict=True)
-    )
-    return SectionLayout(slots, end_tick // TICKS_PER_BAR)
+        pickup_ticks = PICKUP_TICKS if compute_accents(line)[0] < 0 else 0
+        # A hook always gets its pickup, so that it has the same rhythm each time.
+        reserved_ticks = pickup_ticks if delivery is Delivery.SUSTAINED else 0
+        start_tick = get_line_start_tick(
+            free_tick + reserved_ticks, tick_count - pickup_ticks, delivery, pacing
+        )
+        start_ticks.append(start_tick)
+        earliest_ticks.append(max(free_tick, start_tick - pickup_ticks))
+        free_tick = earliest_ticks[-1] + tick_count
+    length_multiple = TICKS_PER_PHRASE if pacing is Pacing.REGULAR else TICKS_PER_BAR
+    section_ticks = round_up(free_tick + PICKUP_TICKS, length_multiple)
+    end_ticks = [*earliest_ticks[1:], section_ticks - PICKUP_TICKS]
+    slots = tuple(map(LineSlot, section.lines, earliest_ticks, start_ticks, end_ticks))
+    return SectionLayout(slots, section_ticks // TICKS_PER_BAR)

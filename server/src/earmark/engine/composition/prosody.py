@@ -59,3 +59,13 @@ def compute_accents(line: LyricLine) -> list[float]:
         for spoken_word in word.spoken_words
         for syllable in spoken_word.syllables
     ]
+
+
+def mark_word_stresses(line: LyricLine) -> list[bool]:
+    """Return whether each syllable has the primary stress of a word of several syllables."""
+    return [
+        len(spoken_word.syllables) > 1 and syllable.stress == 1
+        for word in line.words
+        for spoken_word in word.spoken_words
+        for syllable in spoken_word.syllables
+    ]

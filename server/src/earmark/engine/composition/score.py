@@ -59,6 +59,9 @@ class VocalLine:
     notes: tuple[Note, ...]
     voice: Voice
     is_rapped: bool
+    is_hard_tuned: bool = False
+    is_doubled: bool = False
+    harmony_pitches: tuple[int, ...] = ()  # Empty, or one MIDI note number for each of `notes`.
 
 
 @dataclass(frozen=True)

@@ -24,7 +24,8 @@ class GenreStyle:
     tempo_range_bpm: Sequence[int]  # Minimum and maximum, both inclusive.
     modes: Sequence[str]  # A repeated entry is chosen more often.
     progressions: Mapping[str, Mapping[str, Sequence[str]]]  # By mode, then by section kind.
-    syncopation: float  # From 0 (on the beat) to 1.
+    verse_rhythms: Sequence[str]
+    chorus_rhythms: Sequence[str]
     swing_ratios: Sequence[float] = (0.5,)
     has_rapped_verses: bool = False
     is_hard_tuned: bool = False

@@ -1,0 +1,26 @@
+"""The harmony line that is sung above a melody."""
+
+from collections.abc import Sequence
+
+import numpy as np
+
+from earmark.engine.composition.harmony import Key
+from earmark.engine.composition.melody import compute_dissonance_costs
+from earmark.engine.composition.score import Chord, Note
+
+# Thirds are preferred; a fourth, fifth or sixth replaces one that would clash with the chord.
+COST_BY_INTERVAL_SEMITONES = {3: 0.0, 4: 0.0, 5: 1.5, 6: 20.0, 7: 2.5, 8: 2.0, 9: 2.0}
+
+
+def choose_harmony_pitches(
+    notes: Sequence[Note], key: Key, chords: Sequence[Chord]
+) -> tuple[int, ...]:
+    melody = [note.pitch for note in notes]
+    pitches = np.array(key.list_pitches(min(melody), max(melody) + max(COST_BY_INTERVAL_SEMITONES)))
+    note_spans = [(note.start_beat, note.start_beat + note.duration_beats) for note in notes]
+    costs = compute_dissonance_costs(note_spans, chords, pitches)
+    costs += [
+        [COST_BY_INTERVAL_SEMITONES.get(pitch - melody_pitch, np.inf) for pitch in pitches]
+        for melody_pitch in melody
+    ]
+    return tuple(pitches[costs.argmin(axis=1)].tolist())

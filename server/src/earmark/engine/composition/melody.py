@@ -1,0 +1,193 @@
+"""Choice of a line's pitches by Viterbi search under the melody model and musical constraints."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import pairwise
+
+import numpy as np
+from numpy.typing import NDArray
+
+from earmark.engine.composition.harmony import (
+    SEMITONES_PER_OCTAVE,
+    TRITONE_SEMITONES,
+    Key,
+    find_chord,
+)
+from earmark.engine.composition.melody_model import MAX_STEP, load_melody_model
+from earmark.engine.composition.rhythm import Costs, get_metric_strength
+from earmark.engine.composition.score import Chord
+
+Pitches = NDArray[np.int64]
+
+RANGE_BELOW_CENTRE_SEMITONES = 7
+RANGE_ABOVE_CENTRE_SEMITONES = 5
+CANDIDATE_COUNT = 16
+NOISE_SCALE = 0.55
+
+NON_CHORD_COST_BY_STRENGTH = (0.1, 0.2, 1.0, 4.0, 4.0)
+NON_CHORD_COST_PER_BEAT = 0.8
+HELD_NON_CHORD_COST = 8.0
+NON_PENTATONIC_COST = 0.6
+CONTOUR_WEIGHT = 0.13
+ACCENT_LIFT_SEMITONES = 0.9
+MOTIF_PITCH_COST = 2.6
+MOTIF_STEP_COST = 1.2
+WRONG_CADENCE_COST = 20.0
+EARLY_TONIC_COST = 1.5
+MODEL_WEIGHT = 0.8
+LEAP_COST_PER_STEP = 0.25
+UNRESOLVED_DISSONANCE_COST = 1.5
+TRITONE_COST = 6.0
+RISE_TO_WEAK_SYLLABLE_COST = 0.25
+
+
+@dataclass(frozen=True)
+class MelodyRequest:
+    onset_beats: tuple[float, ...]
+    end_beat: float
+    accents: Sequence[float]
+    key: Key
+    chords: Sequence[Chord]
+    centre_pitch: int
+    contour: Sequence[float]  # Semitones from `centre_pitch`, spread evenly over the line.
+    ends_on_tonic: bool
+    motif_pitches: Sequence[int | None]  # The pitch that each note imitates, if any.
+    is_motif_transposable: bool  # Imitate the motif's steps, not its pitches.
+
+    @property
+    def note_spans(self) -> list[tuple[float, float]]:
+        return list(pairwise((*self.onset_beats, self.end_beat)))
+
+
+def mark_non_chord_tones(chord: Chord, pitches: Pitches) -> NDArray[np.bool_]:
+    triad = chord.pitch_classes[:3]
+    return np.array([pitch % SEMITONES_PER_OCTAVE not in triad for pitch in pitches.tolist()])
+
+
+def compute_dissonance_costs(
+    note_spans: Sequence[tuple[float, float]], chords: Sequence[Chord], pitches: Pitches
+) -> Costs:
+    """Return costs by [note, pitch], from the chords at each note's onset and midpoint."""
+    rows = []
+    for start_beat, end_beat in note_spans:
+        onset_cost = NON_CHORD_COST_BY_STRENGTH[get_metric_strength(start_beat)]
+        is_held = end_beat - start_beat > 1 or end_beat == note_spans[-1][1]
+        sustain_cost = (
+            HELD_NON_CHORD_COST if is_held else NON_CHORD_COST_PER_BEAT * (end_beat - start_beat)
+        )
+        rows.append(
+            onset_cost * mark_non_chord_tones(find_chord(chords, start_beat), pitches)
+            + sustain_cost
+            * mark_non_chord_tones(find_chord(chords, (start_beat + end_beat) / 2), pitches)
+        )
+    return np.array(rows)
+
+
+def compute_note_costs(request: MelodyRequest, pitches: Pitches) -> Costs:
+    """Return costs by [note, pitch]."""
+    contour_beats = np.linspace(
+        request.onset_beats[0], request.onset_beats[-1], len(request.contour)
+    )
+    targets = request.centre_pitch + np.interp(request.onset_beats, contour_beats, request.contour)
+    targets += ACCENT_LIFT_SEMITONES * np.array(request.accents)
+    costs: Costs = CONTOUR_WEIGHT * (pitches - targets[:, None]) ** 2
+    costs += compute_dissonance_costs(request.note_spans, request.chords, pitches)
+    # A diatonic scale without the two notes of its tritone is pentatonic.
+    tritone_classes = (pitches + TRITONE_SEMITONES) % SEMITONES_PER_OCTAVE
+    costs += NON_PENTATONIC_COST * np.isin(tritone_classes, request.key.scale)
+    is_tonic = pitches % SEMITONES_PER_OCTAVE == request.key.scale[0]
+    costs[-1] += (
+        WRONG_CADENCE_COST * ~is_tonic if request.ends_on_tonic else EARLY_TONIC_COST * is_tonic
+    )
+    if not request.is_motif_transposable:
+        for note_index, motif_pitch in enumerate(request.motif_pitches):
+            costs[note_index] += MOTIF_PITCH_COST * (pitches != motif_pitch)
+    return costs
+
+
+def compute_step_costs(request: MelodyRequest, pitches: Pitches) -> Costs:
+    """Return costs by [note, its pitch, the next note's pitch]."""
+    indices = np.arange(len(pitches))
+    steps = indices - indices[:, None]
+    semitones = pitches - pitches[:, None]
+    leap_sizes = (np.abs(steps) - 1).clip(min=0)
+    costs = np.zeros((len(request.onset_beats) - 1, *steps.shape))
+    costs += TRITONE_COST * (np.abs(semitones) == TRITONE_SEMITONES)
+    for index, (start_beat, end_beat) in enumerate(request.note_spans[:-1]):
+        is_dissonant = mark_non_chord_tones(find_chord(request.chords, start_beat), pitches)
+        accent_drop = max(request.accents[index] - request.accents[index + 1], 0)
+        costs[index] += LEAP_COST_PER_STEP * leap_sizes / min(end_beat - start_beat, 1)
+        costs[index] += UNRESOLVED_DISSONANCE_COST * (
+            is_dissonant[:, None] & (np.abs(semitones) > 3)
+        )
+        costs[index] += RISE_TO_WEAK_SYLLABLE_COST * accent_drop * steps.clip(min=0)
+        motif_pitch, next_motif_pitch = request.motif_pitches[index : index + 2]
+        if motif_pitch is not None and next_motif_pitch is not None:
+            motif_semitones = next_motif_pitch - motif_pitch
+            is_same_direction = np.sign(semitones) == np.sign(motif_semitones)
+            is_same_step = is_same_direction & (np.abs(semitones - motif_semitones) <= 1)
+            costs[index] += MOTIF_STEP_COST * ~is_same_step
+    return costs
+
+
+def build_model_costs(pitch_count: int) -> Costs:
+    """Return the trained model's costs by three consecutive pitch indices."""
+    indices = np.arange(pitch_count)
+    step_indices = (indices - indices[:, None]).clip(-MAX_STEP, MAX_STEP) + MAX_STEP
+    return MODEL_WEIGHT * load_melody_model().step_costs[step_indices[:, :, None], step_indices]
+
+
+def decode_pitch_indices(note_costs: Costs, step_costs: Costs, model_costs: Costs) -> list[int]:
+    """Run second-order Viterbi; the first note is treated as following its own pitch."""
+    totals = np.where(np.eye(note_costs.shape[1], dtype=bool), note_costs[0], np.inf)
+    backpointers = []
+    for next_note_costs, costs in zip(note_costs[1:], step_costs, strict=True):
+        arrivals = totals[:, :, None] + model_costs
+        backpointers.append(arrivals.argmin(axis=0))
+        totals = arrivals.min(axis=0) + costs + next_note_costs
+    previous_index, last_index = divmod(int(totals.argmin()), len(totals))
+    path = [last_index, previous_index]
+    for earlier_indices in reversed(backpointers):
+        path.append(int(earlier_indices[path[-1], path[-2]]))
+    return path[-2::-1]
+
+
+def compute_shape_cost(melody: Pitches) -> float:
+    """Return the cost of whole-line faults that a note-by-note search cannot see."""
+    intervals = np.diff(melody)
+    span_semitones = int(np.ptp(melody))
+    missing_pitch_count = max(min(4, (len(melody) + 2) // 2) - len(set(melody.tolist())), 0)
+    excess_repeat_count = max(np.sum(intervals == 0) - 0.4 * len(intervals), 0)
+    excess_leap_count = max(np.sum(np.abs(intervals) > 4) - 1, 0)
+    return float(
+        2.5 * missing_pitch_count
+        + 1.5 * excess_repeat_count
+        + 2.0 * excess_leap_count
+        + max(span_semitones - 9, 0)
+    )
+
+
+def search_pitches(request: MelodyRequest, generator: np.random.Generator) -> tuple[int, ...]:
+    """Decode under CANDIDATE_COUNT random perturbations and return the best-shaped result."""
+    pitches = np.array(
+        request.key.list_pitches(
+            request.centre_pitch - RANGE_BELOW_CENTRE_SEMITONES,
+            request.centre_pitch + RANGE_ABOVE_CENTRE_SEMITONES,
+        )
+    )
+    note_costs = compute_note_costs(request, pitches)
+    step_costs = compute_step_costs(request, pitches)
+    model_costs = build_model_costs(len(pitches))
+    note_indices = np.arange(len(note_costs))
+
+    def compute_total_cost(path: list[int]) -> float:
+        return float(
+            note_costs[note_indices, path].sum()
+            + step_costs[note_indices[:-1], path[:-1], path[1:]].sum()
+            + model_costs[path[:-2], path[1:-1], path[2:]].sum()
+            + compute_shape_cost(pitches[path])
+        )
+
+    noises = generator.gumbel(scale=NOISE_SCALE, size=(CANDIDATE_COUNT, *note_costs.shape))
+    paths = [decode_pitch_indices(note_costs - noise, step_costs, model_costs) for noise in noises]
+    return tuple(pitches[min(paths, key=compute_total_cost)].tolist())

@@ -1,0 +1,171 @@
+"""Placement of a line's syllables on the beat grid, by dynamic programming."""
+
+import math
+from dataclasses import dataclass
+
+import numpy as np
+from numpy.typing import NDArray
+
+from earmark.engine.composition.layout import DELIVERY_TIMINGS, TICKS_PER_BEAT, LineSlot
+from earmark.engine.composition.melody_model import (
+    MAX_INTERVAL_TICKS,
+    METRE_PERIOD_TICKS,
+    load_melody_model,
+)
+from earmark.engine.composition.prosody import (
+    compute_accents,
+    estimate_spoken_intervals,
+    mark_word_stresses,
+)
+from earmark.engine.composition.score import BEATS_PER_BAR
+from earmark.engine.composition.styles import Delivery
+
+Costs = NDArray[np.float64]
+
+METRIC_PERIODS_BEATS = (0.5, 1, 2, 4)
+STEP_COUNTS = np.arange(1, MAX_INTERVAL_TICKS + 1)
+MIN_CLEAR_STRETCH_RATIO = 0.8  # Faster syllables lose their consonants.
+SPEECH_CONTRAST_EXPONENT = 0.7  # Singing evens out the syllable lengths of speech.
+
+DURATION_WEIGHT = 5.0
+COMPRESSION_WEIGHT = 60.0
+MODEL_WEIGHT = 0.3
+ACCENT_WEIGHT = 0.3
+MISPLACED_STRESS_COST = 2.0
+OFF_PATTERN_COST = 0.9
+OFF_MOTIF_COST = 1.5
+MOTIF_ENDING_BONUS = 1.5
+WEAK_ENDING_COST = 1.0
+LATE_ENTRY_COST_PER_BEAT = 0.8
+SHORT_ENDING_COST_PER_SECOND = 2.0
+
+
+@dataclass(frozen=True)
+class RhythmRequest:
+    slot: LineSlot
+    delivery: Delivery
+    tempo_bpm: float
+    pattern: str  # One bar of grid steps, with "x" at preferred onsets.
+    motif_beats: tuple[float, ...] = ()  # Onsets of an earlier line to imitate, in this slot.
+
+    @property
+    def steps_per_beat(self) -> int:
+        return len(self.pattern) // BEATS_PER_BAR
+
+    @property
+    def step_seconds(self) -> float:
+        return 60 / self.tempo_bpm / self.steps_per_beat
+
+
+def get_metric_strength(beat: float) -> int:
+    """Return 4 for a downbeat, 3 for mid-bar, 2 for a beat, 1 for an eighth and otherwise 0."""
+    return sum(beat % period == 0 for period in METRIC_PERIODS_BEATS)
+
+
+def list_onset_steps(request: RhythmRequest) -> NDArray[np.int64]:
+    """Return the grid steps on which a vowel may start, leaving room for the last note."""
+    steps_per_tick = request.steps_per_beat / TICKS_PER_BEAT
+    tail_steps = DELIVERY_TIMINGS[request.delivery].min_tail_seconds / request.step_seconds
+    first_step = math.ceil(request.slot.earliest_tick * steps_per_tick)
+    last_step = math.floor(request.slot.end_tick * steps_per_tick - tail_steps)
+    return np.arange(first_step, max(last_step + 1, first_step + len(request.slot.line.syllables)))
+
+
+def compute_duration_costs(request: RhythmRequest, available_seconds: float) -> Costs:
+    """Return the cost of giving each syllable but the last each of STEP_COUNTS."""
+    timing = DELIVERY_TIMINGS[request.delivery]
+    spoken_seconds = np.array(estimate_spoken_intervals(request.slot.line)[:-1])[:, None]
+    body_seconds = min(spoken_seconds.sum() * timing.preferred_stretch_ratio, available_seconds)
+    shares = spoken_seconds**SPEECH_CONTRAST_EXPONENT
+    preferred_seconds = shares / shares.sum() * body_seconds
+    min_seconds = np.maximum(
+        spoken_seconds * MIN_CLEAR_STRETCH_RATIO, 0.8 * timing.min_interval_seconds
+    )
+    seconds = STEP_COUNTS * request.step_seconds
+    costs: Costs = (
+        DURATION_WEIGHT * np.log(seconds / preferred_seconds) ** 2
+        + COMPRESSION_WEIGHT * np.log(seconds / min_seconds).clip(max=0) ** 2
+    )
+    return costs
+
+
+def compute_pattern_costs(request: RhythmRequest, steps: NDArray[np.int64]) -> Costs:
+    """Return the cost of an onset at each step: the motif applies where it reaches."""
+    is_off_pattern = np.array(list(request.pattern))[steps % len(request.pattern)] != "x"
+    costs: Costs = OFF_PATTERN_COST * is_off_pattern
+    if request.motif_beats:
+        motif_steps = np.rint(np.array(request.motif_beats) * request.steps_per_beat)
+        is_covered = steps <= motif_steps[-1]
+        costs[is_covered] = OFF_MOTIF_COST * ~np.isin(steps[is_covered], motif_steps)
+    return costs
+
+
+def compute_ending_costs(request: RhythmRequest, beats: NDArray[np.float64]) -> Costs:
+    timing = DELIVERY_TIMINGS[request.delivery]
+    tail_seconds = (request.slot.end_tick / TICKS_PER_BEAT - beats) * 60 / request.tempo_bpm
+    missing_seconds = timing.max_last_note_seconds + timing.rest_seconds - tail_seconds
+    costs: Costs = SHORT_ENDING_COST_PER_SECOND * missing_seconds.clip(min=0)
+    costs += WEAK_ENDING_COST * (beats % METRIC_PERIODS_BEATS[0] != 0)
+    if request.motif_beats:
+        costs -= MOTIF_ENDING_BONUS * np.isclose(beats, request.motif_beats[-1])
+    return costs
+
+
+def find_cheapest_path(onset_costs: Costs, interval_costs: Costs) -> list[int]:
+    """Return increasing step indices, given costs by [syllable, step] and [syllable, step, length]."""
+    step_indices = np.arange(onset_costs.shape[1])
+    origins = step_indices[:, None] - STEP_COUNTS
+    totals = onset_costs[0]
+    backpointers = []
+    for next_onset_costs, costs in zip(onset_costs[1:], interval_costs, strict=True):
+        arrivals = (totals[:, None] + costs)[origins.clip(min=0), STEP_COUNTS - 1]
+        arrivals[origins < 0] = np.inf
+        backpointers.append(origins[step_indices, arrivals.argmin(axis=1)])
+        totals = arrivals.min(axis=1) + next_onset_costs
+    path = [int(totals.argmin())]
+    for previous_indices in reversed(backpointers):
+        path.append(int(previous_indices[path[-1]]))
+    return path[::-1]
+
+
+def compute_stress_costs(request: RhythmRequest, strengths: NDArray[np.int64]) -> Costs:
+    """Return the cost, by [syllable, step, length], of a word stress not beating its neighbour."""
+    is_stressed = np.array(mark_word_stresses(request.slot.line), dtype=int)
+    expected_signs = np.diff(is_stressed)[:, None, None]
+    next_strengths = strengths.take(np.arange(len(strengths))[:, None] + STEP_COUNTS, mode="clip")
+    signs = np.sign(next_strengths - strengths[:, None])
+    costs: Costs = MISPLACED_STRESS_COST * ((expected_signs != 0) & (signs != expected_signs))
+    return costs
+
+
+def search_onset_beats(request: RhythmRequest) -> tuple[float, ...]:
+    """Return the beat, from the start of the section, on which each syllable's vowel starts."""
+    steps = list_onset_steps(request)
+    beats = steps / request.steps_per_beat
+    strengths = np.array([get_metric_strength(beat) for beat in beats])
+    accents = np.array(compute_accents(request.slot.line))
+
+    onset_costs = compute_pattern_costs(request, steps) - ACCENT_WEIGHT * np.outer(
+        accents, strengths.clip(min=1)
+    )
+    entry_beats = beats - request.slot.start_tick / TICKS_PER_BEAT
+    onset_costs[0] += LATE_ENTRY_COST_PER_BEAT * entry_beats.clip(min=0)
+    onset_costs[-1] += compute_ending_costs(request, beats)
+
+    duration_costs = compute_duration_costs(request, (len(steps) - 1) * request.step_seconds)
+    interval_costs = duration_costs[:, None, :] + compute_stress_costs(request, strengths)
+    if request.delivery is not Delivery.RAPPED:
+        interval_costs += (
+            MODEL_WEIGHT * load_melody_model().interval_costs[steps % METRE_PERIOD_TICKS]
+        )
+    return tuple(beats[find_cheapest_path(onset_costs, interval_costs)].tolist())
+
+
+def get_end_beat(request: RhythmRequest, last_onset_beat: float) -> float:
+    """Return the beat on which the line's last note is released."""
+    timing = DELIVERY_TIMINGS[request.delivery]
+    beats_per_second = request.tempo_bpm / 60
+    return min(
+        last_onset_beat + timing.max_last_note_seconds * beats_per_second,
+        request.slot.end_tick / TICKS_PER_BEAT - timing.rest_seconds * beats_per_second,
+    )
