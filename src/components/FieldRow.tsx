@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import {
+  type StyleProp,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
+
+import { createThemedStyles, SPACING, TOUCH_TARGET_SIZE } from '../theme';
+import { Text } from './Text';
+
+const LABEL_COLUMN_WIDTH = 72;
+const TICK_WIDTH = 4;
+// Above this font scale a label no longer fits its column and moves over the value.
+const MAX_INLINE_LABEL_FONT_SCALE = 1.15;
+
+export interface FieldRowProps {
+  /** Text of at most eight characters a line, or an icon. */
+  label?: ReactNode;
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A label and its content, on either side of a vertical rule. */
+export function FieldRow({ label, children, style }: FieldRowProps) {
+  const styles = useStyles();
+  const isStacked =
+    useWindowDimensions().fontScale > MAX_INLINE_LABEL_FONT_SCALE;
+  const labelElement =
+    typeof label === 'string' ? (
+      <Text
+        variant="compactLabel"
+        color="textMuted"
+        align={isStacked ? 'left' : 'right'}
+      >
+        {label}
+      </Text>
+    ) : (
+      label
+    );
+  return (
+    <View style={styles.row}>
+      {!isStacked && (
+        <View style={styles.labelColumn}>
+          {labelElement}
+          <View style={styles.tick} />
+        </View>
+      )}
+      <View style={[styles.content, style]}>
+        {isStacked && labelElement}
+        {children}
+      </View>
+    </View>
+  );
+}
+
+/** Rows that share one unbroken rule. */
+export function FieldGroup({ style, ...viewProps }: ViewProps) {
+  const styles = useStyles();
+  return <View style={[styles.group, style]} {...viewProps} />;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  group: { marginBottom: SPACING.md },
+  row: { flexDirection: 'row' },
+  labelColumn: {
+    width: LABEL_COLUMN_WIDTH,
+    height: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+  },
+  tick: { width: TICK_WIDTH, height: 1, backgroundColor: colors.border },
+  content: {
+    flex: 1,
+    paddingLeft: 14,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
+  },
+}));

@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function AgeRefusalScreen() {
+  return (
+    <Screen>
+      <Header title="AgeRefusal" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function SignInCodeScreen() {
+  return (
+    <Screen>
+      <Header title="SignInCode" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function SignInEmailScreen() {
+  return (
+    <Screen>
+      <Header title="SignInEmail" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function GeneratingScreen() {
+  return (
+    <Screen>
+      <Header title="Generating" />
+    </Screen>
+  );
+}

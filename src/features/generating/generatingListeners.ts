@@ -1,0 +1,5 @@
+import type { AppStartListening } from '../../store/types';
+
+export function registerGeneratingListeners(
+  _startListening: AppStartListening,
+) {}

@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function HelpScreen() {
+  return (
+    <Screen>
+      <Header title="Help" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function HomeScreen() {
+  return (
+    <Screen>
+      <Header title="Home" />
+    </Screen>
+  );
+}

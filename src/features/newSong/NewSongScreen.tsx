@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function NewSongScreen() {
+  return (
+    <Screen>
+      <Header title="NewSong" />
+    </Screen>
+  );
+}

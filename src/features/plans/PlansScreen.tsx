@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function PlansScreen() {
+  return (
+    <Screen>
+      <Header title="Plans" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function PlayerScreen() {
+  return (
+    <Screen>
+      <Header title="Player" />
+    </Screen>
+  );
+}

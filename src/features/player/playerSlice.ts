@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const playerSlice = createSlice({
+  name: 'player',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,3 @@
+export function playQueue(_queue: { songIds: string[]; startIndex: number }) {
+  return () => {};
+}

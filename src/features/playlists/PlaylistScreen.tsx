@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function PlaylistScreen() {
+  return (
+    <Screen>
+      <Header title="Playlist" />
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export function PlaylistsTab() {
+  return null;
+}

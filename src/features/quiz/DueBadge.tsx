@@ -1,0 +1,3 @@
+export function DueBadge() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LearnedCount(_props: { songId: string }) {
+  return null;
+}

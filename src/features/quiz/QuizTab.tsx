@@ -1,0 +1,3 @@
+export function QuizTab() {
+  return null;
+}

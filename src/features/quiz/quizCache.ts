@@ -1,0 +1,3 @@
+import type { CacheDefinition } from '../../store/cache/definitions';
+
+export const quizCache: CacheDefinition[] = [];

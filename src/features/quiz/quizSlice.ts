@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const quizSlice = createSlice({
+  name: 'quiz',
+  initialState: {},
+  reducers: {},
+});

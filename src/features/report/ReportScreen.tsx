@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function ReportScreen() {
+  return (
+    <Screen>
+      <Header title="Report" />
+    </Screen>
+  );
+}

@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function SettingsScreen() {
+  return (
+    <Screen>
+      <Header title="Settings" />
+    </Screen>
+  );
+}

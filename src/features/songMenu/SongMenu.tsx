@@ -1,0 +1,3 @@
+export function SongMenu(_props: { songId: string | null; onClose: () => void }) {
+  return null;
+}

@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function SourcesScreen() {
+  return (
+    <Screen>
+      <Header title="Sources" />
+    </Screen>
+  );
+}

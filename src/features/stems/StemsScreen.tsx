@@ -1,0 +1,9 @@
+import { Header, Screen } from '../../components';
+
+export function StemsScreen() {
+  return (
+    <Screen>
+      <Header title="Stems" />
+    </Screen>
+  );
+}

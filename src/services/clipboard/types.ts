@@ -1,0 +1,4 @@
+export interface Clipboard {
+  /** Returns an empty string when the clipboard holds no text. */
+  readText(): Promise<string>;
+}

@@ -1,0 +1,7 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+
+import type { KeyValueStorage } from './types';
+
+export function createNativeKeyValueStorage(): KeyValueStorage {
+  return createAsyncStorage('earmark');
+}

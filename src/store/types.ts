@@ -1,0 +1,23 @@
+import type {
+  ThunkAction,
+  ThunkDispatch,
+  TypedStartListening,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+
+import type { Services } from '../services';
+import type { combinedReducer } from './rootReducer';
+
+export type RootState = ReturnType<typeof combinedReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  Services,
+  UnknownAction
+>;
+export type AppStartListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  Services
+>;

@@ -1,0 +1,3 @@
+export * from './accents';
+export * from './hooks';
+export * from './tokens';
