@@ -1,4 +1,4 @@
-"""The harmony line that is sung above a melody."""
+"""The doubles and the harmony line that accompany the lead vocal."""
 
 from collections.abc import Sequence
 
@@ -7,9 +7,16 @@ import numpy as np
 from earmark.engine.composition.harmony import Key
 from earmark.engine.composition.melody import compute_dissonance_costs
 from earmark.engine.composition.score import Chord, Note
+from earmark.engine.composition.styles import Delivery
+from earmark.engine.lyrics.types import LyricLine
 
 # Thirds are preferred; a fourth, fifth or sixth replaces one that would clash with the chord.
 COST_BY_INTERVAL_SEMITONES = {3: 0.0, 4: 0.0, 5: 1.5, 6: 20.0, 7: 2.5, 8: 2.0, 9: 2.0}
+
+
+def get_first_doubled_word_index(line: LyricLine, delivery: Delivery) -> int | None:
+    """Double a whole chorus line, the last word of a rapped line, and nothing of other lines."""
+    return {Delivery.SUSTAINED: 0, Delivery.RAPPED: len(line.words) - 1}.get(delivery)
 
 
 def choose_harmony_pitches(

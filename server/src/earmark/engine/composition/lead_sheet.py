@@ -3,7 +3,10 @@
 from collections.abc import Sequence
 from random import Random
 
-from earmark.engine.composition.backing_vocals import choose_harmony_pitches
+from earmark.engine.composition.backing_vocals import (
+    choose_harmony_pitches,
+    get_first_doubled_word_index,
+)
 from earmark.engine.composition.duration import INTRO_BAR_COUNT, OUTRO_BAR_COUNT
 from earmark.engine.composition.form import build_intro, build_outro, move_notes, move_section
 from earmark.engine.composition.score import BEATS_PER_BAR, FormPart, Score, ScoreSection, VocalLine
@@ -39,6 +42,7 @@ def build_vocal_lines(
     """The first chorus is harmonised only on its hook, so that later ones sound fuller."""
     chorus_indices = list_chorus_indices(lyrics)
     is_chorus = section_index in chorus_indices
+    delivery = plan.style.get_delivery(lyrics.sections[section_index].kind)
     vocal_lines = []
     for phrase in topline.phrases:
         line = phrase.slot.line
@@ -57,9 +61,9 @@ def build_vocal_lines(
                 section_index=section_index,
                 notes=move_notes(phrase.notes, start_beat, semitones),
                 voice=phrase.voice,
-                is_rapped=plan.style.get_delivery(phrase.kind) is Delivery.RAPPED,
+                is_rapped=delivery is Delivery.RAPPED,
                 is_hard_tuned=is_chorus and plan.style.is_hard_tuned,
-                is_doubled=is_chorus,
+                first_doubled_word_index=get_first_doubled_word_index(line, delivery),
                 harmony_pitches=tuple(pitch + semitones for pitch in harmony),
             )
         )

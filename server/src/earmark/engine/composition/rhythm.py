@@ -112,7 +112,7 @@ def compute_ending_costs(request: RhythmRequest, beats: NDArray[np.float64]) -> 
 
 
 def find_cheapest_path(onset_costs: Costs, interval_costs: Costs) -> list[int]:
-    """Return increasing step indices, given costs by [syllable, step] and [syllable, step, length]."""
+    """Return rising step indices for costs by [syllable, step] and [syllable, step, length]."""
     step_indices = np.arange(onset_costs.shape[1])
     origins = step_indices[:, None] - STEP_COUNTS
     totals = onset_costs[0]

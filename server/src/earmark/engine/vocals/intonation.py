@@ -1,0 +1,67 @@
+"""Pitch curves, in fractional MIDI note numbers, for sung and rapped lines."""
+
+from collections.abc import Sequence
+
+import numpy as np
+from numpy.typing import NDArray
+
+from earmark.engine.vocals.smoothing import smooth_curve
+from earmark.engine.vocals.speech_model import Speech
+from earmark.engine.vocals.time_warp import Seconds, TimeWarp
+
+PitchCurve = NDArray[np.float64]
+
+NOTE_ANTICIPATION_SECONDS = 0.03  # The pitch changes during the consonant before the vowel.
+GLIDE_SECONDS = 0.06
+SCOOP_SEMITONES = 1.2
+SCOOP_SPAN_SECONDS = (-0.08, 0.035)
+VIBRATO_RATE_RANGE_HZ = (5.2, 5.9)
+VIBRATO_DEPTH_SEMITONES = 0.3
+VIBRATO_RAMP_SECONDS = (0.2, 0.5)
+DRIFT_INTERVAL_SECONDS = 0.09
+RAP_SMOOTHING_SECONDS = 0.06
+RAP_INTONATION_RATIO = 0.8
+RAP_DECLINATION_REMOVAL = 0.5  # Rappers keep their pitch up to the end of a line.
+
+
+def create_drift(
+    frame_times: Seconds, deviation_cents: float, generator: np.random.Generator
+) -> PitchCurve:
+    knot_times = np.arange(frame_times[0], frame_times[-1], DRIFT_INTERVAL_SECONDS)
+    return np.interp(
+        frame_times, knot_times, generator.normal(0, deviation_cents / 100, len(knot_times))
+    )
+
+
+def build_stepped_curve(
+    frame_times: Seconds, note_starts: Seconds, values: Sequence[float]
+) -> PitchCurve:
+    """Return each frame's entry of `values`, with no glide between notes."""
+    note_indices = note_starts[1:].searchsorted(frame_times + NOTE_ANTICIPATION_SECONDS)
+    return np.array(values, dtype=np.float64)[note_indices]
+
+
+def build_sung_curve(
+    frame_times: Seconds,
+    note_starts: Seconds,
+    pitches: Sequence[int],
+    generator: np.random.Generator,
+) -> PitchCurve:
+    """Scoop into the first note, glide between notes, and add vibrato to long ones."""
+    curve = smooth_curve(build_stepped_curve(frame_times, note_starts, pitches), GLIDE_SECONDS)
+    curve -= SCOOP_SEMITONES * np.interp(frame_times, SCOOP_SPAN_SECONDS, (1, 0))
+    note_ages = frame_times - build_stepped_curve(frame_times, note_starts, note_starts.tolist())
+    depths = np.interp(note_ages, VIBRATO_RAMP_SECONDS, (0, VIBRATO_DEPTH_SEMITONES))
+    phases = 2 * np.pi * generator.uniform(*VIBRATO_RATE_RANGE_HZ) * frame_times
+    return curve + smooth_curve(depths, GLIDE_SECONDS) * np.sin(phases)
+
+
+def build_rapped_curve(speech: Speech, warp: TimeWarp, median_pitch: int) -> PitchCurve:
+    """Move the spoken intonation to `median_pitch`."""
+    voiced_frames = np.flatnonzero(speech.f0_hz > 0)
+    semitones = 12 * np.log2(speech.f0_hz[voiced_frames].astype(np.float64))
+    semitones -= (
+        RAP_DECLINATION_REMOVAL * np.polyfit(voiced_frames, semitones, 1)[0] * voiced_frames
+    )
+    curve = np.interp(warp.spoken_frames, voiced_frames, semitones - np.median(semitones))
+    return median_pitch + RAP_INTONATION_RATIO * smooth_curve(curve, RAP_SMOOTHING_SECONDS)
