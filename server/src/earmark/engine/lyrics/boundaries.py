@@ -1,0 +1,117 @@
+"""The cost of ending a line between two words: 0 at a sentence end, most inside a phrase."""
+
+from earmark.engine.lyrics.fluency import score_pause
+from earmark.engine.lyrics.syntax import (
+    FINITE_VERB_TAGS,
+    PREPOSITION_TAGS,
+    count_finite_verbs,
+    is_negation,
+    is_noun,
+    is_verb,
+)
+from earmark.engine.lyrics.tokens import OPERATOR_TAG, RELATION_TAG, Phrase, Token
+from earmark.engine.lyrics.word_classes import load_word_class
+
+SENTENCE_COST = 0.0
+PUNCTUATION_COST = 0.15
+CLAUSE_COST = 0.35
+PHRASE_COST = 0.8
+COMPLEMENT_COST = 1.5
+TIGHT_COST = 2.2
+INSIDE_PHRASE_COST = 6.0
+MISLEADING_COST = 12.0
+BRACKET_COST = 0.8
+PAUSE_MODEL_WEIGHT = 0.1
+LOOKAHEAD_TOKEN_COUNT = 5
+
+# Words that belong to what follows them.
+PROCLITIC_TAGS = frozenset(
+    {"DT", "IN", "TO", "CC", "PRP$", "POS", "MD", "WDT", "WP", "WRB", "EX", OPERATOR_TAG}
+)
+
+
+def compute_break_costs(phrase: Phrase) -> list[float]:
+    """Element `index` is the cost of a break before `phrase[index]`; the last is the end."""
+    inner_costs = [_compute_break_cost(phrase, index) for index in range(1, len(phrase))]
+    return [SENTENCE_COST, *inner_costs, SENTENCE_COST]
+
+
+def _compute_break_cost(phrase: Phrase, index: int) -> float:
+    left, right = phrase[index - 1], phrase[index]
+    if _is_misleading_break(phrase, index):
+        return MISLEADING_COST
+    bracket_cost = BRACKET_COST if left.depth else 0.0
+    if any(mark in left.suffix for mark in ".?!;:–—"):
+        return SENTENCE_COST + bracket_cost
+    if "," in left.suffix:
+        is_tight = left.tag == right.tag and left.tag in ("JJ", "CD")
+        return (COMPLEMENT_COST if is_tight else PUNCTUATION_COST) + bracket_cost
+    model_cost = PAUSE_MODEL_WEIGHT * max(0.0, -score_pause(phrase, index))
+    return _compute_syntactic_cost(phrase, index) + model_cost + bracket_cost
+
+
+def _is_misleading_break(phrase: Phrase, index: int) -> bool:
+    """Whether either line would state something that the fact does not."""
+    left, right = phrase[index - 1], phrase[index]
+    if is_negation(left) and not left.suffix:
+        return True
+    if right.tag == OPERATOR_TAG:
+        return True  # "v² = u²" is false without "+ 2as".
+    if right.is_in("clause_openers") or right.tag in PREPOSITION_TAGS or is_verb(right):
+        return False
+    starts_clause = count_finite_verbs(phrase[index:]) > 0 or ":" in left.suffix
+    is_governed = left.is_in("reporting_words") or left.key in ("that", "if", "whether")
+    return starts_clause and is_governed
+
+
+def _compute_syntactic_cost(phrase: Phrase, index: int) -> float:
+    left, right = phrase[index - 1], phrase[index]
+    following = phrase[index + 1 : index + LOOKAHEAD_TOKEN_COUNT]
+    if right.tag == RELATION_TAG:
+        return PHRASE_COST
+    if left.tag == RELATION_TAG:
+        return TIGHT_COST
+    if left.tag in PROCLITIC_TAGS or left.is_in("clause_openers") or _is_fixed(left, right):
+        return INSIDE_PHRASE_COST + 1
+    if right.prefix or left.suffix:
+        return PHRASE_COST
+    if right.is_in("clause_openers"):
+        return COMPLEMENT_COST if left.is_in("copulas") else CLAUSE_COST
+    if right.tag == "CC":
+        return _compute_conjunction_cost(left, following)
+    if following and _is_fixed(right, following[0]) and is_noun(left):
+        return PHRASE_COST
+    if right.tag in PREPOSITION_TAGS:
+        return _compute_preposition_cost(left, right)
+    return _compute_content_word_cost(left, right, following)
+
+
+def _is_fixed(left: Token, right: Token) -> bool:
+    return f"{left.key}_{right.key}" in load_word_class("fixed_phrases")
+
+
+def _compute_conjunction_cost(left: Token, following: Phrase) -> float:
+    if following and following[0].tag[:2] == left.tag[:2]:
+        return TIGHT_COST  # "beds and banks".
+    return CLAUSE_COST if any(map(is_verb, following)) else PHRASE_COST
+
+
+def _compute_preposition_cost(left: Token, preposition: Token) -> float:
+    if left.is_in("quantifiers") or left.is_in("copulas"):
+        return INSIDE_PHRASE_COST
+    if preposition.key == "of":
+        return TIGHT_COST if is_noun(left) else INSIDE_PHRASE_COST
+    return PHRASE_COST if is_noun(left) else COMPLEMENT_COST
+
+
+def _compute_content_word_cost(left: Token, right: Token, following: Phrase) -> float:
+    is_adverb_before_verb = right.tag == "RB" and bool(following) and is_verb(following[0])
+    if is_noun(left) and (is_verb(right) or is_adverb_before_verb):
+        return PHRASE_COST
+    if right.tag in FINITE_VERB_TAGS and left.tag not in ("PRP", "RB"):
+        return COMPLEMENT_COST
+    if right.tag in ("DT", "PRP$") or (right.tag == "PRP" and not is_verb(left)):
+        return COMPLEMENT_COST
+    if left.tag in ("VB", "VBZ", "VBP", "VBD", "RP") and right.tag.startswith(("NN", "JJ", "CD")):
+        return TIGHT_COST
+    return INSIDE_PHRASE_COST

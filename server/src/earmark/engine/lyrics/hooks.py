@@ -1,0 +1,94 @@
+"""The lines of a chorus that state no fact: the hook and lists of key terms."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import reduce
+from itertools import combinations
+
+from earmark.engine.lyrics.echoes import double_short_phrase, find_repeatable_term
+from earmark.engine.lyrics.line_breaking import compute_length_cost
+from earmark.engine.lyrics.phrasings import Phrasing
+from earmark.engine.lyrics.statements import Statement
+from earmark.engine.lyrics.styles import LyricStyle, Metre
+from earmark.engine.lyrics.syntax import is_noun
+from earmark.engine.lyrics.tokens import (
+    Phrase,
+    capitalize_phrase,
+    count_syllables,
+    create_phrase,
+    join_phrases,
+)
+from earmark.engine.lyrics.topic import collect_stems
+from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
+from earmark.engine.notes.types import Span
+
+FALLBACK_HOOK = "Here is what to know"
+MAX_LISTED_TERM_COUNT = 6
+TERM_PAIR_COST = 0.8  # Three terms sound like a list, and two like an apposition.
+
+
+@dataclass(frozen=True)
+class Hook:
+    topic: Phrase
+    line: LyricLine
+    tagged_lines: tuple[LyricLine, ...]  # The topic followed by each of the genre's tags.
+
+
+def build_hook(topic: Phrase, notes: str, style: LyricStyle) -> Hook:
+    if not topic:
+        return Hook((), _build_hook_line(create_phrase(FALLBACK_HOOK), ()), ())
+    metre = style.metres[SectionKind.CHORUS]
+    source_spans = _find_topic_spans(topic, notes)
+    phrase = topic if style.is_restrained else double_short_phrase(topic, metre)
+    tagged_phrases = [join_phrases(topic, ",", create_phrase(tag)) for tag in style.hook_tags]
+    tagged_lines = tuple(
+        _build_hook_line(tagged_phrase, source_spans)
+        for tagged_phrase in tagged_phrases
+        if count_syllables(tagged_phrase) <= metre.max_syllable_count
+    )
+    return Hook(topic, _build_hook_line(phrase, source_spans), tagged_lines)
+
+
+def list_term_lines(statements: Sequence[Statement], topic: Phrase, metre: Metre) -> list[Phrasing]:
+    """Return lines such as "Alpha, beta, gamma", whose terms open facts under one heading."""
+    terms = _collect_subject_terms(statements, topic)
+    phrasings = []
+    for group in (*combinations(terms, 3), *combinations(terms, 2)):
+        if len({statement.fact.passage.heading_spans for statement in group}) > 1:
+            continue
+        phrase = reduce(lambda a, b: join_phrases(a, ",", b), (terms[item] for item in group))
+        if count_syllables(phrase) <= metre.max_syllable_count:
+            spans = {span for item in group for span in item.fact.passage.source_spans}
+            cost = compute_length_cost(count_syllables(phrase), metre)
+            line = _build_hook_line(phrase, tuple(sorted(spans)))
+            phrasings.append(Phrasing((line,), cost + TERM_PAIR_COST * (len(group) == 2)))
+    return phrasings
+
+
+def _collect_subject_terms(
+    statements: Sequence[Statement], topic: Phrase
+) -> dict[Statement, Phrase]:
+    terms = {}
+    seen_stems = [collect_stems(topic)]
+    for statement in sorted(statements, key=lambda item: -item.fact.importance):
+        term = find_repeatable_term(statement)
+        is_subject = any(token.is_key_term for token in statement.phrase[:2])
+        if term and is_subject and is_noun(term[-1]) and collect_stems(term) not in seen_stems:
+            seen_stems.append(collect_stems(term))
+            terms[statement] = term
+        if len(terms) == MAX_LISTED_TERM_COUNT:
+            break
+    return dict(sorted(terms.items(), key=lambda entry: entry[0].fact_index))
+
+
+def _build_hook_line(phrase: Phrase, source_spans: tuple[Span, ...]) -> LyricLine:
+    words = tuple(token.word for token in capitalize_phrase(phrase))
+    return LyricLine(words, LineRole.HOOK, None, source_spans)
+
+
+def _find_topic_spans(topic: Phrase, notes: str) -> tuple[Span, ...]:
+    """A topic that only the title names has no source."""
+    words = ("(?:and|&)" if token.key == "and" else re.escape(token.core) for token in topic)
+    match = re.search(r"(?<!\w)" + r"\W{1,8}".join(words), notes, re.IGNORECASE)
+    return (match.span(),) if match else ()

@@ -1,0 +1,155 @@
+"""Fits the chorus, the verses and the bridge into a length option."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from earmark.engine.composition.duration import estimate_duration_seconds
+from earmark.engine.composition.layout import Pacing
+from earmark.engine.lyrics.bridge import BridgeSearch
+from earmark.engine.lyrics.chorus import ChorusSearch
+from earmark.engine.lyrics.form import FORMS, Lines, arrange_sections
+from earmark.engine.lyrics.hooks import Hook
+from earmark.engine.lyrics.selection import (
+    compute_value,
+    list_earlier_steps,
+    rank_statements,
+    shortlist_statements,
+)
+from earmark.engine.lyrics.statements import Statement
+from earmark.engine.lyrics.styles import LyricStyle
+from earmark.engine.lyrics.types import LyricSection
+from earmark.engine.lyrics.verse_search import SungFact, VerseSearch
+from earmark.engine.options import MAX_DURATION_SECONDS, SongOptions
+
+MAX_SYLLABLES_PER_SECOND = 3.5  # No song sings its distinct facts faster than this.
+SHORT_NOTES_SYLLABLES_PER_SECOND = 2.2
+SHORTLIST_SYLLABLES_PER_SECOND = 4.5
+MIN_VERSE_SYLLABLE_COUNT = 70  # With fewer, the verses also sing the facts of the chorus.
+MAX_LINE_COST = 24.0
+BISECTION_STEP_COUNT = 8
+MAX_FILL_ATTEMPT_COUNT = 6
+
+Sections = tuple[LyricSection, ...]
+
+
+@dataclass(frozen=True)
+class Density:
+    pacing: Pacing
+    verse_line_cost: float
+    chorus_line_cost: float
+    max_bridge_line_count: int
+
+
+RELAXED = Density(Pacing.REGULAR, 0.0, 0.3, 6)
+DENSEST = Density(Pacing.COMPACT, 3.0, 5.0, 2)
+DENSITIES = (
+    RELAXED,
+    Density(Pacing.REGULAR, 2.0, 0.3, 6),
+    Density(Pacing.COMPACT, 0.5, 0.3, 6),
+    Density(Pacing.COMPACT, 2.0, 0.3, 3),
+)
+
+
+@dataclass(frozen=True)
+class _Outline:
+    density: Density
+    chorus_lines: Lines
+    chorus_statements: list[Statement]
+    verse_statements: list[Statement]
+
+
+class SongPlanner:
+    """The seed is never consulted, so a preview counts the facts that the song will hold."""
+
+    def __init__(
+        self, statements: Sequence[Statement], hook: Hook, style: LyricStyle, options: SongOptions
+    ) -> None:
+        self._statements = statements
+        self._style = style
+        self._genre = options.genre
+        self._form = FORMS[options.length]
+        self._max_seconds = MAX_DURATION_SECONDS[options.length]
+        self._chorus_search = ChorusSearch(statements, hook, style)
+        self._verse_search = VerseSearch(style)
+        self._bridge_search = BridgeSearch(style)
+
+    def plan_song(self) -> Sections | None:
+        """Return the most relaxed song with every fact, or else one with the best facts.
+
+        Only short notes give up a full chorus to fit. None means that no fact fits.
+        """
+        syllable_rate = sum(item.syllable_count for item in self._statements) / self._max_seconds
+        if syllable_rate <= MAX_SYLLABLES_PER_SECOND:
+            for density in DENSITIES:
+                if sections := self._plan_every_fact(density):
+                    return sections
+        if syllable_rate <= SHORT_NOTES_SYLLABLES_PER_SECOND:
+            return self._plan_every_fact(DENSEST) or self._plan_best_facts(DENSEST)
+        return self._plan_best_facts(RELAXED) or self._plan_best_facts(DENSEST)
+
+    def _plan_every_fact(self, density: Density) -> Sections | None:
+        outline = self._build_outline(density)
+        facts = self._verse_search.phrase_all(outline.verse_statements, density.verse_line_cost)
+        return self._arrange_within_limit(outline, facts)
+
+    def _plan_best_facts(self, density: Density) -> Sections | None:
+        """Bisect for the lowest cost per line at which the selected facts fit."""
+        outline = self._build_outline(density)
+        shortlist = shortlist_statements(
+            outline.verse_statements, SHORTLIST_SYLLABLES_PER_SECOND * self._max_seconds
+        )
+        values = {statement: compute_value(statement) for statement in shortlist}
+        best_facts: tuple[SungFact, ...] = ()
+        low_cost, high_cost = 0.0, MAX_LINE_COST
+        for _ in range(BISECTION_STEP_COUNT):
+            line_cost = (low_cost + high_cost) / 2
+            facts = self._verse_search.select_facts(values, line_cost)
+            if not facts or self._arrange_within_limit(outline, facts):
+                best_facts, high_cost = facts, line_cost
+            else:
+                low_cost = line_cost
+        return self._fill_remaining_time(outline, best_facts, shortlist)
+
+    def _fill_remaining_time(
+        self, outline: _Outline, facts: Sequence[SungFact], shortlist: Sequence[Statement]
+    ) -> Sections | None:
+        sections = self._arrange_within_limit(outline, facts)
+        selected = {fact.statement for fact in facts}
+        candidates = [
+            statement
+            for statement in rank_statements(shortlist)
+            if statement not in selected
+            and selected.issuperset(list_earlier_steps(statement, shortlist))
+        ]
+        for candidate in candidates[:MAX_FILL_ATTEMPT_COUNT]:
+            statements = [item for item in shortlist if item in selected or item is candidate]
+            facts = self._verse_search.phrase_all(statements, DENSEST.verse_line_cost)
+            if fuller_sections := self._arrange_within_limit(outline, facts):
+                sections = fuller_sections
+                selected.add(candidate)
+        return sections
+
+    def _build_outline(self, density: Density) -> _Outline:
+        chorus_lines = self._chorus_search.write_chorus(density.chorus_line_cost)
+        indexes = {line.fact_index for line in chorus_lines}
+        chorus_statements = [item for item in self._statements if item.fact_index in indexes]
+        verse_statements = [item for item in self._statements if item.fact_index not in indexes]
+        if sum(item.syllable_count for item in verse_statements) < MIN_VERSE_SYLLABLE_COUNT:
+            verse_statements = list(self._statements)
+        return _Outline(density, chorus_lines, chorus_statements, verse_statements)
+
+    def _arrange_within_limit(
+        self, outline: _Outline, facts: Sequence[SungFact]
+    ) -> Sections | None:
+        if not facts:
+            return None
+        statements = [*outline.chorus_statements, *(fact.statement for fact in facts)]
+        bridge_lines = self._bridge_search.write_bridge(
+            list(dict.fromkeys(statements)),
+            min(self._form.max_bridge_line_count, outline.density.max_bridge_line_count),
+        )
+        sections = arrange_sections(
+            facts, outline.chorus_lines, bridge_lines, self._form, self._style.opens_with_chorus
+        )
+        seconds = estimate_duration_seconds(sections, self._genre, outline.density.pacing)
+        return sections if seconds <= self._max_seconds else None

@@ -1,0 +1,59 @@
+"""Facts prepared for singing: free of strong language, transcribed and tagged."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cached_property
+
+from earmark.engine.lyrics.strong_language import remove_strong_language
+from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, count_syllables, tag_tokens
+from earmark.engine.lyrics.types import LineRole, LyricLine
+from earmark.engine.notes.types import Fact, Span
+from earmark.engine.speech.transcription import transcribe_texts
+
+MAX_FACT_SYLLABLE_COUNT = 130  # About a whole verse.
+
+
+@dataclass(frozen=True, eq=False)
+class Statement:
+    fact_index: int
+    fact: Fact
+    phrase: Phrase
+
+    @cached_property
+    def syllable_count(self) -> int:
+        return count_syllables(self.phrase)
+
+    def build_line(self, phrase: Phrase, role: LineRole) -> LyricLine:
+        words = tuple(token.word for token in phrase)
+        return LyricLine(words, role, self.fact_index, self.fact.passage.source_spans)
+
+
+def collect_common_words(facts: Sequence[Fact]) -> frozenset[str]:
+    """Return the words that the facts write in lower case, which are therefore not names."""
+    words = {word for fact in facts for word in re.findall(r"\b[a-z][a-z’'-]+", fact.text)}
+    return frozenset(form for word in words for form in (word, f"{word}s", word.removesuffix("s")))
+
+
+def prepare_statements(facts: Sequence[Fact], common_words: frozenset[str]) -> list[Statement]:
+    """Return a statement for each fact that can be sung, in the order of `facts`."""
+    texts = [remove_strong_language(fact.text) or "" for fact in facts]
+    statements = []
+    for index, spoken_tokens in enumerate(transcribe_texts(texts)):
+        key_term_spans = _find_key_term_spans(facts[index], texts[index])
+        phrase = tag_tokens(spoken_tokens, key_term_spans, common_words)
+        if 0 < count_syllables(phrase) <= MAX_FACT_SYLLABLE_COUNT:
+            statements.append(Statement(index, facts[index], capitalize_phrase(phrase)))
+    return statements
+
+
+def _find_key_term_spans(fact: Fact, text: str) -> list[Span]:
+    """Every occurrence is marked, so that blanking the term does not leave the answer in view."""
+    if fact.key_term_span is None:
+        return []
+    term = fact.text[slice(*fact.key_term_span)]
+    spans = [fact.key_term_span] if text == fact.text else []
+    if len(term) > 2:
+        pattern = rf"(?<!\w){re.escape(term)}(?!\w)"
+        spans += [match.span() for match in re.finditer(pattern, text, re.IGNORECASE)]
+    return spans

@@ -1,0 +1,116 @@
+"""Shallow syntactic analysis of tagged phrases."""
+
+import re
+from dataclasses import replace
+from itertools import dropwhile, takewhile
+
+from earmark.engine.lyrics.tokens import (
+    OPERATOR_TAG,
+    RELATION_TAG,
+    Phrase,
+    Token,
+    count_open_brackets,
+    format_phrase,
+    set_final_mark,
+)
+
+FINITE_VERB_TAGS = frozenset({"VBZ", "VBP", "VBD", "MD"})
+PREPOSITION_TAGS = frozenset({"IN", "TO"})
+NOUN_PHRASE_TAG_PREFIXES = ("NN", "JJ", "DT", "CD", "POS", "FW")
+
+
+def is_noun(token: Token) -> bool:
+    return token.tag.startswith("NN")
+
+
+def is_verb(token: Token) -> bool:
+    return token.tag.startswith(("VB", "MD"))
+
+
+def is_year(token: Token) -> bool:
+    return re.fullmatch(r"1\d{3}|20\d\d", token.core) is not None
+
+
+def is_negation(token: Token) -> bool:
+    return token.is_in("negations") or token.key.endswith("n't")
+
+
+def has_negation(phrase: Phrase) -> bool:
+    return any(map(is_negation, phrase))
+
+
+def has_word_in(phrase: Phrase, word_class: str) -> bool:
+    return any(token.is_in(word_class) for token in phrase)
+
+
+def has_mathematics(phrase: Phrase) -> bool:
+    return any(token.tag in (RELATION_TAG, OPERATOR_TAG) for token in phrase)
+
+
+def has_inner_punctuation(phrase: Phrase) -> bool:
+    return any(token.suffix for token in phrase[:-1]) or any(token.prefix for token in phrase[1:])
+
+
+def count_finite_verbs(phrase: Phrase) -> int:
+    return sum(token.tag in FINITE_VERB_TAGS for token in phrase)
+
+
+def is_simple_clause(phrase: Phrase) -> bool:
+    """Whether `phrase` asserts one thing, so that a modifier has only one possible scope."""
+    return (
+        count_finite_verbs(phrase) == 1
+        and not has_inner_punctuation(phrase)
+        and not has_negation(phrase)
+        and not has_mathematics(phrase)
+        and not has_word_in(phrase, "clause_openers")
+        and not has_word_in(phrase, "reporting_words")
+    )
+
+
+def is_noun_phrase(phrase: Phrase) -> bool:
+    return (
+        bool(phrase)
+        and is_noun(phrase[-1])
+        and not has_inner_punctuation(phrase)
+        and not has_negation(phrase)
+        and all(
+            token.tag.startswith((*NOUN_PHRASE_TAG_PREFIXES, "VBG", "VBN"))
+            or token.key in ("of", "and")
+            for token in phrase
+        )
+    )
+
+
+def split_label(phrase: Phrase) -> tuple[Phrase, Phrase]:
+    """Split "Label: body" after its first colon. The label is empty when there is none."""
+    for index, token in enumerate(phrase[:-1]):
+        if token.suffix.endswith(":") and token.depth == 0:
+            return phrase[: index + 1], phrase[index + 1 :]
+    return (), phrase
+
+
+def find_noun_phrase_start(phrase: Phrase, end_index: int) -> int:
+    """Return the start of the run of determiners, adjectives and nouns before `end_index`."""
+    index = end_index
+    while index > 0 and phrase[index - 1].tag.startswith(NOUN_PHRASE_TAG_PREFIXES):
+        if index < end_index and (phrase[index - 1].suffix or phrase[index].prefix):
+            break
+        index -= 1
+        if phrase[index].tag == "DT":
+            break
+    return index
+
+
+def extract_key_term(phrase: Phrase) -> Phrase:
+    remainder = dropwhile(lambda token: not token.is_key_term, phrase)
+    return detach_phrase(tuple(takewhile(lambda token: token.is_key_term, remainder)))
+
+
+def detach_phrase(phrase: Phrase) -> Phrase:
+    """Remove the punctuation that tied `phrase` to its sentence; empty if that is impossible."""
+    if not phrase:
+        return ()
+    phrase = set_final_mark(phrase, "")
+    if not has_inner_punctuation(phrase) and not has_mathematics(phrase):
+        phrase = tuple(replace(token, prefix="", suffix="") for token in phrase)
+    return () if count_open_brackets(format_phrase(phrase)) else phrase

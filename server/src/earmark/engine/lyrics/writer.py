@@ -1,0 +1,52 @@
+"""Writes a song's lyrics from notes."""
+
+from dataclasses import replace
+
+from earmark.engine.lyrics.hooks import build_hook
+from earmark.engine.lyrics.planner import Sections, SongPlanner
+from earmark.engine.lyrics.statements import collect_common_words, prepare_statements
+from earmark.engine.lyrics.styles import load_lyric_style
+from earmark.engine.lyrics.topic import find_topic
+from earmark.engine.lyrics.types import LineRole, Lyrics
+from earmark.engine.notes.parser import parse_notes
+from earmark.engine.notes.types import ParsedNotes, UnusableNotesError, UnusableNotesReason
+from earmark.engine.options import SongOptions
+
+# In a shorter song, a tag in every chorus would be more than 5% of the syllables.
+MIN_SYLLABLE_COUNT_FOR_HOOK_TAG = 170
+
+
+class SongLyricWriter:
+    def write_lyrics(self, notes: str, options: SongOptions) -> Lyrics:
+        """Raise UnusableNotesError when `notes` contain nothing to sing."""
+        return write_parsed_lyrics(parse_notes(notes), notes, options)
+
+
+def write_parsed_lyrics(parsed: ParsedNotes, notes: str, options: SongOptions) -> Lyrics:
+    """Each line's `fact_index` is an index into `parsed.facts`."""
+    common_words = collect_common_words(parsed.facts)
+    statements = prepare_statements(parsed.facts, common_words)
+    style = load_lyric_style(options.genre, parsed.is_sensitive)
+    if sum(item.syllable_count for item in statements) < MIN_SYLLABLE_COUNT_FOR_HOOK_TAG:
+        style = replace(style, hook_tags=())
+    topic = find_topic([options.title, parsed.topic or ""], statements, common_words)
+    hook = build_hook(topic, notes, style)
+    sections = SongPlanner(statements, hook, style, options).plan_song()
+    if sections is None:
+        raise UnusableNotesError(UnusableNotesReason.NO_FACTS)
+    return _build_lyrics(sections, parsed)
+
+
+def _build_lyrics(sections: Sections, parsed: ParsedNotes) -> Lyrics:
+    covered_indexes = {
+        line.fact_index
+        for section in sections
+        for line in section.lines
+        if line.role is LineRole.STATEMENT
+    }
+    omitted_passages = [
+        *(fact.passage for index, fact in enumerate(parsed.facts) if index not in covered_indexes),
+        *parsed.unreadable_passages,
+    ]
+    omitted_passages.sort(key=lambda passage: max(passage.source_spans, default=(0, 0)))
+    return Lyrics(sections, len(covered_indexes), tuple(omitted_passages), parsed.is_sensitive)
