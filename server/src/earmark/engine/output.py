@@ -7,6 +7,7 @@ from earmark.engine.lyrics.types import LyricLine, SectionKind
 
 SAMPLE_RATE_HZ = 44_100
 MIX_FILE_NAME = "mix.mp3"
+SCORE_FILE_NAME = "score.mid"
 
 
 class StemKind(StrEnum):

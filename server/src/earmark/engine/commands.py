@@ -1,0 +1,76 @@
+import json
+from dataclasses import asdict
+from pathlib import Path
+
+import click
+
+from earmark.engine.composer import SongComposer
+from earmark.engine.lyrics.serialization import serialize_line, serialize_lyrics
+from earmark.engine.lyrics.types import Lyrics
+from earmark.engine.lyrics.writer import SongLyricWriter
+from earmark.engine.notes.types import UnusableNotesError, UnusableNotesReason
+from earmark.engine.options import Genre, LengthOption, SongOptions
+from earmark.engine.output import ComposedSong
+from earmark.engine.screening.screener import TextScreener
+
+LYRICS_FILE_NAME = "lyrics.json"
+UNUSABLE_NOTES_MESSAGES = {
+    UnusableNotesReason.ONLY_LINKS_OR_IMAGES: "the notes hold only links or images",
+    UnusableNotesReason.NOT_ENGLISH: "the notes are not in English",
+    UnusableNotesReason.NO_FACTS: "the notes hold no facts to sing",
+}
+
+
+@click.command("generate-song")
+@click.argument("notes_file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+@click.option("--title", required=True)
+@click.option("--genre", required=True, type=click.Choice([genre.value for genre in Genre]))
+@click.option("--length", required=True, type=click.Choice([item.value for item in LengthOption]))
+@click.option("--seed", type=int, default=0, show_default=True)
+@click.option("--output-directory", required=True, type=click.Path(file_okay=False, path_type=Path))
+def generate_song(
+    notes_file: Path, title: str, genre: str, length: str, seed: int, output_directory: Path
+) -> None:
+    """Write a song's mix, stems, MIDI score and timed lyrics for the UTF-8 NOTES_FILE."""
+    options = SongOptions(title, Genre(genre), LengthOption(length), seed)
+    try:
+        # Text mode would translate line endings and shift the source spans.
+        lyrics = _write_screened_lyrics(notes_file.read_bytes().decode("utf-8"), options)
+        song = SongComposer().compose_song(lyrics, options, output_directory)
+        _write_lyrics_file(lyrics, song, output_directory / LYRICS_FILE_NAME)
+    except UnusableNotesError as error:
+        message = f"{UNUSABLE_NOTES_MESSAGES[error.reason]} ({error.reason})"
+        raise click.ClickException(message) from error
+    except UnicodeDecodeError as error:
+        message = f"NOTES_FILE is not UTF-8: invalid byte at offset {error.start}"
+        raise click.ClickException(message) from error
+    except OSError as error:
+        raise click.ClickException(str(error)) from error
+
+
+def _write_screened_lyrics(notes: str, options: SongOptions) -> Lyrics:
+    _reject_harmful_text(f"{options.title}\n{notes}", "notes")
+    lyrics = SongLyricWriter().write_lyrics(notes, options)
+    lines = [line.text for section in lyrics.sections for line in section.lines]
+    _reject_harmful_text("\n".join(lines), "lyrics")
+    return lyrics
+
+
+def _reject_harmful_text(text: str, label: str) -> None:
+    result = TextScreener().screen_text(text)
+    if result.is_blocked:
+        raise click.ClickException(f"screening blocked the {label} ({result.category})")
+
+
+def _write_lyrics_file(lyrics: Lyrics, song: ComposedSong, path: Path) -> None:
+    lines = [
+        serialize_line(timed_line.line, timed_line.section)
+        | {
+            "start_ms": timed_line.start_ms,
+            "end_ms": timed_line.end_ms,
+            "words": [asdict(word) for word in timed_line.words],
+        }
+        for timed_line in song.lines
+    ]
+    document = serialize_lyrics(lyrics) | {"lines": lines}
+    path.write_text(json.dumps(document, ensure_ascii=False, indent=2) + "\n", encoding="utf-8")

@@ -1,0 +1,60 @@
+"""Renders each distinct phrase of a track, with the patch's effects."""
+
+import numpy as np
+
+from earmark.engine.arrangement.types import FilterMode, NoteEvent, Phrase, Track
+from earmark.engine.composition.score import Score
+from earmark.engine.dsp.filters import Equalizer, equalize_audio
+from earmark.engine.dsp.signals import Audio, add_clip, count_samples, create_silence
+from earmark.engine.instruments.effects import apply_patch_effects, apply_sidechain
+from earmark.engine.instruments.instrument import Articulation, Instrument
+from earmark.engine.instruments.patches import load_patches
+from earmark.engine.instruments.sampler import Sampler
+
+PRE_ROLL_SECONDS = 0.06  # Holds the strums and humanised notes that start before the first beat.
+TAIL_SECONDS = 0.05  # Holds the filters' decay.
+MUFFLING = Equalizer(lowpass_hz=900)
+
+
+def render_phrases(track: Track, score: Score, sampler: Sampler) -> dict[Phrase, Audio]:
+    """Each phrase's audio starts `PRE_ROLL_SECONDS` before its region."""
+    patch = load_patches()[track.patch_name]
+    instrument = Instrument(patch, sampler, track.is_second_take)
+    beat_seconds = 60 / score.tempo_bpm
+    rendered = {}
+    for phrase in dict.fromkeys(region.phrase for region in track.regions):
+        audio = _play_notes(instrument, phrase.notes, score)
+        audio = _apply_filter(apply_patch_effects(audio, patch, beat_seconds), phrase.filter_mode)
+        if track.part.sidechain_db:
+            apply_sidechain(audio, track.part.sidechain_db, beat_seconds, PRE_ROLL_SECONDS)
+        rendered[phrase] = audio
+    return rendered
+
+
+def _play_notes(instrument: Instrument, notes: tuple[NoteEvent, ...], score: Score) -> Audio:
+    clips = [_play_note(instrument, note, score) for note in notes]
+    channel_count = max(len(clip) for _, clip in clips)
+    end_index = max(start_index + clip.shape[1] for start_index, clip in clips)
+    audio = create_silence(channel_count, end_index + count_samples(TAIL_SECONDS))
+    for start_index, clip in clips:
+        add_clip(audio, clip, start_index)
+    return audio
+
+
+def _play_note(instrument: Instrument, note: NoteEvent, score: Score) -> tuple[int, Audio]:
+    """Return the note's sample index within its phrase, and its audio."""
+    start_seconds = score.convert_beat_to_seconds(note.start_beat)
+    duration_seconds = score.convert_beat_to_seconds(note.end_beat) - start_seconds
+    slides = tuple((beats * 60 / score.tempo_bpm, semitones) for beats, semitones in note.slides)
+    articulation = Articulation(note.pitch, note.velocity, note.is_muted, slides)
+    start_index = count_samples(PRE_ROLL_SECONDS + start_seconds + note.delay_seconds)
+    return start_index, instrument.render_note(articulation, duration_seconds)
+
+
+def _apply_filter(audio: Audio, mode: FilterMode) -> Audio:
+    if mode is FilterMode.OPEN:
+        return audio
+    filtered = equalize_audio(audio, MUFFLING)
+    if mode is FilterMode.OPENING:
+        filtered += (audio - filtered) * np.linspace(0, 1, audio.shape[1], dtype=np.float32) ** 2
+    return filtered

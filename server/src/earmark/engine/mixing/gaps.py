@@ -1,0 +1,49 @@
+"""The "Fill the gaps" mix, in which the singer drops out while the band plays on."""
+
+from collections.abc import Sequence
+from itertools import pairwise
+from pathlib import Path
+
+from earmark.engine.dsp.dynamics import apply_gains
+from earmark.engine.dsp.signals import Audio, create_silence
+from earmark.engine.mixing.audio_files import add_stem, count_stem_samples, write_mp3
+from earmark.engine.mixing.levels import build_span_curve
+from earmark.engine.mixing.mastering import master_mix
+from earmark.engine.output import StemKind, TimedWord
+
+FADE_SECONDS = 0.016
+
+
+def list_key_term_gaps(words: Sequence[TimedWord], duration_ms: int) -> list[tuple[int, int]]:
+    """Return a gap for each key term among all the `words` of a song.
+
+    A gap lasts until the next word starts, because the rest after a line holds the echo and the
+    reverb of its last word.
+    """
+    boundaries_ms = [*(word.start_ms for word in words), duration_ms]
+    spans_ms = zip(words, pairwise(boundaries_ms), strict=True)
+    return [span_ms for word, span_ms in spans_ms if word.is_key_term]
+
+
+def write_gap_mix(
+    stem_directory: Path, gaps_ms: Sequence[tuple[int, int]], output_path: Path
+) -> None:
+    """Write the mix as an MP3 with the whole vocal stem silent within each of `gaps_ms`."""
+    vocals_path = stem_directory / StemKind.VOCALS.file_name
+    mix = create_silence(2, count_stem_samples(vocals_path))
+    add_stem(mix, vocals_path)
+    mute_gaps(mix, gaps_ms)
+    for stem in StemKind:
+        if stem is not StemKind.VOCALS:
+            add_stem(mix, stem_directory / stem.file_name)
+    master_mix(mix)
+    write_mp3(mix, output_path)
+
+
+def mute_gaps(vocals: Audio, gaps_ms: Sequence[tuple[int, int]]) -> None:
+    """Silence each gap in place, with the fades just outside it."""
+    spans_seconds = [
+        (start_ms / 1000 - FADE_SECONDS / 2, end_ms / 1000 + FADE_SECONDS / 2)
+        for start_ms, end_ms in gaps_ms
+    ]
+    apply_gains(vocals, 1 - build_span_curve(spans_seconds, vocals.shape[1], FADE_SECONDS))

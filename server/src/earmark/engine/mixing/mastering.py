@@ -1,0 +1,19 @@
+"""Brings the sum of the stems to streaming loudness."""
+
+from earmark.engine.dsp.dynamics import (
+    apply_gains_db,
+    compute_limiter_reduction_db,
+    measure_true_peaks_db,
+)
+from earmark.engine.dsp.loudness import measure_loudness_lufs
+from earmark.engine.dsp.signals import Audio
+
+TARGET_LUFS = -14.0
+CEILING_DBTP = -1.9  # MP3 encoding raises peaks, which must stay below -1 dBTP when decoded.
+
+
+def master_mix(mix: Audio) -> None:
+    """Normalise and limit `mix` in place."""
+    gain_db = TARGET_LUFS - measure_loudness_lufs(mix)
+    reduction_db = compute_limiter_reduction_db(measure_true_peaks_db(mix), CEILING_DBTP - gain_db)
+    apply_gains_db(mix, gain_db - reduction_db)

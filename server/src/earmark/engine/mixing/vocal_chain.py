@@ -1,0 +1,101 @@
+"""Turns the dry vocal layers into the vocal stem."""
+
+import math
+from collections.abc import Sequence
+from itertools import groupby, pairwise
+
+import numpy as np
+
+from earmark.engine.arrangement.styles import load_style
+from earmark.engine.composition.score import Score
+from earmark.engine.dsp.dynamics import (
+    BLOCK_SIZE,
+    Compressor,
+    apply_compressor,
+    apply_gains_db,
+    create_block_curve,
+)
+from earmark.engine.dsp.filters import (
+    Bell,
+    Equalizer,
+    Shelf,
+    add_convolution,
+    design_filter,
+    equalize_audio,
+)
+from earmark.engine.dsp.loudness import measure_loudness_lufs
+from earmark.engine.dsp.reverb import add_reverb
+from earmark.engine.dsp.signals import (
+    Audio,
+    add_clip,
+    apply_fade_in,
+    apply_fade_out,
+    compute_pan_gains,
+    convert_db_to_gain,
+    count_samples,
+    mix_to_mono,
+)
+from earmark.engine.lyrics.types import SectionKind
+from earmark.engine.mixing.levels import LEAD_VOCAL_LUFS
+from earmark.engine.output import TimedLine, TimedWord
+from earmark.engine.vocals.renderer import RenderedVocals
+
+LEAD_EQUALIZER = Equalizer(highpass_hz=70, bells=(Bell(300, -2, 1.5),), high_shelf=Shelf(2000, 8))
+BACKING_EQUALIZER = Equalizer(highpass_hz=170, high_shelf=Shelf(2000, 6))
+COMPRESSOR = Compressor(threshold_db=-2, ratio=3, window_seconds=0.04, release_db_per_second=80)
+CHORUS_GAIN_DB = 1.8
+ECHO_EQUALIZER = Equalizer(highpass_hz=350, lowpass_hz=3500)
+ECHO_PANS = (-0.6, 0.6)
+ECHO_FEEDBACK_DB = -6
+ECHO_FADE_SECONDS = 0.02
+MIN_ECHO_INTERVAL_RATIO = 0.8  # Share of a word that has passed when its echo starts.
+
+
+def mix_vocal_stem(vocals: RenderedVocals, score: Score) -> Audio:
+    effects = load_style(score.genre).vocal_effects
+    stem = equalize_audio(vocals.backing, BACKING_EQUALIZER)
+    add_convolution(stem, vocals.lead[np.newaxis], design_filter(LEAD_EQUALIZER))
+    apply_compressor(stem, COMPRESSOR)
+    _level_sections(stem, vocals.lines)
+    echo_delay = count_samples(effects.echo_beats * 60 / score.tempo_bpm)
+    rest_end_indexes = [*(_get_index(line.start_ms) for line in vocals.lines[1:]), stem.shape[1]]
+    for line, rest_end_index in zip(vocals.lines, rest_end_indexes, strict=True):
+        _add_echoes(stem[:, :rest_end_index], line.words[-1], echo_delay, effects.echo_db)
+    reverb_send = mix_to_mono(stem)
+    reverb_send *= convert_db_to_gain(effects.reverb_db)
+    add_reverb(stem, reverb_send, effects.reverb)
+    return stem
+
+
+def _get_index(time_ms: int) -> int:
+    return count_samples(time_ms / 1000)
+
+
+def _level_sections(stem: Audio, lines: Sequence[TimedLine]) -> None:
+    """Set each section's loudness, whichever voice and delivery it has."""
+    first_lines = [next(group) for _, group in groupby(lines, lambda line: line.section_index)]
+    boundaries = [*(_get_index(line.start_ms) for line in first_lines), stem.shape[1]]
+    gains_db = create_block_curve(stem.shape[1])
+    for line, (start_index, end_index) in zip(first_lines, pairwise(boundaries), strict=True):
+        target_lufs = LEAD_VOCAL_LUFS + CHORUS_GAIN_DB * (line.section is SectionKind.CHORUS)
+        loudness_lufs = measure_loudness_lufs(stem[:, start_index:end_index])
+        gains_db[start_index // BLOCK_SIZE :] = target_lufs - loudness_lufs
+    apply_gains_db(stem, gains_db)
+
+
+def _add_echoes(stem: Audio, word: TimedWord, delay: int, level_db: float) -> None:
+    """Repeat `word` in time with the beat, if the repeats end before `stem` does.
+
+    An echo under the next line would mask its words, and would give away a gap's key term.
+    """
+    start_index = _get_index(word.start_ms)
+    dry_word = mix_to_mono(stem[:, start_index : _get_index(word.end_ms)])
+    echo = equalize_audio(dry_word, ECHO_EQUALIZER)
+    apply_fade_in(echo, ECHO_FADE_SECONDS)
+    apply_fade_out(echo, ECHO_FADE_SECONDS)
+    interval = delay * math.ceil(MIN_ECHO_INTERVAL_RATIO * echo.shape[1] / delay)
+    for repeat_index, pan in enumerate(ECHO_PANS):
+        start_index += interval
+        if start_index + echo.shape[1] <= stem.shape[1]:
+            gain = np.float32(convert_db_to_gain(level_db + repeat_index * ECHO_FEEDBACK_DB))
+            add_clip(stem, echo * (gain * compute_pan_gains(pan)), start_index)
