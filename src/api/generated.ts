@@ -93,6 +93,13 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.notesPreviewRequest,
       }),
     }),
+    importNotes: build.mutation<ImportNotesApiResponse, ImportNotesApiArg>({
+      query: (queryArg) => ({
+        url: `/notes/import`,
+        method: "POST",
+        body: queryArg.bodyImportNotes,
+      }),
+    }),
     getSongAudio: build.query<GetSongAudioApiResponse, GetSongAudioApiArg>({
       query: (queryArg) => ({
         url: `/songs/${queryArg.songId}/audio`,
@@ -272,6 +279,25 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.quizReviewBatch,
       }),
     }),
+    submitPurchase: build.mutation<
+      SubmitPurchaseApiResponse,
+      SubmitPurchaseApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/billing/purchases`,
+        method: "POST",
+        body: queryArg.purchaseSubmission,
+      }),
+    }),
+    receiveStoreNotification: build.mutation<
+      ReceiveStoreNotificationApiResponse,
+      ReceiveStoreNotificationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/billing/notifications/${queryArg.store}`,
+        method: "POST",
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -344,6 +370,11 @@ export type PreviewNotesApiResponse =
   /** status 200 Successful Response */ NotesPreview;
 export type PreviewNotesApiArg = {
   notesPreviewRequest: NotesPreviewRequest;
+};
+export type ImportNotesApiResponse =
+  /** status 200 Successful Response */ ImportedNotes;
+export type ImportNotesApiArg = {
+  bodyImportNotes: BodyImportNotes;
 };
 export type GetSongAudioApiResponse =
   /** status 200 Successful Response */ SongAudio;
@@ -457,6 +488,15 @@ export type ListQuizReviewsApiArg = {
 export type AppendQuizReviewsApiResponse = unknown;
 export type AppendQuizReviewsApiArg = {
   quizReviewBatch: QuizReviewBatch;
+};
+export type SubmitPurchaseApiResponse =
+  /** status 200 Successful Response */ Account;
+export type SubmitPurchaseApiArg = {
+  purchaseSubmission: PurchaseSubmission;
+};
+export type ReceiveStoreNotificationApiResponse = unknown;
+export type ReceiveStoreNotificationApiArg = {
+  store: StoreName;
 };
 export type Health = {
   status: "ok";
@@ -717,6 +757,12 @@ export type NotesPreviewRequest = {
   genre: Genre;
   lengthOption: LengthOption;
 };
+export type ImportedNotes = {
+  text: string;
+};
+export type BodyImportNotes = {
+  file: Blob;
+};
 export type SongAudio = {
   url: string;
   sizeBytes: number;
@@ -815,6 +861,11 @@ export type QuizReviewPage = {
 export type QuizReviewBatch = {
   reviews: QuizReview[];
 };
+export type StoreName = "app_store" | "google_play";
+export type PurchaseSubmission = {
+  store: StoreName;
+  receipt: string;
+};
 export const {
   useGetHealthQuery,
   useGetCatalogQuery,
@@ -833,6 +884,7 @@ export const {
   useDeleteSongMutation,
   useGetSongNotesQuery,
   usePreviewNotesMutation,
+  useImportNotesMutation,
   useGetSongAudioQuery,
   useRequestStemsMutation,
   useDownloadMediaQuery,
@@ -855,4 +907,6 @@ export const {
   useRemoveQuizCardMutation,
   useListQuizReviewsQuery,
   useAppendQuizReviewsMutation,
+  useSubmitPurchaseMutation,
+  useReceiveStoreNotificationMutation,
 } = injectedRtkApi;

@@ -44,6 +44,7 @@ class Fact:
     key_term_span: Span | None  # Offsets into `text`.
     importance: float
     is_repeatable: bool  # False when it must not become a chorus, hook or echo.
+    sequence_index: int | None = None  # Equal for the steps of one ordered list.
 
 
 @dataclass(frozen=True)
@@ -51,3 +52,4 @@ class ParsedNotes:
     facts: tuple[Fact, ...]
     unreadable_passages: tuple[Passage, ...]
     is_sensitive: bool
+    topic: str | None = None  # The heading that covers nearly all of the facts.

@@ -1,0 +1,8 @@
+SUPPORTED_EXTENSIONS = (".txt", ".md", ".docx", ".pdf")
+MAX_FILE_SIZE_BYTES = 10 * 1024 * 1024
+MAX_UNPACKED_SIZE_BYTES = 50 * 1024 * 1024
+MAX_MEMORY_GROWTH_BYTES = 512 * 1024 * 1024
+MAX_PAGE_COUNT = 30
+MAX_CHARACTER_COUNT = 100_000
+# The app abandons a request after 15 seconds, upload included.
+EXTRACTION_TIMEOUT_SECONDS = 12
