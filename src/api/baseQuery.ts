@@ -12,6 +12,8 @@ interface ApiRequest {
   url: string;
   method?: string;
   body?: unknown;
+  /** Defaults to JSON. Android rejects a FormData body that has another type. */
+  contentType?: string;
   params?: Record<string, unknown>;
   /** Overrides the client's timeout, for uploads. */
   timeoutMs?: number;
@@ -39,7 +41,7 @@ export const sendApiRequest: BaseQueryFn<
   unknown,
   ApiError
 > = async (
-  { url, method, body, params, timeoutMs },
+  { url, method, body, contentType, params, timeoutMs },
   { dispatch, getState, extra, signal },
 ) => {
   const readState = () => getState() as RequiredState;
@@ -59,7 +61,10 @@ export const sendApiRequest: BaseQueryFn<
       signal,
       data: body,
       timeout: timeoutMs,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      headers: {
+        Authorization: token ? `Bearer ${token}` : undefined,
+        'Content-Type': contentType,
+      },
     });
     updateConnectivity(false);
     return { data: response.data ?? null };

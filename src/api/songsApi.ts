@@ -1,6 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, current } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
-import type { AppThunk, RootState } from '../store/types';
+import type { RootState } from '../store/types';
 import { generatedApi, type SongStatus, type SongSummary } from './generated';
 
 /** The `listSongs` argument of the whole library, which is always subscribed. */
@@ -9,16 +10,45 @@ export const ALL_SONGS = {};
 const NO_SONGS: SongSummary[] = [];
 const FINAL_STATUSES: SongStatus[] = ['ready', 'blocked', 'failed', 'hidden'];
 
+function isUpToDate(
+  cachedSong: SongSummary,
+  receivedSong: SongSummary,
+): boolean {
+  return (
+    Date.parse(cachedSong.updatedAt) > Date.parse(receivedSong.updatedAt) ||
+    shallowEqual(cachedSong, receivedSong)
+  );
+}
+
+/** Keeps unchanged objects, and any status that the WebSocket delivered first. */
+function mergeSongs(
+  cachedSongs: SongSummary[],
+  receivedSongs: SongSummary[],
+): SongSummary[] {
+  const cachedSongsById = indexSongs(cachedSongs);
+  return receivedSongs.map(song => {
+    const cachedSong = cachedSongsById.get(song.id);
+    return cachedSong && isUpToDate(cachedSong, song) ? cachedSong : song;
+  });
+}
+
+function indexSongs(songs: SongSummary[]): Map<string, SongSummary> {
+  return new Map(songs.map(song => [song.id, song]));
+}
+
 export const songsApi = generatedApi.enhanceEndpoints({
   endpoints: {
-    listSongs: { providesTags: ['SongList'] },
+    listSongs: {
+      providesTags: ['SongList'],
+      merge: (draft, songs) => mergeSongs(current(draft), songs),
+    },
     getSong: {
       providesTags: (_song, _error, { songId }) => [
         { type: 'Song', id: songId },
       ],
     },
-    createSong: { invalidatesTags: ['Account'] },
-    retrySong: { invalidatesTags: ['Account'] },
+    createSong: { invalidatesTags: ['Account', 'SongList'] },
+    retrySong: { invalidatesTags: ['Account', 'SongList'] },
   },
 });
 
@@ -33,10 +63,7 @@ export function selectSongs(state: RootState): SongSummary[] {
   return selectSongsQuery(state).data ?? NO_SONGS;
 }
 
-export const selectSongsById = createSelector(
-  selectSongs,
-  songs => new Map(songs.map(song => [song.id, song])),
-);
+export const selectSongsById = createSelector(selectSongs, indexSongs);
 
 export function selectSong(
   state: RootState,
@@ -46,26 +73,15 @@ export function selectSong(
 }
 
 /** Adds or updates `song` in the library, unless the library's copy is newer. */
-export function storeSong(
-  song: SongSummary,
-  replacedSongId?: string | null,
-): AppThunk {
-  return (dispatch, getState) => {
-    const { data, isLoading } = selectSongsQuery(getState());
-    dispatch(
-      songsApi.util.updateQueryData('listSongs', ALL_SONGS, songs => {
-        const index = songs.findIndex(({ id }) => id === song.id);
-        if (index < 0) {
-          return [song, ...songs.filter(({ id }) => id !== replacedSongId)];
-        }
-        if (Date.parse(song.updatedAt) >= Date.parse(songs[index].updatedAt)) {
-          Object.assign(songs[index], song);
-        }
-      }),
-    );
-    // A response that is missing or in flight may predate `song`.
-    if (!data || isLoading) {
-      dispatch(songsApi.util.invalidateTags(['SongList']));
+export function storeSong(song: SongSummary, replacedSongId?: string | null) {
+  return songsApi.util.updateQueryData('listSongs', ALL_SONGS, draft => {
+    const songs = current(draft);
+    const index = songs.findIndex(({ id }) => id === song.id);
+    if (index < 0) {
+      return [song, ...songs.filter(({ id }) => id !== replacedSongId)];
     }
-  };
+    if (!isUpToDate(songs[index], song)) {
+      draft[index] = song;
+    }
+  });
 }

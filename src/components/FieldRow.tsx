@@ -18,12 +18,19 @@ const MAX_INLINE_LABEL_FONT_SCALE = 1.15;
 export interface FieldRowProps {
   /** Text of at most eight characters a line, or an icon. */
   label?: ReactNode;
+  /** The height of the content's first line, on which the label is centred. */
+  labelHeight?: number;
   children: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A label and its content, on either side of a vertical rule. */
-export function FieldRow({ label, children, style }: FieldRowProps) {
+export function FieldRow({
+  label,
+  labelHeight = TOUCH_TARGET_SIZE,
+  children,
+  style,
+}: FieldRowProps) {
   const styles = useStyles();
   const isStacked =
     useWindowDimensions().fontScale > MAX_INLINE_LABEL_FONT_SCALE;
@@ -42,7 +49,7 @@ export function FieldRow({ label, children, style }: FieldRowProps) {
   return (
     <View style={styles.row}>
       {!isStacked && (
-        <View style={styles.labelColumn}>
+        <View style={[styles.labelColumn, { height: labelHeight }]}>
           {labelElement}
           <View style={styles.tick} />
         </View>
@@ -66,7 +73,6 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row' },
   labelColumn: {
     width: LABEL_COLUMN_WIDTH,
-    height: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',

@@ -17,6 +17,7 @@ interface PickerRowProps<Value extends string> {
   value: Value | null;
   /** Shown while `value` is null. */
   placeholder?: string;
+  error?: string | null;
   onChange: (value: Value) => void;
 }
 
@@ -59,11 +60,12 @@ function DoneButton() {
 
 /** A ValueRow that opens the system picker: a wheel on iOS, a dialog on Android. */
 export function PickerRow<Value extends string>(props: PickerRowProps<Value>) {
-  const { label, options, value, placeholder = '' } = props;
+  const { label, options, value, error, placeholder = '' } = props;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedOption = options.find(option => option.value === value);
   const rowProps = {
     label,
+    error,
     value: selectedOption?.label ?? placeholder,
     color: selectedOption ? 'text' : 'textMuted',
     trailing: <Icon icon={ChevronRight} size={16} color="textMuted" />,

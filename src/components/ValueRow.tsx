@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, SPACING, TOUCH_TARGET_SIZE } from '../theme';
+import { FieldMessage } from './FieldMessage';
 import { FieldRow } from './FieldRow';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -12,6 +13,7 @@ interface ValueRowProps {
   label?: string;
   value: string;
   detail?: string;
+  error?: string | null;
   color?: ColorName;
   /** Makes the row a button with a chevron. */
   onPress?: () => void;
@@ -26,6 +28,7 @@ export function ValueRow({
   label,
   value,
   detail,
+  error,
   color = 'text',
   onPress,
   disabled,
@@ -39,11 +42,7 @@ export function ValueRow({
       <View style={styles.content}>
         <View style={styles.texts}>
           <Text color={disabled ? 'textDisabled' : color}>{value}</Text>
-          {detail ? (
-            <Text variant="caption" color="textMuted">
-              {detail}
-            </Text>
-          ) : null}
+          <FieldMessage error={error} hint={detail} />
         </View>
         {trailing}
       </View>

@@ -1,4 +1,10 @@
-import type { Genre, LengthOption, Level, SongStatus } from '../api/generated';
+import type {
+  Genre,
+  LengthOption,
+  Level,
+  SongStatus,
+  Tier,
+} from '../api/generated';
 
 export const GENRE_LABELS: Record<Genre, string> = {
   drill: 'Drill',
@@ -35,4 +41,10 @@ export const STATUS_LABELS: Record<SongStatus, string> = {
   blocked: 'Blocked',
   failed: 'Failed',
   hidden: 'Removed',
+};
+
+export const TIER_LABELS: Record<Tier, string> = {
+  free: 'Free',
+  plus: 'Plus',
+  pro: 'Plus Pro',
 };

@@ -2,10 +2,16 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { areNotificationsEnabled: true },
+  initialState: {
+    areNotificationsEnabled: true,
+    hasRequestedPermission: false,
+  },
   reducers: {
     setNotificationsEnabled(state, action: PayloadAction<boolean>) {
       state.areNotificationsEnabled = action.payload;
+    },
+    recordPermissionRequest(state) {
+      state.hasRequestedPermission = true;
     },
   },
   selectors: {
@@ -13,5 +19,6 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { setNotificationsEnabled } = preferencesSlice.actions;
+export const { setNotificationsEnabled, recordPermissionRequest } =
+  preferencesSlice.actions;
 export const { selectAreNotificationsEnabled } = preferencesSlice.selectors;

@@ -5,6 +5,7 @@ import { ageGateSlice } from '../features/auth/ageGateSlice';
 import { downloadsSlice } from '../features/downloads/downloadsSlice';
 import { draftSlice } from '../features/newSong/draftSlice';
 import { playerSlice } from '../features/player/playerSlice';
+import { playlistsSlice } from '../features/playlists/playlistsSlice';
 import { quizSlice } from '../features/quiz/quizSlice';
 import { linksSlice } from '../navigation/linksSlice';
 import { restoreSliceField } from './cache/actions';
@@ -23,6 +24,7 @@ export const combinedReducer = combineSlices(
   draftSlice,
   linksSlice,
   playerSlice,
+  playlistsSlice,
   preferencesSlice,
   quizSlice,
   sessionSlice,

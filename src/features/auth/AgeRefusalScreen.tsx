@@ -1,9 +1,15 @@
-import { Header, Screen } from '../../components';
+import { EmptyState, Footer, Screen, ScrollContent } from '../../components';
 
 export function AgeRefusalScreen() {
   return (
     <Screen>
-      <Header title="AgeRefusal" />
+      <ScrollContent>
+        <EmptyState
+          message="Sorry, you can’t use Earmark yet."
+          detail="Come back when you’re a bit older. Good luck with your revision."
+        />
+      </ScrollContent>
+      <Footer note="Nothing has left your phone" />
     </Screen>
   );
 }

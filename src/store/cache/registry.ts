@@ -40,6 +40,12 @@ export const CACHE_DEFINITIONS: CacheDefinition[] = [
     scope: 'device',
     schema: z.boolean(),
   }),
+  defineCachedField({
+    slice: 'preferences',
+    field: 'hasRequestedPermission',
+    scope: 'device',
+    schema: z.boolean(),
+  }),
   defineCachedQuery({
     endpoint: accountApi.endpoints.getAccount,
     argument: undefined,

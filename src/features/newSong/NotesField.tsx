@@ -1,0 +1,156 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Catalog, TierLimits } from '../../api/generated';
+import {
+  FieldGroup,
+  FieldMessage,
+  FieldRow,
+  Input,
+  Spinner,
+  Text,
+  TextButton,
+} from '../../components';
+import { TIER_LABELS } from '../../formatting/labels';
+import { formatNumber } from '../../formatting/text';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppDispatch, useIsOffline } from '../../store/hooks';
+import { SPACING, TOUCH_TARGET_SIZE, useSizeClass } from '../../theme';
+import { findLowestTier, getNotesLengthError } from './draftRules';
+import {
+  type EditError,
+  importNotes,
+  pasteNotes,
+  setNotes,
+} from './draftThunks';
+
+interface NotesActionsProps {
+  catalog: Catalog;
+  onResult: (error: EditError) => void;
+}
+
+function NotesActions({ catalog, onResult }: NotesActionsProps) {
+  const dispatch = useAppDispatch();
+  const isOffline = useIsOffline();
+  const [isImporting, setIsImporting] = useState(false);
+
+  async function startImport() {
+    onResult(null);
+    setIsImporting(true);
+    onResult(await dispatch(importNotes(catalog.importLimits)));
+    setIsImporting(false);
+  }
+
+  return (
+    <View style={styles.actions}>
+      {isImporting ? (
+        <View style={styles.spinner}>
+          <Spinner />
+        </View>
+      ) : (
+        <TextButton
+          variant="label"
+          label="Import"
+          aria-label="Import a file"
+          disabled={isOffline}
+          onPress={startImport}
+        />
+      )}
+      <TextButton
+        variant="label"
+        label="Paste"
+        onPress={async () => onResult(await dispatch(pasteNotes()))}
+        style={styles.lastAction}
+      />
+    </View>
+  );
+}
+
+interface NotesFieldProps {
+  notes: string;
+  characterCount: number;
+  limits: TierLimits;
+  catalog: Catalog;
+  serverError: string | null;
+  onUseExample: () => void;
+}
+
+export function NotesField({
+  notes,
+  characterCount,
+  limits,
+  catalog,
+  serverError,
+  onUseExample,
+}: NotesFieldProps) {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { isNarrow, isShort } = useSizeClass();
+  const [editError, setEditError] = useState<EditError>(null);
+
+  const isEmpty = characterCount === 0;
+  const lengthError = isEmpty
+    ? null
+    : getNotesLengthError(characterCount, limits);
+  const largerTier = findLowestTier(
+    catalog,
+    ({ maxNotesLength }) => maxNotesLength > limits.maxNotesLength,
+  );
+
+  return (
+    <FieldGroup>
+      <FieldRow label="Notes">
+        <Input
+          aria-label="Notes"
+          placeholder="Type or paste the facts you need to remember."
+          value={notes}
+          onChangeText={text => setEditError(dispatch(setNotes(text)))}
+          multiline
+          style={isShort ? styles.shortInput : styles.input}
+        />
+        <View style={isNarrow ? styles.stackedToolbar : styles.toolbar}>
+          <Text
+            variant="compactLabel"
+            color={lengthError ? 'text' : 'textMuted'}
+          >
+            {formatNumber(characterCount)} /{' '}
+            {formatNumber(limits.maxNotesLength)}
+          </Text>
+          <NotesActions catalog={catalog} onResult={setEditError} />
+        </View>
+        <FieldMessage error={editError ?? lengthError ?? serverError} />
+        {isEmpty && (
+          <TextButton
+            label="Use example notes"
+            color="textMuted"
+            onPress={onUseExample}
+            style={styles.link}
+          />
+        )}
+        {characterCount > limits.maxNotesLength && largerTier && (
+          <TextButton
+            label={`${TIER_LABELS[largerTier]} takes longer notes`}
+            onPress={() => navigation.navigate('Plans')}
+            style={styles.link}
+          />
+        )}
+      </FieldRow>
+    </FieldGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Whole lines, and low enough to stay above the keyboard.
+  input: { height: 173 },
+  shortInput: { height: 128 },
+  toolbar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  stackedToolbar: { alignItems: 'flex-start', paddingTop: SPACING.sm },
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  lastAction: { alignItems: 'flex-end' },
+  spinner: { width: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  link: { alignSelf: 'flex-start' },
+});
