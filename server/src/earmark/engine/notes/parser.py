@@ -1,26 +1,99 @@
-import re
+"""Notes to facts that are true when read alone. See docs/notes.md."""
 
-from earmark.engine.notes.types import (
-    Fact,
-    FactKind,
-    ParsedNotes,
-    Passage,
-    UnusableNotesError,
-    UnusableNotesReason,
-)
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import replace
 
-SENTENCE_PATTERN = re.compile(r"[A-Za-z].*?(?=[.!?]\s|[.!?]?\s*$)", re.MULTILINE)
+from earmark.engine.notes.english.casing import capitalize_initial
+from earmark.engine.notes.english.language import is_other_language
+from earmark.engine.notes.english.lexicon import get_content_lemmas
+from earmark.engine.notes.key_terms import choose_key_term
+from earmark.engine.notes.layout.lines import split_lines
+from earmark.engine.notes.layout.markup import LINK_OR_IMAGE_PATTERN
+from earmark.engine.notes.layout.outline import build_outline
+from earmark.engine.notes.ranking import EmphasisIndex, count_lemmas, rate_importance
+from earmark.engine.notes.sensitivity import is_repeatable_statement, is_sensitive_text
+from earmark.engine.notes.statements.labels import Role
+from earmark.engine.notes.statements.outline_reader import read_outline
+from earmark.engine.notes.statements.statement import Defect, Statement
+from earmark.engine.notes.statements.verbatim import read_verbatim
+from earmark.engine.notes.types import Fact, ParsedNotes, UnusableNotesError, UnusableNotesReason
+
+MIN_TOPIC_COVERAGE = 0.8
+MAX_CAPTION_LENGTH = 40
 
 
 def parse_notes(notes: str) -> ParsedNotes:
-    facts = []
-    for sentence in SENTENCE_PATTERN.finditer(notes):
-        text = " ".join(sentence[0].replace("*", "").split())
-        if len(text.split()) < 3 or re.search(r"https?:|[|\\{\[]", text):
-            continue
-        key_term = max(re.finditer(r"\w+", text), key=lambda word: len(word[0]))
-        passage = Passage((sentence.span(),), ())
-        facts.append(Fact(text, FactKind.STATEMENT, passage, key_term.span(), 1.0, True))
-    if not facts:
+    """Raise UnusableNotesError when `notes` contain nothing to sing."""
+    lines = split_lines(notes)
+    text = "\n".join(line.text for line in lines)
+    if is_other_language(text):
+        raise UnusableNotesError(UnusableNotesReason.NOT_ENGLISH)
+    statements = read_outline(build_outline(lines))
+    if all(statement.defect for statement in statements):
+        if len(text) < MAX_CAPTION_LENGTH and LINK_OR_IMAGE_PATTERN.search(notes):
+            raise UnusableNotesError(UnusableNotesReason.ONLY_LINKS_OR_IMAGES)
+        has_doubtful_passage = any(statement.defect is Defect.DOUBTFUL for statement in statements)
+        statements = [] if has_doubtful_passage else read_verbatim(lines)
+    readable = [statement for statement in statements if not statement.defect]
+    if not readable:
         raise UnusableNotesError(UnusableNotesReason.NO_FACTS)
-    return ParsedNotes(tuple(facts), (), is_sensitive=False)
+    topic = _find_topic(readable)
+    is_sensitive = is_sensitive_text(text)
+    return ParsedNotes(
+        facts=_build_facts(_merge_duplicates(readable), notes, topic, is_sensitive=is_sensitive),
+        unreadable_passages=tuple(
+            statement.passage
+            for statement in statements
+            if statement.defect not in {None, Defect.ASIDE}
+        ),
+        is_sensitive=is_sensitive,
+        topic=topic,
+    )
+
+
+def _find_topic(statements: Sequence[Statement]) -> str | None:
+    """Return the outermost topic heading that covers nearly all of `statements`."""
+    counts = Counter(
+        label.text
+        for statement in statements
+        for label in statement.context.labels
+        if label.role is Role.TOPIC
+    )
+    minimum_count = MIN_TOPIC_COVERAGE * len(statements)
+    topics = [text for text, count in counts.items() if count >= minimum_count]
+    return capitalize_initial(topics[0]) if topics else None
+
+
+def _merge_duplicates(statements: Sequence[Statement]) -> list[Statement]:
+    merged: dict[str, Statement] = {}
+    for statement in statements:
+        first = merged.setdefault(statement.text, statement)
+        if first is not statement:
+            spans = first.source_spans + statement.source_spans
+            merged[statement.text] = replace(first, source_spans=spans)
+    return list(merged.values())
+
+
+def _build_facts(
+    statements: Sequence[Statement], notes: str, topic: str | None, *, is_sensitive: bool
+) -> tuple[Fact, ...]:
+    emphasis_index = EmphasisIndex(notes)
+    lemma_counts = count_lemmas(statements)
+    topic_lemmas = get_content_lemmas(topic or "")
+
+    def build_fact(statement: Statement) -> Fact:
+        emphasized_terms = emphasis_index.get_terms(statement.source_spans)
+        return Fact(
+            text=statement.text,
+            kind=statement.kind,
+            passage=statement.passage,
+            key_term_span=choose_key_term(statement, emphasized_terms, topic_lemmas),
+            importance=rate_importance(
+                statement, lemma_counts, is_emphasized=bool(emphasized_terms)
+            ),
+            is_repeatable=is_repeatable_statement(statement, is_sensitive=is_sensitive),
+            sequence_index=statement.sequence_index,
+        )
+
+    return tuple(map(build_fact, statements))

@@ -10,6 +10,7 @@ from earmark.engine.notes.types import Span
 
 # Substituted for content with no plain-text form, so that its sentence is left out whole.
 UNREADABLE_MARK = "\ufffd"
+MAX_SPAN_GAP_LENGTH = 2  # Emphasis marks and line endings do not split a span.
 
 
 @dataclass(frozen=True)
@@ -36,6 +37,17 @@ class SourceText:
     @property
     def span(self) -> Span:
         return self.character_spans[0][0], self.character_spans[-1][1]
+
+    @property
+    def spans(self) -> tuple[Span, ...]:
+        """The runs of the notes that remain in `text`, without removed links and bullets."""
+        runs: list[Span] = []
+        for start, end in self.character_spans:
+            if runs and start - runs[-1][1] <= MAX_SPAN_GAP_LENGTH:
+                runs[-1] = (runs[-1][0], max(end, runs[-1][1]))
+            else:
+                runs.append((start, end))
+        return tuple(runs)
 
     def append_text(self, suffix: str) -> "SourceText":
         spans = self.character_spans + self.character_spans[-1:] * len(suffix)

@@ -1,0 +1,28 @@
+"""Letter case of text that moves between the start and the middle of a sentence."""
+
+import regex
+
+from earmark.engine.notes.english.lexicon import FUNCTION_WORDS, is_common_word
+
+CAPITALIZED_WORD_PATTERN = regex.compile(r"(?:\p{Lu}\p{Ll}+(?:'\p{Ll}+)?|A(?= \p{L}{2}))\b")
+
+
+def capitalize_initial(text: str) -> str:
+    """Symbols such as "pH", "mRNA", "v" and "sin(x)" keep their case."""
+    is_word = regex.match(r"(?:\p{Ll}{2,}(?=[ ,:'/?-]|$)|a(?= \p{L}{2}))(?! [=×÷+−])", text)
+    first_word = text.split(" ", 1)[0]
+    is_long_word = regex.fullmatch(r"\p{Ll}{4,}", first_word)
+    return text[0].upper() + text[1:] if is_word or is_long_word else text
+
+
+def lowercase_initial(text: str) -> str:
+    """Names keep their capital, including those that start with a common word ("Black Death")."""
+    word = CAPITALIZED_WORD_PATTERN.match(text)
+    if not word or not is_common_word(word[0]):
+        return text
+    is_function_word = word[0] in FUNCTION_WORDS
+    starts_name = regex.match(r"(?: of(?: the)?)?[ -]\p{Lu}\p{Ll}", text[word.end() :])
+    is_element_symbol = len(word[0]) == 2 and not regex.match(r" [\p{L}\d“]", text[word.end() :])
+    if is_element_symbol or (starts_name and not is_function_word):
+        return text
+    return text[0].lower() + text[1:]

@@ -1,0 +1,183 @@
+"""The grammatical shape of a sentence or fragment, and its subject."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import Enum, auto
+
+import regex
+
+from earmark.engine.notes.english.lexicon import (
+    FUNCTION_WORDS,
+    get_lemmas,
+    get_verb_tags,
+    is_plural_noun,
+    is_usually_verb,
+)
+from earmark.engine.notes.english.tokens import AUXILIARIES, Token, tag_text
+from earmark.engine.notes.english.word_lists import WordList
+
+MAX_SUBJECT_TOKEN_COUNT = 7
+SUBORDINATORS = WordList("subordinators")
+PREPOSITIONS = WordList("prepositions")
+INSTRUCTION_VERBS = WordList("instruction_verbs")
+LEADING_ADVERBS = WordList("leading_adverbs")
+RELATION_PATTERN = regex.compile(r"[=≈≠≤≥∝≡⇌]| [<>] |\+.{1,80}→|→.{1,80}\+")
+OPERATOR_PATTERN = regex.compile(r"[+−×÷/^√²³½π∝⇌]| [x-] ")
+QUOTATION_PATTERN = regex.compile(r"“[^“”]+”")
+
+
+class Shape(Enum):
+    CLAUSE = auto()  # Enzymes speed up reactions
+    PREDICATE = auto()  # speeds up reactions; made of protein
+    INSTRUCTION = auto()  # add iodine
+    ADJECTIVE = auto()  # specific to one reaction
+    NOUN_PHRASE = auto()  # a protein that speeds up reactions
+    ADVERBIAL = auto()  # in the liver; when it is heated
+    EQUATION = auto()
+    QUOTATION = auto()
+    QUESTION = auto()
+
+
+@dataclass(frozen=True)
+class Phrase:
+    text: str
+    shape: Shape
+    tokens: tuple[Token, ...]
+    subject: str = ""
+    verb: Token | None = None
+
+    @property
+    def complement(self) -> str:
+        return self.text[self.verb.end :].strip() if self.verb else ""
+
+
+def analyze_phrase(text: str) -> Phrase:
+    all_tokens = tuple(tag_text(text))
+    tokens = [token for token in all_tokens if not token.is_enclosed or token.text == "“"]
+    verb_index = _find_main_verb_index(tokens)
+    if text.endswith("?"):
+        return Phrase(text, Shape.QUESTION, all_tokens)
+    if _is_equation(text, has_verb=verb_index is not None):
+        return Phrase(text, Shape.EQUATION, all_tokens)
+    if verb := _find_leading_verb(tokens, verb_index):
+        is_instruction = verb.text in INSTRUCTION_VERBS
+        shape = Shape.INSTRUCTION if is_instruction else Shape.PREDICATE
+        return Phrase(text, shape, all_tokens, verb=verb)
+    if verb_index is not None:
+        subject = _extract_subject(text, tokens[:verb_index])
+        return Phrase(text, Shape.CLAUSE, all_tokens, subject, tokens[verb_index])
+    return Phrase(text, _classify_verbless(text, tokens), all_tokens)
+
+
+def get_head_noun(noun_phrase: str) -> str:
+    words = regex.sub(r" ?\([^()]*\)", "", noun_phrase).split()
+    end = next((index for index, word in enumerate(words) if index and word in PREPOSITIONS), None)
+    return words[:end][-1] if words else ""
+
+
+def is_plural_phrase(noun_phrase: str) -> bool:
+    head_noun = get_head_noun(noun_phrase)
+    return " and " in noun_phrase.partition(head_noun or " ")[0] or is_plural_noun(head_noun)
+
+
+def _is_equation(text: str, *, has_verb: bool) -> bool:
+    if not RELATION_PATTERN.search(regex.sub(r"\([^()]*\)", "", text)):
+        return False
+    if len(regex.findall(r"\p{Ll}{4,}", text)) == 0:
+        return True
+    return not has_verb and bool(OPERATOR_PATTERN.search(text) or regex.search(r"= \W?\d", text))
+
+
+def _find_main_verb_index(tokens: Sequence[Token]) -> int | None:
+    """Each subordinating word claims the next finite verb; the first unclaimed verb is main."""
+    open_clause_count = 0
+    for index, token in enumerate(tokens):
+        if token.text in SUBORDINATORS and token.tag != "DT":
+            open_clause_count += 1
+        elif token.text in {",", ":", "–"} and tokens[0].text in SUBORDINATORS:
+            open_clause_count = 0
+        elif token.tag == "VBN" and index > 0 and tokens[index - 1].text in SUBORDINATORS:
+            open_clause_count = max(0, open_clause_count - 1)
+        elif token.is_finite_verb and index > 0 and not _continues_verb(tokens[index - 1]):
+            if open_clause_count == 0:
+                return index
+            open_clause_count -= 1
+    return None
+
+
+def _continues_verb(previous_token: Token) -> bool:
+    return previous_token.tag in {"CC", "TO"} or previous_token.text in AUXILIARIES
+
+
+def _find_leading_verb(tokens: Sequence[Token], main_verb_index: int | None) -> Token | None:
+    """Return the verb of a phrase that has no subject."""
+    index = next((i for i, token in enumerate(tokens) if token.text not in LEADING_ADVERBS), None)
+    if index is None:
+        return None
+    token = tokens[index]
+    next_token = tokens[index + 1] if index + 1 < len(tokens) else None
+    if token.text in AUXILIARIES:
+        return (
+            token if next_token and not (token.text == "May" and next_token.tag == "CD") else None
+        )
+    verb_tags = get_verb_tags(token.text) - {"VBG"}
+    if not verb_tags or token.text in FUNCTION_WORDS:
+        return None
+    is_only_verb = set(get_lemmas(token.text)) == {"VERB"}
+    if next_token is None:
+        return token if is_only_verb else None
+    if next_token.tag in {"DT", "PRP$", "PRP"} and (
+        is_usually_verb(token.text) or not main_verb_index
+    ):
+        return token
+    if main_verb_index is not None and main_verb_index > index:
+        return token if "VBZ" in verb_tags and is_only_verb else None
+    if next_token.text in {",", ":", "–", "=", "→", "+"}:
+        return None
+    if next_token.text == "of":
+        return token if is_only_verb or verb_tags >= {"VBN"} and "VB" not in verb_tags else None
+    is_verb = is_only_verb or is_usually_verb(token.text) or token.tag.startswith("VB")
+    return token if is_verb else None
+
+
+def _extract_subject(text: str, tokens: Sequence[Token]) -> str:
+    """Return the noun phrase before the main verb, or "" when it cannot be reused elsewhere."""
+    comma_indexes = [index for index, token in enumerate(tokens) if token.text == ","]
+    if comma_indexes and not tokens[0].is_noun and tokens[0].tag not in {"DT", "JJ"}:
+        tokens = tokens[comma_indexes[-1] + 1 :]
+    elif len(tokens) > 2 and tokens[0].tag == "IN" and tokens[1].tag == "CD":
+        tokens = tokens[2:]
+    while tokens and (tokens[-1].tag == "RB" or tokens[-1].text in {"both", "all"}):
+        tokens = tokens[:-1]
+    if not 0 < len(tokens) <= MAX_SUBJECT_TOKEN_COUNT or tokens[0].text in PREPOSITIONS:
+        return ""
+    is_noun_phrase = any(token.is_noun or token.tag == "VBG" for token in tokens) and all(
+        regex.match(r"NN|JJ|DT|CD|IN|CC|POS|VB[GN]", token.tag)
+        and token.text not in SUBORDINATORS
+        and token.text.lower() not in {"no", "this", "these", "neither"}
+        for token in tokens
+    )
+    return text[tokens[0].start : tokens[-1].end] if is_noun_phrase else ""
+
+
+def _classify_verbless(text: str, tokens: Sequence[Token]) -> Shape:
+    if QUOTATION_PATTERN.match(text):
+        return Shape.QUOTATION
+    if not tokens or tokens[0].text in PREPOSITIONS or tokens[0].text in SUBORDINATORS:
+        return Shape.ADVERBIAL
+    head_words = []
+    for token in tokens:
+        if token.text in PREPOSITIONS or token.text in SUBORDINATORS:
+            break
+        if token.tag not in {"CC", ","} and token.text not in LEADING_ADVERBS:
+            head_words.append(token)
+    is_adjective = head_words and all(_is_adjective(token) for token in head_words)
+    return Shape.ADJECTIVE if is_adjective else Shape.NOUN_PHRASE
+
+
+def _is_adjective(token: Token) -> bool:
+    word_classes = get_lemmas(token.text)
+    is_tagged_adjective = token.tag.startswith(("JJ", "RB"))
+    return ("ADJ" in word_classes and "NOUN" not in word_classes) or (
+        is_tagged_adjective and not word_classes.keys().isdisjoint({"ADJ", "ADV"})
+    )

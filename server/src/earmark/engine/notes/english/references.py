@@ -1,0 +1,138 @@
+"""Pronouns and demonstratives whose referent is outside their own sentence."""
+
+from collections.abc import Sequence
+
+import regex
+
+from earmark.engine.notes.english.casing import lowercase_initial
+from earmark.engine.notes.english.lexicon import get_content_lemmas, is_common_word, is_plural_noun
+from earmark.engine.notes.english.phrases import Phrase, get_head_noun, is_plural_phrase
+from earmark.engine.notes.english.tokens import Token
+from earmark.engine.notes.english.word_lists import WordList
+
+SINGULAR_PRONOUNS = {"it", "its"}
+PLURAL_PRONOUNS = {"they", "them", "their"}
+MALE_PRONOUNS = {"he", "him", "his"}
+FEMALE_PRONOUNS = {"she", "her"}
+PERSON_PRONOUNS = MALE_PRONOUNS | FEMALE_PRONOUNS
+PRONOUNS = SINGULAR_PRONOUNS | PLURAL_PRONOUNS | PERSON_PRONOUNS
+DEMONSTRATIVES = {"this", "these"}
+CONTRACTIONS = {"'s": " is", "'re": " are", "'ve": " have", "'ll": " will"}
+
+ANAPHORS = WordList("anaphors")
+MALE_TITLES = WordList("male_titles")
+FEMALE_TITLES = WordList("female_titles")
+PERSON_NOUNS = WordList("person_nouns")
+EXPLETIVE_IT_PATTERN = regex.compile(
+    r"(?i)it(?:'s| is| was| can be| becomes| would be)? (?:\w+ly |not |very |still |more |also )*"
+    r"(?:(?:(?:im)?possible|(?:il)?legal|important|necessary|essential|easy|easier|hard|harder"
+    r"|difficult|wrong|better|best|(?:un)?likely|a sin|a myth|clear|true|false) (?:to|that|for)"
+    r"|(?:thought|believed|said|estimated|known|mentioned|argued) that|(?:only|until) .{1,40} that)"
+    r"|it (?:takes|took) .{1,40} (?:to|for)\b|it (?:rains|snows|seems that)"
+)
+
+
+def find_dangling_reference(phrase: Phrase) -> Token | None:
+    tokens = [token for token in phrase.tokens if not token.is_enclosed]
+    if (
+        tokens
+        and ANAPHORS.starts_text(phrase.text)
+        and not regex.match(r"\S+ \S+ of ", phrase.text)
+    ):
+        return tokens[0]
+    for index, token in enumerate(tokens):
+        word = token.text.lower()
+        earlier_tokens = [other for other in phrase.tokens if other.end <= token.start]
+        if word in PRONOUNS and token.text != "IT":
+            is_expletive = EXPLETIVE_IT_PATTERN.match(phrase.text, token.start)
+            if not is_expletive and not _has_local_referent(token, earlier_tokens, phrase):
+                return token
+        elif word in DEMONSTRATIVES or (index == 0 and word == "that"):
+            has_earlier_clause = any(
+                other.text in ",;:–”" or other.tag == "CC" for other in earlier_tokens
+            )
+            if not (has_earlier_clause and len(earlier_tokens) > 3):
+                return token
+    return None
+
+
+def _has_local_referent(pronoun: Token, earlier_tokens: Sequence[Token], phrase: Phrase) -> bool:
+    # The pronoun may also precede its referent: "When he returns, Macbeth ...".
+    if can_refer_to(pronoun, phrase.subject) or find_candidate_referents(pronoun, earlier_tokens):
+        return True
+    follows_clause = bool(phrase.verb and phrase.verb.start < pronoun.start)
+    return follows_clause and pronoun.text.lower() not in PERSON_PRONOUNS
+
+
+def find_candidate_referents(pronoun: Token, tokens: Sequence[Token]) -> list[Token]:
+    word = pronoun.text.lower()
+    nouns = [token for token in tokens if token.is_noun or token.tag == "VBG"]
+    if word in PERSON_PRONOUNS:
+        return [noun for noun in nouns if noun.is_name or noun.text in PERSON_NOUNS]
+    if word in PLURAL_PRONOUNS and len(nouns) > 1 and any(token.tag == "CC" for token in tokens):
+        return nouns
+    return [noun for noun in nouns if is_plural_noun(noun.text) == (word in PLURAL_PRONOUNS)]
+
+
+def can_refer_to(pronoun: Token, noun_phrase: str) -> bool:
+    word = pronoun.text.lower()
+    if not noun_phrase or word not in PRONOUNS:
+        return False
+    if is_plural_phrase(noun_phrase) and not (word in PERSON_PRONOUNS and is_name(noun_phrase)):
+        return word in PLURAL_PRONOUNS
+    if MALE_TITLES.starts_text(noun_phrase):
+        return word in MALE_PRONOUNS
+    if FEMALE_TITLES.starts_text(noun_phrase):
+        return word in FEMALE_PRONOUNS
+    if word in PERSON_PRONOUNS:
+        return is_name(noun_phrase) or get_head_noun(noun_phrase) in PERSON_NOUNS
+    return word in SINGULAR_PRONOUNS
+
+
+def has_personal_title(noun_phrase: str) -> bool:
+    return MALE_TITLES.starts_text(noun_phrase) or FEMALE_TITLES.starts_text(noun_phrase)
+
+
+def is_name(noun_phrase: str) -> bool:
+    words = noun_phrase.split()
+    is_capitalized = all(word[0].isupper() and word != "The" for word in words)
+    return bool(words) and is_capitalized and not is_common_word(words[-1])
+
+
+def replace_pronoun(phrase: Phrase, pronoun: Token, referent: str) -> str | None:
+    """Return None for an object pronoun, which seldom refers to the subject under discussion."""
+    before, after = phrase.text[: pronoun.start], phrase.text[pronoun.end :]
+    next_tokens = [token for token in phrase.tokens if token.start >= pronoun.end][:2]
+    word = pronoun.text.lower()
+    if word in {"its", "their", "his", "her"} and pronoun.start == 0:
+        if regex.match(r" (?:an?|the|not|in|\w+ed (?:by|in|of|to))\b", after):
+            return None
+        return referent + ("'" if referent.endswith("s") else "'s") + after
+    is_subject = any(token.tag.startswith(("VB", "MD")) for token in next_tokens) or not before
+    if word not in {"it", "they", "he", "she"} or not is_subject:
+        return None
+    if contraction := regex.match(r"'\w+", after):
+        verb_count = sum(token.is_finite_verb for token in phrase.tokens[:6])
+        if contraction[0] not in CONTRACTIONS or (not before and verb_count > 1):
+            return None
+        is_perfect = regex.match(r"'s (?:been|got)\b", after)
+        after = (" has" if is_perfect else CONTRACTIONS[contraction[0]]) + after[
+            contraction.end() :
+        ]
+    return before + (lowercase_initial(referent) if before else referent) + after
+
+
+def replace_demonstrative(phrase: Phrase, demonstrative: Token, referent: str) -> str | None:
+    """Replace "this plan" with a `referent` that has the same head noun, "the Marshall Plan"."""
+    noun = regex.match(r" (\p{L}+)", phrase.text[demonstrative.end :])
+    if not noun or not referent or demonstrative.text.lower() not in DEMONSTRATIVES:
+        return None
+    head_lemmas = get_content_lemmas(get_head_noun(referent))
+    is_specific = len(get_content_lemmas(referent)) > 1
+    if not head_lemmas or head_lemmas != get_content_lemmas(noun[1]) or not is_specific:
+        return None
+    before, after = (
+        phrase.text[: demonstrative.start],
+        phrase.text[demonstrative.end + noun.end() :],
+    )
+    return before + (lowercase_initial(referent) if before else referent) + after

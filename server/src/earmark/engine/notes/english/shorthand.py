@@ -1,0 +1,129 @@
+"""Student shorthand and keyboard symbols in their display form."""
+
+import csv
+from functools import cache
+from pathlib import Path
+
+import regex
+
+from earmark.engine.notes.english.lexicon import FUNCTION_WORDS, is_common_word
+from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.layout.latex import format_script
+
+SHORTHAND_PATH = Path(__file__).with_name("shorthand.tsv")
+MIN_SHOUTED_WORD_LENGTH = 6  # Shorter words in capitals are often acronyms or mnemonics.
+MIN_SHOUTED_WORD_COUNT = 4
+OPPOSITE_ENDS = WordList("opposite_ends")
+INTERJECTIONS = WordList("interjections")
+STRESSED_WORDS = WordList("auxiliaries", "leading_adverbs")
+
+SYMBOL_REPLACEMENTS = tuple(
+    (regex.compile(pattern), replacement)
+    for pattern, replacement in (
+        (r" ?(?:<=+>|⇄|⇋) ?", " ⇌ "),
+        (r" ?<-+> ?", " ↔ "),
+        (r" ?(?:[-–—−=]{1,4}>|[→⇒⟹]) ?", " → "),
+        (r"<=", "≤"),
+        (r">=", "≥"),
+        (r" != |=/=", " ≠ "),
+        (r"\+/-", "±"),
+        (r"\bsqrt ?(?=\()", "√"),
+        (r"(?<=[\w)]) ?\*\* ?(?=\d)", "^"),
+        (r"(?<=[\w)²³])(?: \* |\*)(?=[\w(])", " × "),
+        (r"(?<=[^\s=]) ?([=≠≈]) ?(?=[^\s=])", r" \1 "),
+        (r"~ ?(?=[\d£$€])", "about "),
+        (r'(?<![^\s(\[:–—-])"(?=\S)', "“"),
+        (r'"', "”"),
+        (r"(?<![^\s(:])['‘]([^\s'‘’](?:[^'‘’]|(?<=\w)'(?=\w)){2,300})['’](?!\w)", r"“\1”"),
+        (r"\[([^\[\]]*)\]", r"(\1)"),
+        (r"(?<=\p{Ll}{4})\(s\)", "s"),
+        (r"(?i)\bconc\.?(?= (?:\w+ic )?(?:acid|solution|HCl|H[2₂]SO[4₄]))", "concentrated"),
+        (r"(?<=\b(?:more|less|most|very|is|are) )conc\b", "concentrated"),
+        (r"(?<=\b(?:is|are|was|were) )v\.?(?= \p{Ll}{3})", "very"),
+        (r"(?<=^|[,:=→] |\b(?:and|so|with|to|causes?|means) )↑+ ?(?=\p{L})", "higher "),
+        (r"(?<=^|[,:=→] |\b(?:and|so|with|to|causes?|means) )↓+ ?(?=\p{L})", "lower "),
+        (r" ?↑+", " up"),
+        (r" ?↓+", " down"),
+        (r"\( ?\)|(?<=\() | (?=[),.;](?:\s|$))|(?<=[!?])[!?]+", ""),
+    )
+)
+CARET_PATTERN = regex.compile(
+    r"\^(?:\{([^{}]{1,20})\}|\(([-−]?\d+)\)|(\d*[+-](?![\w(])|[-−]?\d++(?!\.\d)))"
+)
+NUMBER_RANGE_PATTERN = regex.compile(r"(?<=\d) [-–] (?=\d)")
+ARROW_BETWEEN_WORDS_PATTERN = regex.compile(r"(\bfrom (?:\S+ ){0,3})?\b(\w+) → (?=(\w+))")
+
+
+def expand_shorthand(text: str) -> str:
+    """Words inside quotation marks are left as written."""
+    for pattern, replacement in SYMBOL_REPLACEMENTS:
+        text = pattern.sub(replacement, text)
+    text = CARET_PATTERN.sub(lambda match: format_script("^", match[match.lastindex or 0]), text)
+    text = ARROW_BETWEEN_WORDS_PATTERN.sub(_expand_direction_arrow, text)
+    parts = regex.split(r"(“[^“”]*”)", text)
+    parts[::2] = [_expand_words(part) for part in parts[::2]]
+    return " ".join("".join(parts).split())
+
+
+@cache
+def load_shorthand() -> dict[str, str]:
+    with SHORTHAND_PATH.open(encoding="utf-8") as file:
+        return {row["shorthand"]: row["expansion"] for row in csv.DictReader(file, delimiter="\t")}
+
+
+@cache
+def _build_shorthand_pattern() -> regex.Pattern[str]:
+    return regex.compile(
+        r"(?i)(?<![^\s(])(\L<shorthand>)(?:(?<=/)(?=\p{L}{3})|\.?(?![^\s,:;)]))",
+        shorthand=list(load_shorthand()),
+    )
+
+
+def _expand_words(text: str) -> str:
+    text = _build_shorthand_pattern().sub(_expand_word, _lower_shouted_words(text))
+    text = regex.sub(r"(?<=[\w)]) (for example|also known as)\b", r", \1", text)
+    return INTERJECTIONS.pattern.sub("", text)
+
+
+def _expand_word(match: regex.Match[str]) -> str:
+    word = match[1]
+    before, after = match.string[: match.start()], match.string[match.end() :]
+    is_variable = len(word) <= 3 and (
+        regex.search(r"(?r)[+−×/-] $", before)
+        and "=" in match.string
+        or regex.match(" [=+−×]", after)
+    )
+    is_era = word.lower() == "bc" and regex.search(r"(?r)\b(?:\d{1,3}|\d+00|century) $", before)
+    if is_variable or is_era or (word.isupper() and word.isalpha()):
+        return match[0].upper() if is_era else match[0]
+    expansion = load_shorthand().get(word.lower(), word)
+    if expansion == "that is" and regex.search(r"(?r)\w $", before):
+        expansion = "– that is,"
+    return (expansion.capitalize() if word[0].isupper() else expansion) + " " * word.endswith("/")
+
+
+def _expand_direction_arrow(match: regex.Match[str]) -> str:
+    is_direction = match[1] or (match[2] in OPPOSITE_ENDS and match[3] in OPPOSITE_ENDS)
+    return match[0].replace("→", "to") if is_direction and " to " not in match[0] else match[0]
+
+
+def _lower_shouted_words(text: str) -> str:
+    """Capitals for emphasis would be sung letter by letter."""
+    is_all_shouted = (
+        text.isupper()
+        and "=" not in text
+        and (len(text.split()) >= MIN_SHOUTED_WORD_COUNT or regex.search(r"\p{Lu}{6}", text))
+    )
+    is_logic = regex.search(
+        r"(?i)\b(?:gates?|boolean|logic\w*|operators?|SQL|(?-i:AND|OR))\b", text
+    )
+
+    def lower_word(match: regex.Match[str]) -> str:
+        word = match[0]
+        is_long = len(word) >= MIN_SHOUTED_WORD_LENGTH
+        if is_all_shouted and word != "US" and (len(word) > 2 or word in FUNCTION_WORDS):
+            return word.lower() if is_common_word(word) else word.title() if is_long else word
+        is_stressed = word in STRESSED_WORDS or (is_long and is_common_word(word))
+        return word.lower() if is_stressed and not is_logic else word
+
+    return regex.sub(r"\b\p{Lu}{2,}(?:'[ST])?\b", lower_word, text)

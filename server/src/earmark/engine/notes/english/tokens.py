@@ -1,0 +1,106 @@
+"""Tagged tokens. The tagger was trained on full sentences, so the dictionary corrects it."""
+
+from dataclasses import dataclass
+
+import regex
+
+from earmark.engine.notes.english.casing import lowercase_initial
+from earmark.engine.notes.english.lexicon import (
+    FUNCTION_WORDS,
+    get_lemmas,
+    get_verb_tags,
+    is_common_word,
+    is_plural_noun,
+    is_usually_verb,
+)
+from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.tagger import tag_words
+
+FINITE_VERB_TAGS = frozenset({"VBZ", "VBP", "VBD", "MD"})
+AUXILIARIES = WordList("auxiliaries")
+TOKEN_PATTERN = regex.compile(
+    r"(?i)\p{L}+n't|(?<=\w)'(?:s|re|ve|ll|d|m)\b|[\p{L}\p{N}]+(?:(?:[-/_]|[.,](?=\d))[\p{L}\p{N}]+)*|\S"
+)
+
+
+@dataclass(frozen=True)
+class Token:
+    text: str
+    tag: str
+    start: int
+    end: int
+    is_enclosed: bool  # Inside brackets or quotation marks.
+
+    @property
+    def is_noun(self) -> bool:
+        return self.tag.startswith("NN")
+
+    @property
+    def is_name(self) -> bool:
+        return self.tag.startswith("NNP")
+
+    @property
+    def is_finite_verb(self) -> bool:
+        return self.tag in FINITE_VERB_TAGS
+
+
+def tag_text(text: str) -> list[Token]:
+    matches = list(TOKEN_PATTERN.finditer(lowercase_initial(text)))
+    words = [match[0] for match in matches]
+    tags = tag_words([regex.sub("[“”]", '"', word) for word in words])
+    tokens: list[Token] = []
+    depth = 0
+    for index, match in enumerate(matches):
+        tags[index] = _correct_tag(words, tags, index)
+        depth += match[0] in "([“"
+        start, end = match.span()
+        tokens.append(Token(text[start:end], tags[index], start, end, is_enclosed=depth > 0))
+        depth = max(0, depth - (match[0] in ")]”"))
+    return tokens
+
+
+def _correct_tag(words: list[str], tags: list[str], index: int) -> str:
+    word, tag = words[index], tags[index]
+    if not regex.search(r"\p{L}", word):
+        return "CD" if word[0].isnumeric() else "SYM" if tag[0] in "NVJR" else tag
+    if word.islower() and word in AUXILIARIES:
+        is_infinitive = index > 0 and tags[index - 1] in {"TO", "MD", "DT", "POS", "JJ"}
+        return tag if tag in FINITE_VERB_TAGS or is_infinitive else "MD"
+    if word in FUNCTION_WORDS or word.startswith("'"):
+        return tag
+    if not word.islower():
+        return "NNP" if word.istitle() and (index > 0 or not is_common_word(word)) else tag
+    if _is_mistagged_verb(words, tags, index):
+        return "VBZ" if word.endswith("s") and "VBZ" in get_verb_tags(word) else "VBP"
+    word_classes = get_lemmas(word)
+    is_false_verb = tag.startswith("VB") and word_classes and "VERB" not in word_classes
+    if is_false_verb or tag.startswith("NNP") or set(word_classes) == {"NOUN"}:
+        return "JJ" if "ADJ" in word_classes else "NNS" if is_plural_noun(word) else "NN"
+    return _correct_past_tag(words, tags, index)
+
+
+def _is_mistagged_verb(words: list[str], tags: list[str], index: int) -> bool:
+    """Detect a present-tense verb that agrees with the noun before it: "water moves from"."""
+    word = words[index]
+    subject_index = index - 2 if index > 1 and tags[index - 1] == "RB" else index - 1
+    if index == 0 or not tags[subject_index].startswith("NN"):
+        return False
+    if ("VB" if is_plural_noun(words[subject_index]) else "VBZ") not in get_verb_tags(word):
+        return False
+    if set(get_lemmas(word)) == {"VERB"}:
+        return True
+    next_word = words[index + 1] if index + 1 < len(words) else ""
+    if next_word == "of" or not FINITE_VERB_TAGS.isdisjoint(tags[max(0, index - 8) : index + 8]):
+        return False
+    return is_usually_verb(word) or next_word in {"the", "a", "an"}
+
+
+def _correct_past_tag(words: list[str], tags: list[str], index: int) -> str:
+    """Tell a past tense ("Hitler invaded Poland") from a participle ("energy stored in")."""
+    verb_tags = get_verb_tags(words[index])
+    if index == 0 or "VBD" not in verb_tags or not tags[index - 1].startswith("NN"):
+        return tags[index]
+    next_tag = tags[index + 1] if index + 1 < len(tags) else ""
+    if "VB" not in verb_tags and (verb_tags == {"VBD"} or next_tag in {"DT", "NNP", "PRP$"}):
+        return tags[index] if words[index] in {"called", "named"} else "VBD"
+    return "VBN" if words[index + 1 : index + 2] == ["by"] and "VBN" in verb_tags else tags[index]

@@ -1,0 +1,123 @@
+"""Physical lines, with their indentation, bullet and heading level separated from their text."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from enum import Enum, auto
+
+import regex
+
+from earmark.engine.notes.layout.characters import normalize_characters
+from earmark.engine.notes.layout.markup import remove_document_markup, remove_line_markup
+from earmark.engine.notes.layout.source_text import SourceText
+
+TAB_WIDTH = 4
+BOLD_HEADING_LEVEL = 8
+
+
+class MarkerStyle(Enum):
+    NONE = auto()
+    BULLET = auto()
+    SECOND_BULLET = auto()
+    THIRD_BULLET = auto()
+    NUMBER = auto()
+    ROMAN = auto()
+    LETTER = auto()
+    ARROW = auto()
+
+
+@dataclass(frozen=True)
+class Table:
+    header: tuple[SourceText, ...]  # Empty when the first row is data.
+    rows: tuple[tuple[SourceText, ...], ...]
+
+
+@dataclass(frozen=True)
+class Line:
+    content: SourceText
+    indent: int = 0
+    marker: str = ""
+    marker_style: MarkerStyle = MarkerStyle.NONE
+    heading_level: int | None = None
+    follows_blank_line: bool = False
+    is_verse: bool = False
+    table: Table | None = None
+
+    @property
+    def text(self) -> str:
+        return self.content.text
+
+    @property
+    def is_plain(self) -> bool:
+        return not (self.marker or self.heading_level or self.table or self.is_verse)
+
+
+# Word pastes its three bullet levels as Symbol, Courier and Wingdings characters, unindented.
+MARKER_PATTERN = regex.compile(
+    r"(?:(?P<SECOND_BULLET>o(?=\s+[^\s=+])|[◦○])|(?P<THIRD_BULLET>[▪■\uf0a7]|§(?=\s+\D))"
+    r"|(?P<ARROW>→|[-=]{1,2}>|[⇒↳])"
+    r"|(?P<BULLET>[-*+–—\\](?=\s|$)|-(?!ve\b)(?=\p{L}{3}|\p{L}{1,2} +\p{L}{2}|[\"“])"
+    r"|[•·●‣⁃∙►▸➢➤❖◆◇□☐\p{Co}]|\p{Extended_Pictographic}+)"
+    r"|(?P<NUMBER>\(?\d{1,2}[.)](?=\s|$|\p{L}{2})|\d{1,2}(?:\.\d{1,2}){2,3}\.?(?=\s|$)"
+    r"|\d(?= +(?:The|An?|\|) ))"
+    r"|(?P<ROMAN>\(?(?:i{1,3}|iv|vi{1,3})[.)](?=\s))"
+    r"|(?P<LETTER>\(?[a-hA-H]\)(?=\s)|[a-h]\.(?=\s+\D)|[A-D]\.(?=\s+\p{Lu}\p{Ll})))"
+    r"\s*(?:\[[ xX]\]\s*)?"
+)
+INDENT_PATTERN = regex.compile(r"(?P<indent>[ \t]*)(?:>(?![ \t]*[\d=])[ \t]*)*")
+HEADING_PATTERN = regex.compile(r"(?P<hashes>#{1,6})(?![\d#])\s*")
+BOLD_LINE_PATTERN = regex.compile(r"(\*\*|__)[^*_.=]{1,60}\1:?")
+RULE_PATTERN = regex.compile(r"(?:[-=_*~—] *){3,}+|(?:```|~~~).*")
+PAGE_FURNITURE_PATTERN = regex.compile(
+    r"(?i)(?:page|pg|p|slide)\.? ?\d+(?: ?(?:of|/) ?\d+)?|[-–] ?\d{1,3} ?[-–]|\d+ \| page"
+    r"|(?:mon|tues|wednes|thurs|fri|satur|sun)day,? (?:\d+\w* \p{L}+|\p{L}+ \d+\w*)(?:,? 20\d\d)?"
+    r"(?: at)?(?: \d\d?:\d\d(?: ?[ap]m)?)?|\d\d?:\d\d(?: ?[ap]m)?|\d\d?[/.]\d\d?[/.](?:20)?[23]\d"
+    r"|(?:©|copyright (?:©|\d)).*|(?-i:(?:#[a-z][\w/:-]* ?)++)|sent from my \w+|sep=."
+    r"|(?:tags|teacher|created|last edited|aliases):.*"
+)
+SPACE_RUN_PATTERN = regex.compile(r" {2,}")
+
+
+def split_lines(notes: str) -> list[Line]:
+    """Return the lines of `notes` that have content. Tabs inside a line are kept for tables."""
+    source = remove_document_markup(normalize_characters(SourceText.from_notes(notes)))
+    lines: list[Line] = []
+    follows_blank_line = False
+    for raw_line in source.split_at(regex.compile(r"\n")):
+        text = " ".join(raw_line.text.split())
+        if PAGE_FURNITURE_PATTERN.fullmatch(text):
+            continue
+        line = None if RULE_PATTERN.fullmatch(text) else _parse_line(raw_line)
+        if line:
+            lines.append(replace(line, follows_blank_line=follows_blank_line and bool(lines)))
+        follows_blank_line = line is None
+    is_double_spaced = all(line.follows_blank_line for line in lines[1:])
+    if is_double_spaced:
+        return [replace(line, follows_blank_line=False) for line in lines]
+    return lines
+
+
+def split_paragraphs(lines: Sequence[Line]) -> list[list[Line]]:
+    paragraphs: list[list[Line]] = []
+    for line in lines:
+        if line.follows_blank_line or not paragraphs:
+            paragraphs.append([])
+        paragraphs[-1].append(line)
+    return paragraphs
+
+
+def _parse_line(raw_line: SourceText) -> Line | None:
+    prefix = INDENT_PATTERN.match(raw_line.text)
+    assert prefix is not None  # Every part of the pattern is optional.
+    content = raw_line[prefix.end() :].strip_characters()
+    line = Line(content, indent=len(prefix["indent"].expandtabs(TAB_WIDTH)))
+    if marker := MARKER_PATTERN.match(content.text):
+        style_name = str(marker.lastgroup)
+        line = replace(line, marker=marker[style_name], marker_style=MarkerStyle[style_name])
+        content = content[marker.end() :]
+    if heading := HEADING_PATTERN.match(content.text):
+        line = replace(line, heading_level=len(heading["hashes"]))
+        content = content[heading.end() :].replace_matches(regex.compile(r" #+$"), "")
+    elif not line.marker and BOLD_LINE_PATTERN.fullmatch(content.text):
+        line = replace(line, heading_level=BOLD_HEADING_LEVEL)
+    content = remove_line_markup(content).replace_matches(SPACE_RUN_PATTERN, " ").strip_characters()
+    return replace(line, content=content) if content else None

@@ -1,0 +1,105 @@
+"""The notes as a tree of headings, list items, paragraphs and tables."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+
+import regex
+
+from earmark.engine.notes.layout.headings import InferredLevel, infer_headings, is_title_like
+from earmark.engine.notes.layout.lines import Line, MarkerStyle
+from earmark.engine.notes.layout.tables import group_tables
+from earmark.engine.notes.layout.wrapping import join_wrapped_lines
+
+MAX_DEPTH = 12
+INDENT_TOLERANCE = 1  # A stray leading space does not nest a line.
+ANSWER_PATTERN = regex.compile(r"(?i)(?:a|ans|answer)\d*[:.] ")
+NESTED_BULLET_STYLES = {MarkerStyle.SECOND_BULLET, MarkerStyle.THIRD_BULLET, MarkerStyle.ARROW}
+
+
+@dataclass(frozen=True)
+class Block:
+    line: Line
+    children: list["Block"] = field(default_factory=list)
+
+
+def build_outline(lines: Sequence[Line]) -> list[Block]:
+    roots: list[Block] = []
+    ancestors: list[Block] = []
+    for line in infer_headings(join_wrapped_lines(group_tables(lines))):
+        while ancestors and (len(ancestors) >= MAX_DEPTH or not _can_contain(ancestors, line)):
+            ancestors.pop()
+        block = Block(line)
+        (ancestors[-1].children if ancestors else roots).append(block)
+        ancestors.append(block)
+    return roots
+
+
+def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
+    """Return whether the last of `ancestors` is the parent of `line`."""
+    parent = ancestors[-1].line
+    if parent.table or parent.is_verse:
+        return False
+    if _is_marked_heading(line) or _is_marked_heading(parent):
+        return not parent.marker and _outranks(parent, line)
+    if line.indent > parent.indent + INDENT_TOLERANCE:
+        return True
+    if line.indent < parent.indent - INDENT_TOLERANCE and (parent.marker or len(ancestors) > 1):
+        return False
+    if parent.marker:
+        return _can_item_contain(ancestors, line)
+    if line.marker or line.table:
+        return True
+    return _outranks(parent, line) and (bool(line.heading_level) or _is_open(ancestors[-1], line))
+
+
+def _is_marked_heading(line: Line) -> bool:
+    is_inferred = isinstance(line.heading_level, InferredLevel)
+    return line.heading_level is not None and not is_inferred and not line.marker
+
+
+def _outranks(parent: Line, line: Line) -> bool:
+    if parent.heading_level is None:
+        return False
+    return (
+        bool(line.marker) or line.heading_level is None or parent.heading_level < line.heading_level
+    )
+
+
+def _can_item_contain(ancestors: Sequence[Block], line: Line) -> bool:
+    """At equal indentation, a new marker style starts a sub-list and an open one resumes."""
+    parent = ancestors[-1].line
+    if ANSWER_PATTERN.match(line.text):
+        return parent.text.endswith("?")
+    if not line.marker:
+        is_numbered_title = parent.marker_style is MarkerStyle.NUMBER and is_title_like(parent.text)
+        is_heading = parent.heading_level or is_numbered_title or parent.text.endswith((":", "?"))
+        starts_section = (line.heading_level or InferredLevel.LEAD_IN) < InferredLevel.LEAD_IN
+        return bool(is_heading) and not starts_section and not line.follows_blank_line
+    if parent.marker_style in NESTED_BULLET_STYLES and line.marker_style is MarkerStyle.BULLET:
+        return False
+    return line.marker_style not in {
+        ancestor.line.marker_style
+        for ancestor in ancestors
+        if abs(ancestor.line.indent - line.indent) <= INDENT_TOLERANCE
+    }
+
+
+def _is_open(heading: Block, line: Line) -> bool:
+    """An unmarked heading's section ends where the layout of its first item ends."""
+    if not heading.children or heading.line.heading_level == InferredLevel.TITLE:
+        return True
+    first_line = heading.children[0].line
+    if not first_line.heading_level and not first_line.is_plain:
+        return False
+    if first_line.indent > line.indent + INDENT_TOLERANCE:
+        return False
+    if heading.line.heading_level == InferredLevel.LEAD_IN:
+        last_text = heading.children[-1].line.text
+        is_parallel = (last_text.endswith("."), "=" in last_text) == (
+            line.text.endswith("."),
+            "=" in line.text,
+        )
+        is_answered = heading.line.text.endswith("?") and not is_title_like(line.text)
+        if is_answered or not is_parallel:
+            return False
+    return first_line.follows_blank_line or not line.follows_blank_line

@@ -1,0 +1,104 @@
+"""Recognition of Markdown, spreadsheet and flashcard tables among the lines."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import groupby
+
+import regex
+
+from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.layout.lines import Line, Table, split_paragraphs
+from earmark.engine.notes.layout.source_text import SourceText
+
+Row = tuple[SourceText, ...]
+
+MAX_HEADER_WORD_COUNT = 5
+COLUMN_NAMES = WordList("column_names", "aspects", "definition_columns", "stances")
+
+# The first branch of each CSV pattern skips over a quoted cell.
+SEPARATOR_PATTERNS = {
+    "|": regex.compile(r"(?<!\\)\|"),
+    "\t": regex.compile(r"\t"),
+    ";": regex.compile(r'"[^"]{0,500}"(*SKIP)(*FAIL)|;(?! |$)'),
+    ",": regex.compile(r'"[^"]{0,500}"(*SKIP)(*FAIL)|,(?! |$|(?<=\b\d{1,3},)\d{3}\b)'),
+}
+ALIGNMENT_ROW_PATTERN = regex.compile(r"[|:+ \t-]+")
+TAB_RUN_PATTERN = regex.compile(r" ?\t[ \t]*")
+
+
+def group_tables(lines: Sequence[Line]) -> list[Line]:
+    """Replace each run of table rows with one line that holds the table."""
+    grouped_lines: list[Line] = []
+    for separator, run in groupby(lines, _find_separator):
+        for row_lines in split_paragraphs(list(run)):
+            table = _build_table(row_lines, separator) if separator else None
+            if table:
+                indent = min(line.indent for line in row_lines)
+                first_line = row_lines[0]
+                grouped_lines.append(replace(first_line, indent=indent, table=table))
+            else:
+                grouped_lines += [_replace_tabs(line) for line in row_lines]
+    return grouped_lines
+
+
+def _find_separator(line: Line) -> str | None:
+    if line.heading_level:
+        return None
+    is_enclosed = line.text.startswith("|") and line.text.endswith("|")
+    is_alignment_row = "|" in line.text and ALIGNMENT_ROW_PATTERN.fullmatch(line.text)
+    if is_enclosed or is_alignment_row or " | " in line.text:
+        return "|"
+    separators = "\t" if line.marker else "\t;,"
+    return next((key for key in separators if SEPARATOR_PATTERNS[key].search(line.text)), None)
+
+
+def _replace_tabs(line: Line) -> Line:
+    """Outside a table, a line's only tab separates a term from its meaning."""
+    is_pair = regex.fullmatch(r"[^\t:=?–]*\w ?\t++ ?[\w\"“][^\t]*", line.text)
+    content = line.content.replace_matches(TAB_RUN_PATTERN, ": " if is_pair else " ")
+    return replace(line, content=content)
+
+
+def _build_table(lines: Sequence[Line], separator: str) -> Table | None:
+    row_lines = [line for line in lines if not ALIGNMENT_ROW_PATTERN.fullmatch(line.text)]
+    rows = [_split_cells(line.content, separator) for line in row_lines]
+    if len(rows) < 2 or (separator in ";," and len({len(row) for row in rows}) > 1):
+        return None
+    if separator == "\t":
+        rows = _align_tabbed_rows(rows, row_lines)
+    if len(row_lines) < len(lines) or _is_header(rows[0], rows[1:]):
+        return Table(rows[0] if any(rows[0]) else (), tuple(rows[1:]))
+    return Table((), tuple(rows))
+
+
+def _split_cells(content: SourceText, separator: str) -> Row:
+    cells = [cell.strip_characters() for cell in content.split_at(SEPARATOR_PATTERNS[separator])]
+    if separator == "|":
+        start = 1 if content.text.startswith("|") else 0
+        return tuple(cells[start : -1 if content.text.endswith("|") else None])
+    return tuple(cell.strip_characters('"') if separator in ";," else cell for cell in cells)
+
+
+def _align_tabbed_rows(rows: Sequence[Row], lines: Sequence[Line]) -> list[Row]:
+    """A leading tab is an empty first cell; repeated tabs may only line the columns up."""
+    filled_rows = [tuple(cell for cell in row if cell) for row in rows]
+    if len({len(row) for row in filled_rows}) == 1:
+        return filled_rows
+    margin = min(line.indent for line in lines)
+    return [
+        (SourceText(), *row) if line.indent > margin else row
+        for row, line in zip(rows, lines, strict=True)
+    ]
+
+
+def _is_header(first_row: Row, other_rows: Sequence[Row]) -> bool:
+    texts = [cell.text for cell in first_row]
+    if any(len(text.split()) > MAX_HEADER_WORD_COUNT for text in texts):
+        return False
+    if all(COLUMN_NAMES.occurs_in(text) for text in texts if text):
+        return True
+    if any(text[:1].isdigit() for text in texts):
+        return not texts[0] or texts[0] in COLUMN_NAMES
+    has_numeric_data = all(regex.match(r"\W?\d", row[-1].text) for row in other_rows if row)
+    shared_words = set.intersection(*(set(text.lower().split()[-1:]) for text in texts))
+    return len(texts) > 2 or has_numeric_data or texts[0] in COLUMN_NAMES or bool(shared_words)

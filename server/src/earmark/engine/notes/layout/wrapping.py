@@ -1,0 +1,138 @@
+"""Rejoining of sentences and stanzas that were broken across lines."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import pairwise
+
+import regex
+
+from earmark.engine.notes.english.lexicon import get_zipf_frequency, is_dictionary_word
+from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.layout.lines import Line, split_paragraphs
+from earmark.engine.notes.layout.source_text import SourceText
+
+MIN_WRAP_WIDTH = 30
+MIN_FULL_LINE_RATIO = 0.85  # Proportional fonts fit a varying number of characters on a line.
+MIN_UNHYPHENATED_ZIPF = 1.5
+MIN_STANZA_LINE_COUNT = 3
+VERSE_WORD_COUNTS = range(3, 16)
+
+NON_FINAL_WORDS = WordList("non_final_words")
+PREPOSITIONS = WordList("prepositions")
+SENTENCE_OPENERS = WordList("function_words")
+VERSE_OPENERS = WordList("verse_openers")
+SENTENCE_END_PATTERN = regex.compile(r"[.!?:][\"”’')]*$")
+ENTRY_START_PATTERN = regex.compile(r"(?:[QA]\d*[:.]|[\p{Lu}\d][^.:=–]{0,30}(?::| [=–-])) ")
+
+
+def join_wrapped_lines(lines: Sequence[Line]) -> list[Line]:
+    # A page number can fall in the middle of a wrapped sentence.
+    lines = _remove_page_numbers(lines)
+    wrap_width = _measure_wrap_width(lines)
+    joined_lines: list[Line] = []
+    for paragraph in split_paragraphs(lines):
+        if _is_stanza(paragraph):
+            joined_lines.append(replace(_join_lines(paragraph), is_verse=True))
+            continue
+        groups = [[paragraph[0]]]
+        for line, next_line in pairwise(paragraph):
+            if not (_is_broken_sentence(line, next_line) or _is_full(line, next_line, wrap_width)):
+                groups.append([])
+            groups[-1].append(next_line)
+        joined_lines += [_join_lines(group) for group in groups]
+    return joined_lines
+
+
+def _remove_page_numbers(lines: Sequence[Line]) -> list[Line]:
+    return [
+        line
+        for index, line in enumerate(lines)
+        if not (line.is_plain and regex.fullmatch(r"\d{1,2}", line.text))
+        or (index > 0 and lines[index - 1].text.endswith(("?", ":", "=")))
+    ]
+
+
+def _measure_wrap_width(lines: Sequence[Line]) -> int | None:
+    """Return None unless sentences break at the right margin often enough to show a hard wrap."""
+    width = max((len(line.text) for line in lines if not line.table), default=0)
+    full_pairs = [pair for pair in pairwise(lines) if _is_full(*pair, width)]
+    broken_count = sum(_is_broken_sentence(*pair) for pair in full_pairs)
+    is_wrapped = (
+        width >= MIN_WRAP_WIDTH and broken_count > 0 and broken_count * 3 >= len(full_pairs)
+    )
+    return width if is_wrapped else None
+
+
+def _can_continue(line: Line, next_line: Line) -> bool:
+    is_open = not (line.heading_level or line.table or SENTENCE_END_PATTERN.search(line.text))
+    return is_open and next_line.is_plain and not next_line.follows_blank_line
+
+
+def _is_full(line: Line, next_line: Line, wrap_width: int | None) -> bool:
+    if wrap_width is None or not _can_continue(line, next_line):
+        return False
+    next_word = next_line.text.split()[0]
+    starts_sentence = next_word.istitle() and next_word in SENTENCE_OPENERS
+    has_open_sentence = regex.search(r"[.!?] \S+(?: \S+)?$", line.text)
+    if starts_sentence or (ENTRY_START_PATTERN.match(next_line.text) and not has_open_sentence):
+        return False
+    return len(line.text) + 1 + len(next_word) > wrap_width * MIN_FULL_LINE_RATIO
+
+
+def _is_broken_sentence(line: Line, next_line: Line) -> bool:
+    if not _can_continue(line, next_line):
+        return False
+    text, next_text = line.text, next_line.text
+    last_word = text.split()[-1]
+    if regex.search(r"\p{Ll}{2}-$", text) or _closes_on_next_line(text, next_text):
+        return True
+    is_long = len(text) >= MIN_WRAP_WIDTH
+    if last_word.islower() and last_word in NON_FINAL_WORDS and "=" not in text:
+        return is_long or next_text[0].islower()
+    if not regex.match(r"\p{Ll}+\b(?! ?[=:])", next_text):
+        return False
+    is_punctuated_prose = regex.search(r"\w{2}[.?](?: \p{Lu}|$)", next_text) is not None
+    is_hanging = bool(line.marker) and 0 < next_line.indent - line.indent <= len(line.marker) + 1
+    is_unfinished = text.endswith(",") or last_word in PREPOSITIONS
+    return is_long and (is_unfinished or is_punctuated_prose or is_hanging)
+
+
+def _closes_on_next_line(text: str, next_text: str) -> bool:
+    if text.count('"') % 2 and not next_text.startswith('"') and regex.search(r'(?<!\S)"', text):
+        return True
+    return any(
+        text.count(opening) > text.count(closing)
+        and next_text.count(closing) > next_text.count(opening)
+        for opening, closing in ("()", "“”")
+    )
+
+
+def _is_stanza(lines: Sequence[Line]) -> bool:
+    """Verse capitalises every line, including those that continue a sentence."""
+    if len(lines) < MIN_STANZA_LINE_COUNT or not all(
+        line.is_plain
+        and regex.fullmatch(r"\p{Lu}[^\d=→]*", line.text)
+        and len(line.text.split()) in VERSE_WORD_COUNTS
+        for line in lines
+    ):
+        return False
+    run_on_count = sum(
+        line.text.endswith((",", ";")) + VERSE_OPENERS.starts_text(next_line.text)
+        for line, next_line in pairwise(lines)
+    )
+    return run_on_count * 2 >= len(lines)
+
+
+def _join_lines(lines: Sequence[Line]) -> Line:
+    parts = [_end_line(line.content, next_line.text) for line, next_line in pairwise(lines)]
+    return replace(lines[0], content=SourceText.from_parts([*parts, lines[-1].content]))
+
+
+def _end_line(content: SourceText, next_text: str) -> SourceText:
+    prefix = regex.search(r"(?r)(\p{L}{2,})-$", content.text)
+    suffix = regex.match(r"\p{L}+", next_text)
+    if not prefix or not suffix:
+        return content.append_text(" ")
+    is_one_word = get_zipf_frequency(prefix[1] + suffix[0]) >= MIN_UNHYPHENATED_ZIPF
+    is_compound = not is_one_word and is_dictionary_word(suffix[0])
+    return content if is_compound or suffix[0][0].isupper() else content[:-1]

@@ -1,0 +1,83 @@
+"""How much a fact deserves one of a song's few lines."""
+
+from bisect import bisect_left
+from collections import Counter
+from collections.abc import Sequence
+
+import regex
+
+from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas, get_zipf_frequency
+from earmark.engine.notes.english.phrases import Shape
+from earmark.engine.notes.statements.statement import Statement
+from earmark.engine.notes.types import FactKind, Span
+
+KIND_WEIGHTS = {
+    FactKind.DEFINITION: 0.55,
+    FactKind.EQUATION: 0.6,
+    FactKind.QUESTION_AND_ANSWER: 0.55,
+    FactKind.QUOTATION: 0.45,
+    FactKind.STEP: 0.4,
+    FactKind.STATEMENT: 0.35,
+}
+MAX_COMFORTABLE_WORD_COUNT = 14
+MAX_TECHNICAL_ZIPF = 4.0
+MIN_IMPORTANCE = 0.05
+
+EMPHASIS_PATTERN = regex.compile(
+    r"(\*\*|__|==)(?P<term>[^\s*_=][^\n]{0,200}?)\1|<(b|u|strong|mark)>(?P<term>[^<\n]{1,200})<"
+    r"|(?P<term>\b\p{Lu}{6,}\b)|(?P<term>)(?:!!|[⭐❗‼🔥★]|(?i:\b(?:important|nb|key point|remember)[:!]))"
+)
+CONVERSATIONAL_PATTERN = regex.compile(
+    r"(?i)\b(?:we|you|your|our|(?-i:us)|just|really|stuff|loads)\b"
+)
+
+
+class EmphasisIndex:
+    """The places where the student used bold, highlighting, capitals or an "important" mark."""
+
+    def __init__(self, notes: str) -> None:
+        self._matches = list(EMPHASIS_PATTERN.finditer(notes))
+
+    def get_terms(self, spans: Sequence[Span]) -> list[str]:
+        """A mark that emphasises a whole sentence gives an empty term."""
+        first = bisect_left(self._matches, spans[0][0] - 1, key=lambda match: match.end())
+        last = bisect_left(self._matches, spans[-1][1] + 2, key=lambda match: match.start())
+        return [
+            match["term"]
+            for match in self._matches[first:last]
+            if not match["term"]
+            or any(start < match.end() and match.start() < end for start, end in spans)
+        ]
+
+
+def count_lemmas(statements: Sequence[Statement]) -> Counter[str]:
+    return Counter(
+        lemma for statement in statements for lemma in get_content_lemmas(statement.text)
+    )
+
+
+def rate_importance(
+    statement: Statement, lemma_counts: Counter[str], *, is_emphasized: bool
+) -> float:
+    """Return a value between MIN_IMPORTANCE and 1."""
+    text = statement.text
+    technical_lemmas = [
+        lemma
+        for lemma in get_content_lemmas(text)
+        if get_zipf_frequency(lemma) < MAX_TECHNICAL_ZIPF
+    ]
+    is_conversational = statement.kind is FactKind.STATEMENT and CONVERSATIONAL_PATTERN.search(text)
+    is_fragment = (
+        statement.kind is FactKind.STATEMENT and statement.phrase.shape is Shape.NOUN_PHRASE
+    )
+    importance = (
+        KIND_WEIGHTS[statement.kind]
+        + 0.2 * is_emphasized
+        + 0.15 * bool(regex.search(r"\d", text))
+        + 0.04 * min(2, len(technical_lemmas))
+        + 0.04 * min(2, sum(lemma_counts[lemma] > 1 for lemma in technical_lemmas))
+        - 0.2 * bool(is_conversational)
+        - 0.05 * is_fragment
+        - 0.01 * max(0, count_words(text) - MAX_COMFORTABLE_WORD_COUNT)
+    )
+    return round(min(1.0, max(MIN_IMPORTANCE, importance)), 3)

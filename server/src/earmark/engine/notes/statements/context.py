@@ -1,0 +1,135 @@
+"""What the headings above a passage say about it."""
+
+from dataclasses import dataclass, replace
+
+import regex
+
+from earmark.engine.notes.english.casing import capitalize_initial
+from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
+from earmark.engine.notes.english.phrases import Shape, analyze_phrase, get_head_noun
+from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.statements.labels import Label, Role
+from earmark.engine.notes.types import Span
+
+MAX_SUBJECT_WORD_COUNT = 5
+GENERIC_HEADINGS = WordList("generic_headings")
+DOUBTFUL_HEADINGS = WordList("doubtful_headings")
+FALSE_LABELS = WordList("false_labels")
+STANCES = WordList("stances")
+CLASSIFYING_ASPECTS = WordList("classifying_aspects")
+DESCRIPTIVE_ASPECTS = WordList("descriptive_aspects")
+ASPECTS = WordList("aspects", "classifying_aspects", "descriptive_aspects", "stances")
+ASPECT_MODIFIERS = WordList("aspect_modifiers")
+SCOPE_NOUNS = WordList("scope_nouns")
+REPORTING_WORDS = WordList("reporting_words")
+BELIEF_HOLDERS = WordList("belief_holders")
+
+NUMBERING_PATTERN = regex.compile(
+    r"(?i)^(?:(?:topic|unit|chapter|lesson|section|module|week|paper|part|lecture) \d+[\w.]*"
+    r"|\p{L}?\d+(?:\.\d+)+|(?-i:[BCP]\d{1,2}(?= \p{L})))(?:[:.]? +|$)"
+)
+DATE_PATTERN = regex.compile(
+    r"(?i)(?:c\. ?)?(?:\d{1,2}(?:st|nd|rd|th)? )?(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)"
+    r"\p{L}*\.? (?:\d{1,2}(?:st|nd|rd|th)?,? )?)?(?:[12]\d{3}s?(?: ?[-–] ?\d{1,4})?|\d{1,4} ?(?:BCE?|AD|CE))"
+)
+HEADING_SEPARATOR_PATTERN = regex.compile(r": | [-–—|] (?!\d)")
+
+
+@dataclass(frozen=True)
+class Context:
+    labels: tuple[Label, ...] = ()
+    heading_spans: tuple[Span, ...] = ()
+    subject: str = ""  # What a phrase without a subject of its own is about.
+    is_reported: bool = False  # The passage is someone's belief or claim.
+    is_doubtful: bool = False  # The passage may be false.
+
+    @property
+    def role(self) -> Role | None:
+        return self.labels[-1].role if self.labels else None
+
+    def add_label(self, label: Label, subject: str = "") -> "Context":
+        is_reported = self.is_reported or REPORTING_WORDS.occurs_in(label.text)
+        return replace(self, labels=(*self.labels, label), subject=subject, is_reported=is_reported)
+
+    def add_heading_span(self, span: Span) -> "Context":
+        return replace(self, heading_spans=(*self.heading_spans, span))
+
+
+def enter_heading(context: Context, heading: str, *, is_contrasted: bool) -> Context:
+    for part in HEADING_SEPARATOR_PATTERN.split(NUMBERING_PATTERN.sub("", heading)):
+        context = _enter_name(context, part, is_contrasted=is_contrasted, is_required=False)
+    return context
+
+
+def enter_inline_label(context: Context, name: str) -> Context:
+    """Enter the `name` of a "name: description" line."""
+    return _enter_name(context, name, is_contrasted=True, is_required=True)
+
+
+def relax_labels(context: Context, outer_context: Context) -> Context:
+    """Demote the inline labels of `context` to headings, for the sentences after their own."""
+    labels = tuple(
+        label
+        if label in outer_context.labels or label.role is Role.SCOPE
+        else replace(label, is_required=_changes_meaning(label.text))
+        for label in context.labels
+    )
+    return replace(context, labels=labels)
+
+
+def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_required: bool) -> Context:
+    name = name.strip(" :-–—.")
+    if name in FALSE_LABELS or DOUBTFUL_HEADINGS.occurs_in(name):
+        return replace(context, is_doubtful=True)
+    name = _remove_generic_words(name)
+    if not name or name in DESCRIPTIVE_ASPECTS:
+        return context
+    aspect, _, topic = name.partition(" of ")
+    if topic and aspect in DESCRIPTIVE_ASPECTS:
+        name = capitalize_initial(topic)
+    role = _classify_name(name)
+    if role is Role.ASPECT:
+        name = name[0] + name[1:].lower() if name.istitle() else name
+        is_contrasted = CLASSIFYING_ASPECTS.occurs_in(name)
+    is_required = is_required or role is Role.SCOPE or _changes_meaning(name)
+    label = Label(name, role, is_required, is_contrasted)
+    if role is not Role.TOPIC:
+        return context.add_label(label, context.subject)
+    return context.add_label(label, name if _can_be_subject(name) else "")
+
+
+def _remove_generic_words(name: str) -> str:
+    remainder = GENERIC_HEADINGS.remove_occurrences(name)
+    if remainder != name and not get_content_lemmas(remainder):
+        return ""
+    suffixless_name = regex.sub(r"(?i)(?: (?:revision|notes|summary|overview|recap))+$", "", name)
+    return regex.sub(r"^(?:I?GCSE|AQA|OCR|Edexcel|Key) ", "", suffixless_name)
+
+
+def _changes_meaning(name: str) -> bool:
+    is_holder = BELIEF_HOLDERS.occurs_in(name) and count_words(name) == 1
+    is_stance = STANCES.occurs_in(name) or name.lower() in {"for", "against", "do", "don't"}
+    return is_holder or is_stance or REPORTING_WORDS.occurs_in(name)
+
+
+def _classify_name(name: str) -> Role:
+    if name in ASPECT_MODIFIERS:
+        return Role.MODIFIER
+    parts = regex.split(r", | and | \+ |/", ASPECT_MODIFIERS.remove_occurrences(name))
+    if name.lower() in {"for", "against"} or all(part in ASPECTS for part in parts):
+        return Role.ASPECT
+    first_word, _, rest = name.partition(" ")
+    is_numbered_part = first_word in SCOPE_NOUNS and regex.match(r"\d|[IVX]+\b", rest)
+    is_adverbial = bool(rest) and analyze_phrase(name).shape is Shape.ADVERBIAL
+    if is_numbered_part or is_adverbial or DATE_PATTERN.fullmatch(name):
+        return Role.SCOPE
+    return Role.TOPIC
+
+
+def _can_be_subject(name: str) -> bool:
+    if count_words(name) > MAX_SUBJECT_WORD_COUNT or regex.search(r"[,=→]", name):
+        return False
+    head_noun = get_head_noun(name)
+    if head_noun in ASPECTS or head_noun in REPORTING_WORDS or ASPECTS.starts_text(name):
+        return False
+    return count_words(name) <= 2 or analyze_phrase(name).shape is Shape.NOUN_PHRASE

@@ -1,0 +1,70 @@
+"""Splitting of "term: description" lines, in all the punctuation that students use."""
+
+import regex
+
+from earmark.engine.notes.english.lexicon import count_words
+from earmark.engine.notes.english.phrases import OPERATOR_PATTERN, Shape, analyze_phrase
+from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.statements.context import DATE_PATTERN, Context, enter_inline_label
+from earmark.engine.notes.statements.labels import Role
+
+MAX_LABEL_WORD_COUNT = 8
+MAX_TERM_WORD_COUNT = 2  # "Work done" and "Heat capacity" look like verb phrases but are terms.
+CONNECTIVES = WordList("example_openers", "continuation_openers", "consequence_openers")
+QUANTITY_NOUNS = WordList("quantity_nouns")
+STANCES = WordList("stances")
+LEAD_IN_END_PATTERN = regex.compile(
+    r"(?i)(?<=\S )(?:that|to|by|of|from|with|in|into|on|as|for|because|if|when|is|are|was|were|has"
+    r"|have|had|can|cannot|must|should|would|will|could|be|not|never|\w+n't)$"
+    r"|\b(?:includ(?:es?|ed|ing)|believe[sd]?|argue[sd]?|claimed|thinks?|contains?)$"
+)
+SEPARATOR_PATTERN = regex.compile(
+    r"(?:\([^()]*\)|“[^“”]*”|\d [-–] \d{1,4}\b(?![,.]\d| ?%| \p{Ll}))(*SKIP)(*FAIL)"
+    r"| ?:[:-]? |(?<=\p{L})::?(?=\p{L})| [-–]+ | ?— ?|(?<=[\p{L}\d)]{2})[-–] (?!and |or )| = "
+)
+
+
+def split_inline_label(text: str, context: Context) -> tuple[str, Context]:
+    """Return `text` without its label, and `context` with that label entered."""
+    date = DATE_PATTERN.match(text)
+    # A plural may be what the number counts: "1500 Spartans".
+    if date and regex.match(r" \p{Lu}\p{L}*+(?<!s)", text[date.end() :]):
+        text = f"{date[0]}:{text[date.end() :]}"
+    separator = SEPARATOR_PATTERN.search(text)
+    if not separator:
+        return text, context
+    name, body = text[: separator.start()], text[separator.end() :]
+    if not _is_label(name, separator[0].strip(), body):
+        return text, context
+    inner_context = enter_inline_label(context, name)
+    is_prefix = inner_context.labels == context.labels or inner_context.role is Role.SCOPE
+    if is_prefix and ":" in separator[0]:
+        return split_inline_label(body, inner_context)
+    return body, inner_context
+
+
+def _is_label(name: str, separator: str, body: str) -> bool:
+    if not body or not 0 < count_words(name) <= MAX_LABEL_WORD_COUNT:
+        return False
+    if regex.search(r"[“→≠]", name) or CONNECTIVES.starts_text(name):
+        return False
+    if ":" not in separator and _is_operator(name, separator, body):
+        return False
+    is_term = count_words(name) <= MAX_TERM_WORD_COUNT and not ends_mid_sentence(name)
+    return is_term or analyze_phrase(name).shape is not Shape.CLAUSE
+
+
+def _is_operator(left: str, separator: str, right: str) -> bool:
+    if separator == "=":
+        is_comparison = regex.match(r"(?i)(?:more|less|fewer|\w+er) \w", left)
+        return bool(is_comparison) or analyze_phrase(f"{left} = {right}").shape is Shape.EQUATION
+    operand, equals_sign, result = right.partition(" = ")
+    if not regex.search(r"\p{L}{2}|\d{3}", left):
+        return bool(equals_sign) or not regex.search(r"\p{L}{3}", operand)
+    is_subtraction = QUANTITY_NOUNS.occurs_in(left) and QUANTITY_NOUNS.occurs_in(operand)
+    return bool(equals_sign) and is_subtraction and not OPERATOR_PATTERN.search(result)
+
+
+def ends_mid_sentence(text: str) -> bool:
+    """Return whether the items below `text` complete it: "Quakers believe that"."""
+    return LEAD_IN_END_PATTERN.search(text) is not None and text not in STANCES

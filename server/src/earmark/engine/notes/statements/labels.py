@@ -1,0 +1,152 @@
+"""The headings that a statement needs in front of it to be true when read alone."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import Enum, auto
+
+import regex
+
+from earmark.engine.notes.english.casing import capitalize_initial, lowercase_initial
+from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
+from earmark.engine.notes.english.references import has_personal_title, is_name
+from earmark.engine.notes.english.word_lists import WordList
+
+MAX_OPTIONAL_LABEL_WORD_COUNT = 5
+MAX_UNANCHORED_WORD_COUNT = 5  # "Walls: thick" is too short to identify what it describes.
+ASPECTS_OF_TOPIC = WordList("aspects", "classifying_aspects", "descriptive_aspects", "stances")
+ASPECT_PREPOSITIONS = {"response": "to", "solution": "to", "reason": "for", "evidence": "for"}
+BELIEF_HOLDERS = WordList("belief_holders")
+PRONOUN_PATTERN = regex.compile(r"(?i)\b(?:it|its|they|them|their|he|his|she|her|this|these)\b")
+
+
+class Role(Enum):
+    TOPIC = auto()  # Enzymes
+    ASPECT = auto()  # Advantages
+    MODIFIER = auto()  # Short-term
+    SCOPE = auto()  # Before 1914; Stage 2
+    STATEMENT = auto()  # There are three types of rock
+    LEAD_IN = auto()  # Quakers believe that
+    QUESTION = auto()
+
+
+class Dependence(Enum):
+    NONE = auto()  # True under any heading.
+    GENERIC = auto()  # A clause that could be said of a sibling heading instead.
+    FRAGMENT = auto()  # Means nothing without a heading.
+
+
+SENTENCE_SEPARATORS = {Role.STATEMENT: ": ", Role.LEAD_IN: " ", Role.QUESTION: " "}
+
+
+@dataclass(frozen=True)
+class Label:
+    text: str
+    role: Role
+    is_required: bool = False
+    is_contrasted: bool = False  # It tells its items apart from those of a sibling heading.
+
+
+def add_labels(body: str, labels: Sequence[Label], dependence: Dependence) -> str:
+    text = ""
+    phrase: list[Label] = []
+    for label in _select_labels(body, labels, dependence):
+        if label.role in SENTENCE_SEPARATORS:
+            sentence = _prefix_phrase(phrase, label.text) + SENTENCE_SEPARATORS[label.role]
+            text, phrase = _continue_text(text, sentence), []
+        else:
+            phrase.append(label)
+    return capitalize_initial(_continue_text(text, _prefix_phrase(phrase, body)))
+
+
+def _select_labels(body: str, labels: Sequence[Label], dependence: Dependence) -> list[Label]:
+    selected: list[Label] = []
+    for label in reversed(labels):
+        text = " ".join([*(inner.text for inner in selected), body])
+        is_mentioned = _is_mentioned(label, text, dependence)
+        is_needed = label.is_required or _is_helpful(label, dependence, is_first=not selected)
+        if is_needed and not is_mentioned:
+            selected.insert(0, label)
+        if is_needed or is_mentioned:
+            dependence = _reduce_dependence(dependence, label, text)
+    return selected
+
+
+def _is_helpful(label: Label, dependence: Dependence, *, is_first: bool) -> bool:
+    is_short = count_words(label.text) <= MAX_OPTIONAL_LABEL_WORD_COUNT
+    if dependence is Dependence.FRAGMENT:
+        return is_first or is_short
+    return dependence is Dependence.GENERIC and label.is_contrasted and is_short
+
+
+def _reduce_dependence(dependence: Dependence, label: Label, text: str) -> Dependence:
+    if label.role in {Role.ASPECT, Role.MODIFIER, Role.SCOPE} or dependence is Dependence.NONE:
+        return dependence
+    if label.role is Role.QUESTION and (
+        PRONOUN_PATTERN.search(label.text) or not get_content_lemmas(label.text)
+    ):
+        return Dependence.FRAGMENT
+    is_short = count_words(f"{label.text} {text}") <= MAX_UNANCHORED_WORD_COUNT
+    is_unanchored = is_short and label.is_required and label.role is Role.TOPIC
+    return Dependence.GENERIC if is_unanchored else Dependence.NONE
+
+
+def _is_mentioned(label: Label, text: str, dependence: Dependence) -> bool:
+    lemmas, text_lemmas = get_content_lemmas(label.text), get_content_lemmas(text)
+    if not lemmas or label.role in SENTENCE_SEPARATORS:
+        return False
+    if label.is_required:
+        holder = BELIEF_HOLDERS.pattern.match(label.text)
+        name = holder[0][:5] if holder and count_words(label.text) <= 2 else f"{label.text} "
+        return (
+            regex.match(rf"(?i)(?:(?:many|most|some|the) )?{regex.escape(name)}", text) is not None
+        )
+    if dependence is Dependence.FRAGMENT or label.role is not Role.TOPIC:
+        return lemmas <= text_lemmas
+    words = [word for word in label.text.split() if get_content_lemmas(word)]
+    is_person = has_personal_title(label.text) or is_name(label.text)
+    return get_content_lemmas(words[-1 if is_person else 0]) <= text_lemmas
+
+
+def _continue_text(text: str, continuation: str) -> str:
+    if not text:
+        return continuation
+    if text.endswith("? "):
+        return text + capitalize_initial(continuation)
+    if text.endswith(": "):
+        continuation = continuation.replace(": ", " – ", 1)
+    return text + lowercase_initial(continuation)
+
+
+def _prefix_phrase(labels: Sequence[Label], body: str) -> str:
+    if not labels:
+        return body
+    parts: list[str] = []
+    roles: list[Role] = []
+    for label in _merge_modifiers(labels):
+        if label.role is Role.ASPECT and roles[-1:] == [Role.TOPIC]:
+            parts[-1] = _name_aspect(label.text, parts[-1])
+        else:
+            parts.append(lowercase_initial(label.text) if parts else label.text)
+        roles.append(label.role)
+    return f"{', '.join(parts)}: {lowercase_initial(body)}"
+
+
+def _merge_modifiers(labels: Sequence[Label]) -> list[Label]:
+    """Turn "Effects" and "Short-term", in either order, into "Short-term effects"."""
+    merged: list[Label] = []
+    for label in labels:
+        if merged and {merged[-1].role, label.role} == {Role.ASPECT, Role.MODIFIER}:
+            aspect, modifier = sorted([merged.pop(), label], key=lambda part: part.role.value)
+            label = Label(f"{modifier.text} {lowercase_initial(aspect.text)}", Role.ASPECT)
+        merged.append(label)
+    return merged
+
+
+def _name_aspect(aspect: str, topic: str) -> str:
+    last_word = aspect.split()[-1].lower()
+    if last_word in {"for", "against"}:
+        return f"{aspect} {lowercase_initial(topic)}"
+    if last_word not in ASPECTS_OF_TOPIC or " of " in aspect or last_word.startswith("quot"):
+        return f"{topic}, {lowercase_initial(aspect)}"
+    preposition = ASPECT_PREPOSITIONS.get(last_word.removesuffix("s"), "of")
+    return f"{aspect} {preposition} {lowercase_initial(topic)}"

@@ -1,0 +1,184 @@
+"""The walk over the outline that gives each block the context of its ancestors."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+import regex
+
+from earmark.engine.notes.english.lexicon import count_words
+from earmark.engine.notes.english.phrases import Shape, analyze_phrase
+from earmark.engine.notes.english.sentences import split_sentences
+from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.layout.headings import InferredLevel, is_title_like
+from earmark.engine.notes.layout.outline import Block
+from earmark.engine.notes.statements.context import REPORTING_WORDS, Context, enter_heading
+from earmark.engine.notes.statements.defects import MAX_LENGTH, has_debris, is_too_long
+from earmark.engine.notes.statements.inline_labels import ends_mid_sentence
+from earmark.engine.notes.statements.labels import Label, Role
+from earmark.engine.notes.statements.lists import (
+    enter_marker,
+    has_sign_markers,
+    is_ordered_list,
+    merge_short_items,
+)
+from earmark.engine.notes.statements.phrasing import agrees_with_subject, phrase_statement
+from earmark.engine.notes.statements.sentence_reader import SentenceReader, clean_sentence
+from earmark.engine.notes.statements.statement import Defect, Statement
+from earmark.engine.notes.statements.tables import read_table
+from earmark.engine.notes.types import FactKind
+
+MIN_CLAUSE_HEADING_WORD_COUNT = 4
+SKIPPED_HEADINGS = WordList("skipped_headings")
+VERSE_BREAK_PATTERN = regex.compile(r"(?<=[.;!?]) ")
+
+
+def read_outline(blocks: Sequence[Block]) -> list[Statement]:
+    """Return a statement for every passage of `blocks`, readable or not, in order."""
+    reader = SentenceReader()
+    _read_blocks(reader, blocks, Context())
+    return [_check_final_text(statement) for statement in reader.statements]
+
+
+def _check_final_text(statement: Statement) -> Statement:
+    """Labels can add length or debris to a sentence that had neither."""
+    if statement.defect in {None, Defect.NEEDS_CONTEXT, Defect.TOO_LONG} and has_debris(
+        statement.text
+    ):
+        return replace(statement, defect=Defect.NOT_TEXT)
+    if not statement.defect and is_too_long(statement.text):
+        return replace(statement, defect=Defect.TOO_LONG)
+    return statement
+
+
+def _read_blocks(reader: SentenceReader, blocks: Sequence[Block], context: Context) -> None:
+    start = len(reader.statements)
+    is_contrasted = sum(bool(block.children) for block in blocks) > 1
+    is_signed = has_sign_markers(blocks)
+    for block in merge_short_items(blocks, context):
+        block_context = enter_marker(context, block, is_signed=is_signed)
+        if block.line.table:
+            reader.statements += read_table(block.line.table, block_context)
+            reader.start_section()
+        elif block.line.is_verse:
+            _read_verse(reader, block, block_context)
+        elif _is_heading(block, block_context):
+            _read_section(reader, block, block_context, is_contrasted=is_contrasted)
+        else:
+            _read_paragraph(reader, block, block_context)
+    if is_ordered_list(blocks, context):
+        reader.statements[start:] = [
+            replace(statement, kind=FactKind.STEP, sequence_index=start)
+            for statement in reader.statements[start:]
+        ]
+
+
+def _is_heading(block: Block, context: Context) -> bool:
+    line = block.line
+    is_marked = line.heading_level not in {None, InferredLevel.LEAD_IN}
+    if not (is_marked or block.children) or len(line.text) > MAX_LENGTH:
+        return False
+    text = clean_sentence(line.text)
+    if text.endswith("?") or ends_mid_sentence(text):
+        return False
+    phrase = analyze_phrase(text)
+    if is_marked:
+        is_statement = phrase.shape in {Shape.CLAUSE, Shape.EQUATION} and not is_title_like(text)
+        return not is_statement or count_words(text) < MIN_CLAUSE_HEADING_WORD_COUNT
+    has_description = regex.search(r": | [-–—] ", text)
+    is_predicate = count_words(text) > 2 and agrees_with_subject(phrase, context.subject)
+    return is_title_like(text) and not has_description and not is_predicate
+
+
+def _read_section(
+    reader: SentenceReader, block: Block, context: Context, *, is_contrasted: bool
+) -> None:
+    heading = clean_sentence(block.line.text)
+    context = context.add_heading_span(block.line.content.span)
+    start = len(reader.statements)
+    reader.start_section()
+    _read_blocks(
+        reader, block.children, enter_heading(context, heading, is_contrasted=is_contrasted)
+    )
+    reader.start_section()
+    if heading in SKIPPED_HEADINGS:
+        reader.statements[start:] = [
+            replace(statement, defect=Defect.ASIDE) for statement in reader.statements[start:]
+        ]
+
+
+def _read_verse(reader: SentenceReader, block: Block, context: Context) -> None:
+    for sentence in block.line.content.split_at(VERSE_BREAK_PATTERN):
+        words = sentence.text.strip('.,;:"“” ')
+        statement = phrase_statement(analyze_phrase(f"“{words}”"), context)
+        reader.statements.append(replace(statement, source_spans=sentence.spans))
+    reader.start_section()
+
+
+def _read_paragraph(reader: SentenceReader, block: Block, context: Context) -> None:
+    sentences = split_sentences(block.line.content)
+    inner_context = reader.read_sentences(sentences, context)
+    last_text = clean_sentence(sentences[-1].text[-MAX_LENGTH:])
+    if not block.children:
+        if last_text.endswith("?"):
+            phrase = analyze_phrase(last_text)
+            reader.statements.append(
+                Statement(last_text, phrase, context, sentences[-1].spans, defect=Defect.ASIDE)
+            )
+    elif last_text.endswith("?"):
+        _read_blocks(reader, block.children, inner_context)
+    else:
+        _read_details(reader, block, inner_context, is_lead_in=ends_mid_sentence(last_text))
+
+
+def _read_details(
+    reader: SentenceReader, block: Block, context: Context, *, is_lead_in: bool
+) -> None:
+    """Read the children of a block whose last sentence is the latest statement."""
+    parent_index = len(reader.statements) - 1
+    parent = reader.statements[parent_index]
+    context = context.add_heading_span(block.line.content.span)
+    introduces_list = is_lead_in or block.line.text.endswith(":")
+    if introduces_list:
+        reader.start_section()
+    _read_blocks(
+        reader,
+        block.children,
+        _enter_parent(context, parent, is_lead_in=is_lead_in, introduces_list=introduces_list),
+    )
+    if reader.statements[parent_index] is parent:
+        _remove_repeated_parent(reader.statements, parent_index, is_lead_in=is_lead_in)
+    reader.start_section()
+
+
+def _enter_parent(
+    context: Context, parent: Statement, *, is_lead_in: bool, introduces_list: bool
+) -> Context:
+    is_reported = REPORTING_WORDS.occurs_in(parent.phrase.text)
+    if parent.defect and not (is_lead_in and parent.defect is Defect.NEEDS_CONTEXT):
+        is_incomplete = parent.defect is not Defect.ASIDE and (is_reported or is_lead_in)
+        return replace(context, is_doubtful=context.is_doubtful or is_incomplete)
+    if parent.tested_term and not introduces_list and not is_reported:
+        label = Label(parent.subject, Role.TOPIC, is_contrasted=True)
+        has_label = context.role is Role.TOPIC and context.subject == parent.subject
+        return (
+            context if has_label or not parent.subject else context.add_label(label, parent.subject)
+        )
+    # The parent's text already has the labels that it needs.
+    is_conditional = introduces_list and parent.phrase.shape is not Shape.CLAUSE
+    role = Role.LEAD_IN if is_lead_in else Role.STATEMENT
+    label = Label(parent.text, role, is_required=is_lead_in or is_reported or is_conditional)
+    labels = tuple(outer for outer in context.labels if not label.is_required and outer.is_required)
+    return replace(context, labels=labels).add_label(label, parent.subject)
+
+
+def _remove_repeated_parent(statements: list[Statement], index: int, *, is_lead_in: bool) -> None:
+    """A child that repeats its parent in full makes the parent's own statement redundant."""
+    parent = statements[index]
+    for child_index in range(index + 1, len(statements)):
+        child = statements[child_index]
+        if not child.defect and not is_too_long(child.text) and parent.text[1:] in child.text:
+            spans = parent.source_spans + child.source_spans
+            statements[child_index] = replace(child, source_spans=spans)
+            is_lead_in = True
+    if is_lead_in:
+        del statements[index]

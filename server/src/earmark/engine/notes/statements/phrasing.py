@@ -1,0 +1,180 @@
+"""Completion of a phrase with the subject and labels of its context."""
+
+import regex
+
+from earmark.engine.notes.english.casing import lowercase_initial
+from earmark.engine.notes.english.lexicon import count_words, get_verb_tags, get_zipf_frequency
+from earmark.engine.notes.english.phrases import (
+    PREPOSITIONS,
+    QUOTATION_PATTERN,
+    Phrase,
+    Shape,
+    is_plural_phrase,
+)
+from earmark.engine.notes.english.references import has_personal_title, is_name
+from earmark.engine.notes.english.tokens import AUXILIARIES
+from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.statements.context import DATE_PATTERN, Context
+from earmark.engine.notes.statements.labels import Dependence, Role, add_labels
+from earmark.engine.notes.statements.statement import Statement
+from earmark.engine.notes.types import FactKind
+
+MAX_GENERIC_WORD_COUNT = 8
+MAX_COMMON_SUBJECT_WORD_COUNT = 14
+MAX_TECHNICAL_ZIPF = 3.7
+PASSIVE_PARTICIPLES = WordList("passive_participles")
+WORK_PARTICIPLES = WordList("work_participles")
+QUANTITY_NOUNS = WordList("quantity_nouns")
+SINGULAR_AUXILIARIES = {"is", "was", "has", "does"}
+PLURAL_AUXILIARIES = {"are", "were", "have", "do"}
+
+DEFINING_VERB_PATTERN = regex.compile(
+    r"(?:is|are|was|were) (?:an?|the|all the|when|where|how|defined as)\b|means?\b|refers? to\b"
+    r"|are (?:\S+ ){1,3}(?:that|which|in which|who)\b"
+)
+# These nouns need no article, so "term: a ..." can become "term is a ...".
+MASS_NOUN_PATTERN = regex.compile(r"(?:ion|ism|sis|ity|ing|nce|ncy|acy|ogy|ment|ure)$")
+
+
+def phrase_statement(phrase: Phrase, context: Context, *, needs_label: bool = False) -> Statement:
+    term = context.subject if context.role is Role.TOPIC and context.labels[-1].is_required else ""
+    if sentence := _join_to_subject(phrase, context, is_inline=bool(term)):
+        is_short = count_words(sentence) <= MAX_GENERIC_WORD_COUNT // 2
+        dependence = Dependence.GENERIC if is_short and term else Dependence.NONE
+        text = add_labels(sentence, context.labels[:-1], dependence)
+    elif sentence := _join_to_date(phrase, context):
+        text = add_labels(sentence, context.labels[:-1], _get_dependence(phrase, needs_label))
+    else:
+        text = add_labels(
+            _format_body(phrase), context.labels, _get_dependence(phrase, needs_label)
+        )
+    is_defining_clause = _is_definition(phrase) and not term
+    return Statement(
+        text,
+        phrase,
+        context,
+        kind=_choose_kind(phrase, context, text, is_definition=bool(term) or is_defining_clause),
+        subject=term or (phrase.subject if phrase.shape is Shape.CLAUSE else context.subject),
+        tested_term=phrase.subject if is_defining_clause else term,
+    )
+
+
+def agrees_with_subject(phrase: Phrase, subject: str) -> bool:
+    """Return whether `subject` followed by `phrase` is a grammatical clause."""
+    if phrase.shape is not Shape.PREDICATE or not phrase.verb or not subject:
+        return False
+    verb = phrase.verb.text.lower()
+    is_plural = is_plural_phrase(subject)
+    if verb in AUXILIARIES:
+        opposite_forms = SINGULAR_AUXILIARIES if is_plural else PLURAL_AUXILIARIES
+        is_prohibition = phrase.text.lower().startswith(("don't", "do not")) and not regex.match(
+            r"(?:not )?(?:have|need|contain|require|conduct|react|produce)\b", phrase.complement
+        )
+        return verb.removesuffix("n't") not in opposite_forms and not is_prohibition
+    verb_tags = get_verb_tags(verb)
+    if "VBD" in verb_tags and "VB" not in verb_tags:
+        has_object = regex.match(
+            r"(?:the|an?|his|her|their|that|all|no)\b|\p{Lu}", phrase.complement
+        )
+        is_active = regex.match(r"(?:want|tri|hop|refus|promis|fail|agre|di)ed|sought", verb)
+        return "VBN" not in verb_tags or bool(
+            is_active or (has_object and verb not in PASSIVE_PARTICIPLES)
+        )
+    return ("VB" if is_plural else "VBZ") in verb_tags and "VBN" not in verb_tags
+
+
+def choose_copula(subject: str) -> str:
+    return "are" if is_plural_phrase(subject) else "is"
+
+
+def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> str | None:
+    """Return a full sentence where that is safe. "Subject: phrase" is the form that always is."""
+    subject, body = context.subject, lowercase_initial(phrase.text)
+    follows_lead_in = any(label.role is Role.LEAD_IN for label in context.labels[-2:])
+    if not subject or context.role is not Role.TOPIC or follows_lead_in:
+        return None
+    if agrees_with_subject(phrase, subject):
+        return f"{subject} {body}"
+    # The tense of a copula is unknown for a person or an event.
+    if has_personal_title(subject) or regex.search(r"\d{4}", subject + body):
+        return None
+    if phrase.verb and phrase.shape is Shape.PREDICATE:
+        is_passive = phrase.verb.text in PASSIVE_PARTICIPLES and PREPOSITIONS.starts_text(
+            phrase.complement
+        )
+        is_timeless = regex.match(r"(?:made of|found in|measured in)\b", body)
+        is_complement = is_passive and (bool(is_timeless) or not is_name(subject))
+    elif phrase.shape is Shape.ADJECTIVE:
+        is_complement = not is_name(subject) and (not is_inline or count_words(body) > 2)
+    else:
+        opener = r"(?:the|an?) " if MASS_NOUN_PATTERN.search(subject) else "the "
+        is_definition = regex.match(
+            rf"{opener}(?:[\p{{Ll}},-]+ ){{1,4}}(?:of|that|which|by which) ", body
+        )
+        is_complement = is_inline and bool(is_definition)
+    return f"{subject} {choose_copula(subject)} {body}" if is_complement else None
+
+
+def _join_to_date(phrase: Phrase, context: Context) -> str | None:
+    date = context.labels[-1].text if context.labels else ""
+    if phrase.shape is not Shape.CLAUSE or not DATE_PATTERN.fullmatch(date):
+        return None
+    if regex.search(r"[-–]|s$|^c\.", date):
+        return None
+    preposition = "On" if len(regex.findall(r"\d+", date)) > 1 else "In"
+    return f"{preposition} {date}, {lowercase_initial(phrase.text)}"
+
+
+def _format_body(phrase: Phrase) -> str:
+    if phrase.shape is not Shape.EQUATION:
+        return regex.sub(
+            r"(?<=^(?i:more|less|fewer|\w+er) [^=]+) = (?=[^=]+$)", " means ", phrase.text
+        )
+    has_words = regex.search(r"\p{Ll}{4,} [-–] |[-–] \p{Ll}{4,}", phrase.text)
+    is_minus = not has_words or QUANTITY_NOUNS.occurs_in(phrase.text)
+    text = regex.sub(r" [-–] ", " − ", phrase.text) if is_minus else phrase.text
+    return regex.sub(
+        r"(?<=[\w)½²³%](?<!\b(?:sin|cos|tan|log|ln|of|for|and))) x (?=[\w(])", " × ", text
+    )
+
+
+def _get_dependence(phrase: Phrase, needs_label: bool) -> Dependence:
+    if phrase.shape is Shape.EQUATION and regex.match(r"[^=→]*\p{L}{4}", phrase.text):
+        return Dependence.GENERIC
+    if needs_label or phrase.shape is not Shape.CLAUSE or not phrase.verb:
+        return Dependence.FRAGMENT
+    subject_nouns = [
+        token for token in phrase.tokens if token.end <= phrase.verb.start and token.is_noun
+    ]
+    is_technical = any(get_zipf_frequency(noun.text) < MAX_TECHNICAL_ZIPF for noun in subject_nouns)
+    is_definite = phrase.subject.lower().startswith("the ")
+    if _is_definition(phrase) and (is_technical or not is_definite):
+        return Dependence.NONE
+    word_count = count_words(phrase.text)
+    if word_count <= MAX_GENERIC_WORD_COUNT and not (
+        is_name(phrase.subject) and not is_plural_phrase(phrase.subject)
+    ):
+        return Dependence.GENERIC
+    if is_technical or any(noun.is_name for noun in subject_nouns):
+        return Dependence.NONE
+    is_generic = word_count <= MAX_COMMON_SUBJECT_WORD_COUNT or (
+        is_definite and len(subject_nouns) == 1
+    )
+    return Dependence.GENERIC if is_generic else Dependence.NONE
+
+
+def _is_definition(phrase: Phrase) -> bool:
+    if not phrase.subject or not phrase.verb:
+        return False
+    return DEFINING_VERB_PATTERN.match(phrase.text, phrase.verb.start) is not None
+
+
+def _choose_kind(phrase: Phrase, context: Context, text: str, *, is_definition: bool) -> FactKind:
+    if any(label.role is Role.QUESTION and label.text[1:] in text for label in context.labels):
+        return FactKind.QUESTION_AND_ANSWER
+    if phrase.shape is Shape.EQUATION:
+        return FactKind.EQUATION
+    quoted_length = sum(map(len, QUOTATION_PATTERN.findall(phrase.text)))
+    if phrase.shape is Shape.QUOTATION or quoted_length * 2 > len(phrase.text):
+        return FactKind.QUOTATION
+    return FactKind.DEFINITION if is_definition else FactKind.STATEMENT

@@ -1,0 +1,148 @@
+"""Statements from the sentences of one paragraph or list item."""
+
+from dataclasses import replace
+
+import regex
+
+from earmark.engine.notes.english.asides import remove_opener, remove_side_notes
+from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
+from earmark.engine.notes.english.phrases import Shape, analyze_phrase
+from earmark.engine.notes.english.shorthand import expand_shorthand
+from earmark.engine.notes.layout.source_text import SourceText
+from earmark.engine.notes.statements.context import (
+    DOUBTFUL_HEADINGS,
+    REPORTING_WORDS,
+    Context,
+    relax_labels,
+)
+from earmark.engine.notes.statements.defects import MAX_LENGTH, find_defect
+from earmark.engine.notes.statements.discourse import Position, read_sentence
+from earmark.engine.notes.statements.inline_labels import split_inline_label
+from earmark.engine.notes.statements.labels import Label, Role
+from earmark.engine.notes.statements.statement import Defect, Statement
+from earmark.engine.notes.statements.verdicts import Verdict, apply_verdict, find_verdict
+from earmark.engine.notes.types import Span
+
+MIN_SELF_CONTAINED_ANSWER_WORD_COUNT = 12
+QUESTION_PREFIX_PATTERN = regex.compile(r"(?i)(?:q|question) ?\d*[:.)] ?")
+ANSWER_PREFIX_PATTERN = regex.compile(r"(?i)^(?:(?:a|ans|answer) ?\d*: ?|[-–—→] |(?-i:A)\. )")
+FINAL_PUNCTUATION_PATTERN = regex.compile(
+    r"(?:[.,;:… ]|(?<![\dn)])!|(?<=\p{L}{2})!|(?<=[: ])[-–])+$|[.,](?=”$)"
+)
+
+
+def clean_sentence(text: str) -> str:
+    text = FINAL_PUNCTUATION_PATTERN.sub("", expand_shorthand(text))
+    if prefix := QUESTION_PREFIX_PATTERN.match(text):
+        return text[prefix.end() :].rstrip("?") + "?"
+    text = remove_opener(remove_side_notes(ANSWER_PREFIX_PATTERN.sub("", text)))
+    return FINAL_PUNCTUATION_PATTERN.sub("", regex.sub(r"^\(([^()]{6,})\)$", r"\1", text))
+
+
+class SentenceReader:
+    """Appends to `statements`, and revises the last one when a sentence depends on it."""
+
+    def __init__(self) -> None:
+        self.statements: list[Statement] = []
+        self._section_start = 0
+
+    def start_section(self) -> None:
+        """Stop later sentences from referring to the statements read so far."""
+        self._section_start = len(self.statements)
+
+    def read_sentences(self, sentences: list[SourceText], context: Context) -> Context:
+        """Return the context for what follows `sentences` and belongs to them."""
+        block_context = context
+        for index, sentence in enumerate(sentences):
+            text = clean_sentence(sentence.text[: 2 * MAX_LENGTH])
+            if text.endswith("?"):
+                block_context = self._enter_question(text, sentence.span, block_context, context)
+                continue
+            inner_context = self._read_text(text, sentence.spans, block_context, index > 0)
+            if index == 0 or inner_context.role is not Role.ASPECT:
+                block_context = _carry_label(inner_context, block_context, context)
+        return block_context
+
+    @property
+    def _previous(self) -> Statement | None:
+        return self.statements[-1] if len(self.statements) > self._section_start else None
+
+    def _enter_question(self, text: str, span: Span, context: Context, outer: Context) -> Context:
+        self.start_section()
+        if text.rstrip("?") in DOUBTFUL_HEADINGS:
+            return replace(context, is_doubtful=True)
+        if context.role is Role.QUESTION and context != outer:
+            is_unanswered = context.labels[-1].is_required
+            text = f"{context.labels[-1].text} {text}"[-2 * MAX_LENGTH :] if is_unanswered else text
+            context = outer
+        context = replace(context, is_doubtful=False).add_heading_span(span)
+        return context.add_label(Label(text, Role.QUESTION, is_required=True))
+
+    def _read_text(
+        self, text: str, spans: tuple[Span, ...], context: Context, continues_block: bool
+    ) -> Context:
+        verdict = find_verdict(text, is_expected=context.is_doubtful or text.startswith("("))
+        if verdict and (self._previous or verdict.introduces_claim):
+            self._read_verdict(verdict, spans, replace(context, is_doubtful=False))
+            return context
+        defect = find_defect(text)
+        body, inner_context = (text, context) if defect else split_inline_label(text, context)
+        if defect := defect or find_defect(body):
+            phrase = analyze_phrase(text[:MAX_LENGTH])
+            self.statements.append(Statement(text, phrase, context, spans, defect=defect))
+            return context
+        if regex.match(r"(?i)(?:fact|reality|truth|correction)\b", text) and body != text:
+            inner_context = replace(inner_context, is_doubtful=False)
+        has_own_topic = inner_context.subject != context.subject
+        previous = (
+            None if has_own_topic or inner_context.labels != context.labels else self._previous
+        )
+        position = Position(_release_question(body, inner_context), previous, continues_block)
+        self._append_reading(body, spans, position)
+        return inner_context
+
+    def _append_reading(self, text: str, spans: tuple[Span, ...], position: Position) -> None:
+        reading = read_sentence(text, position)
+        if reading.replaces_previous:
+            spans = tuple(dict.fromkeys(self.statements.pop().source_spans + spans))
+        defect = Defect.DOUBTFUL if position.context.is_doubtful else reading.statement.defect
+        self.statements.append(replace(reading.statement, source_spans=spans, defect=defect))
+
+    def _read_verdict(self, verdict: Verdict, spans: tuple[Span, ...], context: Context) -> None:
+        if verdict.introduces_claim:
+            self._append_reading(
+                verdict.remainder,
+                spans,
+                Position(context, self._previous if verdict.is_true else None, False),
+            )
+        claim = apply_verdict(self.statements.pop(), verdict)
+        self.statements.append(claim)
+        if verdict.remainder and not verdict.introduces_claim:
+            context = replace(claim.context, is_doubtful=False)
+            self._append_reading(verdict.remainder, spans, Position(context, claim, True))
+
+
+def _carry_label(inner_context: Context, block_context: Context, outer_context: Context) -> Context:
+    """A sentence's label covers the rest of its block, until another label replaces it."""
+    new_labels = inner_context.labels[len(block_context.labels) :]
+    if new_labels:
+        inner_context = replace(inner_context, labels=outer_context.labels + new_labels)
+    return relax_labels(inner_context, outer_context)
+
+
+def _release_question(answer: str, context: Context) -> Context:
+    """An answer that is a full sentence and restates its question does not need the question."""
+    questions = [label for label in context.labels if label.role is Role.QUESTION]
+    if not questions:
+        return context
+    phrase = analyze_phrase(answer)
+    restates_question = get_content_lemmas(phrase.subject) & get_content_lemmas(questions[-1].text)
+    is_long = count_words(answer) >= MIN_SELF_CONTAINED_ANSWER_WORD_COUNT
+    is_unattributed = context.is_reported and not REPORTING_WORDS.occurs_in(answer[:40])
+    if phrase.shape is not Shape.CLAUSE or is_unattributed or not (is_long or restates_question):
+        return context
+    labels = (
+        replace(label, is_required=False) if label in questions else label
+        for label in context.labels
+    )
+    return replace(context, labels=tuple(labels))

@@ -1,0 +1,144 @@
+"""One statement for each cell of a table, naming its row and its column."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
+
+import regex
+
+from earmark.engine.notes.english.casing import lowercase_initial
+from earmark.engine.notes.english.lexicon import count_words
+from earmark.engine.notes.english.phrases import PREPOSITIONS, Shape, analyze_phrase
+from earmark.engine.notes.english.shorthand import expand_shorthand
+from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.layout.characters import CROSS, TICK
+from earmark.engine.notes.layout.lines import Table
+from earmark.engine.notes.layout.source_text import SourceText
+from earmark.engine.notes.statements.context import DATE_PATTERN, Context, enter_inline_label
+from earmark.engine.notes.statements.defects import find_defect
+from earmark.engine.notes.statements.labels import Dependence, Label, Role, add_labels
+from earmark.engine.notes.statements.phrasing import (
+    PASSIVE_PARTICIPLES,
+    agrees_with_subject,
+    choose_copula,
+    phrase_statement,
+)
+from earmark.engine.notes.statements.statement import Defect, Statement
+from earmark.engine.notes.types import FactKind
+
+MAX_ROW_NAME_WORD_COUNT = 5
+MAX_CAPTION_WORD_COUNT = 8
+CELL_WORDS = {TICK: "yes", CROSS: "no"}
+EMPTY_CELL_PATTERN = regex.compile(r"(?i)[-–—/?]*|n/a")
+DEFINITION_COLUMNS = WordList("definition_columns")
+ATTRIBUTE_COLUMNS = WordList("attribute_columns")
+LIST_COLUMNS = WordList("stances", "false_labels", "doubtful_headings", "aspect_modifiers")
+COLUMN_NAMES = WordList("column_names", "aspects", "definition_columns", "classifying_aspects")
+GREEK_LETTER_NAMES = {"alpha", "beta", "gamma"}
+
+
+def read_table(table: Table, context: Context) -> Iterator[Statement]:
+    labels = tuple(
+        label
+        for label in context.labels
+        if label.is_required or count_words(label.text) <= MAX_CAPTION_WORD_COUNT
+    )
+    context = replace(context, labels=labels)
+    header = [_clean_cell(cell) for cell in table.header]
+    has_row_names = _has_row_names(header, table)
+    for row in table.rows:
+        # Markdown ignores cells past the header's width; a shorter row may have shifted.
+        is_aligned = len(row) >= len(header) or not all(row) or len(header) == 2
+        for index in range(int(has_row_names), len(row)):
+            if EMPTY_CELL_PATTERN.fullmatch(row[index].text):
+                continue
+            has_column = index < len(header) and bool(header[index])
+            statement = _read_cell(
+                _clean_cell(row[index]),
+                _name_row(_clean_cell(row[0]), header) if has_row_names else "",
+                header[index] if has_column else "",
+                context.add_heading_span(table.header[index].span) if has_column else context,
+                is_transposed=bool(header) and (not header[0] or header[0] in ATTRIBUTE_COLUMNS),
+            )
+            is_identified = (row[0] or not has_row_names) and (has_column or len(row) == 2)
+            defect = find_defect(_clean_cell(row[index]))
+            if statement.context.is_doubtful or not (is_identified and is_aligned):
+                defect = Defect.DOUBTFUL
+            spans = (row[0].spans if has_row_names else ()) + row[index].spans
+            yield replace(statement, source_spans=spans, defect=defect)
+
+
+def _clean_cell(cell: SourceText) -> str:
+    return CELL_WORDS.get(cell.text) or expand_shorthand(cell.text).rstrip(".:")
+
+
+def _has_row_names(header: Sequence[str], table: Table) -> bool:
+    """The alternative is lists side by side, such as advantages and disadvantages."""
+    if not header or not header[0]:
+        return True
+    if len(header) == 1 or LIST_COLUMNS.starts_text(header[0]) or header[0].lower() == "for":
+        return False
+    if any(COLUMN_NAMES.occurs_in(name) for name in header):
+        return True
+    first_cells = [row[0].text for row in table.rows if row]
+    has_long_cell = any(count_words(text) > MAX_ROW_NAME_WORD_COUNT for text in first_cells)
+    has_predicate = any(analyze_phrase(text[:80]).verb for text in first_cells if " " in text)
+    is_comparison = header[0].split()[-1].lower() == (header[1].split() or [""])[-1].lower()
+    return len(header) > 2 or not (has_long_cell or has_predicate or is_comparison)
+
+
+def _name_row(name: str, header: Sequence[str]) -> str:
+    corner = header[0] if header else ""
+    if not corner or DATE_PATTERN.fullmatch(name):
+        return name
+    if name.lower() in GREEK_LETTER_NAMES:
+        return f"{name} {corner.split()[-1].lower()}"
+    return f"{corner} {name}" if regex.fullmatch(r"[^\p{L}]+|\p{Lu}", name) else name
+
+
+def _read_cell(
+    value: str, row_name: str, column_name: str, context: Context, *, is_transposed: bool
+) -> Statement:
+    phrase = analyze_phrase(value)
+    if not row_name or not column_name or column_name in DEFINITION_COLUMNS:
+        return phrase_statement(phrase, enter_inline_label(context, row_name or column_name))
+    entity, attribute = (column_name, row_name) if is_transposed else (row_name, column_name)
+    entity_context = enter_inline_label(context, entity)
+    if attribute.lower() in {"function", "role"} and agrees_with_subject(phrase, entity):
+        return phrase_statement(phrase, entity_context)
+    attribute, value = _move_unit(attribute, value)
+    sentence = _describe_attribute(entity, lowercase_initial(attribute), lowercase_initial(value))
+    return Statement(
+        add_labels(sentence, context.labels, Dependence.GENERIC),
+        phrase,
+        enter_inline_label(context.add_label(Label(entity, Role.TOPIC)), attribute),
+        kind=FactKind.QUOTATION if entity.startswith("“") else FactKind.STATEMENT,
+        tested_term=entity if value.lower() in CELL_WORDS.values() else value,
+    )
+
+
+def _move_unit(attribute: str, value: str) -> tuple[str, str]:
+    unit = regex.search(r" \((\S{1,8})\)$| / (\S{1,8})$", attribute)
+    if unit and regex.fullmatch(r"[^\p{L}]*\p{N}", value):
+        return attribute[: unit.start()], f"{value} {unit[1] or unit[2]}"
+    return attribute, value
+
+
+def _describe_attribute(entity: str, attribute: str, value: str) -> str:
+    words = attribute.split()
+    if len(words) == 2 and words[0] in PASSIVE_PARTICIPLES and words[1] in PREPOSITIONS:
+        return f"{entity} {choose_copula(entity)} {attribute} {value}"
+    is_simple_attribute = (
+        attribute.islower() and len(words) <= 3 and not regex.search(r"[?(/]", attribute)
+    )
+    is_simple_value = count_words(value) <= 3 and value.lower() not in {"yes", "no", "none"}
+    if (
+        is_simple_attribute
+        and is_simple_value
+        and regex.fullmatch(r"[\p{L} ()-]{2,30}", entity)
+        and not PREPOSITIONS.occurs_in(attribute)
+        and not regex.search(r"\d{4}|^(?:present|absent)$", value)
+        and analyze_phrase(f"the {attribute}").tokens[-1].tag == "NN"
+        and analyze_phrase(value).shape in {Shape.NOUN_PHRASE, Shape.ADJECTIVE}
+    ):
+        return f"The {attribute} of {lowercase_initial(entity)} is {value}"
+    return f"{entity}, {attribute}{'' if attribute.endswith('?') else ':'} {value}"
