@@ -1,3 +1,11 @@
-import type { CacheDefinition } from '../../store/cache/definitions';
+import { z } from 'zod';
 
-export const downloadsCache: CacheDefinition[] = [];
+import { defineCachedRecord } from '../../store/cache/definitions';
+
+export const downloadsCache = [
+  defineCachedRecord({
+    slice: 'downloads',
+    field: 'completed',
+    schema: z.object({ directoryName: z.string(), sizeBytes: z.number() }),
+  }),
+];

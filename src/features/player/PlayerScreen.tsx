@@ -1,9 +1,78 @@
-import { Header, Screen } from '../../components';
+import { useIsFocused } from '@react-navigation/native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import { useCallback, useEffect, useState } from 'react';
 
-export function PlayerScreen() {
+import { Header, IconButton, Screen } from '../../components';
+import { joinDetails } from '../../formatting/text';
+import type { ScreenProps } from '../../navigation/types';
+import { useAppSelector } from '../../store/hooks';
+import { SongMenu } from '../songMenu/SongMenu';
+import { LyricsModePicker } from './LyricsModePicker';
+import {
+  selectQueue,
+  selectQueueSongId,
+  selectSongMetadata,
+  selectTrack,
+} from './playerSelectors';
+import { PlayerView } from './PlayerView';
+
+function useHeaderTitle(): string {
+  const { songIds, index } = useAppSelector(selectQueue);
+  const subject = useAppSelector(selectSongMetadata)?.subject;
+  return joinDetails(
+    subject,
+    songIds.length > 1 && `${index + 1} of ${songIds.length}`,
+  );
+}
+
+export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {
+  const title = useHeaderTitle();
+  const isFocused = useIsFocused();
+  const track = useAppSelector(selectTrack);
+  const songId = useAppSelector(selectQueueSongId);
+  // The menu keeps its song when the queue advances underneath it.
+  const [menuSongId, setMenuSongId] = useState<string | null>(null);
+
+  useEffect(() => {
+    if (!songId && isFocused) {
+      navigation.goBack();
+    }
+  }, [isFocused, navigation, songId]);
+
+  const showSource = useCallback(
+    (lineIndex: number) => {
+      if (songId) {
+        navigation.navigate('Sources', { songId, lineIndex });
+      }
+    },
+    [navigation, songId],
+  );
+
   return (
     <Screen>
-      <Header title="Player" />
+      {track?.kind === 'queue' && (
+        <>
+          <Header title={title} titleAlign="left" leading="collapse">
+            <IconButton
+              icon={Flag}
+              size={20}
+              label="Report"
+              onPress={() =>
+                navigation.navigate('Report', { songId: track.songId })
+              }
+            />
+            <IconButton
+              icon={Ellipsis}
+              label="Song menu"
+              onPress={() => setMenuSongId(track.songId)}
+            />
+          </Header>
+          <PlayerView songKey={track.songId} onShowSource={showSource} />
+          <LyricsModePicker />
+        </>
+      )}
+      <SongMenu songId={menuSongId} onClose={() => setMenuSongId(null)} />
     </Screen>
   );
 }

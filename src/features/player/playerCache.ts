@@ -1,3 +1,16 @@
-import type { CacheDefinition } from '../../store/cache/definitions';
+import { z } from 'zod';
 
-export const playerCache: CacheDefinition[] = [];
+import { defineCachedField } from '../../store/cache/definitions';
+import { LYRICS_MODES, PLAYBACK_RATES, REPEAT_MODES } from './types';
+
+export const playerCache = [
+  defineCachedField({
+    slice: 'player',
+    field: 'settings',
+    schema: z.object({
+      repeatMode: z.enum(REPEAT_MODES),
+      lyricsMode: z.enum(LYRICS_MODES),
+      playbackRate: z.literal(PLAYBACK_RATES),
+    }),
+  }),
+];
