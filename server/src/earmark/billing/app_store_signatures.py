@@ -34,7 +34,7 @@ class SignedDocument(ApiModel):
 
 def verify_certificate_chain(
     header: SignatureHeader, root: x509.Certificate, signed_at: datetime
-) -> EllipticCurvePublicKey:
+) -> jwt.Key:
     """Return the leaf's key. The header's own root is ignored in favour of `root`."""
     leaf, intermediate = (x509.load_der_x509_certificate(b64decode(der)) for der in header.x5c[:2])
     intermediate.verify_directly_issued_by(root)
@@ -47,7 +47,7 @@ def verify_certificate_chain(
     public_key = leaf.public_key()
     if not isinstance(public_key, EllipticCurvePublicKey):
         raise TypeError("the leaf certificate has no elliptic curve key")
-    return public_key
+    return jwt.Key.load(public_key, "ES256")
 
 
 def verify_signed_document(document: str, root: x509.Certificate) -> dict[str, Any]:
