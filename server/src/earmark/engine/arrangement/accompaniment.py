@@ -6,7 +6,12 @@ from earmark.engine.arrangement.notation import Step, loop_pattern, select_patte
 from earmark.engine.arrangement.segments import Segment
 from earmark.engine.arrangement.styles import ChordPart, Scene, Voicing
 from earmark.engine.arrangement.types import NoteEvent, Slide
-from earmark.engine.arrangement.voicings import OCTAVE, get_voicing_pitch, voice_chord
+from earmark.engine.arrangement.voicings import (
+    OCTAVE,
+    get_voicing_pitch,
+    raise_to_pitch_class,
+    voice_chord,
+)
 from earmark.engine.composition.score import Chord
 
 STROKE_VELOCITIES = {"X": 0.95, "x": 0.78, "o": 0.6, "U": 0.8, "u": 0.62, "M": 0.9, "m": 0.72}
@@ -16,7 +21,7 @@ UPSTROKE_STRING_COUNT = 4
 MUTED_STRING_COUNT = 2
 GUITAR_STRING_COUNT = 6
 GUITAR_BASS_STRING_COUNT = 2
-ENDING_HOLD_RATIO = 0.7  # The rest of the ending is left to the release and the reverb.
+ENDING_HOLD_RATIO = 0.85  # The rest of the ending is left to the release and the reverb.
 
 
 def write_accompaniment(part: ChordPart, segment: Segment, variant_index: int) -> list[NoteEvent]:
@@ -94,6 +99,8 @@ def _play_chord(
             pitches = _select_stroke_pitches(step.symbol, voicing)
         elif step.symbol == "a":
             pitches = (_find_approach_pitch(voicing, next_root, scale),)
+        elif step.symbol == "f":
+            pitches = (raise_to_pitch_class(part.lowest_pitch, chord.pitch_classes[2]),)
         elif step.symbol.isdigit() and part.voicing is Voicing.GUITAR:
             pitches = (_select_string_pitch(int(step.symbol), voicing),)
         else:

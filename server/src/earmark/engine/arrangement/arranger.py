@@ -17,14 +17,14 @@ from earmark.engine.arrangement.styles import (
     load_style,
 )
 from earmark.engine.arrangement.tables import load_tables
-from earmark.engine.arrangement.types import FilterMode, NoteEvent, Phrase, Region, Track
+from earmark.engine.arrangement.types import Automation, NoteEvent, Phrase, Region, Track
 from earmark.engine.composition.score import Score
 from earmark.engine.output import StemKind
 
 VARIANT_COUNT = 60  # Divisible by every number of alternatives up to six.
 RESTRAINED_DRUM_GAIN_DB = -4
 MELODY_UNDER_VOCAL_GAIN_DB = -4
-DOUBLING_GAIN_DB = -8
+DOUBLING_GAIN_DB = -10
 TAKE_GAIN_DB = -3  # Two takes together reach the level of the part.
 
 AnyPart = DrumPart | ChordPart | MelodyPart
@@ -62,7 +62,11 @@ def _write_regions(
             segment.start_beat,
             segment.scene,
             _compute_gain_db(part, segment, score),
-            Phrase(tuple(notes), _choose_filter_mode(part, segment)),
+            Phrase(
+                tuple(notes),
+                _choose_automation(part, segment),
+                _get_sidechain_db(part, segment, score),
+            ),
         )
         for segment in segments
         if (notes := _write_notes(part, segment, score, variant_index))
@@ -83,10 +87,16 @@ def _write_notes(
     return notes
 
 
-def _choose_filter_mode(part: AnyPart, segment: Segment) -> FilterMode:
+def _choose_automation(part: AnyPart, segment: Segment) -> Automation:
+    if segment.scene is Scene.ENDING:
+        return Automation.FADING
     if not isinstance(part, ChordPart) or segment.scene not in part.muffled_scenes:
-        return FilterMode.OPEN
-    return FilterMode.OPENING if segment.scene in (Scene.INTRO, Scene.BUILD) else FilterMode.MUFFLED
+        return Automation.NONE
+    return Automation.OPENING if segment.scene in (Scene.INTRO, Scene.BUILD) else Automation.MUFFLED
+
+
+def _get_sidechain_db(part: AnyPart, segment: Segment, score: Score) -> float:
+    return 0 if score.is_restrained or segment.scene is Scene.ENDING else part.sidechain_db
 
 
 def _compute_gain_db(part: AnyPart, segment: Segment, score: Score) -> float:

@@ -8,6 +8,7 @@ from earmark.engine.arrangement.types import NoteEvent
 from earmark.engine.composition.score import BEATS_PER_BAR
 
 FILL_INTERVAL_BEATS = 8 * BEATS_PER_BAR
+MAX_FILL_RATIO = 0.25
 CRASH_DURATION_BEATS = 4
 # The groove that a restrained arrangement plays in each scene. It rests in the others.
 RESTRAINED_SCENES = {
@@ -61,9 +62,8 @@ def _play_pattern(pattern: DrumPattern, start_beat: float, end_beat: float) -> l
 
 def _select_fill(part: DrumPart, segment: Segment, variant_index: int) -> DrumPattern | None:
     """A section ends on any fill that fits; every eighth bar within it, on the shortest."""
-    fills = [
-        fill for fill in part.fills if _count_drum_pattern_beats(fill) < segment.duration_beats
-    ]
+    max_beats = segment.duration_beats * MAX_FILL_RATIO
+    fills = [fill for fill in part.fills if _count_drum_pattern_beats(fill) <= max_beats]
     if not fills:
         return None
     if segment.is_section_end:

@@ -9,6 +9,7 @@ from earmark.engine.composition.score import BEATS_PER_BAR, Chord, FormPart, Sco
 SEGMENT_BEATS = 4 * BEATS_PER_BAR
 BUILD_BEATS = 2 * BEATS_PER_BAR
 MAX_SPARSE_VERSE_BEATS = 8 * BEATS_PER_BAR
+VERSE_CYCLE_BEATS = 16 * BEATS_PER_BAR  # A longer verse drops back and builds again.
 
 
 @dataclass(frozen=True)
@@ -95,7 +96,8 @@ def _choose_scenes(score: Score, section: ScoreSection, start_beat: int) -> tupl
         case FormPart.VERSE:
             half_beats = section.bar_count * BEATS_PER_BAR / 2
             limit_beats = MAX_SPARSE_VERSE_BEATS if section is peers[0] else SEGMENT_BEATS
-            is_sparse = start_beat - section.start_beat < min(half_beats, limit_beats)
+            cycle_beat = (start_beat - section.start_beat) % VERSE_CYCLE_BEATS
+            is_sparse = cycle_beat < min(half_beats, limit_beats)
             return (Scene.VERSE,) if is_sparse else (Scene.FULL_VERSE, Scene.VERSE)
         case FormPart.CHORUS if section is peers[-1] and not score.is_restrained:
             return (Scene.FINAL_CHORUS, Scene.CHORUS)

@@ -26,10 +26,11 @@ class NoteEvent(NamedTuple):
         return self.start_beat + self.duration_beats
 
 
-class FilterMode(Enum):
-    OPEN = auto()
-    MUFFLED = auto()
-    OPENING = auto()
+class Automation(Enum):
+    NONE = auto()
+    MUFFLED = auto()  # Low-pass filtered.
+    OPENING = auto()  # From muffled to unfiltered.
+    FADING = auto()
 
 
 @dataclass(frozen=True)
@@ -37,7 +38,8 @@ class Phrase:
     """What a track plays in a few bars. Equal phrases are rendered once."""
 
     notes: tuple[NoteEvent, ...]
-    filter_mode: FilterMode = FilterMode.OPEN
+    automation: Automation = Automation.NONE
+    sidechain_db: float = 0
 
 
 @dataclass(frozen=True)

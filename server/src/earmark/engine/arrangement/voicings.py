@@ -47,9 +47,16 @@ def voice_chord(
 
 def _voice_close_chord(pitch_classes: tuple[int, ...], lowest_pitch: int) -> tuple[int, ...]:
     """Keeping every chord within one fixed octave holds common tones and moves the rest by step."""
-    pitches = {raise_to_pitch_class(lowest_pitch, pitch_class) for pitch_class in pitch_classes}
-    # A semitone between two voices is inverted to a major seventh.
-    return tuple(sorted(pitch + OCTAVE if pitch + 1 in pitches else pitch for pitch in pitches))
+    tones = _omit_semitone_clash(pitch_classes)
+    return tuple(sorted(raise_to_pitch_class(lowest_pitch, tone) for tone in tones))
+
+
+def _omit_semitone_clash(pitch_classes: tuple[int, ...]) -> tuple[int, ...]:
+    """Leave a major seventh chord's root to the bass, and drop a minor chord's ninth."""
+    root, third = pitch_classes[:2]
+    if (root - 1) % OCTAVE in pitch_classes:
+        return pitch_classes[1:]
+    return tuple(tone for tone in pitch_classes if tone != (third - 1) % OCTAVE)
 
 
 def _choose_capo_fret(scale: tuple[int, ...]) -> int:

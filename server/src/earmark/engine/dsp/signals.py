@@ -42,11 +42,11 @@ def create_time_axis(sample_count: int) -> Curve:
     return np.arange(sample_count, dtype=np.float32) / np.float32(SAMPLE_RATE_HZ)
 
 
-def create_sine(frequencies_hz: Curve) -> Curve:
-    """Return a sine wave with one instantaneous frequency per sample."""
+def integrate_frequencies(frequencies_hz: Curve) -> Curve:
+    """Return the phase in radians of an oscillator with one frequency per sample."""
     # A float32 running sum drifts audibly out of tune within a second.
     cycles = np.cumsum(frequencies_hz, dtype=np.float64) / SAMPLE_RATE_HZ
-    return np.sin(2 * np.pi * (cycles - np.floor(cycles)), dtype=np.float32)
+    return np.multiply(cycles - np.floor(cycles), 2 * np.pi, dtype=np.float32)
 
 
 def measure_peak(audio: Audio) -> float:

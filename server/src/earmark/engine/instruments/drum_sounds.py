@@ -15,8 +15,8 @@ from earmark.engine.dsp.signals import (
     count_samples,
     create_noise,
     create_silence,
-    create_sine,
     create_time_axis,
+    integrate_frequencies,
     measure_peak,
     mix_to_mono,
 )
@@ -115,7 +115,7 @@ def _render_layer(layer: AnyLayer, velocity: float, sample_count: int, sampler: 
 def _render_tone(layer: ToneLayer, sample_count: int) -> Audio:
     times = create_time_axis(sample_count)
     sweep_hz = (layer.start_hz - layer.end_hz) * np.exp(-times / layer.sweep_seconds)
-    tone = create_sine(layer.end_hz + sweep_hz)
+    tone = np.sin(integrate_frequencies(layer.end_hz + sweep_hz))
     tone *= np.exp(-times / layer.decay_seconds)
     return tone[np.newaxis]
 

@@ -52,7 +52,7 @@ class Articulation(NamedTuple):
 
 class Instrument:
     def __init__(self, patch: Patch, sampler: Sampler, is_second_take: bool = False) -> None:
-        self._patch = patch
+        self.patch = patch
         self._sampler = sampler
         self._is_second_take = is_second_take
         self._held_notes: dict[Articulation, Audio] = {}
@@ -62,19 +62,19 @@ class Instrument:
         """Return a new array with the note and its release."""
         gain = np.float32(articulation.velocity**VELOCITY_EXPONENT)
         layer = articulation._replace(velocity=self._select_velocity_layer(articulation.velocity))
-        source = self._patch.source
+        source = self.patch.source
         if isinstance(source, KitSource):
             return self._get_drum_hit(source, layer, duration_seconds) * gain
-        sample_count = count_samples(duration_seconds + self._patch.release_seconds)
+        sample_count = count_samples(duration_seconds + self.patch.release_seconds)
         if layer not in self._held_notes or self._held_notes[layer].shape[1] < sample_count:
             waveform = self._render_source(source, layer, sample_count)
             self._held_notes[layer] = self._apply_envelope(waveform)
         audio = self._held_notes[layer][:, :sample_count] * gain
-        apply_fade_out(audio, self._patch.release_seconds)
+        apply_fade_out(audio, self.patch.release_seconds)
         return audio
 
     def _select_velocity_layer(self, velocity: float) -> float:
-        if not isinstance(self._patch.source, SampledSource | KitSource):
+        if not isinstance(self.patch.source, SampledSource | KitSource):
             return 1
         return max(round(velocity * VELOCITY_LAYER_COUNT), 1) / VELOCITY_LAYER_COUNT
 
@@ -101,7 +101,7 @@ class Instrument:
             return render_fm_note(source, frequency_hz, sample_count)
         if isinstance(source, SubBassSource):
             return render_sub_bass_note(source, frequency_hz, sample_count, layer.slides)
-        preset = Preset(source.bank, self._patch.program)
+        preset = Preset(source.bank, self.patch.program)
         if layer.is_muted and source.muted_program is not None:
             preset = Preset(source.bank, source.muted_program)
         pitch = layer.pitch + SECOND_TAKE_DETUNE_SEMITONES * self._is_second_take
@@ -109,10 +109,10 @@ class Instrument:
         return self._sampler.render_note(preset, pitch, layer.velocity, sample_count, key_offset)
 
     def _apply_envelope(self, waveform: Audio) -> Audio:
-        audio = mix_to_mono(waveform) if self._patch.is_mono else waveform
-        if self._patch.decay_seconds:
-            audio *= np.exp(-create_time_axis(audio.shape[1]) / self._patch.decay_seconds)
-        apply_fade_in(audio, self._patch.attack_seconds)
+        audio = mix_to_mono(waveform) if self.patch.is_mono else waveform
+        if self.patch.decay_seconds:
+            audio *= np.exp(-create_time_axis(audio.shape[1]) / self.patch.decay_seconds)
+        apply_fade_in(audio, self.patch.attack_seconds)
         return audio
 
 

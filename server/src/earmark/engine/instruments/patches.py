@@ -70,6 +70,7 @@ class Patch(Struct, frozen=True, kw_only=True, forbid_unknown_fields=True):
     source: SampledSource | SubtractiveSource | FmSource | SubBassSource | KitSource = (
         SampledSource()
     )
+    latency_seconds: float = 0  # A slow attack is played this early, so that it lands on the beat.
     attack_seconds: float = 0.001
     decay_seconds: float | None = None  # Time constant; None leaves the source's own decay.
     release_seconds: float = 0.08

@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from earmark.engine.arrangement.types import FilterMode, NoteEvent, Phrase, Track
+from earmark.engine.arrangement.types import Automation, NoteEvent, Phrase, Track
 from earmark.engine.composition.score import Score
 from earmark.engine.dsp.filters import Equalizer, equalize_audio
 from earmark.engine.dsp.signals import Audio, add_clip, count_samples, create_silence
@@ -11,7 +11,7 @@ from earmark.engine.instruments.instrument import Articulation, Instrument
 from earmark.engine.instruments.patches import load_patches
 from earmark.engine.instruments.sampler import Sampler
 
-PRE_ROLL_SECONDS = 0.06  # Holds the strums and humanised notes that start before the first beat.
+PRE_ROLL_SECONDS = 0.15  # Holds the strums and slow attacks that start before the first beat.
 TAIL_SECONDS = 0.05  # Holds the filters' decay.
 MUFFLING = Equalizer(lowpass_hz=900)
 
@@ -24,9 +24,11 @@ def render_phrases(track: Track, score: Score, sampler: Sampler) -> dict[Phrase,
     rendered = {}
     for phrase in dict.fromkeys(region.phrase for region in track.regions):
         audio = _play_notes(instrument, phrase.notes, score)
-        audio = _apply_filter(apply_patch_effects(audio, patch, beat_seconds), phrase.filter_mode)
-        if track.part.sidechain_db:
-            apply_sidechain(audio, track.part.sidechain_db, beat_seconds, PRE_ROLL_SECONDS)
+        audio = _apply_automation(
+            apply_patch_effects(audio, patch, beat_seconds), phrase.automation
+        )
+        if phrase.sidechain_db:
+            apply_sidechain(audio, phrase.sidechain_db, beat_seconds, PRE_ROLL_SECONDS)
         rendered[phrase] = audio
     return rendered
 
@@ -47,14 +49,18 @@ def _play_note(instrument: Instrument, note: NoteEvent, score: Score) -> tuple[i
     duration_seconds = score.convert_beat_to_seconds(note.end_beat) - start_seconds
     slides = tuple((beats * 60 / score.tempo_bpm, semitones) for beats, semitones in note.slides)
     articulation = Articulation(note.pitch, note.velocity, note.is_muted, slides)
-    start_index = count_samples(PRE_ROLL_SECONDS + start_seconds + note.delay_seconds)
+    onset_seconds = start_seconds + note.delay_seconds - instrument.patch.latency_seconds
+    start_index = count_samples(PRE_ROLL_SECONDS + onset_seconds)
     return start_index, instrument.render_note(articulation, duration_seconds)
 
 
-def _apply_filter(audio: Audio, mode: FilterMode) -> Audio:
-    if mode is FilterMode.OPEN:
+def _apply_automation(audio: Audio, automation: Automation) -> Audio:
+    if automation is Automation.NONE:
         return audio
+    progress = np.linspace(0, 1, audio.shape[1], dtype=np.float32)
+    if automation is Automation.FADING:
+        return audio * np.square(1 - progress**2)
     filtered = equalize_audio(audio, MUFFLING)
-    if mode is FilterMode.OPENING:
-        filtered += (audio - filtered) * np.linspace(0, 1, audio.shape[1], dtype=np.float32) ** 2
+    if automation is Automation.OPENING:
+        filtered += (audio - filtered) * progress**2
     return filtered

@@ -7,7 +7,7 @@ from typing import NamedTuple
 import fluidsynth
 import numpy as np
 
-from earmark.engine.dsp.signals import Audio
+from earmark.engine.dsp.signals import Audio, mix_to_mono
 from earmark.engine.output import SAMPLE_RATE_HZ
 
 DEFAULT_SOUNDFONT_PATH = "/usr/share/sounds/sf2/FluidR3_GM.sf2"
@@ -16,6 +16,7 @@ MAX_MIDI_VELOCITY = 127
 PITCH_BEND_UNITS_PER_CENT = 8192 / 200
 FLUIDSYNTH_BLOCK_SIZE = 64
 CHANNEL_COUNT = 32
+ANALYSIS_SAMPLE_COUNT = 16_384
 
 
 class Preset(NamedTuple):
@@ -48,7 +49,7 @@ class Sampler:
     def render_note(
         self, preset: Preset, pitch: float, velocity: float, sample_count: int, key_offset: int = 0
     ) -> Audio:
-        """Return a held stereo note. `velocity` sets its timbre; the caller sets its level.
+        """Return a held stereo note. `velocity` sets only its timbre.
 
         `key_offset` plays a neighbouring key's sample, retuned to `pitch`.
         """
@@ -56,12 +57,13 @@ class Sampler:
         key = round(pitch) + key_offset
         self._synth.pitch_bend(channel, round((pitch - key) * 100 * PITCH_BEND_UNITS_PER_CENT))
         self._synth.noteon(channel, key, round(velocity * MAX_MIDI_VELOCITY))
+        length = max(sample_count, ANALYSIS_SAMPLE_COUNT)
         # A partly consumed block would leak into the start of the next note.
-        samples = self._synth.get_samples(sample_count + -sample_count % FLUIDSYNTH_BLOCK_SIZE)
+        samples = self._synth.get_samples(length + -length % FLUIDSYNTH_BLOCK_SIZE)
         self._synth.all_sounds_off(channel)
-        audio = np.ascontiguousarray(samples.reshape(-1, 2)[:sample_count].T, dtype=np.float32)
-        audio /= np.iinfo(np.int16).max * velocity**2
-        return audio
+        audio = np.ascontiguousarray(samples.reshape(-1, 2).T, dtype=np.float32)
+        _normalize_note(audio)
+        return audio[:, :sample_count]
 
     def _select_preset(self, preset: Preset) -> int:
         """Give each preset its own channel, because deselecting one unloads its samples."""
@@ -72,3 +74,15 @@ class Sampler:
                 raise ValueError(f"the SoundFont at SOUNDFONT_PATH lacks {preset}")
             self._channels[preset] = channel
         return self._channels[preset]
+
+
+def _normalize_note(audio: Audio) -> None:
+    """Give every note an RMS level of 1 on a mono speaker.
+
+    The bank's levels differ from key to key, and the channels of some piano, harp and string
+    samples are in opposite phase.
+    """
+    attack = audio[:, :ANALYSIS_SAMPLE_COUNT]
+    if np.sum(attack[0] * attack[1]) < 0:
+        audio[1] *= -1
+    audio /= np.sqrt(np.mean(mix_to_mono(attack) ** 2))

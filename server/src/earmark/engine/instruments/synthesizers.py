@@ -5,7 +5,13 @@ from collections.abc import Sequence
 import numpy as np
 from numpy.typing import NDArray
 
-from earmark.engine.dsp.signals import Audio, Curve, create_silence, create_sine, create_time_axis
+from earmark.engine.dsp.signals import (
+    Audio,
+    Curve,
+    create_silence,
+    create_time_axis,
+    integrate_frequencies,
+)
 from earmark.engine.instruments.patches import FmSource, SubBassSource, SubtractiveSource
 from earmark.engine.output import SAMPLE_RATE_HZ
 
@@ -17,7 +23,7 @@ VIBRATO_HZ = 5.5
 VIBRATO_ONSET_SECONDS = 0.35
 PUNCH_SEMITONES = 14
 PUNCH_DECAY_SECONDS = 0.012
-SATURATION_BIAS = 0.35  # Adds the even harmonics that carry the bass line on a phone speaker.
+PHASE_SKEW = 0.6  # Adds the even harmonics that carry the bass line on a phone speaker.
 DRIVE_DECAY_SECONDS = 1.2
 
 
@@ -74,8 +80,9 @@ def render_sub_bass_note(
         semitones += (target - previous_target) * progress
         previous_target = target
     drive = 1 + (source.drive - 1) * np.exp(-times / DRIVE_DECAY_SECONDS)
-    sine = create_sine(frequency_hz * np.exp2(semitones / 12))
-    wave = np.tanh(drive * (sine + SATURATION_BIAS)) - np.tanh(drive * SATURATION_BIAS) / drive
+    phases = integrate_frequencies(frequency_hz * np.exp2(semitones / 12))
+    fundamental = np.sin(phases)
+    wave = fundamental + np.tanh(drive * np.sin(phases + PHASE_SKEW * fundamental))
     return np.asarray(wave[np.newaxis], dtype=np.float32)
 
 

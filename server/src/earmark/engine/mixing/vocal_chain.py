@@ -40,8 +40,10 @@ from earmark.engine.mixing.levels import LEAD_VOCAL_LUFS
 from earmark.engine.output import TimedLine, TimedWord
 from earmark.engine.vocals.renderer import RenderedVocals
 
-LEAD_EQUALIZER = Equalizer(highpass_hz=70, bells=(Bell(300, -2, 1.5),), high_shelf=Shelf(2000, 8))
-BACKING_EQUALIZER = Equalizer(highpass_hz=170, high_shelf=Shelf(2000, 6))
+# The source voice has a heavy fundamental, little between 0.8 and 2.5 kHz, and a peak at 4 kHz.
+VOICE_CORRECTION = (Bell(170, -3, 1.3), Bell(1000, 4, 1.2), Bell(2100, 6, 1), Bell(4000, -2, 0.5))
+LEAD_EQUALIZER = Equalizer(highpass_hz=95, bells=VOICE_CORRECTION, high_shelf=Shelf(2000, 5))
+BACKING_EQUALIZER = Equalizer(highpass_hz=180, bells=VOICE_CORRECTION, high_shelf=Shelf(2000, 3))
 COMPRESSOR = Compressor(threshold_db=-2, ratio=3, window_seconds=0.04, release_db_per_second=80)
 CHORUS_GAIN_DB = 1.8
 ECHO_EQUALIZER = Equalizer(highpass_hz=350, lowpass_hz=3500)
