@@ -753,6 +753,7 @@ export type NotesPreview = {
   coveredFactCount: number;
 };
 export type NotesPreviewRequest = {
+  title?: string;
   notes: string;
   genre: Genre;
   lengthOption: LengthOption;
