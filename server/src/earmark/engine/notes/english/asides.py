@@ -13,10 +13,13 @@ PERSONAL_PATTERN = regex.compile(
     r"(?<!\p{Lu}\p{Ll}+ (?<!^(?:What|But|So|And|Now|Here) ))\b[Ii](?:'m|'ll|'ve|'d|m\b| (?:am|think|need"
     r"|aim|found|don't|do|will|have|must|should|keep|can't|can|always|never|hate|love|forgot|got"
     r"|want|guess|hope|mean|missed|still|really))\b"
-    r"|(?i:\b(?:test|exam|quiz|mock|due|essay)\b.{0,20}\b(?:mon|tues|wednes|thurs|fri)day\b)"
+    r"|(?i:\b(?:test|exam|quiz|mock|due|essay)\b.{0,20}\b(?:(?:mon|tues|wednes|thurs|fri)day"
+    r"|tomorrow|tmrw?)\b)"
     r"|(?i:^(?:\w+ ){0,3}(?:pages?|pp?g?)\.? ?\d+(?: ?[-–] ?\d+)?$)"
 )
-SIDE_NOTE_PATTERN = regex.compile(r" ?\(([^()]{1,120})\)|(?: [-–—←]| <-+|,) ([^,()–—-]{1,80})$")
+SIDE_NOTE_PATTERN = regex.compile(
+    r"(?| ?\(([^()]{1,120})\)|(?: [-–—←]| <-+) ([^,()–—-]{1,80})$|, ((?:\w+ ){0,3}\w+)$)"
+)
 
 
 def is_aside(text: str) -> bool:
@@ -30,9 +33,7 @@ def is_aside(text: str) -> bool:
 
 def remove_side_notes(text: str) -> str:
     """Remove an aside in brackets or at the end of `text`: "(see page 4)", "- learn this"."""
-    return SIDE_NOTE_PATTERN.sub(
-        lambda match: "" if is_aside(match[1] or match[2]) else match[0], text
-    )
+    return SIDE_NOTE_PATTERN.sub(lambda match: "" if is_aside(match[1]) else match[0], text)
 
 
 def remove_opener(text: str) -> str:

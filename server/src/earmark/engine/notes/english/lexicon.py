@@ -11,7 +11,11 @@ from earmark.engine.notes.english.word_lists import WordList
 WORD_CACHE_SIZE = 8192
 FUNCTION_WORDS = WordList("function_words", "prepositions", "auxiliaries", "subordinators")
 IRREGULAR_PLURALS = WordList("irregular_plurals")
+SINGULAR_NOUNS = WordList("singular_nouns")
 AMBIGUOUS_NAMES = WordList("ambiguous_names", "male_titles", "female_titles", "belief_holders")
+TECHNICAL_WORD_PATTERN = regex.compile(
+    r"(?i)\p{L}{3,}(?:ide|ase|(?<!belg)ium|ity|tion|sis|oid|ance|plast|some|cyte|ene|ane)s?|alpha|beta|gamma"
+)
 WORD_PATTERN = regex.compile(r"[\p{L}\p{N}]+(?:'\p{L}+)?")
 
 
@@ -54,17 +58,18 @@ def is_dictionary_word(word: str) -> bool:
 
 def is_common_word(word: str) -> bool:
     """Return whether `word` is written in lower case in the middle of a sentence."""
-    return is_dictionary_word(word) and word not in AMBIGUOUS_NAMES
+    is_known = is_dictionary_word(word) or TECHNICAL_WORD_PATTERN.fullmatch(word) is not None
+    return is_known and word not in AMBIGUOUS_NAMES
 
 
 def is_plural_noun(word: str) -> bool:
     lower_word = word.lower()
     if lower_word in IRREGULAR_PLURALS:
         return True
-    if regex.search(r"(?:ss|us|sis|ics)$", lower_word) or word.isupper():
+    if regex.search(r"(?:ss|us|sis)$", lower_word) or word.isupper() or word in SINGULAR_NOUNS:
         return False
     lemmas = get_lemmas(word).get("NOUN")
-    return lemmas[0] != lower_word if lemmas else lower_word.endswith("s")
+    return set(lemmas) != {lower_word} if lemmas else lower_word.endswith("s")
 
 
 def get_content_lemmas(text: str) -> set[str]:

@@ -20,6 +20,7 @@ MAX_SUBJECT_TOKEN_COUNT = 7
 SUBORDINATORS = WordList("subordinators")
 PREPOSITIONS = WordList("prepositions")
 INSTRUCTION_VERBS = WordList("instruction_verbs")
+STATIVE_VERBS = WordList("stative_verbs")
 LEADING_ADVERBS = WordList("leading_adverbs")
 RELATION_PATTERN = regex.compile(r"[=≈≠≤≥∝≡⇌]| [<>] |\+.{1,80}→|→.{1,80}\+")
 OPERATOR_PATTERN = regex.compile(r"[+−×÷/^√²³½π∝⇌]| [x-] ")
@@ -60,8 +61,7 @@ def analyze_phrase(text: str) -> Phrase:
     if _is_equation(text, has_verb=verb_index is not None):
         return Phrase(text, Shape.EQUATION, all_tokens)
     if verb := _find_leading_verb(tokens, verb_index):
-        is_instruction = verb.text in INSTRUCTION_VERBS
-        shape = Shape.INSTRUCTION if is_instruction else Shape.PREDICATE
+        shape = Shape.INSTRUCTION if _is_instruction(text, verb) else Shape.PREDICATE
         return Phrase(text, shape, all_tokens, verb=verb)
     if verb_index is not None:
         subject = _extract_subject(text, tokens[:verb_index])
@@ -78,6 +78,12 @@ def get_head_noun(noun_phrase: str) -> str:
 def is_plural_phrase(noun_phrase: str) -> bool:
     head_noun = get_head_noun(noun_phrase)
     return " and " in noun_phrase.partition(head_noun or " ")[0] or is_plural_noun(head_noun)
+
+
+def _is_instruction(text: str, verb: Token) -> bool:
+    if prohibition := regex.match(r"(?i)(?:don't|do not) ", text):
+        return not STATIVE_VERBS.starts_text(text[prohibition.end() :])
+    return verb.text in INSTRUCTION_VERBS
 
 
 def _is_equation(text: str, *, has_verb: bool) -> bool:

@@ -6,7 +6,12 @@ import regex
 
 from earmark.engine.notes.english.casing import lowercase_initial
 from earmark.engine.notes.english.lexicon import get_content_lemmas, is_common_word, is_plural_noun
-from earmark.engine.notes.english.phrases import Phrase, get_head_noun, is_plural_phrase
+from earmark.engine.notes.english.phrases import (
+    SUBORDINATORS,
+    Phrase,
+    get_head_noun,
+    is_plural_phrase,
+)
 from earmark.engine.notes.english.tokens import Token
 from earmark.engine.notes.english.word_lists import WordList
 
@@ -16,6 +21,7 @@ MALE_PRONOUNS = {"he", "him", "his"}
 FEMALE_PRONOUNS = {"she", "her"}
 PERSON_PRONOUNS = MALE_PRONOUNS | FEMALE_PRONOUNS
 PRONOUNS = SINGULAR_PRONOUNS | PLURAL_PRONOUNS | PERSON_PRONOUNS
+SUBJECT_PRONOUNS = {"it", "they", "he", "she"}
 DEMONSTRATIVES = {"this", "these"}
 CONTRACTIONS = {"'s": " is", "'re": " are", "'ve": " have", "'ll": " will"}
 
@@ -24,7 +30,7 @@ MALE_TITLES = WordList("male_titles")
 FEMALE_TITLES = WordList("female_titles")
 PERSON_NOUNS = WordList("person_nouns")
 EXPLETIVE_IT_PATTERN = regex.compile(
-    r"(?i)it(?:'s| is| was| can be| becomes| would be)? (?:\w+ly |not |very |still |more |also )*"
+    r"(?i)it(?:'s| is| was| can be| becomes| would be) (?:\w+ly |not |very |still |more |also )*"
     r"(?:(?:(?:im)?possible|(?:il)?legal|important|necessary|essential|easy|easier|hard|harder"
     r"|difficult|wrong|better|best|(?:un)?likely|a sin|a myth|clear|true|false) (?:to|that|for)"
     r"|(?:thought|believed|said|estimated|known|mentioned|argued) that|(?:only|until) .{1,40} that)"
@@ -33,35 +39,58 @@ EXPLETIVE_IT_PATTERN = regex.compile(
 
 
 def find_dangling_reference(phrase: Phrase) -> Token | None:
-    tokens = [token for token in phrase.tokens if not token.is_enclosed]
-    if (
-        tokens
-        and ANAPHORS.starts_text(phrase.text)
-        and not regex.match(r"\S+ \S+ of ", phrase.text)
-    ):
-        return tokens[0]
-    for index, token in enumerate(tokens):
-        word = token.text.lower()
-        earlier_tokens = [other for other in phrase.tokens if other.end <= token.start]
-        if word in PRONOUNS and token.text != "IT":
-            is_expletive = EXPLETIVE_IT_PATTERN.match(phrase.text, token.start)
-            if not is_expletive and not _has_local_referent(token, earlier_tokens, phrase):
-                return token
-        elif word in DEMONSTRATIVES or (index == 0 and word == "that"):
-            has_earlier_clause = any(
-                other.text in ",;:–”" or other.tag == "CC" for other in earlier_tokens
-            )
-            if not (has_earlier_clause and len(earlier_tokens) > 3):
-                return token
-    return None
+    """Of several, return a subject pronoun, because naming it gives the others their referent."""
+    if ANAPHORS.starts_text(phrase.text) and not regex.match(r"\S+ \S+ of ", phrase.text):
+        return phrase.tokens[0]
+    references = [
+        token
+        for index, token in enumerate(phrase.tokens)
+        if not token.is_enclosed and _is_dangling(token, phrase.tokens[:index], phrase)
+    ]
+    return min(
+        references, key=lambda token: token.text.lower() not in SUBJECT_PRONOUNS, default=None
+    )
+
+
+def _is_dangling(token: Token, earlier_tokens: Sequence[Token], phrase: Phrase) -> bool:
+    word = token.text.lower()
+    if word in PRONOUNS and token.text != "IT":
+        is_expletive = EXPLETIVE_IT_PATTERN.match(phrase.text, token.start)
+        return not is_expletive and not _has_local_referent(token, earlier_tokens, phrase)
+    if word not in DEMONSTRATIVES and (earlier_tokens or word != "that"):
+        return False
+    has_boundary = any(other.text in ",;:–”" or other.tag == "CC" for other in earlier_tokens)
+    return not (has_boundary and len(earlier_tokens) > 3)
 
 
 def _has_local_referent(pronoun: Token, earlier_tokens: Sequence[Token], phrase: Phrase) -> bool:
-    # The pronoun may also precede its referent: "When he returns, Macbeth ...".
-    if can_refer_to(pronoun, phrase.subject) or find_candidate_referents(pronoun, earlier_tokens):
-        return True
-    follows_clause = bool(phrase.verb and phrase.verb.start < pronoun.start)
-    return follows_clause and pronoun.text.lower() not in PERSON_PRONOUNS
+    word = pronoun.text.lower()
+    verb_start = phrase.verb.start if phrase.verb else len(phrase.text)
+    if pronoun.start < verb_start:
+        # The noun of an opening phrase is no referent ("In fact it"), but a later subject is.
+        follows_opener = (
+            word in SUBJECT_PRONOUNS
+            and len(earlier_tokens) <= 4
+            and any(token.tag == "IN" for token in earlier_tokens[:1])
+            and not any(token.is_finite_verb for token in earlier_tokens)
+        )
+        candidates = [] if follows_opener else find_candidate_referents(pronoun, earlier_tokens)
+        return bool(candidates) or can_refer_to(pronoun, phrase.subject)
+    complement = [token for token in earlier_tokens if token.start > verb_start]
+    starts_clause = any(
+        token.tag in {"CC", ",", ":", "TO"} or token.text in SUBORDINATORS for token in complement
+    )
+    is_object = (
+        word in {"it", "them"} and not starts_clause and phrase.text.startswith(phrase.subject)
+    )
+    is_subject = any(token.is_finite_verb for token in phrase.tokens[len(earlier_tokens) :][:3])
+    if is_object and not is_subject:
+        # An object pronoun cannot refer to the subject of its own verb.
+        has_earlier_clause = any(
+            token.is_finite_verb and token.start < verb_start for token in earlier_tokens
+        )
+        return has_earlier_clause or bool(find_candidate_referents(pronoun, complement))
+    return word not in PERSON_PRONOUNS or bool(find_candidate_referents(pronoun, earlier_tokens))
 
 
 def find_candidate_referents(pronoun: Token, tokens: Sequence[Token]) -> list[Token]:
@@ -109,7 +138,7 @@ def replace_pronoun(phrase: Phrase, pronoun: Token, referent: str) -> str | None
             return None
         return referent + ("'" if referent.endswith("s") else "'s") + after
     is_subject = any(token.tag.startswith(("VB", "MD")) for token in next_tokens) or not before
-    if word not in {"it", "they", "he", "she"} or not is_subject:
+    if word not in SUBJECT_PRONOUNS or not is_subject:
         return None
     if contraction := regex.match(r"'\w+", after):
         verb_count = sum(token.is_finite_verb for token in phrase.tokens[:6])

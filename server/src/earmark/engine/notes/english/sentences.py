@@ -1,13 +1,13 @@
 """Splitting of a block into sentences, and of a long sentence into independent clauses."""
 
 from collections.abc import Iterator
-from itertools import pairwise
+from itertools import islice, pairwise
 
 import regex
 import sentencex
 
 from earmark.engine.notes.english.lexicon import count_words
-from earmark.engine.notes.english.phrases import SUBORDINATORS, Shape, analyze_phrase
+from earmark.engine.notes.english.phrases import PREPOSITIONS, SUBORDINATORS, Shape, analyze_phrase
 from earmark.engine.notes.english.references import find_dangling_reference
 from earmark.engine.notes.english.shorthand import expand_shorthand, load_shorthand
 from earmark.engine.notes.english.word_lists import WordList
@@ -16,7 +16,12 @@ from earmark.engine.notes.layout.source_text import UNREADABLE_MARK, SourceText
 MAX_UNSPLIT_WORD_COUNT = 12
 MIN_CLAUSE_WORD_COUNT = 3
 MAX_CLAUSE_LENGTH = 400
-REPORTING_WORDS = WordList("reporting_words")
+MAX_SINGABLE_WORD_COUNT = 30
+MAX_BOUNDARY_COUNT = 16
+GOVERNING_WORDS = WordList("reporting_words", "condition_words")
+
+NAMED_EQUATION_PATTERN = regex.compile(r"\p{L}{4}[\p{L} ]{0,30} = ")
+CLAUSE_START_PATTERN = regex.compile(r"(?:so|but|he|she|it|they|there|this|these|the) (?!that)")
 
 EXTRA_BOUNDARY_PATTERN = regex.compile(
     r"(?<=\S )(?=(?:Q\d*|Ans|Answer|Fact|Myth|Reality):)|(?<=^Q\d*[:.].{1,300} )(?=A:)"
@@ -25,11 +30,11 @@ EXTRA_BOUNDARY_PATTERN = regex.compile(
     r"|(?<=\p{Ll}{3}\.)(?=\p{Lu}\p{Ll}+ )"
     r"|(?<=(?:\S+ ){2}\S+(?: [-–—→]| ->|:) )(?=(?i:true|false)\b(?! or| \p{Ll})|[TF]$)"
     r"|(?<=(?:\S+ ){3})(?=\((?i:true|false|t|f)\)|(?<!(?:is|=|or|returns) )(?:TRUE|FALSE)\b|[✓✗]$)"
-    rf"|(?<=\w: )(?={UNREADABLE_MARK}$)"
+    rf"|(?<=\w: )(?<!(?:is|are|by|as|equation|formula): )(?={UNREADABLE_MARK}$)"
 )
 CLAUSE_BOUNDARY_PATTERN = regex.compile(
     r"(?:\([^()]{0,300}\)|“[^“”]{0,600}”|\"[^\"]{0,600}\")(*SKIP)(*FAIL)"
-    r"|; |, (?:and|whereas|while) |, | and "
+    r"|[;:] |, (?:and|whereas|while) |, | and "
 )
 
 
@@ -49,34 +54,57 @@ def _follows_abbreviation(text: str, index: int) -> bool:
     word = regex.search(r"([\w.']+)\. $", text[max(0, index - 12) : index])
     if not word:
         return False
-    is_abbreviation = "." in word[1].strip(".0123456789") or word[1].lower() in load_shorthand()
-    is_number_prefix = word[1].lower() in {"c", "no", "p", "pg"} and not text[index].isupper()
-    return is_number_prefix or (is_abbreviation and not text[index].isupper())
+    lower_word = word[1].lower()
+    is_abbreviation = "." in lower_word.strip(".0123456789") or lower_word in load_shorthand()
+    is_prefix = is_abbreviation or lower_word in {"c", "no", "p", "pg"}
+    return lower_word in {"e.g", "eg", "i.e", "ie", "v", "vs"} or (
+        is_prefix and not text[index : index + 1].isupper()
+    )
 
 
 def _split_clauses(sentence: SourceText) -> Iterator[SourceText]:
-    boundaries = list(CLAUSE_BOUNDARY_PATTERN.finditer(sentence.text))
     start = 0
-    if count_words(sentence.text) > MAX_UNSPLIT_WORD_COUNT:
-        for boundary in boundaries:
-            if boundary.start() - start > MAX_CLAUSE_LENGTH:
-                break
-            left = sentence.text[start : boundary.start()]
-            right = sentence.text[boundary.end() : boundary.end() + MAX_CLAUSE_LENGTH]
-            if _is_closed_clause(left, boundary[0]) and _is_independent_clause(right, boundary[0]):
-                yield sentence[start : boundary.start()]
-                start = boundary.end()
+    for boundary in islice(CLAUSE_BOUNDARY_PATTERN.finditer(sentence.text), MAX_BOUNDARY_COUNT):
+        left = sentence.text[start : boundary.start()]
+        right = sentence.text[boundary.end() : boundary.end() + MAX_CLAUSE_LENGTH]
+        if len(left) <= MAX_CLAUSE_LENGTH and _can_split(left, boundary[0], right):
+            yield sentence[start : boundary.start()]
+            start = boundary.end()
     yield sentence[start:]
 
 
-def _is_closed_clause(text: str, separator: str) -> bool:
-    """A condition, attribution or opening phrase may also govern the clause that follows."""
-    if count_words(text) < MIN_CLAUSE_WORD_COUNT or REPORTING_WORDS.occurs_in(text):
+def _can_split(left: str, separator: str, right: str) -> bool:
+    """A condition or an attribution on the left may also govern the right."""
+    if count_words(left) < MIN_CLAUSE_WORD_COUNT or GOVERNING_WORDS.occurs_in(left):
         return False
-    has_subordinate_clause = SUBORDINATORS.occurs_in(text) or regex.search(
-        r"\b(?:since|so|as)\b", text
+    if all(NAMED_EQUATION_PATTERN.match(side) for side in (left, right)):
+        return separator in {", ", "; "}
+    word_count = count_words(left) + count_words(right)
+    if word_count <= MAX_UNSPLIT_WORD_COUNT or regex.search(r"[:–]| - ", left):
+        return False
+    if word_count > MAX_SINGABLE_WORD_COUNT and _is_loose_boundary(left, separator, right):
+        return True
+    return _is_closed_clause(left, separator) and _is_independent_clause(right, separator)
+
+
+def _is_loose_boundary(left: str, separator: str, right: str) -> bool:
+    """The right side may depend on the left; it is then read like any dependent sentence."""
+    is_marked = separator not in {", ", " and "} or CLAUSE_START_PATTERN.match(right)
+    if not is_marked or PREPOSITIONS.starts_text(left):
+        return False
+    first_clause = (
+        regex.split(r", | and ", right, maxsplit=1)[0] if right.startswith("the ") else right
     )
-    if regex.search(r"[:–]| - ", text) or (separator != "; " and has_subordinate_clause):
+    return all(
+        analyze_phrase(expand_shorthand(side)).shape is Shape.CLAUSE
+        for side in (first_clause, left)
+    )
+
+
+def _is_closed_clause(text: str, separator: str) -> bool:
+    """An opening phrase or a subordinate clause may extend over the clause that follows."""
+    has_subordinate_clause = SUBORDINATORS.occurs_in(text) or regex.search(r"\b(?:so|as)\b", text)
+    if separator == ": " or (separator != "; " and has_subordinate_clause):
         return False
     if separator in {", ", " and "} and regex.search(r",|\b(?:between|both)\b", text):
         return False

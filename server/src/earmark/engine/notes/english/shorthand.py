@@ -6,7 +6,7 @@ from pathlib import Path
 
 import regex
 
-from earmark.engine.notes.english.lexicon import FUNCTION_WORDS, is_common_word
+from earmark.engine.notes.english.lexicon import is_common_word
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.latex import format_script
 
@@ -42,6 +42,10 @@ SYMBOL_REPLACEMENTS = tuple(
         (r"(?<=\b(?:is|are|was|were) )v\.?(?= \p{Ll}{3})", "very"),
         (r"(?<=^|[,:=→] |\b(?:and|so|with|to|causes?|means) )↑+ ?(?=\p{L})", "higher "),
         (r"(?<=^|[,:=→] |\b(?:and|so|with|to|causes?|means) )↓+ ?(?=\p{L})", "lower "),
+        (
+            r"(?<=\b[Ii]t)s(?= (?:an?|the|not|against|in|called|because|when|too|just|made|used)\b)",
+            "'s",
+        ),
         (r" ?↑+", " up"),
         (r" ?↓+", " down"),
         (r"\( ?\)|(?<=\() | (?=[),.;](?:\s|$))|(?<=[!?])[!?]+", ""),
@@ -50,7 +54,8 @@ SYMBOL_REPLACEMENTS = tuple(
 CARET_PATTERN = regex.compile(
     r"\^(?:\{([^{}]{1,20})\}|\(([-−]?\d+)\)|(\d*[+-](?![\w(])|[-−]?\d++(?!\.\d)))"
 )
-NUMBER_RANGE_PATTERN = regex.compile(r"(?<=\d) [-–] (?=\d)")
+NUMBER_RANGE_PATTERN = regex.compile(r"(?<![\d.,])(\d{1,4}) [-–] (\d{1,4})\b(?![.,]\d)")
+SHOUTED_RUN_PATTERN = regex.compile(r"\b\p{Lu}{2,}(?:'[ST])?(?:,? \p{Lu}+(?:'[ST])?)*\b")
 ARROW_BETWEEN_WORDS_PATTERN = regex.compile(r"(\bfrom (?:\S+ ){0,3})?\b(\w+) → (?=(\w+))")
 
 
@@ -60,6 +65,8 @@ def expand_shorthand(text: str) -> str:
         text = pattern.sub(replacement, text)
     text = CARET_PATTERN.sub(lambda match: format_script("^", match[match.lastindex or 0]), text)
     text = ARROW_BETWEEN_WORDS_PATTERN.sub(_expand_direction_arrow, text)
+    if "=" not in text:
+        text = NUMBER_RANGE_PATTERN.sub(_close_number_range, text)
     parts = regex.split(r"(“[^“”]*”)", text)
     parts[::2] = [_expand_words(part) for part in parts[::2]]
     return " ".join("".join(parts).split())
@@ -80,7 +87,9 @@ def _build_shorthand_pattern() -> regex.Pattern[str]:
 
 
 def _expand_words(text: str) -> str:
-    text = _build_shorthand_pattern().sub(_expand_word, _lower_shouted_words(text))
+    text = _build_shorthand_pattern().sub(
+        _expand_word, SHOUTED_RUN_PATTERN.sub(_lower_shouted_words, text)
+    )
     text = regex.sub(r"(?<=[\w)]) (for example|also known as)\b", r", \1", text)
     return INTERJECTIONS.pattern.sub("", text)
 
@@ -107,23 +116,36 @@ def _expand_direction_arrow(match: regex.Match[str]) -> str:
     return match[0].replace("→", "to") if is_direction and " to " not in match[0] else match[0]
 
 
-def _lower_shouted_words(text: str) -> str:
+def _close_number_range(match: regex.Match[str]) -> str:
+    """In "1916 - 20 ships sank", the dash separates a date from its event."""
+    low, high = match[1], match[1][: -len(match[2])] + match[2]
+    is_event = (
+        match.start() == 0
+        and len(match[2]) < len(low)
+        and regex.match(r" ?[%\p{L}]", match.string[match.end() :])
+    )
+    return f"{match[1]}–{match[2]}" if int(low) < int(high) and not is_event else match[0]
+
+
+def _lower_shouted_words(run: regex.Match[str]) -> str:
     """Capitals for emphasis would be sung letter by letter."""
-    is_all_shouted = (
-        text.isupper()
-        and "=" not in text
-        and (len(text.split()) >= MIN_SHOUTED_WORD_COUNT or regex.search(r"\p{Lu}{6}", text))
+    words = regex.findall(r"[\w']+", run[0])
+    is_sentence = sum(map(is_common_word, words)) >= MIN_SHOUTED_WORD_COUNT
+    has_long_word = any(
+        len(word) >= MIN_SHOUTED_WORD_LENGTH and is_common_word(word) for word in words
     )
     is_logic = regex.search(
-        r"(?i)\b(?:gates?|boolean|logic\w*|operators?|SQL|(?-i:AND|OR))\b", text
+        r"(?i)\b(?:gates?|boolean|logic\w*|operators?|SQL|(?-i:AND|OR))\b", run.string
     )
+    if not (
+        is_sentence
+        or ((has_long_word or all(word in STRESSED_WORDS for word in words)) and not is_logic)
+    ):
+        return run[0]
 
-    def lower_word(match: regex.Match[str]) -> str:
-        word = match[0]
-        is_long = len(word) >= MIN_SHOUTED_WORD_LENGTH
-        if is_all_shouted and word != "US" and (len(word) > 2 or word in FUNCTION_WORDS):
-            return word.lower() if is_common_word(word) else word.title() if is_long else word
-        is_stressed = word in STRESSED_WORDS or (is_long and is_common_word(word))
-        return word.lower() if is_stressed and not is_logic else word
+    def lower_word(word: regex.Match[str]) -> str:
+        if word[0] != "US" and is_common_word(word[0]):
+            return word[0].lower()
+        return word[0].title() if len(word[0]) >= MIN_SHOUTED_WORD_LENGTH else word[0]
 
-    return regex.sub(r"\b\p{Lu}{2,}(?:'[ST])?\b", lower_word, text)
+    return regex.sub(r"[\w']{2,}", lower_word, run[0])

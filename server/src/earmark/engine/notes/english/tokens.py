@@ -17,7 +17,9 @@ from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.tagger import tag_words
 
 FINITE_VERB_TAGS = frozenset({"VBZ", "VBP", "VBD", "MD"})
+MIN_SENTENCE_WORD_COUNT = 9
 AUXILIARIES = WordList("auxiliaries")
+PASSIVE_PARTICIPLES = WordList("passive_participles")
 TOKEN_PATTERN = regex.compile(
     r"(?i)\p{L}+n't|(?<=\w)'(?:s|re|ve|ll|d|m)\b|[\p{L}\p{N}]+(?:(?:[-/_]|[.,](?=\d))[\p{L}\p{N}]+)*|\S"
 )
@@ -73,10 +75,22 @@ def _correct_tag(words: list[str], tags: list[str], index: int) -> str:
     if _is_mistagged_verb(words, tags, index):
         return "VBZ" if word.endswith("s") and "VBZ" in get_verb_tags(word) else "VBP"
     word_classes = get_lemmas(word)
+    if tag == "VBZ" and "NOUN" in word_classes and _precedes_plural_verb(words, index):
+        return "NNS"
+    if set(word_classes) == {"VERB"} and tag[0] in "NJ" and get_verb_tags(word) & {"VB", "VBZ"}:
+        return "VBZ" if "VBZ" in get_verb_tags(word) else "VB"
     is_false_verb = tag.startswith("VB") and word_classes and "VERB" not in word_classes
     if is_false_verb or tag.startswith("NNP") or set(word_classes) == {"NOUN"}:
         return "JJ" if "ADJ" in word_classes else "NNS" if is_plural_noun(word) else "NN"
     return _correct_past_tag(words, tags, index)
+
+
+def _precedes_plural_verb(words: list[str], index: int) -> bool:
+    next_word = "".join(words[index + 1 : index + 2])
+    if next_word in FUNCTION_WORDS or "VB" not in get_verb_tags(next_word):
+        return next_word in AUXILIARIES
+    is_only_verb = set(get_lemmas(next_word)) == {"VERB"}
+    return is_only_verb or (is_usually_verb(next_word) and not is_usually_verb(words[index]))
 
 
 def _is_mistagged_verb(words: list[str], tags: list[str], index: int) -> bool:
@@ -103,4 +117,12 @@ def _correct_past_tag(words: list[str], tags: list[str], index: int) -> str:
     next_tag = tags[index + 1] if index + 1 < len(tags) else ""
     if "VB" not in verb_tags and (verb_tags == {"VBD"} or next_tag in {"DT", "NNP", "PRP$"}):
         return tags[index] if words[index] in {"called", "named"} else "VBD"
-    return "VBN" if words[index + 1 : index + 2] == ["by"] and "VBN" in verb_tags else tags[index]
+    if words[index + 1 : index + 2] == ["by"] and "VBN" in verb_tags:
+        return "VBN"
+    lacks_verb = len(words) >= MIN_SENTENCE_WORD_COUNT and FINITE_VERB_TAGS.isdisjoint(
+        tags[: index + 8]
+    )
+    is_active = words[index].endswith("ed") and words[index] not in PASSIVE_PARTICIPLES
+    return (
+        "VBD" if lacks_verb and is_active and words[0].lower() not in {"a", "an"} else tags[index]
+    )

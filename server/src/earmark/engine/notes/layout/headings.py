@@ -7,7 +7,8 @@ from enum import IntEnum
 import regex
 
 from earmark.engine.notes.english.asides import is_aside
-from earmark.engine.notes.english.lexicon import count_words
+from earmark.engine.notes.english.dates import is_numbered_part
+from earmark.engine.notes.english.lexicon import count_words, is_dictionary_word
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.lines import Line
@@ -56,7 +57,9 @@ def infer_headings(lines: Sequence[Line]) -> list[Line]:
 
 
 def is_title_like(text: str) -> bool:
-    if count_words(text) > MAX_HEADING_WORD_COUNT or regex.search(r'[=→"“]|->|[.,;?]$', text):
+    if count_words(text) > MAX_HEADING_WORD_COUNT or regex.search(
+        r'[=→"“<>?↑↓\ufffd]|[.,;]$', text
+    ):
         return False
     if text in VERDICTS or not regex.search(r"[\p{L}\d]{2}", text):
         return False
@@ -82,12 +85,20 @@ def _is_title(lines: Sequence[Line], index: int, *, follows_heading: bool) -> bo
         return False
     if line.text in ASPECTS or line.text in SECTION_NAMES or _is_stance(line.text):
         return True
-    has_separator = regex.search(r": | [-–—] |, ", line.text)
-    if is_aside(line.text) or (has_separator and (index > 0 or has_separator[0] in next_line.text)):
+    if separator := regex.search(r": | [-–—] |, ", line.text):
+        # Only the first line is read as "Title: Subtitle", and not when it starts a glossary.
+        starts_glossary = regex.match(rf"[\w '()]{{1,30}}{separator[0]}", next_line.text)
+        return (
+            index == 0 and not starts_glossary and bool(regex.search(r"[:–—-] \p{Lu}", line.text))
+        )
+    if is_aside(line.text):
         return False
+    is_shouted = line.text.isupper() and (
+        " " not in line.text or any(map(is_dictionary_word, line.text.split()))
+    )
+    if index == 0 or is_shouted or is_numbered_part(line.text):
+        return True
     shape = analyze_phrase(line.text).shape
-    if index == 0 or line.text.isupper():
-        return not has_separator or bool(regex.search(r"[:–—-] \p{Lu}", line.text))
     if line.follows_blank_line and not next_line.follows_blank_line:
         return not follows_heading or shape is Shape.NOUN_PHRASE
     if shape is not Shape.NOUN_PHRASE or regex.match(r"\d{1,3}\b", line.text):
@@ -97,8 +108,13 @@ def _is_title(lines: Sequence[Line], index: int, *, follows_heading: bool) -> bo
     next_shape = analyze_phrase(next_line.text[:200]).shape
     if next_shape is Shape.PREDICATE or PRONOUN_START_PATTERN.match(next_line.text):
         return line.text[0].isupper() or lines[0].text[0].islower()
+    follows_fragment = next_shape is not Shape.CLAUSE or (
+        not follows_heading and is_title_like(lines[index - 1].text)
+    )
     changes_case = line.text[0].isupper() and next_line.text[0].islower()
-    precedes_prose = line.text[0].isupper() and next_line.text.endswith(".")
+    precedes_prose = line.text[0].isupper() and (
+        next_line.text.endswith(".") or (count_words(line.text) <= 2 and not follows_fragment)
+    )
     precedes_attribute = not follows_heading and DESCRIPTIVE_ADJECTIVES.starts_text(next_line.text)
     return changes_case or precedes_prose or (precedes_attribute and count_words(line.text) == 1)
 

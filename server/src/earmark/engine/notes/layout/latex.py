@@ -18,11 +18,18 @@ ROOT_SIGNS = {"": "√", "2": "√", "3": "∛"}
 FRACTION_MACROS = {"frac", "dfrac", "tfrac", "cfrac"}
 STYLE_MACROS = {
     *("text", "textrm", "textit", "textbf", "emph", "mbox", "boxed", "underline", "operatorname"),
-    *("mathrm", "mathit", "mathbf", "mathsf", "boldsymbol", "vec", "pu"),
+    *("mathrm", "mathit", "mathbf", "mathsf", "boldsymbol", "vec", "pu", "si"),
 }
 SIZE_MACROS = {"left", "right", "big", "Big", "bigg", "Bigg", "displaystyle", "limits", "!"}
 FUNCTION_MACROS = {"sin", "cos", "tan", "sec", "csc", "cot", "log", "ln", "exp", "max", "min"}
 SYMBOL_OVERRIDES = {"\\": "\n", "cdot": "×", "implies": "⇒", "degree": "°", "lt": "<", "gt": ">"}
+UNIT_MACROS = {
+    **{"femto": "f", "nano": "n", "micro": "μ", "milli": "m", "centi": "c", "deci": "d"},
+    **{"kilo": "k", "mega": "M", "giga": "G", "per": "/", "squared": "²", "cubed": "³"},
+    **{"metre": "m", "meter": "m", "second": "s", "gram": "g", "kilogram": "kg", "mole": "mol"},
+    **{"joule": "J", "newton": "N", "watt": "W", "volt": "V", "ampere": "A", "coulomb": "C"},
+    **{"kelvin": "K", "celsius": "°C", "hertz": "Hz", "pascal": "Pa", "electronvolt": "eV"},
+}
 LINE_ENVIRONMENTS = {"align", "aligned", "equation", "gather", "gathered", "split"}
 
 SCRIPT_PATTERN = regex.compile(r" *([_^]) *(?:\{([^{}]*)\}|([^\s{}]))")
@@ -79,7 +86,7 @@ def format_script(operator: str, content: str) -> str:
 @cache
 def _build_parser_context() -> macrospec.LatexContextDb:
     context = latexwalker.get_default_latex_context_db()
-    macros = [macrospec.MacroSpec(name, "{{") for name in FRACTION_MACROS]
+    macros = [macrospec.MacroSpec(name, "{{") for name in (*FRACTION_MACROS, "SI")]
     macros += [macrospec.MacroSpec(name, "{") for name in (*STYLE_MACROS, "ce")]
     context.add_context_category("notes", macros=macros, prepend=True)
     return context
@@ -140,8 +147,8 @@ def _convert_macro(node: latexwalker.LatexMacroNode) -> str:
         return f"{sign}{radicand} ".translate(SCRIPT_ENCODING)
     if name == "ce" and arguments:
         return _convert_chemistry(arguments[0].latex_verbatim()[1:-1])
-    if name in STYLE_MACROS and arguments:
-        return _convert_node(arguments[0])
+    if name in STYLE_MACROS or name == "SI":
+        return " ".join(map(_convert_node, arguments))
     if name in SIZE_MACROS:
         return ""
     return f" {name} " if name in FUNCTION_MACROS else _get_symbol(name)
@@ -171,8 +178,8 @@ def _convert_chemistry(formula: str) -> str:
 
 
 def _get_symbol(macro_name: str) -> str:
-    if macro_name in SYMBOL_OVERRIDES:
-        return SYMBOL_OVERRIDES[macro_name]
+    if override := SYMBOL_OVERRIDES.get(macro_name) or UNIT_MACROS.get(macro_name):
+        return override
     specification = _load_symbol_context().get_macro_spec(macro_name)
     symbol = specification.simplify_repl if specification else None
     if not isinstance(symbol, str) or not symbol or len(symbol.strip()) > 1:

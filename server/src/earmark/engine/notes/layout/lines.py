@@ -55,15 +55,15 @@ class Line:
 MARKER_PATTERN = regex.compile(
     r"(?:(?P<SECOND_BULLET>o(?=\s+[^\s=+])|[◦○])|(?P<THIRD_BULLET>[▪■\uf0a7]|§(?=\s+\D))"
     r"|(?P<ARROW>→|[-=]{1,2}>|[⇒↳])"
-    r"|(?P<BULLET>[-*+–—\\](?=\s|$)|-(?!ve\b)(?=\p{L}{3}|\p{L}{1,2} +\p{L}{2}|[\"“])"
-    r"|[•·●‣⁃∙►▸➢➤❖◆◇□☐\p{Co}]|\p{Extended_Pictographic}+)"
-    r"|(?P<NUMBER>\(?\d{1,2}[.)](?=\s|$|\p{L}{2})|\d{1,2}(?:\.\d{1,2}){2,3}\.?(?=\s|$)"
-    r"|\d(?= +(?:The|An?|\|) ))"
+    r"|(?P<BULLET>[-*+–—](?=\s|$)|-(?!ve\b)(?=\p{L}{3}|\p{L}{1,2} +\p{L}{2}|[\"“])"
+    r"|[•·●‣⁃∙►▸➢➤❖◆◇□☐✓\p{Co}]|\p{Extended_Pictographic}+)"
+    r"|(?P<NUMBER>\(?\d{1,2}[.)](?=\s|$|\p{L}{2})|\d{1,2}(?:\.\d{1,2}){2,3}\.?(?=\s|$))"
     r"|(?P<ROMAN>\(?(?:i{1,3}|iv|vi{1,3})[.)](?=\s))"
     r"|(?P<LETTER>\(?[a-hA-H]\)(?=\s)|[a-h]\.(?=\s+\D)|[A-D]\.(?=\s+\p{Lu}\p{Ll})))"
     r"\s*(?:\[[ xX]\]\s*)?"
 )
-INDENT_PATTERN = regex.compile(r"(?P<indent>[ \t]*)(?:>(?![ \t]*[\d=])[ \t]*)*")
+INDENT_PATTERN = regex.compile(r"(?P<indent>[ \t]*)(?:>(?![ \t]*[\d=])[ \t]*|\\(?: |$))*")
+BARE_NUMBER_PATTERN = regex.compile(r"(?m)(?<=^[ \t]{0,16})\d(?= +(?:\p{Lu}\p{Ll}|A |\|))")
 HEADING_PATTERN = regex.compile(r"(?P<hashes>#{1,6})(?![\d#])\s*")
 BOLD_LINE_PATTERN = regex.compile(r"(\*\*|__)[^*_.=]{1,60}\1:?")
 RULE_PATTERN = regex.compile(r"(?:[-=_*~—] *){3,}+|(?:```|~~~).*")
@@ -80,6 +80,9 @@ SPACE_RUN_PATTERN = regex.compile(r" {2,}")
 def split_lines(notes: str) -> list[Line]:
     """Return the lines of `notes` that have content. Tabs inside a line are kept for tables."""
     source = remove_document_markup(normalize_characters(SourceText.from_notes(notes)))
+    # A digit without punctuation is a quantity, unless the lines count up from 1.
+    if "123" in "".join(BARE_NUMBER_PATTERN.findall(source.text)):
+        source = source.replace_matches(BARE_NUMBER_PATTERN, lambda number: f"{number[0]}.")
     lines: list[Line] = []
     follows_blank_line = False
     for raw_line in source.split_at(regex.compile(r"\n")):
@@ -90,10 +93,10 @@ def split_lines(notes: str) -> list[Line]:
         if line:
             lines.append(replace(line, follows_blank_line=follows_blank_line and bool(lines)))
         follows_blank_line = line is None
-    is_double_spaced = all(line.follows_blank_line for line in lines[1:])
-    if is_double_spaced:
-        return [replace(line, follows_blank_line=False) for line in lines]
-    return lines
+    # In double-spaced notes a blank line separates nothing.
+    if all(line.follows_blank_line for line in lines[1:]):
+        lines = [replace(line, follows_blank_line=False) for line in lines]
+    return [_remove_decoration(lines, index) for index in range(len(lines))]
 
 
 def split_paragraphs(lines: Sequence[Line]) -> list[list[Line]]:
@@ -121,3 +124,15 @@ def _parse_line(raw_line: SourceText) -> Line | None:
         line = replace(line, heading_level=BOLD_HEADING_LEVEL)
     content = remove_line_markup(content).replace_matches(SPACE_RUN_PATTERN, " ").strip_characters()
     return replace(line, content=content) if content else None
+
+
+def _remove_decoration(lines: Sequence[Line], index: int) -> Line:
+    """An emoji is a bullet only where a neighbouring line starts with the same one."""
+    line = lines[index]
+    neighbor_markers = [other.marker for other in lines[max(0, index - 1) : index + 2]]
+    is_emoji = line.marker_style is MarkerStyle.BULLET and regex.match(
+        r"\p{Extended_Pictographic}", line.marker
+    )
+    if is_emoji and neighbor_markers.count(line.marker) == 1:
+        return replace(line, marker="", marker_style=MarkerStyle.NONE)
+    return line

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 
 import regex
 
+from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.headings import InferredLevel, infer_headings, is_title_like
 from earmark.engine.notes.layout.lines import Line, MarkerStyle
 from earmark.engine.notes.layout.tables import group_tables
@@ -12,6 +13,7 @@ from earmark.engine.notes.layout.wrapping import join_wrapped_lines
 
 MAX_DEPTH = 12
 INDENT_TOLERANCE = 1  # A stray leading space does not nest a line.
+REPORTING_WORDS = WordList("reporting_words")
 ANSWER_PATTERN = regex.compile(r"(?i)(?:a|ans|answer)\d*[:.] ")
 NESTED_BULLET_STYLES = {MarkerStyle.SECOND_BULLET, MarkerStyle.THIRD_BULLET, MarkerStyle.ARROW}
 
@@ -48,7 +50,7 @@ def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
     if parent.marker:
         return _can_item_contain(ancestors, line)
     if line.marker or line.table:
-        return True
+        return not parent.text.endswith(".") or REPORTING_WORDS.occurs_in(parent.text[-80:])
     return _outranks(parent, line) and (bool(line.heading_level) or _is_open(ancestors[-1], line))
 
 
@@ -100,6 +102,9 @@ def _is_open(heading: Block, line: Line) -> bool:
             "=" in line.text,
         )
         is_answered = heading.line.text.endswith("?") and not is_title_like(line.text)
-        if is_answered or not is_parallel:
+        is_new_paragraph = (
+            line.follows_blank_line and line.text.endswith(".") and line.text[0].isupper()
+        )
+        if is_answered or is_new_paragraph or not is_parallel:
             return False
     return first_line.follows_blank_line or not line.follows_blank_line

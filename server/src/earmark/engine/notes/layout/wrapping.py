@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from itertools import pairwise
+from itertools import pairwise, takewhile
 
 import regex
 
@@ -14,6 +14,7 @@ from earmark.engine.notes.layout.source_text import SourceText
 MIN_WRAP_WIDTH = 30
 MIN_FULL_LINE_RATIO = 0.85  # Proportional fonts fit a varying number of characters on a line.
 MIN_UNHYPHENATED_ZIPF = 1.5
+MAX_QUOTED_LINE_COUNT = 5
 MIN_STANZA_LINE_COUNT = 3
 VERSE_WORD_COUNTS = range(3, 16)
 
@@ -22,6 +23,7 @@ PREPOSITIONS = WordList("prepositions")
 SENTENCE_OPENERS = WordList("function_words")
 VERSE_OPENERS = WordList("verse_openers")
 SENTENCE_END_PATTERN = regex.compile(r"[.!?:][\"”’')]*$")
+ENCLOSED_PATTERN = regex.compile(r'\([^()]{0,400}\)|“[^“”]{0,400}”|(?<!\S)"[^"]{0,400}(?<=\S)"')
 ENTRY_START_PATTERN = regex.compile(r"(?:[QA]\d*[:.]|[\p{Lu}\d][^.:=–]{0,30}(?::| [=–-])) ")
 
 
@@ -31,16 +33,26 @@ def join_wrapped_lines(lines: Sequence[Line]) -> list[Line]:
     wrap_width = _measure_wrap_width(lines)
     joined_lines: list[Line] = []
     for paragraph in split_paragraphs(lines):
-        if _is_stanza(paragraph):
+        if _is_stanza(paragraph, follows_stanza=bool(joined_lines) and joined_lines[-1].is_verse):
             joined_lines.append(replace(_join_lines(paragraph), is_verse=True))
-            continue
-        groups = [[paragraph[0]]]
-        for line, next_line in pairwise(paragraph):
-            if not (_is_broken_sentence(line, next_line) or _is_full(line, next_line, wrap_width)):
-                groups.append([])
-            groups[-1].append(next_line)
-        joined_lines += [_join_lines(group) for group in groups]
+        else:
+            joined_lines += map(_join_lines, _group_wrapped_lines(paragraph, wrap_width))
     return joined_lines
+
+
+def _group_wrapped_lines(lines: Sequence[Line], wrap_width: int | None) -> list[list[Line]]:
+    groups = [[lines[0]]]
+    closing_index = 0
+    for index, (line, next_line) in enumerate(pairwise(lines)):
+        if index >= closing_index:
+            closing_index = index + _count_enclosed_lines(
+                lines[index : index + MAX_QUOTED_LINE_COUNT]
+            )
+        is_wrapped = _is_broken_sentence(line, next_line) or _is_full(line, next_line, wrap_width)
+        if index >= closing_index and not is_wrapped:
+            groups.append([])
+        groups[-1].append(next_line)
+    return groups
 
 
 def _remove_page_numbers(lines: Sequence[Line]) -> list[Line]:
@@ -84,30 +96,31 @@ def _is_broken_sentence(line: Line, next_line: Line) -> bool:
         return False
     text, next_text = line.text, next_line.text
     last_word = text.split()[-1]
-    if regex.search(r"\p{Ll}{2}-$", text) or _closes_on_next_line(text, next_text):
+    if regex.search(r"\p{Ll}{2}-$", text):
         return True
     is_long = len(text) >= MIN_WRAP_WIDTH
     if last_word.islower() and last_word in NON_FINAL_WORDS and "=" not in text:
         return is_long or next_text[0].islower()
     if not regex.match(r"\p{Ll}+\b(?! ?[=:])", next_text):
         return False
-    is_punctuated_prose = regex.search(r"\w{2}[.?](?: \p{Lu}|$)", next_text) is not None
+    is_punctuated_prose = regex.search(r"[\w)”%]{2}[.?](?: \p{Lu}|$)", next_text) is not None
     is_hanging = bool(line.marker) and 0 < next_line.indent - line.indent <= len(line.marker) + 1
     is_unfinished = text.endswith(",") or last_word in PREPOSITIONS
     return is_long and (is_unfinished or is_punctuated_prose or is_hanging)
 
 
-def _closes_on_next_line(text: str, next_text: str) -> bool:
-    if text.count('"') % 2 and not next_text.startswith('"') and regex.search(r'(?<!\S)"', text):
-        return True
-    return any(
-        text.count(opening) > text.count(closing)
-        and next_text.count(closing) > next_text.count(opening)
-        for opening, closing in ("()", "“”")
+def _count_enclosed_lines(lines: Sequence[Line]) -> int:
+    """Return how many lines continue a quotation or bracket that the first of `lines` opens."""
+    following_lines = takewhile(lambda line: line.is_plain and not lines[0].table, lines[1:])
+    text = "\n".join(line.text for line in (lines[0], *following_lines))
+    return sum(
+        match[0].count("\n")
+        for match in ENCLOSED_PATTERN.finditer(text)
+        if match.start() < len(lines[0].text)
     )
 
 
-def _is_stanza(lines: Sequence[Line]) -> bool:
+def _is_stanza(lines: Sequence[Line], *, follows_stanza: bool) -> bool:
     """Verse capitalises every line, including those that continue a sentence."""
     if len(lines) < MIN_STANZA_LINE_COUNT or not all(
         line.is_plain
@@ -120,7 +133,7 @@ def _is_stanza(lines: Sequence[Line]) -> bool:
         line.text.endswith((",", ";")) + VERSE_OPENERS.starts_text(next_line.text)
         for line, next_line in pairwise(lines)
     )
-    return run_on_count * 2 >= len(lines)
+    return follows_stanza or run_on_count * 2 >= len(lines)
 
 
 def _join_lines(lines: Sequence[Line]) -> Line:

@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 import regex
 
 from earmark.engine.notes.english.casing import capitalize_initial
+from earmark.engine.notes.english.dates import is_numbered_part
 from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase, get_head_noun
 from earmark.engine.notes.english.word_lists import WordList
@@ -20,17 +21,12 @@ CLASSIFYING_ASPECTS = WordList("classifying_aspects")
 DESCRIPTIVE_ASPECTS = WordList("descriptive_aspects")
 ASPECTS = WordList("aspects", "classifying_aspects", "descriptive_aspects", "stances")
 ASPECT_MODIFIERS = WordList("aspect_modifiers")
-SCOPE_NOUNS = WordList("scope_nouns")
 REPORTING_WORDS = WordList("reporting_words")
 BELIEF_HOLDERS = WordList("belief_holders")
 
 NUMBERING_PATTERN = regex.compile(
     r"(?i)^(?:(?:topic|unit|chapter|lesson|section|module|week|paper|part|lecture) \d+[\w.]*"
     r"|\p{L}?\d+(?:\.\d+)+|(?-i:[BCP]\d{1,2}(?= \p{L})))(?:[:.]? +|$)"
-)
-DATE_PATTERN = regex.compile(
-    r"(?i)(?:c\. ?)?(?:\d{1,2}(?:st|nd|rd|th)? )?(?:(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)"
-    r"\p{L}*\.? (?:\d{1,2}(?:st|nd|rd|th)?,? )?)?(?:[12]\d{3}s?(?: ?[-–] ?\d{1,4})?|\d{1,4} ?(?:BCE?|AD|CE))"
 )
 HEADING_SEPARATOR_PATTERN = regex.compile(r": | [-–—|] (?!\d)")
 
@@ -42,6 +38,7 @@ class Context:
     subject: str = ""  # What a phrase without a subject of its own is about.
     is_reported: bool = False  # The passage is someone's belief or claim.
     is_doubtful: bool = False  # The passage may be false.
+    is_later_step: bool = False  # The first step of its sequence has the labels.
 
     @property
     def role(self) -> Role | None:
@@ -49,16 +46,37 @@ class Context:
 
     def add_label(self, label: Label, subject: str = "") -> "Context":
         is_reported = self.is_reported or REPORTING_WORDS.occurs_in(label.text)
-        return replace(self, labels=(*self.labels, label), subject=subject, is_reported=is_reported)
+        return replace(
+            self,
+            labels=(*self.labels, label),
+            subject=subject,
+            is_reported=is_reported,
+            is_later_step=False,
+        )
 
     def add_heading_span(self, span: Span) -> "Context":
         return replace(self, heading_spans=(*self.heading_spans, span))
 
 
 def enter_heading(context: Context, heading: str, *, is_contrasted: bool) -> Context:
-    for part in HEADING_SEPARATOR_PATTERN.split(NUMBERING_PATTERN.sub("", heading)):
+    outer_label_count = len(context.labels)
+    for part in HEADING_SEPARATOR_PATTERN.split(NUMBERING_PATTERN.sub("", heading), maxsplit=2):
         context = _enter_name(context, part, is_contrasted=is_contrasted, is_required=False)
-    return context
+    if [label.role for label in context.labels[outer_label_count:]] != [Role.TOPIC, Role.TOPIC]:
+        return context
+    subtitle = replace(context.labels[-1], is_fragment=True)
+    return replace(context, labels=(*context.labels[:-1], subtitle))
+
+
+def release_scopes(context: Context) -> Context:
+    """Demote labels of time and place, for prose that states its own."""
+    labels = (
+        replace(label, is_required=_changes_meaning(label.text), is_contrasted=False)
+        if label.role is Role.SCOPE and not is_numbered_part(label.text)
+        else label
+        for label in context.labels
+    )
+    return replace(context, labels=tuple(labels))
 
 
 def enter_inline_label(context: Context, name: str) -> Context:
@@ -118,16 +136,14 @@ def _classify_name(name: str) -> Role:
     parts = regex.split(r", | and | \+ |/", ASPECT_MODIFIERS.remove_occurrences(name))
     if name.lower() in {"for", "against"} or all(part in ASPECTS for part in parts):
         return Role.ASPECT
-    first_word, _, rest = name.partition(" ")
-    is_numbered_part = first_word in SCOPE_NOUNS and regex.match(r"\d|[IVX]+\b", rest)
-    is_adverbial = bool(rest) and analyze_phrase(name).shape is Shape.ADVERBIAL
-    if is_numbered_part or is_adverbial or DATE_PATTERN.fullmatch(name):
-        return Role.SCOPE
-    return Role.TOPIC
+    is_adverbial = " " in name and analyze_phrase(name).shape is Shape.ADVERBIAL
+    return Role.SCOPE if is_adverbial or is_numbered_part(name) else Role.TOPIC
 
 
 def _can_be_subject(name: str) -> bool:
-    if count_words(name) > MAX_SUBJECT_WORD_COUNT or regex.search(r"[,=→]", name):
+    if count_words(name) > MAX_SUBJECT_WORD_COUNT or regex.search(
+        r"[,=→]| (?:for|to|with|on|by|between) ", name
+    ):
         return False
     head_noun = get_head_noun(name)
     if head_noun in ASPECTS or head_noun in REPORTING_WORDS or ASPECTS.starts_text(name):

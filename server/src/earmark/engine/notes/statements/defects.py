@@ -17,7 +17,9 @@ DEBRIS_PATTERN = regex.compile(
     r"|</?\p{L}+>|\w\(\)|\p{L}{35}|(\p{L})\1{4}"
 )
 # A line of working that continues, or concludes, one particular calculation.
-WORKING_PATTERN = regex.compile(r"^[=≈→+×÷]|[=→+×÷]$|^[xy] = [-−]?[\d./]+$")
+WORKING_PATTERN = regex.compile(
+    r"^[=≈→+×÷] | [=→+×÷]$|^(?i:solve )?[\d ()+−-]*[xy][\d ()+−-]* = [-−]?[\d./]+$"
+)
 
 
 def find_defect(text: str) -> Defect | None:

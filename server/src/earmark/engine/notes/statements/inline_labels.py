@@ -2,15 +2,18 @@
 
 import regex
 
-from earmark.engine.notes.english.lexicon import count_words
+from earmark.engine.notes.english.dates import DATE_PATTERN
+from earmark.engine.notes.english.lexicon import count_words, get_lemmas, get_zipf_frequency
 from earmark.engine.notes.english.phrases import OPERATOR_PATTERN, Shape, analyze_phrase
 from earmark.engine.notes.english.word_lists import WordList
-from earmark.engine.notes.statements.context import DATE_PATTERN, Context, enter_inline_label
+from earmark.engine.notes.statements.context import Context, enter_inline_label
 from earmark.engine.notes.statements.labels import Role
 
 MAX_LABEL_WORD_COUNT = 8
 MAX_TERM_WORD_COUNT = 2  # "Work done" and "Heat capacity" look like verb phrases but are terms.
 CONNECTIVES = WordList("example_openers", "continuation_openers", "consequence_openers")
+MAX_TECHNICAL_ZIPF = 3.7
+DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
 QUANTITY_NOUNS = WordList("quantity_nouns")
 STANCES = WordList("stances")
 LEAD_IN_END_PATTERN = regex.compile(
@@ -32,7 +35,14 @@ def split_inline_label(text: str, context: Context) -> tuple[str, Context]:
         text = f"{date[0]}:{text[date.end() :]}"
     separator = SEPARATOR_PATTERN.search(text)
     if not separator:
-        return text, context
+        name, _, body = text.partition(" ")
+        has_label = _is_technical_noun(name) and DESCRIPTIVE_ADJECTIVES.starts_text(body)
+        is_clause = has_label and analyze_phrase(text).shape is Shape.CLAUSE
+        return (
+            (body, enter_inline_label(context, name))
+            if has_label and not is_clause
+            else (text, context)
+        )
     name, body = text[: separator.start()], text[separator.end() :]
     if not _is_label(name, separator[0].strip(), body):
         return text, context
@@ -41,6 +51,10 @@ def split_inline_label(text: str, context: Context) -> tuple[str, Context]:
     if is_prefix and ":" in separator[0]:
         return split_inline_label(body, inner_context)
     return body, inner_context
+
+
+def _is_technical_noun(word: str) -> bool:
+    return set(get_lemmas(word)) == {"NOUN"} and get_zipf_frequency(word) < MAX_TECHNICAL_ZIPF
 
 
 def _is_label(name: str, separator: str, body: str) -> bool:

@@ -11,10 +11,19 @@ from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
 from earmark.engine.notes.english.references import has_personal_title, is_name
 from earmark.engine.notes.english.word_lists import WordList
 
-MAX_OPTIONAL_LABEL_WORD_COUNT = 5
+MAX_OPTIONAL_LABEL_WORD_COUNT = 4
+STEM_LENGTH = 8  # Equates "metabolism" and "metabolic".
 MAX_UNANCHORED_WORD_COUNT = 5  # "Walls: thick" is too short to identify what it describes.
 ASPECTS_OF_TOPIC = WordList("aspects", "classifying_aspects", "descriptive_aspects", "stances")
-ASPECT_PREPOSITIONS = {"response": "to", "solution": "to", "reason": "for", "evidence": "for"}
+ASPECT_PREPOSITIONS = {
+    "response": "to",
+    "solution": "to",
+    "reason": "for",
+    "evidence": "for",
+    "method": "for",
+    "test": "for",
+    "treatment": "for",
+}
 BELIEF_HOLDERS = WordList("belief_holders")
 PRONOUN_PATTERN = regex.compile(r"(?i)\b(?:it|its|they|them|their|he|his|she|her|this|these)\b")
 
@@ -35,7 +44,7 @@ class Dependence(Enum):
     FRAGMENT = auto()  # Means nothing without a heading.
 
 
-SENTENCE_SEPARATORS = {Role.STATEMENT: ": ", Role.LEAD_IN: " ", Role.QUESTION: " "}
+SENTENCE_ROLES = {Role.STATEMENT, Role.LEAD_IN, Role.QUESTION}
 
 
 @dataclass(frozen=True)
@@ -44,14 +53,16 @@ class Label:
     role: Role
     is_required: bool = False
     is_contrasted: bool = False  # It tells its items apart from those of a sibling heading.
+    is_fragment: bool = False  # It needs the label above it, as a subtitle does.
 
 
 def add_labels(body: str, labels: Sequence[Label], dependence: Dependence) -> str:
     text = ""
     phrase: list[Label] = []
     for label in _select_labels(body, labels, dependence):
-        if label.role in SENTENCE_SEPARATORS:
-            sentence = _prefix_phrase(phrase, label.text) + SENTENCE_SEPARATORS[label.role]
+        if label.role in SENTENCE_ROLES:
+            separator = " " if label.role is Role.LEAD_IN or label.text.endswith("?") else ": "
+            sentence = _prefix_phrase(phrase, label.text) + separator
             text, phrase = _continue_text(text, sentence), []
         else:
             phrase.append(label)
@@ -81,6 +92,10 @@ def _is_helpful(label: Label, dependence: Dependence, *, is_first: bool) -> bool
 def _reduce_dependence(dependence: Dependence, label: Label, text: str) -> Dependence:
     if label.role in {Role.ASPECT, Role.MODIFIER, Role.SCOPE} or dependence is Dependence.NONE:
         return dependence
+    if label.is_fragment and dependence is Dependence.FRAGMENT:
+        return dependence
+    if label.role in {Role.STATEMENT, Role.LEAD_IN}:
+        return Dependence.GENERIC
     if label.role is Role.QUESTION and (
         PRONOUN_PATTERN.search(label.text) or not get_content_lemmas(label.text)
     ):
@@ -92,7 +107,7 @@ def _reduce_dependence(dependence: Dependence, label: Label, text: str) -> Depen
 
 def _is_mentioned(label: Label, text: str, dependence: Dependence) -> bool:
     lemmas, text_lemmas = get_content_lemmas(label.text), get_content_lemmas(text)
-    if not lemmas or label.role in SENTENCE_SEPARATORS:
+    if not lemmas or label.role in SENTENCE_ROLES:
         return False
     if label.is_required:
         holder = BELIEF_HOLDERS.pattern.match(label.text)
@@ -104,7 +119,9 @@ def _is_mentioned(label: Label, text: str, dependence: Dependence) -> bool:
         return lemmas <= text_lemmas
     words = [word for word in label.text.split() if get_content_lemmas(word)]
     is_person = has_personal_title(label.text) or is_name(label.text)
-    return get_content_lemmas(words[-1 if is_person else 0]) <= text_lemmas
+    stems = {lemma[:STEM_LENGTH] for lemma in get_content_lemmas(words[-1 if is_person else 0])}
+    has_most_words = len(lemmas & text_lemmas) * 2 > len(lemmas) > 3
+    return has_most_words or stems <= {lemma[:STEM_LENGTH] for lemma in text_lemmas}
 
 
 def _continue_text(text: str, continuation: str) -> str:

@@ -8,6 +8,7 @@ from itertools import groupby
 import regex
 
 from earmark.engine.notes.english.asides import is_aside
+from earmark.engine.notes.english.casing import lowercase_initial
 from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase
 from earmark.engine.notes.english.shorthand import expand_shorthand
@@ -50,10 +51,7 @@ def is_ordered_list(blocks: Sequence[Block], context: Context) -> bool:
     )
     is_numbered = blocks[-1].line.marker_style is MarkerStyle.NUMBER
     step_count = sum(STEP_OPENERS.starts_text(block.line.text) for block in blocks)
-    is_flat = not context.labels and not any(block.children for block in blocks)
-    return (is_numbered and is_flat) or has_ordered_heading + is_numbered + (
-        step_count * 3 >= len(blocks)
-    ) >= 2
+    return has_ordered_heading + is_numbered + (step_count * 3 >= len(blocks)) >= 2
 
 
 def has_sign_markers(blocks: Sequence[Block]) -> bool:
@@ -93,6 +91,8 @@ def _split_evenly(blocks: Sequence[Block]) -> Iterator[Sequence[Block]]:
 
 
 def _merge_blocks(blocks: Sequence[Block]) -> Block:
-    items = [block.line.content.strip_characters(".,;") for block in blocks]
-    content = SourceText.from_parts([*(item.append_text(", ") for item in items[:-1]), items[-1]])
+    content = blocks[0].line.content
+    for block in blocks[1:]:
+        item = replace(block.line.content, text=lowercase_initial(block.line.text))
+        content = SourceText.from_parts([content.strip_characters(".,;").append_text(", "), item])
     return Block(replace(blocks[0].line, content=content))

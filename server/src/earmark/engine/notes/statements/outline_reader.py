@@ -11,7 +11,12 @@ from earmark.engine.notes.english.sentences import split_sentences
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.headings import InferredLevel, is_title_like
 from earmark.engine.notes.layout.outline import Block
-from earmark.engine.notes.statements.context import REPORTING_WORDS, Context, enter_heading
+from earmark.engine.notes.statements.context import (
+    REPORTING_WORDS,
+    Context,
+    enter_heading,
+    release_scopes,
+)
 from earmark.engine.notes.statements.defects import MAX_LENGTH, has_debris, is_too_long
 from earmark.engine.notes.statements.inline_labels import ends_mid_sentence
 from earmark.engine.notes.statements.labels import Label, Role
@@ -22,12 +27,15 @@ from earmark.engine.notes.statements.lists import (
     merge_short_items,
 )
 from earmark.engine.notes.statements.phrasing import agrees_with_subject, phrase_statement
+from earmark.engine.notes.statements.questions import is_prompt, release_questions
 from earmark.engine.notes.statements.sentence_reader import SentenceReader, clean_sentence
 from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.statements.tables import read_table
 from earmark.engine.notes.types import FactKind
 
 MIN_CLAUSE_HEADING_WORD_COUNT = 4
+MIN_PROSE_WORD_COUNT = 20
+GOVERNING_WORDS = WordList("condition_words", "stances")
 SKIPPED_HEADINGS = WordList("skipped_headings")
 VERSE_BREAK_PATTERN = regex.compile(r"(?<=[.;!?]) ")
 
@@ -54,18 +62,19 @@ def _read_blocks(reader: SentenceReader, blocks: Sequence[Block], context: Conte
     start = len(reader.statements)
     is_contrasted = sum(bool(block.children) for block in blocks) > 1
     is_signed = has_sign_markers(blocks)
-    for block in merge_short_items(blocks, context):
-        block_context = enter_marker(context, block, is_signed=is_signed)
+    is_ordered = is_ordered_list(blocks, context)
+    for index, block in enumerate(merge_short_items(blocks, context)):
+        step_context = replace(context, is_later_step=is_ordered and index > 0)
+        block_context = enter_marker(step_context, block, is_signed=is_signed)
         if block.line.table:
-            reader.statements += read_table(block.line.table, block_context)
-            reader.start_section()
+            read_table(reader, block.line.table, block_context)
         elif block.line.is_verse:
             _read_verse(reader, block, block_context)
         elif _is_heading(block, block_context):
             _read_section(reader, block, block_context, is_contrasted=is_contrasted)
         else:
             _read_paragraph(reader, block, block_context)
-    if is_ordered_list(blocks, context):
+    if is_ordered:
         reader.statements[start:] = [
             replace(statement, kind=FactKind.STEP, sequence_index=start)
             for statement in reader.statements[start:]
@@ -78,14 +87,18 @@ def _is_heading(block: Block, context: Context) -> bool:
     if not (is_marked or block.children) or len(line.text) > MAX_LENGTH:
         return False
     text = clean_sentence(line.text)
-    if text.endswith("?") or ends_mid_sentence(text):
+    if text.endswith("?") or is_prompt(text) or ends_mid_sentence(text):
         return False
     phrase = analyze_phrase(text)
     if is_marked:
         is_statement = phrase.shape in {Shape.CLAUSE, Shape.EQUATION} and not is_title_like(text)
         return not is_statement or count_words(text) < MIN_CLAUSE_HEADING_WORD_COUNT
     has_description = regex.search(r": | [-–—] ", text)
-    is_predicate = count_words(text) > 2 and agrees_with_subject(phrase, context.subject)
+    is_predicate = (
+        not line.text.endswith(":")
+        and count_words(text) > 2
+        and agrees_with_subject(phrase, context.subject)
+    )
     return is_title_like(text) and not has_description and not is_predicate
 
 
@@ -116,16 +129,20 @@ def _read_verse(reader: SentenceReader, block: Block, context: Context) -> None:
 
 def _read_paragraph(reader: SentenceReader, block: Block, context: Context) -> None:
     sentences = split_sentences(block.line.content)
-    inner_context = reader.read_sentences(sentences, context)
-    last_text = clean_sentence(sentences[-1].text[-MAX_LENGTH:])
+    if not block.line.marker and count_words(block.line.text) >= MIN_PROSE_WORD_COUNT:
+        context = release_scopes(context)
+    inner_context = reader.read_sentences(sentences, context, has_answers=bool(block.children))
+    last_text = clean_sentence(sentences[-1].text)
     if not block.children:
         if last_text.endswith("?"):
-            phrase = analyze_phrase(last_text)
-            reader.statements.append(
-                Statement(last_text, phrase, context, sentences[-1].spans, defect=Defect.ASIDE)
-            )
-    elif last_text.endswith("?"):
-        _read_blocks(reader, block.children, inner_context)
+            reader.leave_out(last_text, sentences[-1].spans, context, Defect.ASIDE)
+    elif last_text.endswith("?") or is_prompt(last_text):
+        is_section = len(block.children) > 1 and not inner_context.is_reported
+        _read_blocks(
+            reader,
+            block.children,
+            release_questions(inner_context) if is_section else inner_context,
+        )
     else:
         _read_details(reader, block, inner_context, is_lead_in=ends_mid_sentence(last_text))
 
@@ -153,22 +170,22 @@ def _read_details(
 def _enter_parent(
     context: Context, parent: Statement, *, is_lead_in: bool, introduces_list: bool
 ) -> Context:
-    is_reported = REPORTING_WORDS.occurs_in(parent.phrase.text)
+    is_reported = REPORTING_WORDS.occurs_in(parent.sentence)
     if parent.defect and not (is_lead_in and parent.defect is Defect.NEEDS_CONTEXT):
         is_incomplete = parent.defect is not Defect.ASIDE and (is_reported or is_lead_in)
         return replace(context, is_doubtful=context.is_doubtful or is_incomplete)
-    if parent.tested_term and not introduces_list and not is_reported:
-        label = Label(parent.subject, Role.TOPIC, is_contrasted=True)
+    if parent.tested_term and parent.subject and not introduces_list and not is_reported:
         has_label = context.role is Role.TOPIC and context.subject == parent.subject
-        return (
-            context if has_label or not parent.subject else context.add_label(label, parent.subject)
-        )
-    # The parent's text already has the labels that it needs.
-    is_conditional = introduces_list and parent.phrase.shape is not Shape.CLAUSE
-    role = Role.LEAD_IN if is_lead_in else Role.STATEMENT
-    label = Label(parent.text, role, is_required=is_lead_in or is_reported or is_conditional)
-    labels = tuple(outer for outer in context.labels if not label.is_required and outer.is_required)
-    return replace(context, labels=labels).add_label(label, parent.subject)
+        label = Label(parent.subject, Role.TOPIC, is_contrasted=True)
+        return context if has_label else context.add_label(label, parent.subject)
+    is_conditional = introduces_list and GOVERNING_WORDS.occurs_in(parent.sentence)
+    label = Label(
+        parent.sentence,
+        Role.LEAD_IN if is_lead_in else Role.STATEMENT,
+        is_required=is_lead_in or is_reported or is_conditional,
+        is_fragment=parent.text != parent.sentence,
+    )
+    return context.add_label(label, parent.subject)
 
 
 def _remove_repeated_parent(statements: list[Statement], index: int, *, is_lead_in: bool) -> None:
@@ -176,7 +193,7 @@ def _remove_repeated_parent(statements: list[Statement], index: int, *, is_lead_
     parent = statements[index]
     for child_index in range(index + 1, len(statements)):
         child = statements[child_index]
-        if not child.defect and not is_too_long(child.text) and parent.text[1:] in child.text:
+        if not child.defect and not is_too_long(child.text) and parent.sentence[1:] in child.text:
             spans = parent.source_spans + child.source_spans
             statements[child_index] = replace(child, source_spans=spans)
             is_lead_in = True

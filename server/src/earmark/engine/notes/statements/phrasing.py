@@ -1,9 +1,17 @@
 """Completion of a phrase with the subject and labels of its context."""
 
+from collections.abc import Sequence
+
 import regex
 
-from earmark.engine.notes.english.casing import lowercase_initial
-from earmark.engine.notes.english.lexicon import count_words, get_verb_tags, get_zipf_frequency
+from earmark.engine.notes.english.casing import capitalize_initial, lowercase_initial
+from earmark.engine.notes.english.dates import DATE_PATTERN
+from earmark.engine.notes.english.lexicon import (
+    count_words,
+    get_lemmas,
+    get_verb_tags,
+    get_zipf_frequency,
+)
 from earmark.engine.notes.english.phrases import (
     PREPOSITIONS,
     QUOTATION_PATTERN,
@@ -12,24 +20,27 @@ from earmark.engine.notes.english.phrases import (
     is_plural_phrase,
 )
 from earmark.engine.notes.english.references import has_personal_title, is_name
-from earmark.engine.notes.english.tokens import AUXILIARIES
+from earmark.engine.notes.english.tokens import AUXILIARIES, PASSIVE_PARTICIPLES, Token
 from earmark.engine.notes.english.word_lists import WordList
-from earmark.engine.notes.statements.context import DATE_PATTERN, Context
+from earmark.engine.notes.statements.context import Context
 from earmark.engine.notes.statements.labels import Dependence, Role, add_labels
 from earmark.engine.notes.statements.statement import Statement
 from earmark.engine.notes.types import FactKind
 
 MAX_GENERIC_WORD_COUNT = 8
 MAX_COMMON_SUBJECT_WORD_COUNT = 14
+MAX_BARE_SUBJECT_WORD_COUNT = 20
 MAX_TECHNICAL_ZIPF = 3.7
-PASSIVE_PARTICIPLES = WordList("passive_participles")
-WORK_PARTICIPLES = WordList("work_participles")
+ACTIVE_PAST_VERBS = WordList("active_past_verbs")
+# These may be passive even before a noun: "elected President".
+NAMING_PARTICIPLES = WordList("naming_participles", "passive_participles")
 QUANTITY_NOUNS = WordList("quantity_nouns")
 SINGULAR_AUXILIARIES = {"is", "was", "has", "does"}
 PLURAL_AUXILIARIES = {"are", "were", "have", "do"}
 
 DEFINING_VERB_PATTERN = regex.compile(
-    r"(?:is|are|was|were) (?:an?|the|all the|when|where|how|defined as)\b|means?\b|refers? to\b"
+    r"(?:is|are|was|were) (?:an?|the(?! same)|all the|when|where|how|defined as)\b"
+    r"|means?\b|refers? to\b|is \w+ing \w+ed by\b"
     r"|are (?:\S+ ){1,3}(?:that|which|in which|who)\b"
 )
 # These nouns need no article, so "term: a ..." can become "term is a ...".
@@ -37,20 +48,20 @@ MASS_NOUN_PATTERN = regex.compile(r"(?:ion|ism|sis|ity|ing|nce|ncy|acy|ogy|ment|
 
 
 def phrase_statement(phrase: Phrase, context: Context, *, needs_label: bool = False) -> Statement:
-    term = context.subject if context.role is Role.TOPIC and context.labels[-1].is_required else ""
+    is_inline = context.role is Role.TOPIC and context.labels[-1].is_required
+    term = context.subject if is_inline and not context.is_reported else ""
+    dependence = Dependence.FRAGMENT if needs_label else _get_dependence(phrase, context)
+    labels = context.labels[:-1]
     if sentence := _join_to_subject(phrase, context, is_inline=bool(term)):
         is_short = count_words(sentence) <= MAX_GENERIC_WORD_COUNT // 2
         dependence = Dependence.GENERIC if is_short and term else Dependence.NONE
-        text = add_labels(sentence, context.labels[:-1], dependence)
-    elif sentence := _join_to_date(phrase, context):
-        text = add_labels(sentence, context.labels[:-1], _get_dependence(phrase, needs_label))
-    else:
-        text = add_labels(
-            _format_body(phrase), context.labels, _get_dependence(phrase, needs_label)
-        )
+    elif not (sentence := _join_to_date(phrase, context)):
+        sentence, labels = _format_body(phrase), context.labels
     is_defining_clause = _is_definition(phrase) and not term
+    text = add_labels(sentence, labels, dependence)
     return Statement(
         text,
+        capitalize_initial(sentence),
         phrase,
         context,
         kind=_choose_kind(phrase, context, text, is_definition=bool(term) or is_defining_clause),
@@ -66,21 +77,23 @@ def agrees_with_subject(phrase: Phrase, subject: str) -> bool:
     verb = phrase.verb.text.lower()
     is_plural = is_plural_phrase(subject)
     if verb in AUXILIARIES:
-        opposite_forms = SINGULAR_AUXILIARIES if is_plural else PLURAL_AUXILIARIES
-        is_prohibition = phrase.text.lower().startswith(("don't", "do not")) and not regex.match(
-            r"(?:not )?(?:have|need|contain|require|conduct|react|produce)\b", phrase.complement
+        return verb.removesuffix("n't") not in (
+            SINGULAR_AUXILIARIES if is_plural else PLURAL_AUXILIARIES
         )
-        return verb.removesuffix("n't") not in opposite_forms and not is_prohibition
     verb_tags = get_verb_tags(verb)
-    if "VBD" in verb_tags and "VB" not in verb_tags:
-        has_object = regex.match(
-            r"(?:the|an?|his|her|their|that|all|no)\b|\p{Lu}", phrase.complement
+    if "VBD" in verb_tags:
+        return "VB" not in verb_tags and (
+            "VBN" not in verb_tags or _is_active_past(verb, phrase.complement)
         )
-        is_active = regex.match(r"(?:want|tri|hop|refus|promis|fail|agre|di)ed|sought", verb)
-        return "VBN" not in verb_tags or bool(
-            is_active or (has_object and verb not in PASSIVE_PARTICIPLES)
-        )
-    return ("VB" if is_plural else "VBZ") in verb_tags and "VBN" not in verb_tags
+    if is_plural:
+        return "VB" in verb_tags and "ADJ" not in get_lemmas(verb)
+    return "VBZ" in verb_tags
+
+
+def _is_active_past(verb: str, complement: str) -> bool:
+    """A past form without an object may be passive: "killed in 1914"."""
+    has_object = regex.match(r"(?:the|an?|his|her|their|that|all|no)\b|\p{Lu}", complement)
+    return verb in ACTIVE_PAST_VERBS or (bool(has_object) and verb not in NAMING_PARTICIPLES)
 
 
 def choose_copula(subject: str) -> str:
@@ -93,8 +106,11 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
     follows_lead_in = any(label.role is Role.LEAD_IN for label in context.labels[-2:])
     if not subject or context.role is not Role.TOPIC or follows_lead_in:
         return None
+    if context.labels[-1].is_fragment and regex.match(r"(?:written|published) (?:in|by) ", body):
+        # Under "Work – Character", only the work can have been written.
+        return f"{context.labels[-2].text} was {body}" if has_personal_title(subject) else None
     if agrees_with_subject(phrase, subject):
-        return f"{subject} {body}"
+        return f"{subject} {body[0].lower()}{body[1:]}"
     # The tense of a copula is unknown for a person or an event.
     if has_personal_title(subject) or regex.search(r"\d{4}", subject + body):
         return None
@@ -138,29 +154,32 @@ def _format_body(phrase: Phrase) -> str:
     )
 
 
-def _get_dependence(phrase: Phrase, needs_label: bool) -> Dependence:
+def _get_dependence(phrase: Phrase, context: Context) -> Dependence:
+    if context.is_later_step:
+        return Dependence.NONE
     if phrase.shape is Shape.EQUATION and regex.match(r"[^=→]*\p{L}{4}", phrase.text):
         return Dependence.GENERIC
-    if needs_label or phrase.shape is not Shape.CLAUSE or not phrase.verb:
+    if phrase.shape is not Shape.CLAUSE or not phrase.verb:
         return Dependence.FRAGMENT
-    subject_nouns = [
-        token for token in phrase.tokens if token.end <= phrase.verb.start and token.is_noun
-    ]
+    if not phrase.subject and regex.match(r"an? [^,]+, ", phrase.text):
+        return Dependence.FRAGMENT
+    nouns = [token for token in phrase.tokens if token.end <= phrase.verb.start and token.is_noun]
+    return Dependence.GENERIC if _is_generic(phrase, nouns) else Dependence.NONE
+
+
+def _is_generic(phrase: Phrase, subject_nouns: Sequence[Token]) -> bool:
+    """The shorter a clause and the commoner its subject, the more headings it could be under."""
     is_technical = any(get_zipf_frequency(noun.text) < MAX_TECHNICAL_ZIPF for noun in subject_nouns)
     is_definite = phrase.subject.lower().startswith("the ")
     if _is_definition(phrase) and (is_technical or not is_definite):
-        return Dependence.NONE
+        return False
     word_count = count_words(phrase.text)
-    if word_count <= MAX_GENERIC_WORD_COUNT and not (
-        is_name(phrase.subject) and not is_plural_phrase(phrase.subject)
-    ):
-        return Dependence.GENERIC
+    if word_count <= MAX_GENERIC_WORD_COUNT:
+        return not is_name(phrase.subject) or is_plural_phrase(phrase.subject)
     if is_technical or any(noun.is_name for noun in subject_nouns):
-        return Dependence.NONE
-    is_generic = word_count <= MAX_COMMON_SUBJECT_WORD_COUNT or (
-        is_definite and len(subject_nouns) == 1
-    )
-    return Dependence.GENERIC if is_generic else Dependence.NONE
+        return False
+    is_bare = is_definite and len(subject_nouns) == 1
+    return word_count <= (MAX_BARE_SUBJECT_WORD_COUNT if is_bare else MAX_COMMON_SUBJECT_WORD_COUNT)
 
 
 def _is_definition(phrase: Phrase) -> bool:

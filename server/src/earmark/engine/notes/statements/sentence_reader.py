@@ -5,25 +5,28 @@ from dataclasses import replace
 import regex
 
 from earmark.engine.notes.english.asides import remove_opener, remove_side_notes
-from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
-from earmark.engine.notes.english.phrases import Shape, analyze_phrase
+from earmark.engine.notes.english.phrases import analyze_phrase
 from earmark.engine.notes.english.shorthand import expand_shorthand
 from earmark.engine.notes.layout.source_text import SourceText
 from earmark.engine.notes.statements.context import (
-    DOUBTFUL_HEADINGS,
-    REPORTING_WORDS,
     Context,
     relax_labels,
 )
 from earmark.engine.notes.statements.defects import MAX_LENGTH, find_defect
 from earmark.engine.notes.statements.discourse import Position, read_sentence
 from earmark.engine.notes.statements.inline_labels import split_inline_label
-from earmark.engine.notes.statements.labels import Label, Role
+from earmark.engine.notes.statements.labels import Role
+from earmark.engine.notes.statements.questions import (
+    enter_question,
+    is_prompt,
+    is_rhetorical_question,
+    is_self_contained_answer,
+    release_questions,
+)
 from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.statements.verdicts import Verdict, apply_verdict, find_verdict
 from earmark.engine.notes.types import Span
 
-MIN_SELF_CONTAINED_ANSWER_WORD_COUNT = 12
 QUESTION_PREFIX_PATTERN = regex.compile(r"(?i)(?:q|question) ?\d*[:.)] ?")
 ANSWER_PREFIX_PATTERN = regex.compile(r"(?i)^(?:(?:a|ans|answer) ?\d*: ?|[-–—→] |(?-i:A)\. )")
 FINAL_PUNCTUATION_PATTERN = regex.compile(
@@ -32,6 +35,8 @@ FINAL_PUNCTUATION_PATTERN = regex.compile(
 
 
 def clean_sentence(text: str) -> str:
+    if len(text) > MAX_LENGTH:
+        return text
     text = FINAL_PUNCTUATION_PATTERN.sub("", expand_shorthand(text))
     if prefix := QUESTION_PREFIX_PATTERN.match(text):
         return text[prefix.end() :].rstrip("?") + "?"
@@ -50,33 +55,36 @@ class SentenceReader:
         """Stop later sentences from referring to the statements read so far."""
         self._section_start = len(self.statements)
 
-    def read_sentences(self, sentences: list[SourceText], context: Context) -> Context:
+    def read_sentences(
+        self, sentences: list[SourceText], context: Context, *, has_answers: bool = False
+    ) -> Context:
         """Return the context for what follows `sentences` and belongs to them."""
         block_context = context
         for index, sentence in enumerate(sentences):
-            text = clean_sentence(sentence.text[: 2 * MAX_LENGTH])
-            if text.endswith("?"):
-                block_context = self._enter_question(text, sentence.span, block_context, context)
+            text = clean_sentence(sentence.text)
+            if is_rhetorical_question(text):
+                self.leave_out(text, sentence.spans, block_context, Defect.ASIDE)
+                continue
+            if text.endswith("?") or (has_answers and is_prompt(text)):
+                self.start_section()
+                block_context = enter_question(text, block_context, context).add_heading_span(
+                    sentence.span
+                )
                 continue
             inner_context = self._read_text(text, sentence.spans, block_context, index > 0)
             if index == 0 or inner_context.role is not Role.ASPECT:
                 block_context = _carry_label(inner_context, block_context, context)
         return block_context
 
+    def leave_out(
+        self, text: str, spans: tuple[Span, ...], context: Context, defect: Defect
+    ) -> None:
+        phrase = analyze_phrase(text[:MAX_LENGTH])
+        self.statements.append(Statement(text, text, phrase, context, spans, defect=defect))
+
     @property
     def _previous(self) -> Statement | None:
         return self.statements[-1] if len(self.statements) > self._section_start else None
-
-    def _enter_question(self, text: str, span: Span, context: Context, outer: Context) -> Context:
-        self.start_section()
-        if text.rstrip("?") in DOUBTFUL_HEADINGS:
-            return replace(context, is_doubtful=True)
-        if context.role is Role.QUESTION and context != outer:
-            is_unanswered = context.labels[-1].is_required
-            text = f"{context.labels[-1].text} {text}"[-2 * MAX_LENGTH :] if is_unanswered else text
-            context = outer
-        context = replace(context, is_doubtful=False).add_heading_span(span)
-        return context.add_label(Label(text, Role.QUESTION, is_required=True))
 
     def _read_text(
         self, text: str, spans: tuple[Span, ...], context: Context, continues_block: bool
@@ -88,8 +96,7 @@ class SentenceReader:
         defect = find_defect(text)
         body, inner_context = (text, context) if defect else split_inline_label(text, context)
         if defect := defect or find_defect(body):
-            phrase = analyze_phrase(text[:MAX_LENGTH])
-            self.statements.append(Statement(text, phrase, context, spans, defect=defect))
+            self.leave_out(text, spans, context, defect)
             return context
         if regex.match(r"(?i)(?:fact|reality|truth|correction)\b", text) and body != text:
             inner_context = replace(inner_context, is_doubtful=False)
@@ -97,8 +104,9 @@ class SentenceReader:
         previous = (
             None if has_own_topic or inner_context.labels != context.labels else self._previous
         )
-        position = Position(_release_question(body, inner_context), previous, continues_block)
-        self._append_reading(body, spans, position)
+        is_released = is_self_contained_answer(body, inner_context)
+        body_context = release_questions(inner_context) if is_released else inner_context
+        self._append_reading(body, spans, Position(body_context, previous, continues_block))
         return inner_context
 
     def _append_reading(self, text: str, spans: tuple[Span, ...], position: Position) -> None:
@@ -128,21 +136,3 @@ def _carry_label(inner_context: Context, block_context: Context, outer_context: 
     if new_labels:
         inner_context = replace(inner_context, labels=outer_context.labels + new_labels)
     return relax_labels(inner_context, outer_context)
-
-
-def _release_question(answer: str, context: Context) -> Context:
-    """An answer that is a full sentence and restates its question does not need the question."""
-    questions = [label for label in context.labels if label.role is Role.QUESTION]
-    if not questions:
-        return context
-    phrase = analyze_phrase(answer)
-    restates_question = get_content_lemmas(phrase.subject) & get_content_lemmas(questions[-1].text)
-    is_long = count_words(answer) >= MIN_SELF_CONTAINED_ANSWER_WORD_COUNT
-    is_unattributed = context.is_reported and not REPORTING_WORDS.occurs_in(answer[:40])
-    if phrase.shape is not Shape.CLAUSE or is_unattributed or not (is_long or restates_question):
-        return context
-    labels = (
-        replace(label, is_required=False) if label in questions else label
-        for label in context.labels
-    )
-    return replace(context, labels=tuple(labels))

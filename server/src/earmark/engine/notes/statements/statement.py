@@ -19,12 +19,14 @@ class Statement:
     """A passage of the notes in stand-alone form. Without a `defect` it becomes a fact."""
 
     text: str
-    phrase: Phrase  # The passage's own words, without the labels of `text`.
+    sentence: str  # `text` without its labels.
+    phrase: Phrase  # The passage's own words.
     context: Context
     source_spans: tuple[Span, ...] = ()
     kind: FactKind = FactKind.STATEMENT
     subject: str = ""
     tested_term: str = ""  # The term that the layout singles out: a defined term, an answer.
+    follows_term: bool = False  # It says more about the term of the statement before it.
     defect: Defect | None = None
     is_denial: bool = False
     sequence_index: int | None = None

@@ -1,27 +1,30 @@
 """One statement for each cell of a table, naming its row and its column."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import replace
 
 import regex
 
-from earmark.engine.notes.english.casing import lowercase_initial
+from earmark.engine.notes.english.casing import capitalize_initial, lowercase_initial
+from earmark.engine.notes.english.dates import DATE_PATTERN
 from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import PREPOSITIONS, Shape, analyze_phrase
+from earmark.engine.notes.english.sentences import split_sentences
 from earmark.engine.notes.english.shorthand import expand_shorthand
+from earmark.engine.notes.english.tokens import PASSIVE_PARTICIPLES
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.characters import CROSS, TICK
 from earmark.engine.notes.layout.lines import Table
 from earmark.engine.notes.layout.source_text import SourceText
-from earmark.engine.notes.statements.context import DATE_PATTERN, Context, enter_inline_label
-from earmark.engine.notes.statements.defects import find_defect
+from earmark.engine.notes.statements.context import Context, enter_inline_label
+from earmark.engine.notes.statements.defects import MAX_LENGTH, find_defect
 from earmark.engine.notes.statements.labels import Dependence, Label, Role, add_labels
 from earmark.engine.notes.statements.phrasing import (
-    PASSIVE_PARTICIPLES,
     agrees_with_subject,
     choose_copula,
-    phrase_statement,
 )
+from earmark.engine.notes.statements.questions import enter_question
+from earmark.engine.notes.statements.sentence_reader import SentenceReader
 from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.types import FactKind
 
@@ -36,7 +39,7 @@ COLUMN_NAMES = WordList("column_names", "aspects", "definition_columns", "classi
 GREEK_LETTER_NAMES = {"alpha", "beta", "gamma"}
 
 
-def read_table(table: Table, context: Context) -> Iterator[Statement]:
+def read_table(reader: SentenceReader, table: Table, context: Context) -> None:
     labels = tuple(
         label
         for label in context.labels
@@ -46,29 +49,35 @@ def read_table(table: Table, context: Context) -> Iterator[Statement]:
     header = [_clean_cell(cell) for cell in table.header]
     has_row_names = _has_row_names(header, table)
     for row in table.rows:
-        # Markdown ignores cells past the header's width; a shorter row may have shifted.
-        is_aligned = len(row) >= len(header) or not all(row) or len(header) == 2
+        row_name = _name_row(_clean_cell(row[0]), header) if row and has_row_names else ""
+        row_context = context.add_heading_span(row[0].span) if row_name else context
         for index in range(int(has_row_names), len(row)):
-            if EMPTY_CELL_PATTERN.fullmatch(row[index].text):
-                continue
-            has_column = index < len(header) and bool(header[index])
-            statement = _read_cell(
-                _clean_cell(row[index]),
-                _name_row(_clean_cell(row[0]), header) if has_row_names else "",
-                header[index] if has_column else "",
-                context.add_heading_span(table.header[index].span) if has_column else context,
-                is_transposed=bool(header) and (not header[0] or header[0] in ATTRIBUTE_COLUMNS),
+            column_name = "".join(header[index : index + 1])
+            cell_context = (
+                row_context.add_heading_span(table.header[index].span)
+                if column_name
+                else row_context
             )
-            is_identified = (row[0] or not has_row_names) and (has_column or len(row) == 2)
-            defect = find_defect(_clean_cell(row[index]))
-            if statement.context.is_doubtful or not (is_identified and is_aligned):
-                defect = Defect.DOUBTFUL
-            spans = (row[0].spans if has_row_names else ()) + row[index].spans
-            yield replace(statement, source_spans=spans, defect=defect)
+            is_identified = (row_name or not has_row_names) and (column_name or len(row) == 2)
+            is_transposed = (
+                has_row_names and header and (not header[0] or header[0] in ATTRIBUTE_COLUMNS)
+            )
+            names = (
+                (column_name, row_name)
+                if is_transposed and len(header) > 2
+                else (row_name, column_name)
+            )
+            _read_cell(
+                reader,
+                row[index],
+                *names,
+                replace(cell_context, is_doubtful=context.is_doubtful or not is_identified),
+            )
+    reader.start_section()
 
 
 def _clean_cell(cell: SourceText) -> str:
-    return CELL_WORDS.get(cell.text) or expand_shorthand(cell.text).rstrip(".:")
+    return CELL_WORDS.get(cell.text) or expand_shorthand(cell.text[: 2 * MAX_LENGTH]).rstrip(".:")
 
 
 def _has_row_names(header: Sequence[str], table: Table) -> bool:
@@ -90,27 +99,44 @@ def _name_row(name: str, header: Sequence[str]) -> str:
     corner = header[0] if header else ""
     if not corner or DATE_PATTERN.fullmatch(name):
         return name
+    if era := regex.fullmatch(r"(?i)year \((AD|BCE?|CE)\)", corner):
+        return f"{name} {era[1]}"
     if name.lower() in GREEK_LETTER_NAMES:
         return f"{name} {corner.split()[-1].lower()}"
     return f"{corner} {name}" if regex.fullmatch(r"[^\p{L}]+|\p{Lu}", name) else name
 
 
 def _read_cell(
-    value: str, row_name: str, column_name: str, context: Context, *, is_transposed: bool
-) -> Statement:
-    phrase = analyze_phrase(value)
-    if not row_name or not column_name or column_name in DEFINITION_COLUMNS:
-        return phrase_statement(phrase, enter_inline_label(context, row_name or column_name))
-    entity, attribute = (column_name, row_name) if is_transposed else (row_name, column_name)
-    entity_context = enter_inline_label(context, entity)
-    if attribute.lower() in {"function", "role"} and agrees_with_subject(phrase, entity):
-        return phrase_statement(phrase, entity_context)
+    reader: SentenceReader, cell: SourceText, entity: str, attribute: str, context: Context
+) -> None:
+    if EMPTY_CELL_PATTERN.fullmatch(cell.text):
+        return
+    reader.start_section()
+    value = _clean_cell(cell)
+    is_function = attribute.lower() in {"function", "role"} and agrees_with_subject(
+        analyze_phrase(value), entity
+    )
+    if entity.endswith("?"):
+        reader.read_sentences(split_sentences(cell), enter_question(entity, context, context))
+    elif not entity or not attribute or attribute in DEFINITION_COLUMNS or is_function:
+        reader.read_sentences(
+            split_sentences(cell), enter_inline_label(context, entity or attribute)
+        )
+    elif defect := (Defect.DOUBTFUL if context.is_doubtful else find_defect(value)):
+        reader.leave_out(value, cell.spans, context, defect)
+    else:
+        statement = _state_attribute(value, entity, attribute, context)
+        reader.statements.append(replace(statement, source_spans=cell.spans))
+
+
+def _state_attribute(value: str, entity: str, attribute: str, context: Context) -> Statement:
     attribute, value = _move_unit(attribute, value)
     sentence = _describe_attribute(entity, lowercase_initial(attribute), lowercase_initial(value))
     return Statement(
         add_labels(sentence, context.labels, Dependence.GENERIC),
-        phrase,
-        enter_inline_label(context.add_label(Label(entity, Role.TOPIC)), attribute),
+        sentence,
+        analyze_phrase(value),
+        context.add_label(Label(entity, Role.TOPIC)).add_label(Label(attribute, Role.ASPECT)),
         kind=FactKind.QUOTATION if entity.startswith("“") else FactKind.STATEMENT,
         tested_term=entity if value.lower() in CELL_WORDS.values() else value,
     )
@@ -125,6 +151,10 @@ def _move_unit(attribute: str, value: str) -> tuple[str, str]:
 
 def _describe_attribute(entity: str, attribute: str, value: str) -> str:
     words = attribute.split()
+    if entity.startswith("“") and regex.match(r"character|speaker|who", attribute):
+        return f"{capitalize_initial(value)}: {entity}"
+    if DATE_PATTERN.fullmatch(entity) and len(words) <= 2:
+        return f"{attribute} in {entity}: {value}"
     if len(words) == 2 and words[0] in PASSIVE_PARTICIPLES and words[1] in PREPOSITIONS:
         return f"{entity} {choose_copula(entity)} {attribute} {value}"
     is_simple_attribute = (

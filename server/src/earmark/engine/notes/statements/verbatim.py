@@ -31,6 +31,7 @@ def read_verbatim(lines: Sequence[Line]) -> list[Statement]:
             statements.append(
                 Statement(
                     capitalize_initial(text),
+                    text,
                     analyze_phrase(text),
                     Context(),
                     line.content[chunk.start() : chunk.end()].spans,

@@ -46,5 +46,9 @@ def apply_verdict(claim: Statement, verdict: Verdict) -> Statement:
     text = f"It is not true that {lowercase_initial(claim.phrase.text)}"
     is_readable = is_simple and not defect
     return replace(
-        claim, text=text, is_denial=True, defect=None if is_readable else Defect.DOUBTFUL
+        claim,
+        text=text,
+        sentence=text,
+        is_denial=True,
+        defect=None if is_readable else Defect.DOUBTFUL,
     )
