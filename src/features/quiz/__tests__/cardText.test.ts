@@ -1,0 +1,33 @@
+import { containsKeyTerm, groupWords } from '../cardText';
+
+it('joins the words of a key term into one group', () => {
+  const words = [
+    { text: 'Active', isKeyTerm: true },
+    { text: 'transport', isKeyTerm: true },
+    { text: 'needs', isKeyTerm: false },
+    { text: 'energy', isKeyTerm: false },
+  ];
+
+  expect(groupWords(words).map(({ text }) => text)).toEqual([
+    'Active transport',
+    'needs energy',
+  ]);
+});
+
+it.each([
+  ['OSMOSIS', 'osmosis,'],
+  ['Ions and bonding', 'ion'],
+  ['Noble gases', 'gas'],
+  ['Macbeth’s ambition', '“Macbeth”'],
+  ['Mitochondria', 'mitochondrion'],
+  ['Germany 1918–1939', '1918'],
+  ['Testing for CO2', 'CO₂'],
+])('finds the key term in the title %s', (title, text) => {
+  expect(containsKeyTerm(title, [{ text, isKeyTerm: true }])).toBe(true);
+});
+
+it('ignores words that are not part of the key term', () => {
+  expect(
+    containsKeyTerm('Cell structure', [{ text: 'cell', isKeyTerm: false }]),
+  ).toBe(false);
+});
