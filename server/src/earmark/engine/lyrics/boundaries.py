@@ -2,15 +2,16 @@
 
 from earmark.engine.lyrics.fluency import score_pause
 from earmark.engine.lyrics.syntax import (
-    FINITE_VERB_TAGS,
     PREPOSITION_TAGS,
     count_finite_verbs,
     is_negation,
     is_noun,
+    is_plain_word,
     is_verb,
 )
 from earmark.engine.lyrics.tokens import OPERATOR_TAG, RELATION_TAG, Phrase, Token
-from earmark.engine.lyrics.word_classes import load_word_class
+from earmark.engine.lyrics.word_classes import WORD_CLASSES
+from earmark.engine.notes.english.tokens import FINITE_VERB_TAGS
 
 SENTENCE_COST = 0.0
 PUNCTUATION_COST = 0.15
@@ -18,6 +19,7 @@ CLAUSE_COST = 0.35
 PHRASE_COST = 0.8
 COMPLEMENT_COST = 1.5
 TIGHT_COST = 2.2
+FORMULA_COST = 3.5
 INSIDE_PHRASE_COST = 6.0
 MISLEADING_COST = 12.0
 BRACKET_COST = 0.8
@@ -25,9 +27,7 @@ PAUSE_MODEL_WEIGHT = 0.1
 LOOKAHEAD_TOKEN_COUNT = 5
 
 # Words that belong to what follows them.
-PROCLITIC_TAGS = frozenset(
-    {"DT", "IN", "TO", "CC", "PRP$", "POS", "MD", "WDT", "WP", "WRB", "EX", OPERATOR_TAG}
-)
+PROCLITIC_TAGS = frozenset({"DT", "IN", "TO", "CC", "PRP$", "POS", "MD", "WDT", "WP", "WRB", "EX"})
 
 
 def compute_break_costs(phrase: Phrase) -> list[float]:
@@ -55,8 +55,10 @@ def _is_misleading_break(phrase: Phrase, index: int) -> bool:
     left, right = phrase[index - 1], phrase[index]
     if is_negation(left) and not left.suffix:
         return True
-    if right.tag == OPERATOR_TAG:
+    if right.tag == OPERATOR_TAG or (left.tag == OPERATOR_TAG and right.tag == "CD"):
         return True  # "v² = u²" is false without "+ 2as".
+    if right.is_in("reporting_words") and right.tag == "VBP":
+        return True  # "believe life is sacred" is a command.
     if right.is_in("clause_openers") or right.tag in PREPOSITION_TAGS or is_verb(right):
         return False
     starts_clause = count_finite_verbs(phrase[index:]) > 0 or ":" in left.suffix
@@ -68,12 +70,13 @@ def _compute_syntactic_cost(phrase: Phrase, index: int) -> float:
     left, right = phrase[index - 1], phrase[index]
     following = phrase[index + 1 : index + LOOKAHEAD_TOKEN_COUNT]
     if right.tag == RELATION_TAG:
-        return PHRASE_COST
-    if left.tag == RELATION_TAG:
-        return TIGHT_COST
+        return PHRASE_COST if is_plain_word(left) else FORMULA_COST
+    if left.tag in (RELATION_TAG, OPERATOR_TAG):
+        return FORMULA_COST if is_plain_word(right) else INSIDE_PHRASE_COST
     if left.tag in PROCLITIC_TAGS or left.is_in("clause_openers") or _is_fixed(left, right):
         return INSIDE_PHRASE_COST + 1
-    if right.prefix or left.suffix:
+    starts_equation = bool(following) and following[0].tag == RELATION_TAG and len(right.core) < 3
+    if right.prefix or left.suffix or starts_equation:
         return PHRASE_COST
     if right.is_in("clause_openers"):
         return COMPLEMENT_COST if left.is_in("copulas") else CLAUSE_COST
@@ -87,12 +90,15 @@ def _compute_syntactic_cost(phrase: Phrase, index: int) -> float:
 
 
 def _is_fixed(left: Token, right: Token) -> bool:
-    return f"{left.key}_{right.key}" in load_word_class("fixed_phrases")
+    return f"{left.key}_{right.key}" in WORD_CLASSES["fixed_phrases"]
 
 
 def _compute_conjunction_cost(left: Token, following: Phrase) -> float:
-    if following and following[0].tag[:2] == left.tag[:2]:
-        return TIGHT_COST  # "beds and banks".
+    if any(token.tag == RELATION_TAG for token in following[:2]):
+        return CLAUSE_COST
+    is_modifier_pair = len(following) > 1 and following[0].tag == "JJ" and left.tag != "NNS"
+    if is_modifier_pair or (following and following[0].tag[:2] == left.tag[:2]):
+        return TIGHT_COST  # "left and right atria", "beds and banks".
     return CLAUSE_COST if any(map(is_verb, following)) else PHRASE_COST
 
 
@@ -105,6 +111,8 @@ def _compute_preposition_cost(left: Token, preposition: Token) -> float:
 
 
 def _compute_content_word_cost(left: Token, right: Token, following: Phrase) -> float:
+    if left.is_in("copulas") and not is_verb(right):
+        return TIGHT_COST
     is_adverb_before_verb = right.tag == "RB" and bool(following) and is_verb(following[0])
     if is_noun(left) and (is_verb(right) or is_adverb_before_verb):
         return PHRASE_COST

@@ -14,7 +14,7 @@ from earmark.engine.lyrics.tokens import capitalize_phrase, count_syllables
 from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
 
 EXCHANGE_VALUE = 5.0
-IMPORTANCE_WEIGHT = 2.0
+PRIORITY_WEIGHT = 2.0
 KEY_TERM_ANSWER_BONUS = 1.0
 LINE_COST = 0.6
 SHORTLIST_LENGTH = 8
@@ -69,7 +69,7 @@ class BridgeSearch:
         answer_cost, answer_lines = divide_phrase(answer, metre)[0]
         if count_syllables(answer) <= metre.max_syllable_count:
             answer_cost, answer_lines = 0.0, (answer,)  # A short answer is not a fragment.
-        value = EXCHANGE_VALUE + IMPORTANCE_WEIGHT * statement.fact.importance
+        value = EXCHANGE_VALUE + PRIORITY_WEIGHT * statement.priority
         value += KEY_TERM_ANSWER_BONUS * answer[-1].is_key_term
         for division in divide_phrase(capitalize_phrase(exchange.question), metre):
             lines = (

@@ -9,32 +9,40 @@ from earmark.engine.lyrics.phrasings import Phrasing, list_phrasings
 from earmark.engine.lyrics.rhyme import list_couplets, score_couplets
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle
-from earmark.engine.lyrics.syntax import has_word_in, split_label
+from earmark.engine.lyrics.syntax import has_mathematics, has_word_in, split_label
 from earmark.engine.lyrics.topic import collect_stems
 from earmark.engine.lyrics.types import LyricLine, SectionKind
 from earmark.engine.notes.types import FactKind
 
 # The parts of each chorus pattern, and the pattern's cost. A number is a fact of that many lines.
-PATTERN_COSTS: dict[tuple[str | int, ...], float] = {
-    ("hook", 1, "hook", 1): 2.0,
+PatternCosts = dict[tuple[str | int, ...], float]
+PATTERN_COSTS: PatternCosts = {
     ("hook", 2, "closing"): 0.0,
-    ("hook", "terms", 2): 0.3,
-    ("hook", 1, "terms", "closing"): 0.5,
-    ("hook", 3): 1.5,
+    ("hook", "terms", 2): 0.6,
+    ("hook", 1, "terms", "closing"): 0.6,
+    ("hook", 3): 0.8,
+    (3, "closing"): 1.2,
     ("hook", 1, "hook", "repeat"): 2.5,
+    ("hook", 2): 3.5,
+    ("hook", 1): 4.5,
+    ("hook", 1, "hook", 1): 5.0,
     ("hook", "terms", "hook", "repeat"): 2.5,
-    ("hook", 2): 3.0,
-    ("hook", 1): 3.0,
-    ("hook", "terms"): 3.5,
-    ("hook", "closing"): 5.0,
+    ("hook", "terms"): 4.0,
+    ("hook", "closing"): 7.0,
+}
+# The topic is named once, like a heading, and never chanted.
+RESTRAINED_PATTERN_COSTS: PatternCosts = {
+    ("hook", 3): 0.0,
+    ("hook", 2): 0.0,
+    ("hook", 1): 1.5,
+    ("hook", "closing"): 7.0,
 }
 SHORTLIST_LENGTH = 10
 MAX_FACT_LINE_COUNT = 3
 FACT_VALUE = 1.0
-IMPORTANCE_WEIGHT = 5.0
+PRIORITY_WEIGHT = 8.0
 TOPIC_BONUS = 2.0
-DEFINITION_BONUS = 1.0
-DEPENDENT_FACT_COST = 2.0
+DEPENDENT_FACT_COST = 2.5
 TAG_RHYME_RATIO = 0.25  # A rhyme on a tag is worth less than a rhyme on the notes' own words.
 TAG_BONUS = 0.2
 
@@ -65,7 +73,8 @@ class ChorusSearch:
         return max(self._list_choruses(), key=score_chorus).lines
 
     def _list_choruses(self) -> Iterator[Phrasing]:
-        for pattern, pattern_cost in PATTERN_COSTS.items():
+        pattern_costs = RESTRAINED_PATTERN_COSTS if self._style.is_restrained else PATTERN_COSTS
+        for pattern, pattern_cost in pattern_costs.items():
             choices = [self._parts.get(part, []) for part in pattern if part != "repeat"]
             for parts in product(*choices):
                 indexes = [i for part in parts if (i := part.lines[0].fact_index) is not None]
@@ -80,7 +89,7 @@ class ChorusSearch:
         return self._style.rhyme_weight * sum(
             score_couplets(couplet)
             * (TAG_RHYME_RATIO if couplet[1] in self._hook.tagged_lines else 1.0)
-            for couplet in list_couplets(lines)
+            for couplet in dict.fromkeys(list_couplets(lines))
         )
 
     def _list_fact_phrasings(self, statements: Sequence[Statement]) -> Iterator[Phrasing]:
@@ -96,23 +105,19 @@ class ChorusSearch:
 
     def _compute_value(self, statement: Statement) -> float:
         label, body = split_label(statement.phrase)
-        is_definition = statement.fact.kind in (FactKind.DEFINITION, FactKind.EQUATION)
         topic_stems = collect_stems(self._hook.topic)
-        shared_stems = topic_stems & collect_stems(statement.phrase if is_definition else body)
-        is_detail = (bool(label) and not is_definition) or body[0].is_in("pronouns")
+        shared_stems = topic_stems & collect_stems(statement.phrase)
+        has_context_label = not all(token.is_key_term for token in label)
         return (
             FACT_VALUE
-            + IMPORTANCE_WEIGHT * statement.fact.importance
+            + PRIORITY_WEIGHT * statement.priority
             + TOPIC_BONUS * len(shared_stems) / max(len(topic_stems), 1)
-            + DEFINITION_BONUS * is_definition
-            - DEPENDENT_FACT_COST * is_detail
+            - DEPENDENT_FACT_COST * (has_context_label or body[0].is_in("pronouns"))
         )
 
 
 def _can_be_chorus(statement: Statement) -> bool:
     """A step would be heard out of order, and one side's opinion would become the message."""
-    return (
-        statement.fact.is_repeatable
-        and statement.fact.kind is not FactKind.STEP
-        and not has_word_in(statement.phrase, "reporting_words")
-    )
+    is_step = statement.fact.kind is FactKind.STEP and not has_mathematics(statement.phrase)
+    is_opinion = has_word_in(statement.phrase, "reporting_words")
+    return statement.fact.is_repeatable and not is_step and not is_opinion

@@ -8,6 +8,7 @@ from earmark.engine.lyrics.syntax import (
     has_negation,
     has_word_in,
     is_noun_phrase,
+    is_plain_word,
     is_year,
 )
 from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, count_syllables, join_phrases
@@ -22,8 +23,10 @@ def find_repeatable_term(statement: Statement) -> Phrase:
     if not term or not statement.fact.is_repeatable:
         return ()
     is_vague = len(term) == 1 and (term[0].is_in("vague_nouns") or len(term[0].core) < 3)
-    is_nameable = is_noun_phrase(term) or is_year(term[-1])
-    if is_vague or not is_nameable or count_syllables(term) > MAX_TERM_SYLLABLE_COUNT:
+    is_name = is_noun_phrase(term) and all(is_plain_word(t) or t.core.isupper() for t in term)
+    if is_vague or not (is_name or is_year(term[-1])) or has_word_in(term, "unchanted_terms"):
+        return ()
+    if count_syllables(term) > MAX_TERM_SYLLABLE_COUNT:
         return ()
     term_index = next(i for i, token in enumerate(statement.phrase) if token.is_key_term)
     preceding = statement.phrase[:term_index]
@@ -46,6 +49,7 @@ def double_short_phrase(phrase: Phrase, metre: Metre) -> Phrase:
     is_wording = all(len(token.core) > 1 or token.tag == "DT" for token in phrase) and (
         phrase[-1].core.replace("-", "").isalpha()
     )
+    is_wording = is_wording and not has_word_in(phrase, "unchanted_terms")
     if is_wording and 2 * count_syllables(phrase) <= max_count:
         phrase = join_phrases(phrase, ",", phrase)
     return capitalize_phrase(phrase)

@@ -24,7 +24,7 @@ class Form:
 
 
 FORMS = {
-    LengthOption.SHORT: Form(chorus_count=2, max_verse_count=2, max_bridge_line_count=2),
+    LengthOption.SHORT: Form(chorus_count=2, max_verse_count=2, max_bridge_line_count=3),
     LengthOption.STANDARD: Form(chorus_count=3, max_verse_count=2, max_bridge_line_count=4),
     LengthOption.LONG: Form(chorus_count=3, max_verse_count=4, max_bridge_line_count=6),
 }

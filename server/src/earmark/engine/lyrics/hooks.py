@@ -17,6 +17,7 @@ from earmark.engine.lyrics.tokens import (
     capitalize_phrase,
     count_syllables,
     create_phrase,
+    decapitalize_phrase,
     join_phrases,
 )
 from earmark.engine.lyrics.topic import collect_stems
@@ -25,7 +26,7 @@ from earmark.engine.notes.types import Span
 
 FALLBACK_HOOK = "Here is what to know"
 MAX_LISTED_TERM_COUNT = 6
-TERM_PAIR_COST = 0.8  # Three terms sound like a list, and two like an apposition.
+TERM_PAIR_COST = 0.6
 
 
 @dataclass(frozen=True)
@@ -41,6 +42,8 @@ def build_hook(topic: Phrase, notes: str, style: LyricStyle) -> Hook:
     metre = style.metres[SectionKind.CHORUS]
     source_spans = _find_topic_spans(topic, notes)
     phrase = topic if style.is_restrained else double_short_phrase(topic, metre)
+    if count_syllables(topic) == 1 and not style.is_restrained:
+        phrase = join_phrases(phrase, ",", topic)  # Two syllables are too few for a tune.
     tagged_phrases = [join_phrases(topic, ",", create_phrase(tag)) for tag in style.hook_tags]
     tagged_lines = tuple(
         _build_hook_line(tagged_phrase, source_spans)
@@ -57,13 +60,20 @@ def list_term_lines(statements: Sequence[Statement], topic: Phrase, metre: Metre
     for group in (*combinations(terms, 3), *combinations(terms, 2)):
         if len({statement.fact.passage.heading_spans for statement in group}) > 1:
             continue
-        phrase = reduce(lambda a, b: join_phrases(a, ",", b), (terms[item] for item in group))
+        phrase = _join_terms([terms[item] for item in group])
         if count_syllables(phrase) <= metre.max_syllable_count:
             spans = {span for item in group for span in item.fact.passage.source_spans}
             cost = compute_length_cost(count_syllables(phrase), metre)
             line = _build_hook_line(phrase, tuple(sorted(spans)))
             phrasings.append(Phrasing((line,), cost + TERM_PAIR_COST * (len(group) == 2)))
     return phrasings
+
+
+def _join_terms(terms: Sequence[Phrase]) -> Phrase:
+    """A comma between only two terms would say that one means the other."""
+    if len(terms) == 2:
+        return terms[0] + create_phrase("and") + decapitalize_phrase(terms[1])
+    return reduce(lambda first, second: join_phrases(first, ",", second), terms)
 
 
 def _collect_subject_terms(

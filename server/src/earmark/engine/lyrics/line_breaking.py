@@ -14,8 +14,9 @@ MAX_OVERFLOW_SYLLABLE_COUNT = 10
 LENGTH_DEVIATION_WEIGHT = 5.0
 OVERFLOW_COST_PER_SYLLABLE = 0.8
 MIN_SYLLABLE_COUNT = 4
-FRAGMENT_COST = 1.5
-STRADDLE_COST = 0.9
+FRAGMENT_COST = 2.0
+STRADDLE_COST = 1.2
+INLINE_ANSWER_COST = 6.0  # An answer needs its own line, so that there is time to recall it.
 
 
 class Division(NamedTuple):
@@ -28,6 +29,7 @@ def divide_phrase(phrase: Phrase, metre: Metre) -> list[Division]:
     break_costs = compute_break_costs(phrase)
     offsets = [0, *accumulate(token.syllable_count for token in phrase)]
     max_count = metre.max_syllable_count + MAX_OVERFLOW_SYLLABLE_COUNT
+    answer_indexes = [index + 1 for index, token in enumerate(phrase) if "?" in token.suffix]
     paths_by_end: list[list[tuple[float, tuple[int, ...]]]] = [[(0.0, (0,))]]
     for end in range(1, len(phrase) + 1):
         paths = []
@@ -35,8 +37,14 @@ def divide_phrase(phrase: Phrase, metre: Metre) -> list[Division]:
             syllable_count = offsets[end] - offsets[start]
             if syllable_count > max_count and start < end - 1:
                 break
+            is_answer = (
+                start in answer_indexes
+                and end == len(phrase)
+                and syllable_count <= metre.max_syllable_count
+            )
             line_cost = (
-                compute_length_cost(syllable_count, metre)
+                (0.0 if is_answer else compute_length_cost(syllable_count, metre))
+                + INLINE_ANSWER_COST * any(start < index < end for index in answer_indexes)
                 + _compute_straddle_cost(break_costs[start : end + 1])
                 + break_costs[end]
             )

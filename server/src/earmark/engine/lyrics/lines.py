@@ -17,13 +17,20 @@ def build_line(
     source_spans: tuple[Span, ...] = (),
 ) -> LyricLine:
     """`key_term_span` is an offset range into `text`."""
-    words = build_words(transcribe_text(text), key_term_span)
+    words = build_words(transcribe_text(text), [key_term_span] if key_term_span else [])
     return LyricLine(words, role, fact_index, source_spans)
 
 
-def build_words(tokens: Sequence[SpokenToken], key_term_span: Span | None) -> tuple[LyricWord, ...]:
-    start, end = key_term_span or (0, 0)
+def build_words(
+    tokens: Sequence[SpokenToken], key_term_spans: Sequence[Span]
+) -> tuple[LyricWord, ...]:
     return tuple(
-        LyricWord(token.text, token.spoken_words, token.start < end and start < token.end)
+        LyricWord(
+            token.text,
+            token.spoken_words,
+            is_key_term=any(
+                token.start < end and start < token.end for start, end in key_term_spans
+            ),
+        )
         for token in tokens
     )

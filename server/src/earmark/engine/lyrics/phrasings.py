@@ -10,7 +10,7 @@ from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle
 from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
 
-REARRANGEMENT_COST = 0.7  # The student's own order wins unless another reads or rhymes better.
+REARRANGEMENT_COST = 1.1  # The student's own order wins unless another reads or rhymes better.
 FLUENCY_WEIGHT = 1.0
 
 

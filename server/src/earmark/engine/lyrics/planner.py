@@ -22,7 +22,7 @@ from earmark.engine.lyrics.verse_search import SungFact, VerseSearch
 from earmark.engine.options import MAX_DURATION_SECONDS, SongOptions
 
 MAX_SYLLABLES_PER_SECOND = 3.5  # No song sings its distinct facts faster than this.
-SHORT_NOTES_SYLLABLES_PER_SECOND = 2.2
+SHORT_NOTES_WORDS_PER_SECOND = 1.0  # About 800 characters for a Standard song.
 SHORTLIST_SYLLABLES_PER_SECOND = 4.5
 MIN_VERSE_SYLLABLE_COUNT = 70  # With fewer, the verses also sing the facts of the chorus.
 MAX_LINE_COST = 24.0
@@ -41,7 +41,7 @@ class Density:
 
 
 RELAXED = Density(Pacing.REGULAR, 0.0, 0.3, 6)
-DENSEST = Density(Pacing.COMPACT, 3.0, 5.0, 2)
+DENSEST = Density(Pacing.COMPACT, 3.0, 8.0, 2)
 DENSITIES = (
     RELAXED,
     Density(Pacing.REGULAR, 2.0, 0.3, 6),
@@ -73,7 +73,7 @@ class SongPlanner:
         self._verse_search = VerseSearch(style)
         self._bridge_search = BridgeSearch(style)
 
-    def plan_song(self) -> Sections | None:
+    def plan_song(self, notes_word_count: int) -> Sections | None:
         """Return the most relaxed song with every fact, or else one with the best facts.
 
         Only short notes give up a full chorus to fit. None means that no fact fits.
@@ -83,7 +83,7 @@ class SongPlanner:
             for density in DENSITIES:
                 if sections := self._plan_every_fact(density):
                     return sections
-        if syllable_rate <= SHORT_NOTES_SYLLABLES_PER_SECOND:
+        if notes_word_count <= SHORT_NOTES_WORDS_PER_SECOND * self._max_seconds:
             return self._plan_every_fact(DENSEST) or self._plan_best_facts(DENSEST)
         return self._plan_best_facts(RELAXED) or self._plan_best_facts(DENSEST)
 
@@ -133,7 +133,11 @@ class SongPlanner:
         chorus_lines = self._chorus_search.write_chorus(density.chorus_line_cost)
         indexes = {line.fact_index for line in chorus_lines}
         chorus_statements = [item for item in self._statements if item.fact_index in indexes]
-        verse_statements = [item for item in self._statements if item.fact_index not in indexes]
+        verse_statements = [
+            item
+            for item in self._statements
+            if item.fact_index not in indexes or item.fact.sequence_index is not None
+        ]
         if sum(item.syllable_count for item in verse_statements) < MIN_VERSE_SYLLABLE_COUNT:
             verse_statements = list(self._statements)
         return _Outline(density, chorus_lines, chorus_statements, verse_statements)

@@ -6,7 +6,6 @@ from typing import NamedTuple
 from earmark.engine.lyrics.rearrangements import split_definition
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.syntax import (
-    FINITE_VERB_TAGS,
     PREPOSITION_TAGS,
     count_finite_verbs,
     find_noun_phrase_start,
@@ -21,14 +20,19 @@ from earmark.engine.lyrics.syntax import (
 from earmark.engine.lyrics.tokens import (
     RELATION_TAG,
     Phrase,
+    Token,
     create_phrase,
     decapitalize_phrase,
     set_final_mark,
 )
+from earmark.engine.notes.english.tokens import FINITE_VERB_TAGS
 from earmark.engine.notes.types import FactKind
 
 IN_PLACE_QUESTION_COST = 0.8
-LABEL_QUESTION_COST = 1.5
+COMPLEX_QUESTION_COST = 2.5
+LABEL_QUESTION_COST = 3.0
+LABELLED_QUESTION_COST = 1.5
+TERM_SUFFIXES = ("sis", "ion", "ism", "ase", "ity", "ogy", "ium", "ide", "ane", "ene", "ote")
 
 
 class Exchange(NamedTuple):
@@ -46,11 +50,11 @@ def list_exchanges(statement: Statement) -> list[Exchange]:
     if has_word_in(label, "reporting_words") or has_negation(label):
         return []
     exchanges = [
-        *_ask_for_subject(label, body),
-        *_ask_for_final_phrase(label, body),
-        *_ask_for_right_side(label, body),
-        *_ask_for_meaning(statement, label, body),
+        Exchange(label + question, answer, cost + LABELLED_QUESTION_COST * bool(label))
+        for ask_question in (_ask_for_subject, _ask_for_final_phrase, _ask_for_right_side)
+        for question, answer, cost in ask_question(body)
     ]
+    exchanges += _ask_for_meaning(statement, label, body)
     return [
         exchange._replace(question=set_final_mark(exchange.question, "?")) for exchange in exchanges
     ]
@@ -62,7 +66,7 @@ def _split_written_question(phrase: Phrase) -> Iterator[Exchange]:
         yield Exchange(phrase[: indexes[-1]], phrase[indexes[-1] :])
 
 
-def _ask_for_subject(label: Phrase, body: Phrase) -> Iterator[Exchange]:
+def _ask_for_subject(body: Phrase) -> Iterator[Exchange]:
     """Ask "What controls the cell?" of "The nucleus controls the cell"."""
     index = next((i for i, token in enumerate(body) if token.tag in FINITE_VERB_TAGS), 0)
     subject, predicate = body[:index], body[index:]
@@ -72,41 +76,44 @@ def _ask_for_subject(label: Phrase, body: Phrase) -> Iterator[Exchange]:
     if count_finite_verbs(predicate) > 1 + relative_count or has_inner_punctuation(predicate):
         return
     is_defining_clause = predicate[1].is_in("clause_openers")  # "What is where…?"
-    question_word = _choose_subject_word(subject, predicate)
+    question_word = _choose_subject_word(subject, predicate[0])
     if question_word and not is_defining_clause:
-        yield Exchange(label + create_phrase(question_word) + predicate, subject)
+        yield Exchange(create_phrase(question_word) + predicate, subject)
 
 
-def _choose_subject_word(subject: Phrase, predicate: Phrase) -> str | None:
-    verb, head = predicate[0], subject[-1]
-    if head.is_name and head.tag.startswith("NNP") and not head.core.isupper():
-        # Nothing but the verb tells a person from a place or an event.
-        return "who" if verb.is_in("personal_verbs") or verb.is_in("reporting_words") else None
-    if verb.is_in("reporting_words"):
-        return "who"
-    if verb.tag in ("VBD", "MD") and head.tag == "NNS":
-        return None  # "Peasants could sell…" needs "who", and "Houses collapsed…" needs "what".
-    return "which ones" if verb.tag == "VBP" else "what"
+def _choose_subject_word(subject: Phrase, verb: Token) -> str | None:
+    """Return None where neither the verb nor the subject tells a person from a thing."""
+    if _may_be_person(subject):
+        return "who" if verb.is_in("personal_verbs") else None
+    is_plural_agent = verb.tag in ("VBD", "MD") and subject[-1].tag == "NNS"
+    if is_plural_agent or verb.is_in("personal_verbs") or verb.is_in("reporting_words"):
+        return None
+    return "which ones" if verb.tag == "VBP" and verb.key != "are" else "what"
 
 
-def _ask_for_final_phrase(label: Phrase, body: Phrase) -> Iterator[Exchange]:
+def _ask_for_final_phrase(body: Phrase) -> Iterator[Exchange]:
     """Ask "Alpha is stopped by what?" or "The war ended when?"."""
-    if not is_simple_clause(body) or len(body) < 3 or body[-1].suffix:
+    if (
+        len(body) < 3
+        or body[-1].suffix
+        or has_negation(body)
+        or has_word_in(body, "reporting_words")
+    ):
         return
+    cost = IN_PLACE_QUESTION_COST if is_simple_clause(body) else COMPLEX_QUESTION_COST
     if body[-2].key == "in" and is_year(body[-1]):
-        yield Exchange(label + body[:-2] + create_phrase("when"), body[-2:])
+        yield Exchange(body[:-2] + create_phrase("when"), body[-2:], cost)
         return
     index = find_noun_phrase_start(body, len(body))
     stem, answer = body[:index], body[index:]
-    if not stem or not _is_specific(answer) or answer[-1].is_name:
+    if not stem or not _is_specific(answer) or _may_be_person(answer):
         return
     is_object = stem[-1].tag in ("VB", "VBZ", "VBP", "VBD", "RP") or stem[-1].key == "called"
-    follows_verb = len(stem) > 1 and stem[-2].tag.startswith("VB")
-    if is_object or (stem[-1].tag in PREPOSITION_TAGS and (follows_verb or answer[-1].is_key_term)):
-        yield Exchange(label + stem + create_phrase("what"), answer, IN_PLACE_QUESTION_COST)
+    if not stem[-1].suffix and (is_object or stem[-1].tag in PREPOSITION_TAGS):
+        yield Exchange(stem + create_phrase("what"), answer, cost)
 
 
-def _ask_for_right_side(label: Phrase, body: Phrase) -> Iterator[Exchange]:
+def _ask_for_right_side(body: Phrase) -> Iterator[Exchange]:
     """Ask "Area of a circle = what?"."""
     indexes = [index for index, token in enumerate(body) if token.tag == RELATION_TAG]
     if len(indexes) != 1 or not 0 < indexes[0] < len(body) - 1:
@@ -114,20 +121,29 @@ def _ask_for_right_side(label: Phrase, body: Phrase) -> Iterator[Exchange]:
     left_side, right_side = body[: indexes[0] + 1], body[indexes[0] + 1 :]
     is_whole_fact = not left_side[-1].depth and not any("," in token.suffix for token in body)
     if is_whole_fact and not has_word_in(body, "clause_openers"):
-        yield Exchange(label + left_side + create_phrase("what"), right_side)
+        yield Exchange(left_side + create_phrase("what"), right_side)
 
 
 def _ask_for_meaning(statement: Statement, label: Phrase, body: Phrase) -> Iterator[Exchange]:
-    """Ask "What is an enzyme?" of a definition, and "What about alpha?" of a labelled fact."""
-    if definition := split_definition(statement):
+    """Ask "What is an enzyme?" or "What does osmosis mean?", or else "What about alpha?"."""
+    is_definition = statement.fact.kind is FactKind.DEFINITION
+    if not label and (definition := split_definition(statement)):
         term, meaning = definition
-        copula = statement.phrase[len(term)].key
-        is_plural = copula == "are" or (bool(label) and term[-1].tag == "NNS")
-        opening = create_phrase("what are" if is_plural else "what is")
-        yield Exchange(opening + decapitalize_phrase(term), meaning)
-    elif _is_specific(label):
-        question = create_phrase("what about") + decapitalize_phrase(label)
-        yield Exchange(question, body, LABEL_QUESTION_COST)
+        if not _may_be_person(term):
+            opening = create_phrase(f"what {statement.phrase[len(term)].key}")
+            yield Exchange(opening + decapitalize_phrase(term), meaning)
+    elif is_noun_phrase(label):
+        term = decapitalize_phrase(set_final_mark(label, ""))
+        if is_definition and label[-1].is_key_term and not _may_be_person(term):
+            yield Exchange(create_phrase("what does") + term + create_phrase("mean"), body)
+            yield Exchange(create_phrase("can you define") + term, body)
+        else:
+            yield Exchange(create_phrase("what about") + term, body, LABEL_QUESTION_COST)
+
+
+def _may_be_person(phrase: Phrase) -> bool:
+    head = phrase[-1]
+    return head.is_name and not head.core.isupper() and not head.key.endswith(TERM_SUFFIXES)
 
 
 def _is_specific(phrase: Phrase) -> bool:

@@ -40,7 +40,8 @@ def list_rearrangements(statement: Statement) -> list[Phrase]:
     label, body = split_label(statement.phrase)
     bodies = [postpone_modifier(body), advance_modifier(body), swap_final_pair(statement, body)]
     phrases = [label + decapitalize_phrase(body) for body in bodies if body]
-    if definition := split_definition(statement):
+    definition = split_definition(statement)
+    if definition and definition[0][-1].tag != "NNS":
         term, meaning = definition
         naming = create_phrase("that’s") + decapitalize_phrase(term)
         phrases.append(join_phrases(meaning, " –", naming))

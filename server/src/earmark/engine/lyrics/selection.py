@@ -1,18 +1,70 @@
 """Ranks facts by what they teach for the time that they take to sing."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from earmark.engine.lyrics.statements import Statement
+from earmark.engine.lyrics.syntax import count_finite_verbs, has_mathematics, split_label
+from earmark.engine.lyrics.tokens import Phrase, count_syllables
+from earmark.engine.lyrics.topic import collect_stems
+from earmark.engine.notes.types import FactKind
 
-BASE_VALUE = 3.0
-IMPORTANCE_WEIGHT = 14.0
+TOPIC_DEFINITION_BONUS = 0.4
+TOPIC_MENTION_BONUS = 0.1
+EARLY_FACT_BONUS = 0.12  # Notes give the fundamentals before the details.
+LABEL_PENALTY = 0.3  # For a fact that is all label.
+MAX_FREE_LABEL_SYLLABLE_COUNT = 4
+FRAGMENT_PENALTY = 0.08
+PRONOUN_SUBJECT_PENALTY = 0.1
+MIN_PRIORITY = 0.05
+
+BASE_VALUE = 1.0
+PRIORITY_WEIGHT = 20.0
 TYPICAL_FACT_SYLLABLE_COUNT = 22
-LENGTH_EXPONENT = 0.6  # A fact of twice the length teaches less than twice as much.
+LENGTH_EXPONENT = 0.7  # A fact of twice the length teaches less than twice as much.
+
+
+def prioritize_statements(statements: Sequence[Statement], topic: Phrase) -> list[Statement]:
+    """Favour facts that are about the topic, come early and read as sentences."""
+    return [
+        replace(
+            statement,
+            priority=max(
+                MIN_PRIORITY,
+                statement.fact.importance
+                + EARLY_FACT_BONUS * (1 - index / len(statements))
+                + _compute_topic_bonus(statement, collect_stems(topic))
+                - _compute_wording_penalty(statement),
+            ),
+        )
+        for index, statement in enumerate(statements)
+    ]
+
+
+def _compute_topic_bonus(statement: Statement, topic_stems: set[str]) -> float:
+    if not topic_stems:
+        return 0.0
+    key_stems = collect_stems(tuple(token for token in statement.phrase if token.is_key_term))
+    is_defined = statement.fact.kind is FactKind.DEFINITION and set() < key_stems <= topic_stems
+    mention_ratio = len(topic_stems & collect_stems(statement.phrase)) / len(topic_stems)
+    return TOPIC_DEFINITION_BONUS * is_defined + TOPIC_MENTION_BONUS * mention_ratio
+
+
+def _compute_wording_penalty(statement: Statement) -> float:
+    label, body = split_label(statement.phrase)
+    context = tuple(token for token in label if not token.is_key_term)
+    excess_count = max(0, count_syllables(context) - MAX_FREE_LABEL_SYLLABLE_COUNT)
+    is_fragment = bool(context) and not count_finite_verbs(body) and not has_mathematics(body)
+    return (
+        LABEL_PENALTY * excess_count / statement.syllable_count
+        + FRAGMENT_PENALTY * (is_fragment + sum("," in token.suffix for token in label))
+        + PRONOUN_SUBJECT_PENALTY * body[0].is_in("pronouns")
+    )
 
 
 def compute_value(statement: Statement) -> float:
     length_ratio = statement.syllable_count / TYPICAL_FACT_SYLLABLE_COUNT
-    value = BASE_VALUE + IMPORTANCE_WEIGHT * statement.fact.importance
+    value = BASE_VALUE + PRIORITY_WEIGHT * statement.priority
     return value * float(length_ratio**LENGTH_EXPONENT)
 
 

@@ -19,6 +19,7 @@ class Statement:
     fact_index: int
     fact: Fact
     phrase: Phrase
+    priority: float  # The importance of the fact, adjusted for how well it suits this song.
 
     @cached_property
     def syllable_count(self) -> int:
@@ -29,21 +30,15 @@ class Statement:
         return LyricLine(words, role, self.fact_index, self.fact.passage.source_spans)
 
 
-def collect_common_words(facts: Sequence[Fact]) -> frozenset[str]:
-    """Return the words that the facts write in lower case, which are therefore not names."""
-    words = {word for fact in facts for word in re.findall(r"\b[a-z][a-z’'-]+", fact.text)}
-    return frozenset(form for word in words for form in (word, f"{word}s", word.removesuffix("s")))
-
-
-def prepare_statements(facts: Sequence[Fact], common_words: frozenset[str]) -> list[Statement]:
+def prepare_statements(facts: Sequence[Fact]) -> list[Statement]:
     """Return a statement for each fact that can be sung, in the order of `facts`."""
     texts = [remove_strong_language(fact.text) or "" for fact in facts]
     statements = []
     for index, spoken_tokens in enumerate(transcribe_texts(texts)):
-        key_term_spans = _find_key_term_spans(facts[index], texts[index])
-        phrase = tag_tokens(spoken_tokens, key_term_spans, common_words)
+        fact = facts[index]
+        phrase = tag_tokens(spoken_tokens, _find_key_term_spans(fact, texts[index]))
         if 0 < count_syllables(phrase) <= MAX_FACT_SYLLABLE_COUNT:
-            statements.append(Statement(index, facts[index], capitalize_phrase(phrase)))
+            statements.append(Statement(index, fact, capitalize_phrase(phrase), fact.importance))
     return statements
 
 

@@ -2,7 +2,7 @@
 
 import re
 
-from earmark.engine.lyrics.word_classes import load_word_class
+from earmark.engine.lyrics.word_classes import WORD_CLASSES
 from earmark.engine.notes.tagger import tag_words
 from earmark.engine.screening.profanity import find_strong_language
 
@@ -17,11 +17,11 @@ def remove_strong_language(text: str) -> str | None:
         is_quoted = before.count("“") > before.count("”") or before.count('"') % 2 == 1
         if is_quoted:
             return None
-        if word in load_word_class("expletives"):
+        if word in WORD_CLASSES["expletives"]:
             text = before.rstrip(", ") + after if before else after.lstrip(",! ")
         elif word in ("fuck", "shit") and _ends_with_comparison(before):
             text = before.removesuffix(" as ") + after
-        elif word in load_word_class("intensifiers") and _is_intensifier(before, after):
+        elif word in WORD_CLASSES["intensifiers"] and _is_intensifier(before, after):
             text = _join_with_article(before, after.lstrip("'’ "))
         else:
             return None
@@ -47,7 +47,7 @@ def _is_intensifier(before: str, after: str) -> bool:
         return True
     previous_tag = tags[len(previous_words) - 1]
     is_after_main_verb = previous_tag in ("VBZ", "VBP") and (
-        previous_words[-1] not in load_word_class("copulas")
+        previous_words[-1] not in WORD_CLASSES["copulas"]
     )
     return (
         previous_tag in NOUN_MODIFIER_CONTEXT_TAGS

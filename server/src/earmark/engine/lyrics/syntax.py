@@ -13,8 +13,8 @@ from earmark.engine.lyrics.tokens import (
     format_phrase,
     set_final_mark,
 )
+from earmark.engine.notes.english.tokens import FINITE_VERB_TAGS
 
-FINITE_VERB_TAGS = frozenset({"VBZ", "VBP", "VBD", "MD"})
 PREPOSITION_TAGS = frozenset({"IN", "TO"})
 NOUN_PHRASE_TAG_PREFIXES = ("NN", "JJ", "DT", "CD", "POS", "FW")
 
@@ -25,6 +25,12 @@ def is_noun(token: Token) -> bool:
 
 def is_verb(token: Token) -> bool:
     return token.tag.startswith(("VB", "MD"))
+
+
+def is_plain_word(token: Token) -> bool:
+    """Whether `token` is read as it is written, unlike a number, a symbol or an initialism."""
+    first_word = token.spoken_words[0].text.lower()
+    return len(first_word) > 1 and token.key.startswith(first_word)
 
 
 def is_year(token: Token) -> bool:

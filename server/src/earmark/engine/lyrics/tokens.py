@@ -4,13 +4,16 @@ Edits keep each word's reading, which was decided in the context of the whole fa
 """
 
 import re
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
 from functools import cache, cached_property
+from itertools import accumulate
 
+from earmark.engine.lyrics.lines import build_words
 from earmark.engine.lyrics.types import LyricWord
-from earmark.engine.lyrics.word_classes import load_word_class
-from earmark.engine.notes.tagger import tag_words
+from earmark.engine.lyrics.word_classes import WORD_CLASSES
+from earmark.engine.notes.english.casing import capitalize_initial, lowercase_initial
+from earmark.engine.notes.english.tokens import tag_text
 from earmark.engine.notes.types import Span
 from earmark.engine.speech.transcription import transcribe_text
 from earmark.engine.speech.types import SpokenToken, SpokenWord
@@ -33,7 +36,10 @@ class Token:
     tag: str  # A Penn Treebank tag, RELATION_TAG or OPERATOR_TAG.
     depth: int  # Brackets and quotations still open after this token.
     is_key_term: bool
-    is_name: bool  # Whether a capital letter is kept in the middle of a line.
+
+    @property
+    def is_name(self) -> bool:
+        return self.tag.startswith("NNP")
 
     @cached_property
     def word(self) -> LyricWord:
@@ -49,30 +55,20 @@ class Token:
         return len(self.word.syllables)
 
     def is_in(self, word_class: str) -> bool:
-        return self.key in load_word_class(word_class)
+        return self.key in WORD_CLASSES[word_class]
 
 
 Phrase = tuple[Token, ...]
 
 
-def tag_tokens(
-    spoken_tokens: Sequence[SpokenToken],
-    key_term_spans: Sequence[Span] = (),
-    common_words: frozenset[str] = frozenset(),
-) -> Phrase:
-    """`common_words` are the words that the notes write in lower case."""
-    parts = [_split_punctuation(token.text) for token in spoken_tokens]
+def tag_tokens(spoken_tokens: Sequence[SpokenToken], key_term_spans: Sequence[Span] = ()) -> Phrase:
+    words = build_words(spoken_tokens, key_term_spans)
+    parts = [_split_punctuation(word.text) for word in words]
     tokens = []
     depth = 0
-    for token, (prefix, core, suffix), tag in zip(
-        spoken_tokens, parts, _tag_cores(parts), strict=True
-    ):
-        depth = max(0, depth + count_open_brackets(token.text))
-        is_key_term = any(token.start < end and start < token.end for start, end in key_term_spans)
-        is_name = _is_name(core, tag, common_words)
-        tokens.append(
-            Token(prefix, core, suffix, token.spoken_words, tag, depth, is_key_term, is_name)
-        )
+    for word, (prefix, core, suffix), tag in zip(words, parts, _tag_cores(parts), strict=True):
+        depth = max(0, depth + count_open_brackets(word.text))
+        tokens.append(Token(prefix, core, suffix, word.spoken_words, tag, depth, word.is_key_term))
     return tuple(tokens)
 
 
@@ -100,24 +96,26 @@ def set_final_mark(phrase: Phrase, mark: str) -> Phrase:
 
 
 def capitalize_phrase(phrase: Phrase) -> Phrase:
-    """Symbols such as "pH", "x" and "mg" keep their case, which carries meaning."""
-    first = phrase[0]
-    is_read_as_written = first.core == "-".join(word.text for word in first.spoken_words)
-    is_word = first.core.islower() and (len(first.core) > 1 or first.tag == "DT")
-    if first.prefix or not (is_word and is_read_as_written):
-        return phrase
-    return (replace(first, core=first.core.capitalize()), *phrase[1:])
+    """A unit or a product of variables keeps its case, which carries meaning."""
+    is_read_as_written = phrase[0].core.startswith(phrase[0].spoken_words[0].text)
+    is_spelled = len(phrase[0].spoken_words) == len(phrase[0].core) > 1
+    return _recase(phrase, capitalize_initial) if is_read_as_written and not is_spelled else phrase
 
 
 def decapitalize_phrase(phrase: Phrase) -> Phrase:
-    first = phrase[0]
-    if first.prefix or first.is_name:
-        return phrase
-    return (replace(first, core=first.core.lower()), *phrase[1:])
+    return _recase(phrase, lowercase_initial)
 
 
 def join_phrases(first: Phrase, mark: str, second: Phrase) -> Phrase:
     return set_final_mark(first, mark) + decapitalize_phrase(second)
+
+
+def _recase(phrase: Phrase, change_initial: Callable[[str], str]) -> Phrase:
+    first = phrase[0]
+    if first.prefix:
+        return phrase
+    initial = change_initial(format_phrase(phrase))[0]
+    return (replace(first, core=initial + first.core[1:]), *phrase[1:])
 
 
 def _split_punctuation(text: str) -> tuple[str, str, str]:
@@ -129,13 +127,15 @@ def _split_punctuation(text: str) -> tuple[str, str, str]:
 
 
 def _tag_cores(parts: Sequence[tuple[str, str, str]]) -> list[str]:
-    words: list[str] = []
-    core_indexes = []
-    for _, core, suffix in parts:
-        core_indexes.append(len(words))
-        words += [core.replace("’", "'"), *re.findall(r"[,;:?.]", suffix)]
-    tags = tag_words([*words, "."])
-    return [_correct_tag(words[index], tags[index]) for index in core_indexes]
+    """A displayed word takes the tag of the first tagged token in it."""
+    texts = ["".join(part) for part in parts]
+    tagged_tokens = tag_text(" ".join([*texts, "."]).replace("’", "'"))
+    tags = {token.start: token.tag for token in tagged_tokens}
+    offsets = accumulate((len(text) + 1 for text in texts), initial=0)
+    return [
+        _correct_tag(core.replace("’", "'"), tags.get(offset + len(prefix), "NN"))
+        for offset, (prefix, core, _) in zip(offsets, parts, strict=False)
+    ]
 
 
 def _correct_tag(word: str, tag: str) -> str:
@@ -151,11 +151,3 @@ def _correct_tag(word: str, tag: str) -> str:
     if word.endswith("'s"):
         return "POS"
     return "CD" if re.fullmatch(r"[-−+~£$€]?\d[\d.,–-]*%?", word) else tag
-
-
-def _is_name(core: str, tag: str, common_words: frozenset[str]) -> bool:
-    if core.islower() or (core == "A" and tag == "DT"):
-        return False
-    if not re.fullmatch(r"[A-Z][a-z’'-]+", core):
-        return True
-    return tag.startswith(("NN", "JJ", "POS", "FW")) and core.lower() not in common_words

@@ -1,11 +1,14 @@
 """Writes a song's lyrics from notes."""
 
+import re
 from dataclasses import replace
 
 from earmark.engine.lyrics.hooks import build_hook
 from earmark.engine.lyrics.planner import Sections, SongPlanner
-from earmark.engine.lyrics.statements import collect_common_words, prepare_statements
+from earmark.engine.lyrics.selection import prioritize_statements
+from earmark.engine.lyrics.statements import prepare_statements
 from earmark.engine.lyrics.styles import load_lyric_style
+from earmark.engine.lyrics.syntax import has_word_in
 from earmark.engine.lyrics.topic import find_topic
 from earmark.engine.lyrics.types import LineRole, Lyrics
 from earmark.engine.notes.parser import parse_notes
@@ -24,14 +27,16 @@ class SongLyricWriter:
 
 def write_parsed_lyrics(parsed: ParsedNotes, notes: str, options: SongOptions) -> Lyrics:
     """Each line's `fact_index` is an index into `parsed.facts`."""
-    common_words = collect_common_words(parsed.facts)
-    statements = prepare_statements(parsed.facts, common_words)
-    style = load_lyric_style(options.genre, parsed.is_sensitive)
+    statements = prepare_statements(parsed.facts)
+    topic = find_topic([options.title, parsed.topic or ""], statements)
+    is_restrained = parsed.is_sensitive or has_word_in(topic, "unchanted_terms")
+    style = load_lyric_style(options.genre, is_restrained)
     if sum(item.syllable_count for item in statements) < MIN_SYLLABLE_COUNT_FOR_HOOK_TAG:
         style = replace(style, hook_tags=())
-    topic = find_topic([options.title, parsed.topic or ""], statements, common_words)
+    statements = prioritize_statements(statements, topic)
+    word_count = len(re.findall("[A-Za-z]{2,}", notes))
     hook = build_hook(topic, notes, style)
-    sections = SongPlanner(statements, hook, style, options).plan_song()
+    sections = SongPlanner(statements, hook, style, options).plan_song(word_count)
     if sections is None:
         raise UnusableNotesError(UnusableNotesReason.NO_FACTS)
     return _build_lyrics(sections, parsed)

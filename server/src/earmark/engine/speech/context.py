@@ -21,7 +21,7 @@ WORD_END = rf"(?!{LETTER}|[0-9])"
 _OPERATOR = rf"[{RELATIONS}+−×÷±*/·⋅^]"
 _JOINING_SPACE = (
     rf"(?: [-–x] (?=\S)|(?<={_OPERATOR}) | (?={_OPERATOR})"
-    rf"|(?<=[{FRACTIONS}]) |(?<=sin|cos|tan|log) )"
+    rf"|(?<=[{FRACTIONS}]) (?!(?:of|to|is|in|as|an|or|by|on)\b)|(?<=sin|cos|tan|log) )"
 )
 EXPRESSION_PATTERN = re.compile(rf"\S+(?:{_JOINING_SPACE}\S+)*")
 VARIABLE_PATTERN = re.compile(

@@ -25,7 +25,10 @@ def predict_pronunciations(words: Sequence[str]) -> list[str]:
         encoding="utf-8",
         timeout=TIMEOUT_SECONDS,
     )
-    return [convert_ipa_to_arpabet(line) for line in process.stdout.splitlines()]
+    return [
+        _apply_british_ending(word, convert_ipa_to_arpabet(ipa))
+        for word, ipa in zip(words, process.stdout.splitlines(), strict=True)
+    ]
 
 
 def convert_ipa_to_arpabet(ipa: str) -> str:
@@ -35,7 +38,16 @@ def convert_ipa_to_arpabet(ipa: str) -> str:
         for stress_mark, symbol in _compile_phoneme_pattern().findall(ipa)
     )
     # espeak-ng writes a linking consonant after a vowel that is already rhotic.
-    return re.sub(r"\b(er\d|r) r\b", r"\1", arpabet)
+    arpabet = re.sub(r"\b(er\d|r) r\b", r"\1", arpabet)
+    return re.sub(r"ih0(?= \w\w\d)", "iy0", arpabet)
+
+
+def _apply_british_ending(word: str, arpabet: str) -> str:
+    if re.search("i[sz]ations?$", word):
+        return re.sub(r"(?:ah|ih)0(?= z ey1)", "ay0", arpabet)
+    if word.endswith("ase") and not word.endswith(("base", "case")):  # An enzyme.
+        return re.sub(r"(?<=ey\d) s$", " z", arpabet)
+    return arpabet
 
 
 @cache

@@ -4,6 +4,8 @@ import re
 from functools import cache
 from typing import NamedTuple
 
+from earmark.engine.notes.layout.markup import replace_latex
+from earmark.engine.notes.layout.source_text import UNREADABLE_MARK
 from earmark.engine.speech.context import Context, Document, Rule
 from earmark.engine.speech.rules import (
     algebra,
@@ -24,6 +26,7 @@ RULES = (
     *dates.RULES,
     *measures.MONEY_RULES,
     *chemistry.RULES,
+    algebra.FLAT_EXPONENT_RULE,
     *numerals.RULES,
     *measures.UNIT_RULES,
     *algebra.RULES,
@@ -46,14 +49,17 @@ class Reading(NamedTuple):
 
 
 def normalize_text(text: str) -> str:
-    """Return the spoken form of `text`, with the punctuation that marks its pauses."""
+    """Return the spoken form of `text`, which may contain LaTeX. Pauses keep their marks."""
+    plain_text = replace_latex(text)
+    text = text if UNREADABLE_MARK in plain_text else plain_text
     parts = []
     end = 0
     for reading in read_text(text):
         parts += [*re.findall(r"[,;:.?!]", text[end : reading.start])[:1], " ", reading.spoken_text]
         end = reading.end
     parts += re.findall(r"[.?!]", text[end:])[:1]
-    return re.sub(r"[ ,]*,", ",", " ".join("".join(parts).split())).lstrip(",;:.?! ").rstrip(",")
+    spoken_text = " ".join("".join(parts).split())
+    return re.sub(r"[ ,]+(?=[,;:.?!])", "", spoken_text).lstrip(",;:.?! ")
 
 
 def read_text(text: str) -> list[Reading]:

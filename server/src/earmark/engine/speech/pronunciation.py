@@ -38,13 +38,8 @@ def look_up_word(word: str) -> str | None:
     if word == "A":
         return LETTER_A_ARPABET
     key = _fold_word(word)
-    lexicon = load_table("lexicon")
-    return (
-        lexicon.get(key)
-        or _look_up_inflection(key, lexicon.get)
-        or _look_up_cmudict(key)
-        or _look_up_inflection(key, _look_up_cmudict)
-    )
+    arpabet = look_up_with_inflection(key, load_table("lexicon").get)
+    return arpabet or look_up_with_inflection(key, _look_up_cmudict)
 
 
 def is_dictionary_word(word: str) -> bool:
@@ -59,7 +54,10 @@ def _fold_word(word: str) -> str:
     return re.sub("[^a-z']", "", anyascii(word).lower()).strip("'") or UNKNOWN_CHARACTER_WORD
 
 
-def _look_up_inflection(key: str, look_up_stem: Callable[[str], str | None]) -> str | None:
+def look_up_with_inflection(key: str, look_up_stem: Callable[[str], str | None]) -> str | None:
+    """Look up `key`, or else its stem without the plural or possessive ending."""
+    if arpabet := look_up_stem(key):
+        return arpabet
     stem = key.removesuffix("'s") if key.endswith("'s") else key.removesuffix("s")
     arpabet = look_up_stem(stem) if key.endswith("'s") or len(stem) > 2 else None
     if not arpabet:

@@ -1,22 +1,20 @@
 """Groups ARPAbet phones into syllables by the maximal onset principle."""
 
+import re
 from itertools import pairwise
 
 from earmark.engine.speech.types import Syllable
 
-ONSET_CLUSTERS = frozenset(
-    tuple(cluster.split("-"))
-    for cluster in (
-        "p-l p-r p-y b-l b-r b-y t-r t-w d-r d-w k-l k-r k-w k-y g-l g-r g-w g-y f-l f-r f-y v-y "
-        "th-r sh-r m-y n-y hh-y s-l s-w s-m s-n s-f s-p s-t s-k s-p-l s-p-r s-p-y s-t-r s-k-r "
-        "s-k-w s-k-y"
-    ).split()
+ONSET_CLUSTER_PATTERN = re.compile(
+    "[pbkgf] [lry]|[tdkg] w|(?:t|d|th|sh) r|(?:v|m|n|hh) y|s [lwmnfptk]|s p [lry]|s t r|s k [rwy]"
 )
 
 
 def split_syllables(arpabet: str) -> tuple[Syllable, ...]:
     """`arpabet` is space-separated phones whose vowels end in a stress digit, as in CMUdict."""
     phones = tuple(arpabet.lower().split())
+    if not any(phone[-1].isdigit() for phone in phones):
+        phones = (*phones, "ah0")  # "hmm" and "shh" need a vowel to carry a note.
     vowel_indexes = [index for index, phone in enumerate(phones) if phone[-1].isdigit()]
     inner_boundaries = [
         following - _count_onset_phones(phones[previous + 1 : following])
@@ -36,6 +34,7 @@ def split_syllables(arpabet: str) -> tuple[Syllable, ...]:
 
 def _count_onset_phones(consonants: tuple[str, ...]) -> int:
     for length in (3, 2):
-        if len(consonants) >= length and consonants[-length:] in ONSET_CLUSTERS:
+        cluster = " ".join(consonants[-length:])
+        if len(consonants) >= length and ONSET_CLUSTER_PATTERN.fullmatch(cluster):
             return length
     return 1 if consonants and consonants[-1] != "ng" else 0

@@ -3,7 +3,9 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import islice
 
+from earmark.engine.speech.heteronyms import pronounce_heteronyms
 from earmark.engine.speech.normalization import read_text
 from earmark.engine.speech.pronunciation import Pronunciations, pronounce_words
 from earmark.engine.speech.types import SpokenToken, SpokenWord
@@ -63,12 +65,18 @@ def _align_words(text: str) -> list[_Alignment]:
 def _build_tokens(
     text: str, alignments: list[_Alignment], pronunciations: Pronunciations
 ) -> tuple[SpokenToken, ...]:
+    words = [word for alignment in alignments for word in alignment.words]
+    heteronyms = pronounce_heteronyms(words)
+    spoken_words = (
+        SpokenWord(word, heteronyms.get(index) or pronunciations[word])
+        for index, word in enumerate(words)
+    )
     return tuple(
         SpokenToken(
             text=text[alignment.start : alignment.end],
             start=alignment.start,
             end=alignment.end,
-            spoken_words=tuple(SpokenWord(word, pronunciations[word]) for word in alignment.words),
+            spoken_words=tuple(islice(spoken_words, len(alignment.words))),
         )
         for alignment in alignments
     )

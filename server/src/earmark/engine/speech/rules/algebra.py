@@ -58,7 +58,7 @@ def read_superscript(match: re.Match[str], context: Context) -> str:
         return f"to {_spell_script(exponent)} of"
     if (
         exponent.isalpha()
-        and context.is_after(rf"(?<![a-z])[XI]")
+        and context.is_after(r"(?<![a-z])[XI]")
         and not context.document.has_equation
     ):
         return f"{'big' if exponent.isupper() else 'little'} {_spell_script(exponent)}"
@@ -137,7 +137,10 @@ def read_letter_a(match: re.Match[str], context: Context) -> str:
     )
     is_title = context.is_before(" [A-Z][a-z]") and not context.is_before(" Level")
     is_letter = (
-        not is_before_word or is_before_function_word or is_operand or context.is_before(" x ")
+        not is_before_word
+        or is_before_function_word
+        or is_operand
+        or context.is_before(" (?:x|pairs|bonds|binds) ")
     )
     return "A" if is_letter or (is_label and not is_title) else "a"
 
@@ -151,6 +154,8 @@ def read_primes(match: re.Match[str], _: Context) -> str:
     return "dash" if len(match[0]) == 1 else "double dash"
 
 
+# Pasting as plain text flattens the exponents of "mc²", "½mv²" and "πr²".
+FLAT_EXPONENT_RULE = Rule(r"(?<=mc|mv|πr)[23]\b", lambda match, _: POWER_NAMES[match[0]])
 RULES = (
     Rule(
         rf"(?<![A-Za-z])((?ai:{FUNCTION}))(⁻¹|\^[-−]1|\^\([-−]1\))?(?=[xABC]\b|(?!{LETTER}))",

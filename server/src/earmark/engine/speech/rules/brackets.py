@@ -17,13 +17,13 @@ FUNCTION_NAME = (
     rf"(?:(?<![A-Za-z])(?:[fghP]|fg|gf)['’′]*|{FUNCTION})[{SUPERSCRIPTS}{SUBSCRIPTS}]*(?:\^-1)?"
 )
 FACTOR = rf"(?:[0-9)\]{FRACTIONS}{GREEK_LETTERS}{SUPERSCRIPTS}{SUBSCRIPTS}]|(?<![A-Za-z])[A-Za-z]{{1,2}})"
-SUM_PATTERN = re.compile(
-    r"\S ?[+−±]|(?:\b[A-Za-z]{1,2}|[0-9²³][a-z]{0,2}) ?[-–] ?(?:[0-9]|\w\w?\b)"
-)
+HYPHEN_AS_MINUS = r"(?:\b[A-Za-z]{1,2}|[0-9²³][a-z]{0,2}) ?[-–] ?(?:[0-9]|\w\w?\b)"
+SUM_PATTERN = re.compile(rf"\S ?[+−±] ?\S|{HYPHEN_AS_MINUS}")
 TERM_PATTERN = re.compile(rf"[-−]?(?:[0-9./]|[A-Za-z](?![a-z]{{2}})|[{GREEK_LETTERS}²³])+")
 OPERATOR_BEFORE = r"[-+−±×÷*/·] ?"
 TIGHT_OPERATOR_AFTER = rf"[\^!{SUPERSCRIPTS}]| ?[×÷*/·]| x "
 SIDE_END = rf"$|[,;.)]| ?[{RELATIONS}]| [A-Za-z]{{2}}| \("
+MAX_CONTENT_LENGTH = 120  # Keeps the time linear in the depth of nesting.
 SILENT = ("", "")
 
 
@@ -37,10 +37,13 @@ def read_bracket(_: re.Match[str], context: Context) -> str | None:
 
 def _read_group(group: Context) -> tuple[str, str]:
     """Return the words for the opening and the closing bracket of `group`."""
-    content = group.document.text[group.start + 1 : group.end - 1]
+    content = group.document.text[group.start + 1 : group.end - 1][:MAX_CONTENT_LENGTH]
     is_sum = SUM_PATTERN.search(content) is not None
     if group.is_after("_"):
         return SILENT
+    if group.document.text[group.start] == "[" and re.fullmatch(r"[A-Z]\w*[-+⁺⁻]?", content):
+        is_noble_gas_core = group.is_before(" ?[1-7][spdf]")
+        return ("" if is_noble_gas_core else "concentration of", "times" * group.is_before(r"\["))
     if group.is_after(r"[√∛∜^]|sqrt"):
         is_clear = group.is_before(SIDE_END) or not is_sum
         return SILENT if is_clear else ("open bracket", "close bracket")

@@ -39,6 +39,8 @@ def _is_formula(formula: str, context: Context) -> bool:
         context.document.has_reaction
         and (context.is_before(r" ?(?:[+→⇌]|->)") or context.is_after(r"[+→⇌>] ?[0-9]*"))
     )
+    if formula == "NO" and context.document.words & {"co", "monoxide", "nitric", "nox"}:
+        return True
     if formula.isupper():
         return is_species and len(formula) <= len("KOH")
     if formula in CUES["ambiguous_elements"]:

@@ -6,11 +6,13 @@ from earmark.engine.notes.tagger import tag_words
 from earmark.engine.speech.context import SUPERSCRIPTS, WORD_END, Context, Rule
 from earmark.engine.speech.numbers import spell_characters, spell_number, spell_ordinal, spell_year
 from earmark.engine.speech.rules.measures import UNIT
-from earmark.engine.speech.tables import build_alternation, load_table
+from earmark.engine.speech.rules.numerals import is_binary_number
+from earmark.engine.speech.tables import CUES, build_alternation, load_table
 
 MONTH = rf"(?ai:{build_alternation(load_table('months'))})\b"
 DAY = r"(3[01]|[12][0-9]|0?[1-9])(?:st|nd|rd|th)?"
 ERA = r" ?(?:BCE?|AD|CE|B\.C|A\.D)\b"
+QUANTITY_NAME = build_alternation(CUES["measured_quantities"])
 NUMBER_END = r"(?![0-9]|[.,][0-9])"
 FIRST_FOUR_DIGIT_YEAR = 1000
 LAST_YEAR = 2100
@@ -39,9 +41,10 @@ def is_year(value: int, context: Context) -> bool:
 def _is_measured(context: Context, has_year_cue: bool) -> bool:
     has_unit = context.is_before(rf" ?(?:%|{UNIT}(?![A-Za-z'’.-])|{UNIT}\.?$|years\b|times\b)")
     is_operand = context.is_before(rf" ?[×÷+*^{SUPERSCRIPTS}]|/[0-9]| [x−/] ") or context.is_after(
-        r"[×÷+*^√−] ?|\b[a-z] = | [x/] |\bx|[a-z)]/"
+        rf"[×÷+*^√−] ?|(?:\b[a-z]|\b[0-9]+|[{SUPERSCRIPTS}]) ?= ?| [x/] |\bx|[a-z)]/"
     )
-    return is_operand or (has_unit and not (has_year_cue and context.is_before(" A ")))
+    is_value = context.is_after(rf"\b(?ai:{QUANTITY_NAME})(?: of| is| was| =|:)? ")
+    return is_operand or is_value or (has_unit and not (has_year_cue and context.is_before(" A ")))
 
 
 def _counts_plural_noun(context: Context) -> bool:
@@ -58,7 +61,13 @@ def _counts_plural_noun(context: Context) -> bool:
     return False
 
 
+def read_century(match: re.Match[str], _: Context) -> str:
+    return f"{spell_ordinal(int(match[1]))} century"
+
+
 def read_year(match: re.Match[str], context: Context) -> str | None:
+    if is_binary_number(match[0], context):
+        return None
     return spell_year(int(match[0])) if is_year(int(match[0]), context) else None
 
 
@@ -68,14 +77,21 @@ def read_year_range(match: re.Match[str], context: Context) -> str | None:
     is_ordered = first_year < last_year <= LAST_YEAR
     if context.is_before(ERA) and not is_ordered:
         return f"{spell_year(first_year)} to {spell_year(int(last))}"
-    if not is_ordered or not is_year(first_year, context) or context.is_before(" ?= ?[0-9]"):
+    is_before_quantity = (
+        len(last) < len(first) and " " in match[0] and context.is_before("%| [a-z]")
+    )
+    if not is_ordered or is_before_quantity or context.is_before(" ?= ?[0-9]"):
         return None
-    return f"{spell_year(first_year)} to {spell_year(last_year)}"
+    if not is_year(first_year, context):
+        return None
+    link = "and" if context.previous_word.lower() == "between" else "to"
+    return f"{spell_year(first_year)} {link} {spell_year(last_year)}"
 
 
 def read_decade(match: re.Match[str], context: Context) -> str | None:
     is_decade = context.is_after_cue("decade_cues") or context.is_after(r"['’‘]|0s(?: and | to |.)")
-    if len(match[1]) < len("1900") and not is_decade:
+    is_age_group = context.is_after("(?i:over|under)-|the (?:over|under) ")
+    if len(match[1]) < len("1900") and not (is_age_group or (is_decade and match[1][-1] == "0")):
         return None  # "30s" is thirty seconds.
     words = spell_year(int(match[1])).removeprefix("one ")
     return f"{words[:-1]}ies" if words.endswith("y") else f"{words}s"
@@ -148,12 +164,13 @@ RULES = (
     Rule(
         r"(?P<year>[12][0-9]{3})-(?P<first>[01][0-9])-(?P<second>[0-3][0-9])\b", read_numeric_date
     ),
+    Rule(r"\bC([12][0-9])(?:th|st)\b(?! century)", read_century),
     Rule(r"9/11\b(?!/)", read_september_eleventh),
     Rule(rf"{DAY}(?: ?[-–] ?{DAY})? (?:of )?({MONTH})", read_day_and_month),
     Rule(rf"{DAY}(?:[-–]{DAY})?{WORD_END}{NUMBER_END}(?!%)", read_day_after_month),
     Rule(rf"\b({MONTH})\.?(?= [0-9])", read_month),
     Rule(rf"([012]?[0-9])(?:([:.])([0-5][0-9]))?(?: ?([ap]\.?m|[AP]M))?{WORD_END}", read_time),
-    Rule(rf"([12][0-9]{{2}}0|[1-9]0{{1,2}})['’]?s{WORD_END}", read_decade),
+    Rule(rf"([12][0-9]{{2}}0|[1-9]00|[1-9][0-9])['’]?s{WORD_END}", read_decade),
     Rule(rf"([1-9][0-9]{{2,3}})(?: ?[-–—] ?|/)([0-9]{{1,4}}){NUMBER_END}(?!s)", read_year_range),
     Rule(rf"[1-9][0-9]{{2,3}}{NUMBER_END}(?! 000|st|nd|rd|th)", read_year),
 )

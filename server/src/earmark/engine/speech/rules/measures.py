@@ -15,7 +15,8 @@ POWER = rf"(?:{NEGATIVE_POWER}|[²³]|\^?[23](?![0-9]))"
 UNIT_END = rf"(?!{LETTER}|[0-9{SUBSCRIPTS}_]|['’][a-z]|\.[A-Za-z])"
 COMPOUND_UNIT = (
     rf"{UNIT}{POWER}?"
-    rf"(?:[/·⋅]{UNIT}{POWER}?| ?{UNIT}{NEGATIVE_POWER}| ?m(?=[²2]?(?:/| ?)s\b)|(?<=g) ?(?:°C|K)){{0,3}}"
+    rf"(?:[/·⋅]{UNIT}{POWER}?| ?{UNIT}{NEGATIVE_POWER}"
+    r"| ?m(?=[/ ]?s\b)|(?<=g) ?(?:°C|K)){0,3}"  # As in "kg m/s" and "J/kg°C".
 )
 FACTOR_PATTERN = re.compile(rf"(/?)({UNIT})({POWER})?")
 POWER_NAMES = {"1": "", "2": " squared", "3": " cubed"}

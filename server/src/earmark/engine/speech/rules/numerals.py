@@ -3,7 +3,14 @@
 import re
 import unicodedata
 
-from earmark.engine.speech.context import FRACTIONS, SUPERSCRIPTS, WORD_END, Context, Rule
+from earmark.engine.speech.context import (
+    FRACTIONS,
+    SUBSCRIPTS,
+    SUPERSCRIPTS,
+    WORD_END,
+    Context,
+    Rule,
+)
 from earmark.engine.speech.numbers import (
     NUMBER,
     spell_digits,
@@ -40,11 +47,13 @@ def read_ratio_colon(_: re.Match[str], context: Context) -> str | None:
     return "to" if is_spaced_evenly and (is_numeric or is_algebraic or is_named) else None
 
 
+def is_binary_number(number: str, context: Context) -> bool:
+    has_cue = "binary" in context.document.words or context.is_before("₂")
+    return has_cue and re.fullmatch("[01]{3,}", number) is not None
+
+
 def read_number(match: re.Match[str], context: Context) -> str:
-    is_binary = re.fullmatch("[01]{3,}", match[0]) and (
-        "binary" in context.document.words or context.is_before("₂")
-    )
-    return spell_digits(match[0]) if is_binary else spell_number(match[0])
+    return (spell_digits if is_binary_number(match[0], context) else spell_number)(match[0])
 
 
 def read_recurring_decimal(match: re.Match[str], _: Context) -> str:
@@ -53,6 +62,12 @@ def read_recurring_decimal(match: re.Match[str], _: Context) -> str:
 
 def read_bare_decimal(match: re.Match[str], _: Context) -> str:
     return f"point {spell_digits(match[1])}"
+
+
+def read_unicode_numeral(match: re.Match[str], _: Context) -> str | None:
+    """Read a circled or styled digit, or a digit of another script."""
+    value = unicodedata.digit(match[0], None)
+    return None if value is None else spell_number(str(value))
 
 
 RULES = (
@@ -68,4 +83,5 @@ RULES = (
     Rule(NUMBER, read_number),
     Rule(r"(?<![^\s(=<>−-])\.([0-9]+)", read_bare_decimal),
     Rule(":", read_ratio_colon),
+    Rule(rf"[^\x00-\x7f{SUPERSCRIPTS}{SUBSCRIPTS}]", read_unicode_numeral),
 )

@@ -21,6 +21,7 @@ _SYMBOLS = rf"0-9{GREEK_LETTERS}{FRACTIONS}"
 LEFT_OPERAND = rf"(?:[{_SYMBOLS}{SUPERSCRIPTS}{SUBSCRIPTS})!°]|(?<![A-Za-z'’])[A-Za-z]{{1,2}})"
 RIGHT_OPERAND = rf"(?:[{_SYMBOLS}(√∞]|[A-Za-z]{{1,2}}(?![A-Za-z'’])|{FUNCTION}\b)"
 RANGE_START = rf"({NUMBER})(?:st|nd|rd|th|s|%|[ap]m| ?BCE?| ?AD| ?{UNIT})? ?"
+MULTIPLIED_WORDS = r" (?:more|less|as|[a-z]{3,}er|magnification|lens|objective)\b"
 YEAR = r"(?:1[0-9]|20)[0-9]{2}\b"
 
 
@@ -78,6 +79,8 @@ def _read_dash_between_numbers(context: Context, is_ascending: bool) -> str:
     )
     if has_numeric_result or has_variable or is_calculation:
         return "minus"
+    if context.is_after(rf"(?i:between) [£$]?{RANGE_START}"):
+        return "and"
     is_pause = context.is_after(" ") and not is_ascending and not context.is_after("BCE? ")
     return "" if is_pause or context.is_after(rf"{YEAR} ") else "to"
 
@@ -88,20 +91,22 @@ def _is_subtraction(context: Context) -> bool:
             r" [A-Za-z]+ [A-Za-z]"
         )
         has_algebraic_operand = (
-            context.is_after(rf"(?:[0-9][a-z]|\b[xyn]|[a-z][²³]|\([a-z0-9]+|\([a-z]\)) ?")
+            context.is_after(r"(?:[0-9][a-z]|\b[xyn]|[a-z][²³]|\([a-z0-9]+|\([a-z]\)) ?")
             and not context.is_after(rf"[0-9]{UNIT} ?")
         ) or context.is_before(r" ?[xyθ](?![\w-])")
         return not is_before_prose and (context.expression.is_algebraic or has_algebraic_operand)
-    return context.is_after("=[^,;:]* ") and context.is_before(" ") and _joins_quantities(context)
+    is_on_right_side = context.is_after("=[^,;:]* ") and context.is_before(" ")
+    return is_on_right_side and all(_find_quantities(context))
 
 
-def _joins_quantities(context: Context) -> bool:
-    neighbours = [
-        *re.findall("[a-z]+", context.before.lower().rpartition("=")[2])[-3:],
-        *re.findall("[a-z]+", context.after.lower().partition("=")[0])[:3],
-    ]
-    stems = {form for word in neighbours for form in (word, word.removesuffix("s"))}
-    return context.document.has_equation and not stems.isdisjoint(CUES["quantities"])
+def _find_quantities(context: Context) -> list[bool]:
+    """Return whether a quantity of a word equation precedes, and whether one follows."""
+    sides = (
+        re.findall("[a-z]+", context.before.lower().rpartition("=")[2])[-3:],
+        re.findall("[a-z]+", context.after.lower().partition("=")[0])[:3],
+    )
+    quantities = CUES["quantities"] if context.document.has_equation else frozenset()
+    return [any(quantities & {word, word.removesuffix("s")} for word in side) for side in sides]
 
 
 def _parse_number(number: str) -> float:
@@ -127,7 +132,7 @@ def read_slash(_: re.Match[str], context: Context) -> str:
     is_verse_break = context.is_after("[A-Za-z]{2}[,;.]? ") and context.is_before(
         " [A-Za-z]+ [a-z]"
     )
-    if context.expression.is_algebraic or _joins_quantities(context):
+    if context.expression.is_algebraic or any(_find_quantities(context)):
         return "over"
     if has_operands and not are_words and not is_verse_break:
         return "over"
@@ -141,17 +146,20 @@ def read_multiplication(match: re.Match[str], context: Context) -> str | None:
     if context.is_after("[0-9]") and context.is_before("[0-9]"):
         return "times" if match[0] != "x" or not context.is_before("[23] ?[-+−]") else None
     if match[0] in "xX" and not (context.is_after(" ") and context.is_before(" ")):
-        return "times" if context.is_after("^| ") and context.is_before("[0-9]{2}") else None
-    words = {context.previous_word.lower(), context.next_word} - {"a"}
+        is_prefix = context.is_after("^| ") and context.is_before("[0-9]{2}")
+        is_suffix = context.is_after("[0-9]") and context.is_before(MULTIPLIED_WORDS)
+        return "times" if is_prefix or is_suffix else None
     has_operands = context.is_after(r"[\w)%°] ?") and context.is_before(r" ?[-−]?[\w(√£$]")
+    if has_operands and match[0] not in "xX" and context.expression.is_algebraic:
+        return "times"
+    words = {context.previous_word.lower(), context.next_word} - {"a"}
     if not has_operands or not words.isdisjoint(CUES["function_words"] | {"sin", "cos", "tan"}):
         return None
-    is_numeric = context.is_after(rf"[0-9]\S* ") and context.is_before(" [-−]?[0-9]")
+    is_numeric = context.is_after(r"[0-9]\S* ") and context.is_before(" [-−]?[0-9]")
     if context.document.has_genotype and not is_numeric:
         return "crossed with"
     is_product = context.is_after("=[^,;:]*") or context.is_before(r"[\w ]{2,}=")
-    is_symbolic = match[0] not in "xX" and context.is_after(rf"{LEFT_OPERAND} ?")
-    return "times" if is_numeric or is_product or is_symbolic else None
+    return "times" if is_numeric or is_product else None
 
 
 def read_symbol(match: re.Match[str], _: Context) -> str:
@@ -173,6 +181,7 @@ RULES = (
     Rule(build_alternation(load_table("comparisons")), read_comparison),
     Rule("[-–—]", read_dash),
     Rule("/", read_slash),
+    Rule(r"(?<=\bA)\*(?![\w*(])", lambda *_: "star"),
     Rule("[xX*·]", read_multiplication),
     Rule(r"[~∼](?= ?[£$€]?[0-9])", lambda *_: "about"),
     Rule(r"[~∼](?= ?(?:[BN]|Po)\()", lambda *_: "is distributed as"),

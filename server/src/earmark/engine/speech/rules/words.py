@@ -1,6 +1,7 @@
 """Abbreviations, acronyms and ordinary words."""
 
 import re
+import unicodedata
 
 from anyascii import anyascii
 
@@ -15,7 +16,8 @@ CASE_RUN_PATTERN = re.compile(r"[A-Z]{2,}s(?![a-z])|[A-Z]+(?![a-z]{2})|[A-Z]?[a-
 
 
 def read_abbreviation(match: re.Match[str], context: Context) -> str | None:
-    written, key = match[0], match[0].lower()
+    written = match[0].removesuffix(".")
+    key = written.lower()
     if key == "mr" and not context.is_before(r"\.? (?!of\b|is\b|and [a-z]|x )[A-Za-z]"):
         return "M R"  # Relative formula mass.
     if key == "bc" and context.is_after("[0-9] ?") and not context.is_before(" [a-z]"):
@@ -42,7 +44,8 @@ def read_word(match: re.Match[str], context: Context) -> str:
     stem, clitic = match[1], match[2]
     if not stem.isascii():
         ascii_stem = anyascii(stem)
-        return spell_characters(ascii_stem) if re.search("[0-9]", ascii_stem) else match[0]
+        word = unicodedata.normalize("NFC", match[0])
+        return spell_characters(ascii_stem) if re.search("[0-9]", ascii_stem) else word
     if stem.islower() or stem.istitle() or (not stem[:-1].isupper() and _is_name(stem)):
         return _read_plain_word(stem) + clitic
     runs = CASE_RUN_PATTERN.findall(stem)
@@ -89,9 +92,10 @@ def _read_capitals(word: str, context: Context) -> str:
 
 ABBREVIATION_RULES = (
     Rule(
-        rf"(?<![\w/])(?ai:{build_alternation(load_table('abbreviations'))})(?:(?<=w/)|{WORD_END})",
+        rf"(?<![\w/])(?ai:{build_alternation(load_table('abbreviations'))})(?:(?<=w/)|{WORD_END}\.?)",
         read_abbreviation,
     ),
+    Rule(r"\badj(?= ?[/÷])|(?:(?<=[/÷])|(?<=[/÷] ))adj\b", lambda *_: "adjacent"),
     Rule(r"\bSt\b", read_saint_or_street),
     Rule(r"\bv\b\.?", read_versus),
     Rule(r"\b[A-Za-z](?:\.[A-Za-z]\b)+", read_dotted_initials),
