@@ -1,15 +1,18 @@
-"""The term of a fact that a teacher would test."""
+"""The term of a fact that a teacher would test: the best-scoring of several kinds of candidate."""
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 import regex
 
+from earmark.engine.notes.english.dates import DATE_PATTERN, SCOPE_NOUNS
 from earmark.engine.notes.english.lexicon import (
     FUNCTION_WORDS,
     count_words,
     get_content_lemmas,
+    get_lemmas,
     get_zipf_frequency,
+    is_usually_verb,
 )
 from earmark.engine.notes.english.phrases import Shape
 from earmark.engine.notes.english.tokens import Token, tag_text
@@ -19,16 +22,24 @@ from earmark.engine.notes.types import FactKind, Span
 
 MAX_TERM_WORD_COUNT = 4
 MAX_CHUNK_WORD_COUNT = 3
+# A word scores its rarity, from 0 at COMMON_ZIPF to 3 at RAREST_ZIPF.
 COMMON_ZIPF, RAREST_ZIPF = 5.5, 2.5
+ANSWER_SCORE = 9.0
+DEFINED_TERM_SCORE = 6.0
+NUMBER_SCORE = 5.0
+MARKED_TERM_SCORE = 4.0
+
 VAGUE_NOUNS = WordList("vague_nouns", "aspects", "stances")
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
-SCOPE_NOUNS = WordList("scope_nouns")
-
-NAMED_TERM_PATTERN = regex.compile(r"\b(?:called|known as|termed|named) (?:the |an? )?“?$")
+CONTRAST_WORDS = WordList("contrast_words")
+NAMING_PATTERN = regex.compile(r"(?r)\b(?:called|known as|termed|named) (?:the |an? )?“?$")
+EXAMPLE_PATTERN = regex.compile(r"(?:such as|for example|like|including),? [^.:]*$")
 NUMBER_PATTERN = regex.compile(
-    r"(?<![\w:/^(.-])[£$€+−-]?\d(?:[\d,.:/]*\d)?(?:s|st|nd|rd|th)?(?: ?[-–] ?\d[\d,.]*\b)?"
-    r"(?: × 10[⁻⁰¹²³⁴-⁹]+)?(?: ?(?:%|°[CF]?)| (?:[mb]illion|trillion|percent|BCE?|AD)\b|\p{L}{1,2}\b)?(?![\w-])"
+    r"(?<![^\s(<>])[£$€+−-]?\d(?:[\d,.:/]*\d)?(?:s|st|nd|rd|th)?(?:[-–]\d(?:[\d,.]*\d)?)?"
+    r"(?: [×x] 10[⁻⁰¹²³⁴-⁹]+)?(?: ?(?:%|°[CF]?)| (?:[mb]illion|trillion|percent|BCE?|AD)\b|[gmVJNW])?"
+    r"(?![^\s,.;:)])"
 )
+NAME_SUFFIX_PATTERN = regex.compile(r" [IVX]+\b|'s(?: (?:law|number|constant|theorem|solution))?|")
 
 
 @dataclass(frozen=True)
@@ -48,20 +59,22 @@ def choose_key_term(
         *_find_number_candidates(text),
         *_find_word_candidates(text),
     ]
-    body_start = max(0, text.lower().rfind(statement.phrase.text.lower()))
+    body_start = max(0, text.lower().rfind(statement.sentence.lower()))
+    if not statement.tested_term:
+        topic_lemmas = topic_lemmas | get_content_lemmas(statement.context.subject)
 
     def adjust_score(candidate: Candidate) -> float:
         term = text[candidate.start : candidate.end]
-        lemmas = get_content_lemmas(term)
-        rest = f"{text[: candidate.start]} {text[candidate.end :]}"
-        is_given_away = bool(lemmas) and lemmas <= get_content_lemmas(rest)
-        is_topic = bool(lemmas) and lemmas <= topic_lemmas
-        is_label = candidate.end <= body_start and term.lower() not in statement.tested_term.lower()
-        is_year = (
-            regex.fullmatch(r"[12]\d{3}", term)
-            and statement.kind is not FactKind.QUESTION_AND_ANSWER
+        lemmas = get_content_lemmas(term) or {term}
+        other_lemmas = get_content_lemmas(f"{text[: candidate.start]} {text[candidate.end :]}")
+        is_tested = term.lower() in statement.tested_term.lower() or DATE_PATTERN.fullmatch(term)
+        return (
+            candidate.score
+            + 2 * any(term in emphasized_term for emphasized_term in emphasized_terms)
+            - 3 * (lemmas <= other_lemmas)
+            - 2.5 * (lemmas <= topic_lemmas)
+            - 4 * (candidate.end <= body_start and not is_tested)
         )
-        return candidate.score - 3 * is_given_away - 2 * is_topic - 4 * (is_label and not is_year)
 
     best = max(candidates, key=adjust_score, default=None)
     return (best.start, best.end) if best else None
@@ -71,78 +84,105 @@ def _find_layout_candidates(
     statement: Statement, emphasized_terms: Sequence[str]
 ) -> Iterator[Candidate]:
     text = statement.text
-    terms = [(term, 5.5) for term in emphasized_terms]
     if statement.kind is FactKind.QUESTION_AND_ANSWER:
-        terms.append((text.rpartition("? ")[2], 9))
+        yield from _locate_term(text, statement.sentence, ANSWER_SCORE)
     elif statement.phrase.shape is Shape.EQUATION:
-        if result := regex.search(r"(?<=[=≈→⇌∝] )[^=≈→⇌∝,]+?(?=$|, | where | \(\p{L}{3})", text):
-            yield Candidate(*result.span(), score=9)
-    elif statement.tested_term:
-        is_described = count_words(text) - count_words(statement.tested_term) > 2
-        terms.append((regex.sub(r" \(.*\)$", "", statement.tested_term), 6 if is_described else 1))
-    terms += [(quotation, 4.5) for quotation in regex.findall(r"“([^“”]+)”", text)]
-    for term, score in terms:
-        bare_term = regex.sub(r"(?i)^(?:in |at )?(?:the|an?) ", "", term.strip(" .,:;!?“”"))
-        match = regex.search(rf"(?ir)(?<!\w){regex.escape(bare_term)}(?![\w'])", text)
-        is_vague = bare_term in FUNCTION_WORDS or bare_term in VAGUE_NOUNS
-        if (
-            match
-            and 0 < count_words(bare_term) <= MAX_TERM_WORD_COUNT
-            and (score > 6 or not is_vague)
+        if result := regex.search(
+            r"(?<=[=≈→⇌∝] )[^=≈→⇌∝]+?(?=$|[,.] | (?:where|on|for) | \(\p{L}{3})", text
         ):
-            yield Candidate(*match.span(), score=score + match.start() / len(text) / 10)
+            yield Candidate(*result.span(), ANSWER_SCORE)
+    elif count_words(text) - count_words(statement.tested_term) > 2:
+        yield from _locate_term(
+            text, regex.sub(r" \(.*\)$", "", statement.tested_term), DEFINED_TERM_SCORE
+        )
+    for term in (*emphasized_terms, *regex.findall(r"“([^“”]+)”", text)):
+        is_vague = term in FUNCTION_WORDS or term in VAGUE_NOUNS
+        if not is_vague and not any(token.is_finite_verb for token in tag_text(term)):
+            yield from _locate_term(text, term, MARKED_TERM_SCORE)
+
+
+def _locate_term(text: str, term: str, score: float) -> Iterator[Candidate]:
+    bare_term = regex.sub(r"(?i)^(?:in |at )?(?:the|an?) ", "", term.strip(" .,:;!?“”"))
+    match = regex.search(rf"(?ir)(?<!\w){regex.escape(bare_term)}(?![\w'])", text)
+    if match and 0 < count_words(bare_term) <= MAX_TERM_WORD_COUNT:
+        yield Candidate(*match.span(), score + match.start() / len(text) / 10)
 
 
 def _find_number_candidates(text: str) -> Iterator[Candidate]:
-    for match in NUMBER_PATTERN.finditer(text):
-        previous_word = "".join(text[: match.start()].split()[-1:])
-        is_reference = previous_word in SCOPE_NOUNS or regex.fullmatch(r"\d+:\d{2}", match[0])
-        yield Candidate(
-            *match.span(), score=0.5 if is_reference else 3 if len(match[0]) == 1 else 5
-        )
+    for date in DATE_PATTERN.finditer(text):
+        if (
+            not regex.match(r"[\w,.]?\d|\w", text[date.end() :])
+            and not text[: date.start()][-1:].isalnum()
+        ):
+            yield Candidate(*date.span(), NUMBER_SCORE)
+    for number in NUMBER_PATTERN.finditer(text):
+        previous_word = "".join(text[: number.start()].split()[-1:])
+        if previous_word not in SCOPE_NOUNS and not regex.fullmatch(r"\d+:\d{2}", number[0]):
+            yield Candidate(*number.span(), NUMBER_SCORE / (2 if len(number[0]) == 1 else 1))
 
 
 def _find_word_candidates(text: str) -> Iterator[Candidate]:
     tokens = tag_text(text)
     for index, token in enumerate(tokens):
-        if token.text in FUNCTION_WORDS or not regex.search(r"\p{L}", token.text):
-            continue
         next_token = tokens[index + 1] if index + 1 < len(tokens) else None
-        if token.is_noun and not (next_token and next_token.is_noun):
+        modifies_noun = next_token is not None and (next_token.is_noun or next_token.tag == "JJ")
+        if token.text in CONTRAST_WORDS:
+            yield Candidate(token.start, token.end, 1.0 if modifies_noun else 2.4)
+        if token.text in FUNCTION_WORDS or not regex.search(r"\p{L}{2}|\p{Lu}", token.text):
+            continue
+        if token.is_noun and not (next_token and _is_modifier(token, next_token)):
             yield _score_chunk(text, _extend_chunk(tokens, index))
-        elif token.tag.startswith(("JJ", "VB", "RB", "CD")):
-            is_predicate = next_token is None or next_token.text in {",", "than", "."}
-            penalty = 0.3 if is_predicate and not token.tag.startswith("RB") else 1.5
-            yield Candidate(token.start, token.end, _measure_rarity(token) - penalty)
+        elif token.tag.startswith(("JJ", "VB", "RB")):
+            is_complement = not modifies_noun and (token.tag[0] == "J" or next_token is None)
+            yield Candidate(
+                token.start, token.end, _measure_rarity(token) - (0.3 if is_complement else 1.5)
+            )
+
+
+def _is_modifier(token: Token, head: Token) -> bool:
+    if (
+        token.text in FUNCTION_WORDS
+        or token.text == "example"
+        or not (head.is_noun or head.tag == "JJ")
+    ):
+        return False
+    if head.is_name:
+        return token.is_name
+    if token.tag == "JJ":
+        return token.text not in DESCRIPTIVE_ADJECTIVES
+    is_verb = head.text.endswith("s") and is_usually_verb(head.text)
+    return token.tag in {"NN", "NNP"} and head.is_noun and not is_verb
 
 
 def _extend_chunk(tokens: Sequence[Token], head_index: int) -> Sequence[Token]:
     start = head_index
-    while start > 0 and head_index - start + 1 < MAX_CHUNK_WORD_COUNT:
-        modifier = tokens[start - 1]
-        is_classifier = modifier.tag == "JJ" and modifier.text not in DESCRIPTIVE_ADJECTIVES
-        if modifier.text in FUNCTION_WORDS or not (modifier.is_noun or is_classifier):
-            break
+    first_index = max(0, head_index - MAX_CHUNK_WORD_COUNT + 1)
+    while start > first_index and _is_modifier(tokens[start - 1], tokens[start]):
         start -= 1
-    if (
-        start > 1
-        and tokens[start].is_name
-        and tokens[start - 1].text == "of"
-        and tokens[start - 2].is_name
-    ):
+    is_name_part = start > 1 and tokens[start].is_name and tokens[start - 2].text.istitle()
+    if is_name_part and tokens[start - 1].text == "of":
         start -= 2
     return tokens[start : head_index + 1]
 
 
 def _score_chunk(text: str, chunk: Sequence[Token]) -> Candidate:
     start, end = chunk[0].start, chunk[-1].end
-    score = max(map(_measure_rarity, chunk)) + 0.4 * (len(chunk) > 1) + 0.3 * start / len(text)
-    score += 1.0 * chunk[-1].is_name + 4 * bool(NAMED_TERM_PATTERN.search(text[:start]))
-    is_example = regex.search(r"(?:such as|for example|like|including) [^.:]*$", text[:start])
     is_bracketed = text.count("(", 0, start) > text.count(")", 0, start)
-    score -= 1.5 * (chunk[-1].text in VAGUE_NOUNS) + 1.0 * (is_bracketed or bool(is_example))
-    return Candidate(start, end, score)
+    score = (
+        max(map(_measure_rarity, chunk))
+        + 0.4 * (len(chunk) > 1)
+        + 0.3 * start / len(text)
+        + 1.0 * chunk[-1].is_name
+        + 4.0 * bool(NAMING_PATTERN.search(text[:start]))
+        - 1.5 * (chunk[-1].text in VAGUE_NOUNS and len(chunk) == 1)
+        - 1.0 * (is_bracketed or bool(EXAMPLE_PATTERN.search(text[:start])))
+    )
+    suffix = NAME_SUFFIX_PATTERN.match(text, end)
+    return Candidate(start, suffix.end() if suffix and chunk[-1].is_name else end, score)
 
 
 def _measure_rarity(token: Token) -> float:
-    return COMMON_ZIPF - max(RAREST_ZIPF, get_zipf_frequency(token.text))
+    """A word that the frequency list lacks is more often a misspelling than a term."""
+    frequency = get_zipf_frequency(token.text)
+    is_known = frequency > 0 or get_lemmas(token.text) or not token.text.isalpha()
+    return COMMON_ZIPF - max(RAREST_ZIPF, frequency) if is_known else 1.5

@@ -21,6 +21,8 @@ KIND_WEIGHTS = {
 }
 MAX_COMFORTABLE_WORD_COUNT = 14
 MAX_TECHNICAL_ZIPF = 4.0
+MAX_BARE_WORD_COUNT = 4
+MIN_MAIN_TERM_COUNT = 3
 MIN_IMPORTANCE = 0.05
 
 EMPHASIS_PATTERN = regex.compile(
@@ -70,9 +72,20 @@ def rate_importance(
     is_fragment = (
         statement.kind is FactKind.STATEMENT and statement.phrase.shape is Shape.NOUN_PHRASE
     )
+    term_lemmas = (
+        get_content_lemmas(statement.tested_term)
+        if statement.kind is FactKind.DEFINITION
+        else set()
+    )
+    defines_main_term = bool(term_lemmas) and all(
+        lemma_counts[lemma] >= MIN_MAIN_TERM_COUNT for lemma in term_lemmas
+    )
+    is_bare_label = bool(term_lemmas) and count_words(statement.phrase.text) <= MAX_BARE_WORD_COUNT
     importance = (
         KIND_WEIGHTS[statement.kind]
         + 0.2 * is_emphasized
+        + 0.15 * defines_main_term
+        - 0.15 * is_bare_label
         + 0.15 * bool(regex.search(r"\d", text))
         + 0.04 * min(2, len(technical_lemmas))
         + 0.04 * min(2, sum(lemma_counts[lemma] > 1 for lemma in technical_lemmas))

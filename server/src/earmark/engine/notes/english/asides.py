@@ -15,7 +15,7 @@ PERSONAL_PATTERN = regex.compile(
     r"|want|guess|hope|mean|missed|still|really))\b"
     r"|(?i:\b(?:test|exam|quiz|mock|due|essay)\b.{0,20}\b(?:(?:mon|tues|wednes|thurs|fri)day"
     r"|tomorrow|tmrw?)\b)"
-    r"|(?i:^(?:\w+ ){0,3}(?:pages?|pp?g?)\.? ?\d+(?: ?[-–] ?\d+)?$)"
+    r"|(?i:^(?:\w+ ){0,3}(?:pages?|pp?g?)\.? ?\d+(?: ?[-–] ?\d+)?$|\bon (?:page|pg?\.?) ?\d)"
 )
 SIDE_NOTE_PATTERN = regex.compile(
     r"(?| ?\(([^()]{1,120})\)|(?: [-–—←]| <-+) ([^,()–—-]{1,80})$|, ((?:\w+ ){0,3}\w+)$)"
@@ -41,7 +41,15 @@ def remove_opener(text: str) -> str:
     opener = REMOVABLE_OPENERS.pattern.match(text)
     if not opener:
         return text
-    needs_separator = opener[0].lower() not in {"however", "also", "basically", "nb", "n.b."}
+    needs_separator = opener[0].lower() not in {
+        "however",
+        "also",
+        "basically",
+        "so basically",
+        "recall also",
+        "nb",
+        "n.b.",
+    }
     separator = regex.match(
         r",? that |[,:!] | [-–] " + ("" if needs_separator else "| "), text[opener.end() :]
     )

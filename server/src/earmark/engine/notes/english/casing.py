@@ -22,7 +22,9 @@ def lowercase_initial(text: str) -> str:
         return text
     is_function_word = word[0] in FUNCTION_WORDS
     starts_name = regex.match(r"(?: of(?: the)?)?[ -]\p{Lu}\p{Ll}", text[word.end() :])
-    is_element_symbol = len(word[0]) == 2 and not regex.match(r" [\p{L}\d“]", text[word.end() :])
+    is_element_symbol = len(word[0]) == 2 and not regex.match(
+        r" [\p{L}\d“]|, \p{Ll}", text[word.end() :]
+    )
     if is_element_symbol or (starts_name and not is_function_word):
         return text
     return text[0].lower() + text[1:]

@@ -57,7 +57,8 @@ def _is_dangling(token: Token, earlier_tokens: Sequence[Token], phrase: Phrase) 
     if word in PRONOUNS and token.text != "IT":
         is_expletive = EXPLETIVE_IT_PATTERN.match(phrase.text, token.start)
         return not is_expletive and not _has_local_referent(token, earlier_tokens, phrase)
-    if word not in DEMONSTRATIVES and (earlier_tokens or word != "that"):
+    is_opener = all(other.tag in {"RB", "CC", ","} for other in earlier_tokens)
+    if word not in DEMONSTRATIVES and not (word == "that" and is_opener):
         return False
     has_boundary = any(other.text in ",;:–”" or other.tag == "CC" for other in earlier_tokens)
     return not (has_boundary and len(earlier_tokens) > 3)
@@ -65,6 +66,8 @@ def _is_dangling(token: Token, earlier_tokens: Sequence[Token], phrase: Phrase) 
 
 def _has_local_referent(pronoun: Token, earlier_tokens: Sequence[Token], phrase: Phrase) -> bool:
     word = pronoun.text.lower()
+    if phrase.text.startswith("“"):
+        return True  # A comment on a quotation refers to its speaker or subject.
     verb_start = phrase.verb.start if phrase.verb else len(phrase.text)
     if pronoun.start < verb_start:
         # The noun of an opening phrase is no referent ("In fact it"), but a later subject is.
@@ -87,7 +90,8 @@ def _has_local_referent(pronoun: Token, earlier_tokens: Sequence[Token], phrase:
     if is_object and not is_subject:
         # An object pronoun cannot refer to the subject of its own verb.
         has_earlier_clause = any(
-            token.is_finite_verb and token.start < verb_start for token in earlier_tokens
+            (token.is_finite_verb or token.text == ",") and token.start < verb_start
+            for token in earlier_tokens
         )
         return has_earlier_clause or bool(find_candidate_referents(pronoun, complement))
     return word not in PERSON_PRONOUNS or bool(find_candidate_referents(pronoun, earlier_tokens))
@@ -125,7 +129,7 @@ def has_personal_title(noun_phrase: str) -> bool:
 def is_name(noun_phrase: str) -> bool:
     words = noun_phrase.split()
     is_capitalized = all(word[0].isupper() and word != "The" for word in words)
-    return bool(words) and is_capitalized and not is_common_word(words[-1])
+    return bool(words) and is_capitalized and not all(map(is_common_word, words))
 
 
 def replace_pronoun(phrase: Phrase, pronoun: Token, referent: str) -> str | None:

@@ -30,7 +30,6 @@ EXTRA_BOUNDARY_PATTERN = regex.compile(
     r"|(?<=\p{Ll}{3}\.)(?=\p{Lu}\p{Ll}+ )"
     r"|(?<=(?:\S+ ){2}\S+(?: [-–—→]| ->|:) )(?=(?i:true|false)\b(?! or| \p{Ll})|[TF]$)"
     r"|(?<=(?:\S+ ){3})(?=\((?i:true|false|t|f)\)|(?<!(?:is|=|or|returns) )(?:TRUE|FALSE)\b|[✓✗]$)"
-    rf"|(?<=\w: )(?<!(?:is|are|by|as|equation|formula): )(?={UNREADABLE_MARK}$)"
 )
 CLAUSE_BOUNDARY_PATTERN = regex.compile(
     r"(?:\([^()]{0,300}\)|“[^“”]{0,600}”|\"[^\"]{0,600}\")(*SKIP)(*FAIL)"
@@ -54,6 +53,12 @@ def _follows_abbreviation(text: str, index: int) -> bool:
     word = regex.search(r"([\w.']+)\. $", text[max(0, index - 12) : index])
     if not word:
         return False
+    if regex.fullmatch(r"[QA]\d*", word[1]) and text[: index - len(word[0])][-2:] in {
+        "",
+        "? ",
+        ". ",
+    }:
+        return True
     lower_word = word[1].lower()
     is_abbreviation = "." in lower_word.strip(".0123456789") or lower_word in load_shorthand()
     is_prefix = is_abbreviation or lower_word in {"c", "no", "p", "pg"}
@@ -77,6 +82,9 @@ def _can_split(left: str, separator: str, right: str) -> bool:
     """A condition or an attribution on the left may also govern the right."""
     if count_words(left) < MIN_CLAUSE_WORD_COUNT or GOVERNING_WORDS.occurs_in(left):
         return False
+    if separator + right == f": {UNREADABLE_MARK}":
+        is_lead_in = regex.search(r"\b(?:is|are|by|as|equation|formula)$", left)
+        return not is_lead_in and analyze_phrase(left).shape is Shape.CLAUSE
     if all(NAMED_EQUATION_PATTERN.match(side) for side in (left, right)):
         return separator in {", ", "; "}
     word_count = count_words(left) + count_words(right)

@@ -44,7 +44,7 @@ def infer_headings(lines: Sequence[Line]) -> list[Line]:
             and (
                 _introduces_list(line, lines[index + 1])
                 or (
-                    not has_marked_headings
+                    (not has_marked_headings or _starts_group(line, lines[index + 1]))
                     and _is_title(lines, index, follows_heading=follows_heading)
                 )
             )
@@ -71,7 +71,7 @@ def is_title_like(text: str) -> bool:
 
 def _introduces_list(line: Line, next_line: Line) -> bool:
     if regex.search(r"(?:[:?]|:-|\.\.\.|…)$", line.text) or regex.match(
-        r"Q\d*[:.](?!.*A:)", line.text
+        r"Q\d*[:.)](?!.*A:)", line.text
     ):
         return True
     has_children = next_line.marker or next_line.table or next_line.indent > line.indent + 1
@@ -99,7 +99,7 @@ def _is_title(lines: Sequence[Line], index: int, *, follows_heading: bool) -> bo
     if index == 0 or is_shouted or is_numbered_part(line.text):
         return True
     shape = analyze_phrase(line.text).shape
-    if line.follows_blank_line and not next_line.follows_blank_line:
+    if _starts_group(line, next_line):
         return not follows_heading or shape is Shape.NOUN_PHRASE
     if shape is not Shape.NOUN_PHRASE or regex.match(r"\d{1,3}\b", line.text):
         return False
@@ -111,12 +111,18 @@ def _is_title(lines: Sequence[Line], index: int, *, follows_heading: bool) -> bo
     follows_fragment = next_shape is not Shape.CLAUSE or (
         not follows_heading and is_title_like(lines[index - 1].text)
     )
-    changes_case = line.text[0].isupper() and next_line.text[0].islower()
+    changes_case = (
+        regex.match(r"\p{Lu}\p{Ll}", line.text) is not None and next_line.text[0].islower()
+    )
     precedes_prose = line.text[0].isupper() and (
         next_line.text.endswith(".") or (count_words(line.text) <= 2 and not follows_fragment)
     )
     precedes_attribute = not follows_heading and DESCRIPTIVE_ADJECTIVES.starts_text(next_line.text)
     return changes_case or precedes_prose or (precedes_attribute and count_words(line.text) == 1)
+
+
+def _starts_group(line: Line, next_line: Line) -> bool:
+    return line.follows_blank_line and not next_line.follows_blank_line
 
 
 def _is_stance(text: str) -> bool:
@@ -141,6 +147,8 @@ def _choose_level(text: str) -> InferredLevel:
 def _promote_level(levels: Sequence[InferredLevel | None], index: int) -> InferredLevel | None:
     """A heading directly above another of its own rank or higher contains that heading."""
     level, next_level = levels[index], levels[index + 1]
+    if index == 0 and level is InferredLevel.TOPIC and levels.count(level) == 1:
+        return InferredLevel.TITLE
     if not level or not next_level or next_level > level or level is InferredLevel.LEAD_IN:
         return level
     return InferredLevel.TITLE if index == 0 else min(level, InferredLevel.SECTION)

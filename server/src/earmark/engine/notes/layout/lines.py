@@ -1,8 +1,9 @@
 """Physical lines, with their indentation, bullet and heading level separated from their text."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from enum import Enum, auto
+from itertools import groupby
 
 import regex
 
@@ -11,6 +12,7 @@ from earmark.engine.notes.layout.markup import remove_document_markup, remove_li
 from earmark.engine.notes.layout.source_text import SourceText
 
 TAB_WIDTH = 4
+MIN_ALIGNED_ROW_COUNT = 3
 BOLD_HEADING_LEVEL = 8
 
 
@@ -74,6 +76,7 @@ PAGE_FURNITURE_PATTERN = regex.compile(
     r"|(?:©|copyright (?:©|\d)).*|(?-i:(?:#[a-z][\w/:-]* ?)++)|sent from my \w+|sep=."
     r"|(?:tags|teacher|created|last edited|aliases):.*"
 )
+COLUMN_GAP_PATTERN = regex.compile(r"(?<=[\w%)?])  ++(?=\S)")
 SPACE_RUN_PATTERN = regex.compile(r" {2,}")
 
 
@@ -85,7 +88,7 @@ def split_lines(notes: str) -> list[Line]:
         source = source.replace_matches(BARE_NUMBER_PATTERN, lambda number: f"{number[0]}.")
     lines: list[Line] = []
     follows_blank_line = False
-    for raw_line in source.split_at(regex.compile(r"\n")):
+    for raw_line in _tabulate_aligned_columns(source.split_at(regex.compile(r"\n"))):
         text = " ".join(raw_line.text.split())
         if PAGE_FURNITURE_PATTERN.fullmatch(text):
             continue
@@ -106,6 +109,18 @@ def split_paragraphs(lines: Sequence[Line]) -> list[list[Line]]:
             paragraphs.append([])
         paragraphs[-1].append(line)
     return paragraphs
+
+
+def _tabulate_aligned_columns(raw_lines: Sequence[SourceText]) -> Iterator[SourceText]:
+    """Runs of spaces separate cells where they end at the same offsets on several lines."""
+    for _, group in groupby(
+        raw_lines, lambda line: [gap.end() for gap in COLUMN_GAP_PATTERN.finditer(line.text)]
+    ):
+        rows = list(group)
+        is_table = len(rows) >= MIN_ALIGNED_ROW_COUNT
+        yield from (
+            row.replace_matches(COLUMN_GAP_PATTERN, "\t") if is_table else row for row in rows
+        )
 
 
 def _parse_line(raw_line: SourceText) -> Line | None:

@@ -50,7 +50,10 @@ def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
     if parent.marker:
         return _can_item_contain(ancestors, line)
     if line.marker or line.table:
-        return not parent.text.endswith(".") or REPORTING_WORDS.occurs_in(parent.text[-80:])
+        is_closed = parent.text.endswith(".") or (
+            line.follows_blank_line and not parent.heading_level
+        )
+        return not is_closed or REPORTING_WORDS.occurs_in(parent.text[-80:])
     return _outranks(parent, line) and (bool(line.heading_level) or _is_open(ancestors[-1], line))
 
 
@@ -88,23 +91,27 @@ def _can_item_contain(ancestors: Sequence[Block], line: Line) -> bool:
 
 def _is_open(heading: Block, line: Line) -> bool:
     """An unmarked heading's section ends where the layout of its first item ends."""
+    is_new_paragraph = (
+        line.follows_blank_line and line.text.endswith(".") and line.text[0].isupper()
+    )
+    if is_new_paragraph and heading.line.text.endswith(":") and ". " in heading.line.text:
+        return False  # The paragraph introduced an image or a link, which has been removed.
     if not heading.children or heading.line.heading_level == InferredLevel.TITLE:
         return True
-    first_line = heading.children[0].line
-    if not first_line.heading_level and not first_line.is_plain:
+    first_line, last_text = heading.children[0].line, heading.children[-1].line.text
+    is_listed = not first_line.heading_level and not first_line.is_plain
+    if is_listed or first_line.indent > line.indent + INDENT_TOLERANCE:
         return False
-    if first_line.indent > line.indent + INDENT_TOLERANCE:
-        return False
+    has_short_items = len(heading.children) > 1 and all(
+        is_title_like(child.line.text) for child in heading.children[-2:]
+    )
+    if heading.line.text.endswith(":") and has_short_items and not is_title_like(line.text):
+        return REPORTING_WORDS.occurs_in(heading.line.text)
     if heading.line.heading_level == InferredLevel.LEAD_IN:
-        last_text = heading.children[-1].line.text
-        is_parallel = (last_text.endswith("."), "=" in last_text) == (
-            line.text.endswith("."),
-            "=" in line.text,
+        is_parallel = last_text.endswith(".") == line.text.endswith(".") and ("=" in last_text) == (
+            "=" in line.text
         )
         is_answered = heading.line.text.endswith("?") and not is_title_like(line.text)
-        is_new_paragraph = (
-            line.follows_blank_line and line.text.endswith(".") and line.text[0].isupper()
-        )
         if is_answered or is_new_paragraph or not is_parallel:
             return False
     return first_line.follows_blank_line or not line.follows_blank_line

@@ -15,6 +15,7 @@ from earmark.engine.notes.types import Span
 MAX_SUBJECT_WORD_COUNT = 5
 GENERIC_HEADINGS = WordList("generic_headings")
 DOUBTFUL_HEADINGS = WordList("doubtful_headings")
+SCHOOL_SUBJECTS = WordList("school_subjects")
 FALSE_LABELS = WordList("false_labels")
 STANCES = WordList("stances")
 CLASSIFYING_ASPECTS = WordList("classifying_aspects")
@@ -28,6 +29,7 @@ NUMBERING_PATTERN = regex.compile(
     r"(?i)^(?:(?:topic|unit|chapter|lesson|section|module|week|paper|part|lecture) \d+[\w.]*"
     r"|\p{L}?\d+(?:\.\d+)+|(?-i:[BCP]\d{1,2}(?= \p{L})))(?:[:.]? +|$)"
 )
+SYNONYM_PATTERN = regex.compile(r" \(\p{L}\p{Ll}{4,}\)$")
 HEADING_SEPARATOR_PATTERN = regex.compile(r": | [-–—|] (?!\d)")
 
 
@@ -99,8 +101,8 @@ def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_required
     name = name.strip(" :-–—.")
     if name in FALSE_LABELS or DOUBTFUL_HEADINGS.occurs_in(name):
         return replace(context, is_doubtful=True)
-    name = _remove_generic_words(name)
-    if not name or name in DESCRIPTIVE_ASPECTS:
+    name = _remove_generic_words(name if is_required else SYNONYM_PATTERN.sub("", name))
+    if not name or name in DESCRIPTIVE_ASPECTS or (name in SCHOOL_SUBJECTS and not is_required):
         return context
     aspect, _, topic = name.partition(" of ")
     if topic and aspect in DESCRIPTIVE_ASPECTS:
@@ -113,6 +115,8 @@ def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_required
     label = Label(name, role, is_required, is_contrasted)
     if role is not Role.TOPIC:
         return context.add_label(label, context.subject)
+    if name in BELIEF_HOLDERS and context.labels:
+        return replace(context, is_reported=True).add_label(replace(label, is_fragment=True), name)
     return context.add_label(label, name if _can_be_subject(name) else "")
 
 

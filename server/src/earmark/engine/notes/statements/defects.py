@@ -11,6 +11,7 @@ from earmark.engine.notes.statements.statement import Defect
 
 MAX_WORD_COUNT = 48
 MAX_LENGTH = 400
+ELISION_MARK = "[…]"  # Opens a passage whose context has been removed.
 FIGURE_REFERENCES = WordList("figure_references")
 DEBRIS_PATTERN = regex.compile(
     rf"[{UNREADABLE_MARK}\\{{}}`*✓✗←]|\^\^|\^(?![\w(−-])|[²³⁰-⁹]\^|(?<!\w)_|_(?![\w(])|__|\||==|#(?!\d)(?<!C#)"

@@ -12,12 +12,14 @@ from earmark.engine.notes.english.casing import capitalize_initial, lowercase_in
 from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import Phrase, Shape, analyze_phrase
 from earmark.engine.notes.english.references import (
+    PERSON_PRONOUNS,
     PRONOUNS,
     find_candidate_referents,
     find_dangling_reference,
     has_personal_title,
+    is_name,
 )
-from earmark.engine.notes.english.tokens import Token
+from earmark.engine.notes.english.tokens import AUXILIARIES, Token
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.statements.context import REPORTING_WORDS
 from earmark.engine.notes.statements.labels import Role
@@ -28,7 +30,6 @@ from earmark.engine.notes.statements.phrasing import (
 )
 from earmark.engine.notes.statements.referents import (
     Position,
-    is_heading_topic,
     is_same_entity,
     resolve_reference,
 )
@@ -44,7 +45,7 @@ CONDITION_WORDS = WordList("condition_words")
 TOPIC_NOUNS = WordList("topic_nouns")
 PROTECTED_GROUPS = WordList("protected_groups")
 HOSTILE_WORDS = WordList("hostile_words")
-PAST_BELIEF_PATTERN = regex.compile(r"\b(?:believed|thought|claimed)\b")
+PAST_BELIEF_PATTERN = regex.compile(r"^(?:\S+ ){1,6}(?:believed|thought|claimed)\b")
 
 
 @dataclass(frozen=True)
@@ -62,6 +63,8 @@ def read_sentence(text: str, position: Position) -> Reading:
     has_own_subject = phrase.shape not in {Shape.PREDICATE, Shape.ADJECTIVE, Shape.INSTRUCTION}
     if has_own_subject and (reference := find_dangling_reference(phrase)):
         return _read_reference(phrase, reference, position)
+    if _is_elliptical(phrase, position) and (joined := _join_to_previous(phrase, position)):
+        return joined
     if phrase.shape in {Shape.CLAUSE, Shape.EQUATION, Shape.INSTRUCTION}:
         return Reading(phrase_statement(phrase, position.context))
     return _read_fragment(phrase, position)
@@ -75,6 +78,16 @@ def _continues_sentence(phrase: Phrase) -> bool:
     return DETACHABLE_OPENERS.starts_text(phrase.text) or (
         CONTINUATION_OPENERS.starts_text(phrase.text) and not (is_fronted and phrase.subject)
     )
+
+
+def _is_elliptical(phrase: Phrase, position: Position) -> bool:
+    """Detect a clause that borrows its ending: "Non-metals don't", "Meiosis makes 4"."""
+    if not phrase.verb or not position.previous:
+        return False
+    if phrase.verb.text in AUXILIARIES:
+        return regex.match(r"(?:not|too)?(?:,|$)", phrase.complement) is not None
+    repeats_verb = f" {phrase.verb.text} " in position.previous.sentence
+    return repeats_verb and phrase.complement.isdigit()
 
 
 def _read_continuation(phrase: Phrase, position: Position, premise: Statement) -> Reading:
@@ -93,32 +106,39 @@ def _read_continuation(phrase: Phrase, position: Position, premise: Statement) -
 def _read_continued_report(phrase: Phrase, position: Position) -> Reading | None:
     """After "X believed that ...", the next sentence may still be X's belief."""
     previous = position.previous
-    if not previous or not REPORTING_WORDS.occurs_in(previous.sentence):
+    if not previous or REPORTING_WORDS.occurs_in(phrase.text) or position.context.is_reported:
         return None
-    if REPORTING_WORDS.occurs_in(phrase.text) or position.context.is_reported:
-        return None
-    if PROTECTED_GROUPS.occurs_in(phrase.subject) and HOSTILE_WORDS.occurs_in(phrase.text):
+    is_doubtful = previous.defect is Defect.DOUBTFUL and not previous.is_denial
+    is_hostile = PROTECTED_GROUPS.occurs_in(phrase.subject) and HOSTILE_WORDS.occurs_in(phrase.text)
+    if is_hostile and (is_doubtful or REPORTING_WORDS.occurs_in(previous.sentence)):
         return _leave_out(phrase, position, Defect.DOUBTFUL)
+    follows_belief = is_doubtful or PAST_BELIEF_PATTERN.search(previous.sentence)
     is_event = regex.search(r"\d| \p{Lu}", phrase.text) or find_dangling_reference(phrase)
-    if position.continues_block and PAST_BELIEF_PATTERN.search(previous.sentence) and not is_event:
+    if position.continues_block and follows_belief and not is_event:
         return _join_to_previous(phrase, position) or _leave_out(phrase, position, Defect.DOUBTFUL)
     return None
 
 
 def _read_reference(phrase: Phrase, reference: Token, position: Position) -> Reading:
-    context, previous = position.context, position.previous
+    context = position.context
     if resolved := _read_resolved(resolve_reference(phrase, reference, position), position):
         return resolved
     if context.labels and not _may_refer_to_previous(phrase, reference, position):
-        statement = phrase_statement(phrase, context, needs_label=True)
+        is_unnamed = (
+            reference.text.lower() in PERSON_PRONOUNS
+            and not regex.search(r" \p{Lu}", context.labels[-1].text)
+            and not is_name(context.subject)
+        )
+        labels = (
+            *context.labels[:-1],
+            replace(context.labels[-1], is_fragment=is_unnamed or context.labels[-1].is_fragment),
+        )
+        statement = phrase_statement(phrase, replace(context, labels=labels), needs_label=True)
         return Reading(replace(statement, subject=context.subject))
     if joined := _join_to_previous(phrase, position):
         return joined
-    if previous and is_heading_topic(previous.subject, context):
-        text = resolve_reference(phrase, reference, position, ignores_rivals=True)
-        if resolved := _read_resolved(text, position):
-            return resolved
-    return _leave_out(phrase, position)
+    text = resolve_reference(phrase, reference, position, ignores_rivals=True)
+    return _read_resolved(text, position) or _leave_out(phrase, position)
 
 
 def _read_resolved(text: str | None, position: Position) -> Reading | None:
@@ -188,7 +208,7 @@ def _join_to_previous(phrase: Phrase, position: Position) -> Reading | None:
     if count_words(previous.text) + count_words(phrase.text) > MAX_JOINED_WORD_COUNT:
         return None
     if _continues_sentence(phrase):
-        suffix = f", {lowercase_initial(phrase.text)}"
+        suffix = ", " + regex.sub(r"^so,", "so", lowercase_initial(phrase.text))
     else:
         suffix = f". {capitalize_initial(phrase.text)}"
     sentence = previous.sentence + suffix

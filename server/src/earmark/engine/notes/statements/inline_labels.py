@@ -71,7 +71,11 @@ def _is_label(name: str, separator: str, body: str) -> bool:
 def _is_operator(left: str, separator: str, right: str) -> bool:
     if separator == "=":
         is_comparison = regex.match(r"(?i)(?:more|less|fewer|\w+er) \w", left)
-        return bool(is_comparison) or analyze_phrase(f"{left} = {right}").shape is Shape.EQUATION
+        return (
+            bool(is_comparison)
+            or len(left) == 1
+            or analyze_phrase(f"{left} = {right}").shape is Shape.EQUATION
+        )
     operand, equals_sign, result = right.partition(" = ")
     if not regex.search(r"\p{L}{2}|\d{3}", left):
         return bool(equals_sign) or not regex.search(r"\p{L}{3}", operand)

@@ -7,11 +7,12 @@ from enum import Enum, auto
 import regex
 
 from earmark.engine.notes.english.casing import capitalize_initial, lowercase_initial
-from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
+from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas, is_common_word
 from earmark.engine.notes.english.references import has_personal_title, is_name
 from earmark.engine.notes.english.word_lists import WordList
 
 MAX_OPTIONAL_LABEL_WORD_COUNT = 4
+MAX_OUTER_LABEL_WORD_COUNT = 8
 STEM_LENGTH = 8  # Equates "metabolism" and "metabolic".
 MAX_UNANCHORED_WORD_COUNT = 5  # "Walls: thick" is too short to identify what it describes.
 ASPECTS_OF_TOPIC = WordList("aspects", "classifying_aspects", "descriptive_aspects", "stances")
@@ -77,19 +78,22 @@ def _select_labels(body: str, labels: Sequence[Label], dependence: Dependence) -
         is_needed = label.is_required or _is_helpful(label, dependence, is_first=not selected)
         if is_needed and not is_mentioned:
             selected.insert(0, label)
-        if is_needed or is_mentioned:
+        if is_needed or is_mentioned or dependence is Dependence.FRAGMENT:
             dependence = _reduce_dependence(dependence, label, text)
     return selected
 
 
 def _is_helpful(label: Label, dependence: Dependence, *, is_first: bool) -> bool:
-    is_short = count_words(label.text) <= MAX_OPTIONAL_LABEL_WORD_COUNT
+    word_count = count_words(label.text)
     if dependence is Dependence.FRAGMENT:
-        return is_first or is_short
+        return is_first or word_count <= MAX_OUTER_LABEL_WORD_COUNT
+    is_short = word_count <= MAX_OPTIONAL_LABEL_WORD_COUNT
     return dependence is Dependence.GENERIC and label.is_contrasted and is_short
 
 
 def _reduce_dependence(dependence: Dependence, label: Label, text: str) -> Dependence:
+    if regex.search(r"(?i)\b(?:for|against)$", label.text) and label.role is Role.ASPECT:
+        return Dependence.FRAGMENT
     if label.role in {Role.ASPECT, Role.MODIFIER, Role.SCOPE} or dependence is Dependence.NONE:
         return dependence
     if label.is_fragment and dependence is Dependence.FRAGMENT:
@@ -135,35 +139,38 @@ def _continue_text(text: str, continuation: str) -> str:
 
 
 def _prefix_phrase(labels: Sequence[Label], body: str) -> str:
-    if not labels:
-        return body
-    parts: list[str] = []
-    roles: list[Role] = []
-    for label in _merge_modifiers(labels):
-        if label.role is Role.ASPECT and roles[-1:] == [Role.TOPIC]:
-            parts[-1] = _name_aspect(label.text, parts[-1])
-        else:
-            parts.append(lowercase_initial(label.text) if parts else label.text)
-        roles.append(label.role)
-    return f"{', '.join(parts)}: {lowercase_initial(body)}"
-
-
-def _merge_modifiers(labels: Sequence[Label]) -> list[Label]:
-    """Turn "Effects" and "Short-term", in either order, into "Short-term effects"."""
     merged: list[Label] = []
     for label in labels:
-        if merged and {merged[-1].role, label.role} == {Role.ASPECT, Role.MODIFIER}:
-            aspect, modifier = sorted([merged.pop(), label], key=lambda part: part.role.value)
-            label = Label(f"{modifier.text} {lowercase_initial(aspect.text)}", Role.ASPECT)
-        merged.append(label)
-    return merged
+        combined = _combine_labels(merged[-1], label) if merged else None
+        merged[len(merged) - bool(combined) :] = [combined or label]
+    names = [
+        _lowercase_name(label.text) if index else label.text for index, label in enumerate(merged)
+    ]
+    return f"{', '.join(names)}: {lowercase_initial(body)}" if names else body
 
 
-def _name_aspect(aspect: str, topic: str) -> str:
-    last_word = aspect.split()[-1].lower()
+def _combine_labels(outer: Label, inner: Label) -> Label | None:
+    """Make one noun phrase of two labels: "Effects of alcohol", "Short-term effects"."""
+    if inner.role is Role.MODIFIER and (
+        outer.role is Role.ASPECT
+        or ASPECTS_OF_TOPIC.starts_text(outer.text)
+        or is_common_word(outer.text)
+    ):
+        return Label(f"{inner.text} {outer.text[0].lower()}{outer.text[1:]}", Role.ASPECT)
+    if inner.role is Role.ASPECT and outer.role is Role.MODIFIER:
+        return Label(f"{outer.text} {lowercase_initial(inner.text)}", Role.ASPECT)
+    if inner.role is not Role.ASPECT or outer.role is not Role.TOPIC or outer.is_fragment:
+        return None
+    last_word = inner.text.split()[-1].lower()
     if last_word in {"for", "against"}:
-        return f"{aspect} {lowercase_initial(topic)}"
-    if last_word not in ASPECTS_OF_TOPIC or " of " in aspect or last_word.startswith("quot"):
-        return f"{topic}, {lowercase_initial(aspect)}"
+        return Label(f"{inner.text} {_lowercase_name(outer.text)}", Role.ASPECT)
+    if ASPECTS_OF_TOPIC.starts_text(outer.text) or last_word.startswith("quot"):
+        return None
     preposition = ASPECT_PREPOSITIONS.get(last_word.removesuffix("s"), "of")
-    return f"{aspect} {preposition} {lowercase_initial(topic)}"
+    return Label(f"{inner.text} {preposition} {_lowercase_name(outer.text)}", Role.ASPECT)
+
+
+def _lowercase_name(name: str) -> str:
+    """A heading in title case stays whole, since any of its words may be part of a name."""
+    is_title_case = regex.search(r" \p{Lu}\p{Ll}", name) and not name.startswith("The ")
+    return name if is_title_case else lowercase_initial(name)

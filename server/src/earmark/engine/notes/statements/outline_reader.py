@@ -17,7 +17,12 @@ from earmark.engine.notes.statements.context import (
     enter_heading,
     release_scopes,
 )
-from earmark.engine.notes.statements.defects import MAX_LENGTH, has_debris, is_too_long
+from earmark.engine.notes.statements.defects import (
+    ELISION_MARK,
+    MAX_LENGTH,
+    has_debris,
+    is_too_long,
+)
 from earmark.engine.notes.statements.inline_labels import ends_mid_sentence
 from earmark.engine.notes.statements.labels import Label, Role
 from earmark.engine.notes.statements.lists import (
@@ -26,7 +31,11 @@ from earmark.engine.notes.statements.lists import (
     is_ordered_list,
     merge_short_items,
 )
-from earmark.engine.notes.statements.phrasing import agrees_with_subject, phrase_statement
+from earmark.engine.notes.statements.phrasing import (
+    agrees_with_subject,
+    mark_heading_definition,
+    phrase_statement,
+)
 from earmark.engine.notes.statements.questions import is_prompt, release_questions
 from earmark.engine.notes.statements.sentence_reader import SentenceReader, clean_sentence
 from earmark.engine.notes.statements.statement import Defect, Statement
@@ -35,7 +44,12 @@ from earmark.engine.notes.types import FactKind
 
 MIN_CLAUSE_HEADING_WORD_COUNT = 4
 MIN_PROSE_WORD_COUNT = 20
-GOVERNING_WORDS = WordList("condition_words", "stances")
+CONDITION_WORDS = WordList("condition_words")
+STANCES = WordList("stances")
+# One answer to several questions, or a comparison with nothing.
+INCOMPLETE_PATTERN = regex.compile(
+    r"^[^“]*\? [^“]*\? |^(?:\w+ ){1,3}(?:is|are) (?:the same|opposite|different)$"
+)
 SKIPPED_HEADINGS = WordList("skipped_headings")
 VERSE_BREAK_PATTERN = regex.compile(r"(?<=[.;!?]) ")
 
@@ -55,6 +69,8 @@ def _check_final_text(statement: Statement) -> Statement:
         return replace(statement, defect=Defect.NOT_TEXT)
     if not statement.defect and is_too_long(statement.text):
         return replace(statement, defect=Defect.TOO_LONG)
+    if not statement.defect and INCOMPLETE_PATTERN.search(statement.text):
+        return replace(statement, defect=Defect.NEEDS_CONTEXT)
     return statement
 
 
@@ -68,6 +84,11 @@ def _read_blocks(reader: SentenceReader, blocks: Sequence[Block], context: Conte
         block_context = enter_marker(step_context, block, is_signed=is_signed)
         if block.line.table:
             read_table(reader, block.line.table, block_context)
+        elif block.line.text.startswith(ELISION_MARK) and not block.children:
+            reader.leave_out(
+                block.line.text, block.line.content.spans, block_context, Defect.DOUBTFUL
+            )
+            reader.start_section()
         elif block.line.is_verse:
             _read_verse(reader, block, block_context)
         elif _is_heading(block, block_context):
@@ -109,9 +130,10 @@ def _read_section(
     context = context.add_heading_span(block.line.content.span)
     start = len(reader.statements)
     reader.start_section()
-    _read_blocks(
-        reader, block.children, enter_heading(context, heading, is_contrasted=is_contrasted)
-    )
+    context = enter_heading(context, heading, is_contrasted=is_contrasted)
+    _read_blocks(reader, block.children, context)
+    if len(reader.statements) > start:
+        reader.statements[start] = mark_heading_definition(reader.statements[start], context)
     reader.start_section()
     if heading in SKIPPED_HEADINGS:
         reader.statements[start:] = [
@@ -131,10 +153,10 @@ def _read_paragraph(reader: SentenceReader, block: Block, context: Context) -> N
     sentences = split_sentences(block.line.content)
     if not block.line.marker and count_words(block.line.text) >= MIN_PROSE_WORD_COUNT:
         context = release_scopes(context)
-    inner_context = reader.read_sentences(sentences, context, has_answers=bool(block.children))
+    inner_context = reader.read_sentences(sentences, context)
     last_text = clean_sentence(sentences[-1].text)
     if not block.children:
-        if last_text.endswith("?"):
+        if last_text.endswith("?") or is_prompt(last_text):
             reader.leave_out(last_text, sentences[-1].spans, context, Defect.ASIDE)
     elif last_text.endswith("?") or is_prompt(last_text):
         is_section = len(block.children) > 1 and not inner_context.is_reported
@@ -143,18 +165,27 @@ def _read_paragraph(reader: SentenceReader, block: Block, context: Context) -> N
             block.children,
             release_questions(inner_context) if is_section else inner_context,
         )
+    elif inner_context.subject not in {"", context.subject} and not _introduces_list(
+        block, last_text
+    ):
+        # The children of "term: description" are about the term.
+        _read_blocks(reader, block.children, inner_context.add_heading_span(sentences[0].span))
+        reader.start_section()
     else:
-        _read_details(reader, block, inner_context, is_lead_in=ends_mid_sentence(last_text))
+        _read_details(reader, block, inner_context, last_text)
 
 
-def _read_details(
-    reader: SentenceReader, block: Block, context: Context, *, is_lead_in: bool
-) -> None:
+def _introduces_list(block: Block, last_text: str) -> bool:
+    return ends_mid_sentence(last_text) or block.line.text.endswith(":")
+
+
+def _read_details(reader: SentenceReader, block: Block, context: Context, last_text: str) -> None:
     """Read the children of a block whose last sentence is the latest statement."""
     parent_index = len(reader.statements) - 1
     parent = reader.statements[parent_index]
     context = context.add_heading_span(block.line.content.span)
-    introduces_list = is_lead_in or block.line.text.endswith(":")
+    is_lead_in = ends_mid_sentence(last_text)
+    introduces_list = _introduces_list(block, last_text)
     if introduces_list:
         reader.start_section()
     _read_blocks(
@@ -175,10 +206,11 @@ def _enter_parent(
         is_incomplete = parent.defect is not Defect.ASIDE and (is_reported or is_lead_in)
         return replace(context, is_doubtful=context.is_doubtful or is_incomplete)
     if parent.tested_term and parent.subject and not introduces_list and not is_reported:
-        has_label = context.role is Role.TOPIC and context.subject == parent.subject
         label = Label(parent.subject, Role.TOPIC, is_contrasted=True)
-        return context if has_label else context.add_label(label, parent.subject)
-    is_conditional = introduces_list and GOVERNING_WORDS.occurs_in(parent.sentence)
+        return context.add_label(label, parent.subject)
+    is_conditional = introduces_list and (
+        CONDITION_WORDS.starts_text(parent.sentence) or STANCES.occurs_in(parent.sentence)
+    )
     label = Label(
         parent.sentence,
         Role.LEAD_IN if is_lead_in else Role.STATEMENT,

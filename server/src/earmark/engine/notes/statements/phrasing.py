@@ -1,6 +1,7 @@
 """Completion of a phrase with the subject and labels of its context."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 import regex
 
@@ -57,6 +58,8 @@ def phrase_statement(phrase: Phrase, context: Context, *, needs_label: bool = Fa
         dependence = Dependence.GENERIC if is_short and term else Dependence.NONE
     elif not (sentence := _join_to_date(phrase, context)):
         sentence, labels = _format_body(phrase), context.labels
+        if term and phrase.shape is Shape.ADJECTIVE:
+            labels, term = (*labels[:-1], replace(labels[-1], is_fragment=True)), ""
     is_defining_clause = _is_definition(phrase) and not term
     text = add_labels(sentence, labels, dependence)
     return Statement(
@@ -68,6 +71,22 @@ def phrase_statement(phrase: Phrase, context: Context, *, needs_label: bool = Fa
         subject=term or (phrase.subject if phrase.shape is Shape.CLAUSE else context.subject),
         tested_term=phrase.subject if is_defining_clause else term,
     )
+
+
+def mark_heading_definition(statement: Statement, context: Context) -> Statement:
+    """A long noun phrase directly under a heading defines that heading."""
+    phrase = statement.phrase
+    is_description = phrase.shape is Shape.NOUN_PHRASE and regex.match(
+        r"(?:[^\s,]+ ){4}", phrase.text
+    )
+    if (
+        not is_description
+        or statement.context.labels != context.labels
+        or context.role is not Role.TOPIC
+        or not context.subject
+    ):
+        return statement
+    return replace(statement, kind=FactKind.DEFINITION, tested_term=context.subject)
 
 
 def agrees_with_subject(phrase: Phrase, subject: str) -> bool:
@@ -121,7 +140,7 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
         is_timeless = regex.match(r"(?:made of|found in|measured in)\b", body)
         is_complement = is_passive and (bool(is_timeless) or not is_name(subject))
     elif phrase.shape is Shape.ADJECTIVE:
-        is_complement = not is_name(subject) and (not is_inline or count_words(body) > 2)
+        is_complement = not is_name(subject) and (not is_inline or " of " in body)
     else:
         opener = r"(?:the|an?) " if MASS_NOUN_PATTERN.search(subject) else "the "
         is_definition = regex.match(
@@ -164,7 +183,12 @@ def _get_dependence(phrase: Phrase, context: Context) -> Dependence:
     if not phrase.subject and regex.match(r"an? [^,]+, ", phrase.text):
         return Dependence.FRAGMENT
     nouns = [token for token in phrase.tokens if token.end <= phrase.verb.start and token.is_noun]
-    return Dependence.GENERIC if _is_generic(phrase, nouns) else Dependence.NONE
+    # Under "Lamarck" or "Plum pudding model", a general statement is that source's own.
+    has_source = is_name(context.subject) or regex.search(
+        r"(?i)\b(?:theory|model|approach)$", context.subject
+    )
+    is_attributed = has_source and not any(token.is_name for token in phrase.tokens)
+    return Dependence.GENERIC if is_attributed or _is_generic(phrase, nouns) else Dependence.NONE
 
 
 def _is_generic(phrase: Phrase, subject_nouns: Sequence[Token]) -> bool:

@@ -13,7 +13,7 @@ from earmark.engine.notes.statements.labels import Label, Role
 
 MIN_SELF_CONTAINED_ANSWER_WORD_COUNT = 12
 PROMPT_PATTERN = regex.compile(
-    r"(?i)^(?:describe|explain|define|outline|discuss)\b(?! [-–=:])|\b(?:describe|explain)$"
+    r"(?i)^(?:describe|explain|define|outline|discuss) (?!means)|, (?:describe|explain)$"
     r"|^(?:state|name|list|give) (?:the|an?|one|two|three|four|\d)\b"
 )
 RHETORICAL_PATTERN = regex.compile(r"(?i)^(?:but|or|and)\b.*\?$|\bright\?$")

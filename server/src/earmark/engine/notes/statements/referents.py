@@ -7,6 +7,8 @@ import regex
 from earmark.engine.notes.english.lexicon import get_content_lemmas, is_common_word
 from earmark.engine.notes.english.phrases import Phrase, get_head_noun
 from earmark.engine.notes.english.references import (
+    FEMALE_PRONOUNS,
+    MALE_PRONOUNS,
     PERSON_NOUNS,
     PERSON_PRONOUNS,
     PRONOUNS,
@@ -37,7 +39,10 @@ def resolve_reference(
 ) -> str | None:
     """Return the text of `phrase` with `reference` replaced by its referent."""
     if reference.text.lower() in PRONOUNS:
-        referent = _choose_referent(reference, position, ignores_rivals=ignores_rivals)
+        choose_referent = (
+            _choose_person if reference.text.lower() in PERSON_PRONOUNS else _choose_thing
+        )
+        referent = choose_referent(reference, position, ignores_rivals=ignores_rivals)
         return replace_pronoun(phrase, reference, referent) if referent else None
     previous_subject = position.previous.subject if position.previous else ""
     return replace_demonstrative(phrase, reference, previous_subject) or replace_demonstrative(
@@ -63,23 +68,49 @@ def is_heading_topic(subject: str, context: Context) -> bool:
     )
 
 
-def _choose_referent(pronoun: Token, position: Position, *, ignores_rivals: bool) -> str | None:
+def find_person(statement: Statement, previous: Statement | None) -> str:
+    """Return the person whom a following "he" or "she" most likely means."""
+    phrase = statement.phrase
+    if is_name(statement.subject) or get_head_noun(statement.subject) in PERSON_NOUNS:
+        return statement.subject if phrase.verb else ""
+    subject_end = phrase.verb.start if phrase.verb else 0
+    person = previous.person if previous else ""
+    names = [token.text for token in phrase.tokens if token.is_name and token.end <= subject_end]
+    return person if not names or names[-1] in person else ""
+
+
+def _choose_person(pronoun: Token, position: Position, *, ignores_rivals: bool) -> str | None:
     topic, previous = position.context.subject, position.previous
-    is_personal = pronoun.text.lower() in PERSON_PRONOUNS
-    if previous is None or (previous.subject == topic and not previous.phrase.subject):
-        # A heading that is a name may be a work or a place, with "he" as its author or ruler.
-        is_certain = not is_personal or has_personal_title(topic)
-        return topic if is_certain and can_refer_to(pronoun, topic) else None
-    if not can_refer_to(pronoun, previous.subject):
+    # A heading that is a name may be a work or a place, with "he" as its author or ruler.
+    person = (previous and previous.person) or (topic if has_personal_title(topic) else "")
+    if not can_refer_to(pronoun, person):
         return None
-    if not is_same_entity(previous.subject, topic) and can_refer_to(pronoun, topic):
-        starts_item = not position.continues_block and not previous.tested_term
-        if starts_item or (is_personal and is_name(topic)):
-            return None
-    is_described = previous.kind is FactKind.DEFINITION or _is_description(previous.phrase)
-    if ignores_rivals or (is_described and not is_personal):
-        return previous.subject
-    return None if _has_rival(pronoun, previous) else previous.subject
+    if previous is None:
+        return person
+    if is_name(topic) and can_refer_to(pronoun, topic) and not is_same_entity(person, topic):
+        return None
+    pronouns = {token.text.lower() for token in previous.phrase.tokens} & PERSON_PRONOUNS
+    same_gender = MALE_PRONOUNS if pronoun.text.lower() in MALE_PRONOUNS else FEMALE_PRONOUNS
+    if not pronouns <= same_gender:
+        return None
+    is_continued = ignores_rivals and bool(pronouns) and is_heading_topic(person, position.context)
+    return person if is_continued or not _has_rival(pronoun, previous.phrase, person) else None
+
+
+def _choose_thing(pronoun: Token, position: Position, *, ignores_rivals: bool) -> str | None:
+    topic, previous = position.context.subject, position.previous
+    if previous is None or (previous.subject == topic and not previous.phrase.subject):
+        return topic if can_refer_to(pronoun, topic) else None
+    subject = previous.subject
+    if not can_refer_to(pronoun, subject):
+        return None
+    starts_item = not position.continues_block and not previous.tested_term
+    if starts_item and can_refer_to(pronoun, topic) and not is_same_entity(subject, topic):
+        return None
+    is_in_focus = previous.kind is FactKind.DEFINITION or (
+        ignores_rivals and is_heading_topic(subject, position.context)
+    )
+    return subject if is_in_focus or not _has_rival(pronoun, previous.phrase, subject) else None
 
 
 def _is_description(phrase: Phrase) -> bool:
@@ -90,20 +121,19 @@ def _is_description(phrase: Phrase) -> bool:
     return not any(tag.startswith("VB") for tag in tags)
 
 
-def _has_rival(pronoun: Token, previous: Statement) -> bool:
-    tokens = [token for token in previous.phrase.tokens if not token.is_enclosed]
+def _has_rival(pronoun: Token, phrase: Phrase, referent: str) -> bool:
+    tokens = [token for token in phrase.tokens if not token.is_enclosed]
     rivals = [
-        noun
-        for noun in find_candidate_referents(pronoun, tokens)
-        if noun.text not in previous.subject
+        noun for noun in find_candidate_referents(pronoun, tokens) if noun.text not in referent
     ]
+    is_described = phrase.subject == referent and _is_description(phrase)
     if pronoun.text.lower() not in PERSON_PRONOUNS:
-        return bool(rivals)
+        return bool(rivals) and not is_described
     return any(
-        noun.text in PERSON_NOUNS
-        or not (
-            is_common_word(noun.text)
-            or PLACE_OR_THING_PATTERN.search(previous.phrase.text[: noun.start])
+        not is_described
+        if noun.text in PERSON_NOUNS
+        else not (
+            is_common_word(noun.text) or PLACE_OR_THING_PATTERN.search(phrase.text[: noun.start])
         )
         for noun in rivals
     )

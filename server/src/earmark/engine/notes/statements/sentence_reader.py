@@ -13,7 +13,7 @@ from earmark.engine.notes.statements.context import (
     relax_labels,
 )
 from earmark.engine.notes.statements.defects import MAX_LENGTH, find_defect
-from earmark.engine.notes.statements.discourse import Position, read_sentence
+from earmark.engine.notes.statements.discourse import read_sentence
 from earmark.engine.notes.statements.inline_labels import split_inline_label
 from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.questions import (
@@ -23,12 +23,13 @@ from earmark.engine.notes.statements.questions import (
     is_self_contained_answer,
     release_questions,
 )
+from earmark.engine.notes.statements.referents import Position, find_person
 from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.statements.verdicts import Verdict, apply_verdict, find_verdict
 from earmark.engine.notes.types import Span
 
 QUESTION_PREFIX_PATTERN = regex.compile(r"(?i)(?:q|question) ?\d*[:.)] ?")
-ANSWER_PREFIX_PATTERN = regex.compile(r"(?i)^(?:(?:a|ans|answer) ?\d*: ?|[-–—→] |(?-i:A)\. )")
+ANSWER_PREFIX_PATTERN = regex.compile(r"(?i)^(?:(?:a|ans|answer) ?\d*: ?|[-–—→] |(?-i:A)\d*\. )")
 FINAL_PUNCTUATION_PATTERN = regex.compile(
     r"(?:[.,;:… ]|(?<![\dn)])!|(?<=\p{L}{2})!|(?<=[: ])[-–])+$|[.,](?=”$)"
 )
@@ -55,9 +56,7 @@ class SentenceReader:
         """Stop later sentences from referring to the statements read so far."""
         self._section_start = len(self.statements)
 
-    def read_sentences(
-        self, sentences: list[SourceText], context: Context, *, has_answers: bool = False
-    ) -> Context:
+    def read_sentences(self, sentences: list[SourceText], context: Context) -> Context:
         """Return the context for what follows `sentences` and belongs to them."""
         block_context = context
         for index, sentence in enumerate(sentences):
@@ -65,7 +64,7 @@ class SentenceReader:
             if is_rhetorical_question(text):
                 self.leave_out(text, sentence.spans, block_context, Defect.ASIDE)
                 continue
-            if text.endswith("?") or (has_answers and is_prompt(text)):
+            if text.endswith("?") or is_prompt(text):
                 self.start_section()
                 block_context = enter_question(text, block_context, context).add_heading_span(
                     sentence.span
@@ -114,7 +113,10 @@ class SentenceReader:
         if reading.replaces_previous:
             spans = tuple(dict.fromkeys(self.statements.pop().source_spans + spans))
         defect = Defect.DOUBTFUL if position.context.is_doubtful else reading.statement.defect
-        self.statements.append(replace(reading.statement, source_spans=spans, defect=defect))
+        person = find_person(reading.statement, position.previous)
+        self.statements.append(
+            replace(reading.statement, source_spans=spans, defect=defect, person=person)
+        )
 
     def _read_verdict(self, verdict: Verdict, spans: tuple[Span, ...], context: Context) -> None:
         if verdict.introduces_claim:

@@ -26,6 +26,7 @@ class Statement:
     kind: FactKind = FactKind.STATEMENT
     subject: str = ""
     tested_term: str = ""  # The term that the layout singles out: a defined term, an answer.
+    person: str = ""  # The person who was most recently a subject in this section.
     follows_term: bool = False  # It says more about the term of the statement before it.
     defect: Defect | None = None
     is_denial: bool = False
