@@ -1,7 +1,13 @@
 import { jest } from '@jest/globals';
 import { CommonActions, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
 import { AppProviders } from '../AppProviders';
@@ -60,6 +66,8 @@ async function renderWithProviders(
   element: ReactElement,
   environment: TestEnvironment,
 ) {
+  // A second render in one test is a restart, so the first must be unmounted.
+  cleanup();
   const store = createAppStore(environment.services);
   render(
     <AppProviders services={environment.services} store={store}>

@@ -12,6 +12,10 @@ jest.mock('react-native-reanimated', () => {
   return {
     ...mock,
     useReducedMotion: () => false,
+    useHandler: () => ({ context: {}, doDependenciesDiffer: false }),
+    useComposedEventHandler: () => () => {},
+    isSharedValue: () => false,
+    isWorkletFunction: () => true,
     useFrameCallback: () => useState(() => ({ setActive: () => {} }))[0],
     // The library's mock returns a new object on each render, unlike the real hook.
     useSharedValue: (value: unknown) => useState(mock.useSharedValue(value))[0],

@@ -145,7 +145,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           onChangeText={changeYear}
           onSubmitEditing={submitAge}
           inputMode="numeric"
-          autoComplete="birthdate-year"
+          autoComplete="off"
         />
         {/* Shown only after Continue, so that typing does not reveal the cut-off. */}
         {hasSubmitted && needsBirthday && (

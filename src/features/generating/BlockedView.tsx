@@ -1,11 +1,9 @@
-import Phone from 'lucide-react-native/icons/phone';
-import { Linking } from 'react-native';
-
 import { selectAccount } from '../../api/accountApi';
 import type { HarmCategory, SongSummary } from '../../api/generated';
-import { Button, FieldGroup, Footer, Icon, ValueRow } from '../../components';
+import { Button, Footer, ValueRow } from '../../components';
 import { formatQuota } from '../../formatting/quota';
-import { useAppSelector, useIsOffline, useShowToast } from '../../store/hooks';
+import { useAppSelector, useIsOffline } from '../../store/hooks';
+import { Helplines } from '../help/Helplines';
 import { OutcomeLayout } from './OutcomeLayout';
 import { ReviewRequestRow } from './ReviewRequestRow';
 import { useEditNotes } from './useEditNotes';
@@ -19,21 +17,6 @@ const CATEGORY_LABELS: Record<HarmCategory, string> = {
   dangerous_instructions: 'Dangerous instructions',
 };
 
-const HELPLINES = [
-  {
-    region: 'UK',
-    name: 'Childline',
-    detail: 'Call 0800 1111',
-    phoneNumber: '08001111',
-  },
-  {
-    region: 'US',
-    name: '988 Lifeline',
-    detail: 'Call or text 988',
-    phoneNumber: '988',
-  },
-];
-
 const DEFAULT_MESSAGE = {
   heading: 'We can’t sing these notes',
   explanation:
@@ -45,28 +28,6 @@ const SELF_HARM_MESSAGE = {
   explanation:
     'We can’t sing these notes. If any of this is about you or a friend, you can talk to someone now, for free.',
 };
-
-function Helplines() {
-  const showToast = useShowToast();
-  return (
-    <FieldGroup>
-      {HELPLINES.map(({ region, name, detail, phoneNumber }) => (
-        <ValueRow
-          key={region}
-          label={region}
-          value={name}
-          detail={detail}
-          trailing={<Icon icon={Phone} size={18} />}
-          onPress={() =>
-            Linking.openURL(`tel:${phoneNumber}`).catch(() =>
-              showToast(`${detail} from any phone.`),
-            )
-          }
-        />
-      ))}
-    </FieldGroup>
-  );
-}
 
 export function BlockedView({ song }: { song: SongSummary }) {
   const isOffline = useIsOffline();

@@ -58,11 +58,15 @@ function requestPermissionOnce(): AppThunk<Promise<void>> {
 }
 
 function announceResult(
-  song: SongSummary,
+  songId: string,
   isInForeground: boolean,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { haptics, notifier }) => {
-    if (isInForeground && isGeneratingScreenOpen(song.id)) {
+    const song = selectSong(getState(), songId);
+    if (!song) {
+      return;
+    }
+    if (isInForeground && isGeneratingScreenOpen(songId)) {
       haptics.playFeedback(song.status === 'ready' ? 'success' : 'impact');
       return;
     }
@@ -78,18 +82,23 @@ function announceResult(
   };
 }
 
-/** Tells the user the result of each song that was submitted since the app started. */
-export function registerNotificationListeners(
-  startListening: AppStartListening,
-): void {
-  const pendingSongIds = new Set<string>();
-  let isInForeground = true;
+interface NotificationState {
+  /** Unfinished songs that were submitted since the app started. */
+  pendingSongIds: Set<string>;
+  isInForeground: boolean;
+}
 
+function registerSubmissionListener(
+  startListening: AppStartListening,
+  { pendingSongIds }: NotificationState,
+): void {
+  const { createSong, retrySong } = songsApi.endpoints;
+  const isAcceptedSubmission = isAnyOf(
+    createSong.matchFulfilled,
+    retrySong.matchFulfilled,
+  );
   startListening({
-    matcher: isAnyOf(
-      songsApi.endpoints.createSong.matchFulfilled,
-      songsApi.endpoints.retrySong.matchFulfilled,
-    ),
+    matcher: isAcceptedSubmission,
     async effect(
       { payload: song },
       { dispatch, getState, extra: { notifier } },
@@ -107,16 +116,21 @@ export function registerNotificationListeners(
       }
     },
   });
+}
 
-  // The reminder is for a job that outlasts the app's background time.
+/** The reminder is for a job that outlasts the app's background time. */
+function registerReminderListener(
+  startListening: AppStartListening,
+  state: NotificationState,
+): void {
   startListening({
     matcher: isAnyOf(enterForeground, enterBackground),
     async effect(action, { getState, extra: { notifier } }) {
-      isInForeground = enterForeground.match(action);
-      if (isInForeground) {
+      state.isInForeground = enterForeground.match(action);
+      if (state.isInForeground) {
         await notifier.cancelScheduledNotifications();
       } else if (selectAreNotificationsEnabled(getState())) {
-        const reminders = [...pendingSongIds].map(buildReminder);
+        const reminders = [...state.pendingSongIds].map(buildReminder);
         await Promise.all(
           reminders.map(reminder =>
             notifier.scheduleNotification(reminder, REMINDER_DELAY_MS),
@@ -125,30 +139,49 @@ export function registerNotificationListeners(
       }
     },
   });
+}
 
+function registerResultListener(
+  startListening: AppStartListening,
+  state: NotificationState,
+): void {
+  const { pendingSongIds } = state;
   startListening({
-    predicate: (_action, state, previousState) =>
+    predicate: (_action, currentState, previousState) =>
       pendingSongIds.size > 0 &&
-      selectSongs(state) !== selectSongs(previousState),
+      selectSongs(currentState) !== selectSongs(previousState),
     async effect(
       _action,
       { dispatch, getOriginalState, getState, extra: { notifier } },
     ) {
       const previousState = getOriginalState();
-      for (const songId of pendingSongIds) {
+      const endedSongIds = [...pendingSongIds].filter(songId => {
         const song = selectSong(getState(), songId);
-        const hasEnded = song
-          ? !isUnfinished(song)
-          : selectSong(previousState, songId) !== undefined;
-        if (hasEnded) {
-          pendingSongIds.delete(songId);
-          await notifier.cancelScheduledNotifications([songId]);
-          await (song && dispatch(announceResult(song, isInForeground)));
-        }
+        const wasInLibrary = selectSong(previousState, songId) !== undefined;
+        return song ? !isUnfinished(song) : wasInLibrary;
+      });
+      if (endedSongIds.length === 0) {
+        return;
       }
+      endedSongIds.forEach(songId => pendingSongIds.delete(songId));
+      await notifier.cancelScheduledNotifications(endedSongIds);
+      await Promise.all(
+        endedSongIds.map(songId =>
+          dispatch(announceResult(songId, state.isInForeground)),
+        ),
+      );
       if (pendingSongIds.size === 0) {
         await notifier.stopBackgroundTask();
       }
     },
   });
+}
+
+export function registerNotificationListeners(
+  startListening: AppStartListening,
+): void {
+  const state = { pendingSongIds: new Set<string>(), isInForeground: true };
+  registerSubmissionListener(startListening, state);
+  registerReminderListener(startListening, state);
+  registerResultListener(startListening, state);
 }
