@@ -30,10 +30,14 @@ export function getLyricLine(page: Page, lineIndex: number) {
   return page.getByTestId(`lyric-line-${lineIndex}`);
 }
 
-export async function expectLineHighlighted(page: Page, lineIndex: number) {
-  await expect(
-    getLyricLine(page, lineIndex).getByTestId('word-highlight').first(),
-  ).toHaveCSS('opacity', '1');
+/** Resolves with the audio position in the first frame that shows the line's highlight. */
+export async function waitForHighlight(page: Page, lineIndex: number) {
+  const position = await page.waitForFunction(selector => {
+    const highlight = document.querySelector<HTMLElement>(selector);
+    const audio = document.querySelector('audio');
+    return highlight?.style.opacity === '1' && audio!.currentTime * 1000;
+  }, `[data-testid="lyric-line-${lineIndex}"] [data-testid="word-highlight"]`);
+  return position.jsonValue();
 }
 
 /** `fraction` is from 0 to 1. */

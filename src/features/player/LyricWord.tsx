@@ -15,6 +15,8 @@ export const WORD_PADDING = Math.round(
   4 * Math.min(PixelRatio.getFontScale(), 2),
 );
 const MAX_SWEEP_DURATION_MS = 220;
+/** One frame: the time that a computed style takes to reach the display. */
+const DISPLAY_LATENCY_MS = 16;
 
 interface WordHighlightProps {
   /** Drawn again in black on the accent. Omit it to keep the word hidden. */
@@ -35,7 +37,8 @@ export function WordHighlight({
 }: WordHighlightProps) {
   const sweepMs = Math.max(1, Math.min(durationMs, MAX_SWEEP_DURATION_MS));
   const remainingPercent = useDerivedValue(() => {
-    const progress = (positionMs.get() - startMs) / sweepMs;
+    const progress =
+      (positionMs.get() + DISPLAY_LATENCY_MS - startMs) / sweepMs;
     return 100 * Easing.quad(1 - Math.min(Math.max(progress, 0), 1));
   });
   // Opposite translations move the clipping edge and leave the text in position.

@@ -2,6 +2,7 @@ import { getErrorCode, getErrorMessage } from '../../api/errors';
 import { songsApi } from '../../api/songsApi';
 import { showToast } from '../../store/toastSlice';
 import type { AppThunk, RootState } from '../../store/types';
+import { selectIsDownloaded } from '../downloads/downloadsSlice';
 import { getClockPosition } from './playbackClock';
 import {
   selectClock,
@@ -120,9 +121,17 @@ export function loadTrack(): AppThunk<Promise<void>> {
       return;
     }
     try {
+      const songLoad = dispatch(loadSong(track, loadId));
+      if (
+        track.kind !== 'share' &&
+        selectIsDownloaded(getState(), track.songId)
+      ) {
+        // Damaged lyrics remove the whole download, including its audio.
+        await songLoad;
+      }
       const [source] = await Promise.all([
         dispatch(resolveSource(track, mix)),
-        dispatch(loadSong(track, loadId)),
+        songLoad,
       ]);
       if (isLatestLoad(getState(), loadId)) {
         await dispatch(openSource(source, loadId));
