@@ -21,6 +21,9 @@ class StemKind(StrEnum):
         return f"{self.value}.flac"
 
 
+BACKING_STEMS = (StemKind.MUSIC, StemKind.DRUMS, StemKind.BASS)
+
+
 @dataclass(frozen=True)
 class TimedWord:
     text: str

@@ -4,13 +4,12 @@ import numpy as np
 import soxr
 from msgspec import Struct
 
-from earmark.engine.dsp.filters import Equalizer, add_convolution, design_filter
-from earmark.engine.dsp.signals import Audio, Curve, convert_power_to_db
+from earmark.engine.dsp.filters import Equalizer, add_convolution, design_difference_filter
+from earmark.engine.dsp.signals import Audio, Curve, convert_power_to_db, split_chunks
 from earmark.engine.output import SAMPLE_RATE_HZ
 
 BLOCK_SIZE = 64
 BLOCK_RATE_HZ = SAMPLE_RATE_HZ / BLOCK_SIZE
-CHUNK_SIZE = 1024 * BLOCK_SIZE  # Bounds temporary arrays, whatever the song's length.
 ACTIVE_RANGE_DB = 30  # Blocks further than this below the loudest one count as silence.
 TRUE_PEAK_OVERSAMPLING = 4
 LIMITER_ATTACK_DB_PER_SECOND = 700
@@ -55,11 +54,11 @@ def apply_gains(audio: Audio, gains: Curve) -> None:
     """Multiply `audio` in place by per-block `gains`, interpolated between blocks."""
     ramp = np.arange(BLOCK_SIZE, dtype=np.float32) / BLOCK_SIZE
     slopes = np.diff(gains, append=gains[-1:])
-    for start_index in range(0, audio.shape[1], CHUNK_SIZE):
-        chunk = audio[:, start_index : start_index + CHUNK_SIZE]
-        blocks = slice(start_index // BLOCK_SIZE, (start_index + CHUNK_SIZE) // BLOCK_SIZE)
+    for chunk in split_chunks(audio.shape[1]):
+        samples = audio[:, chunk]
+        blocks = _get_chunk_blocks(chunk)
         sample_gains = gains[blocks, np.newaxis] + slopes[blocks, np.newaxis] * ramp
-        chunk *= sample_gains.ravel()[: chunk.shape[1]]
+        samples *= sample_gains.ravel()[: samples.shape[1]]
 
 
 def apply_gains_db(audio: Audio, gains_db: Curve) -> None:
@@ -77,21 +76,20 @@ def apply_compressor(audio: Audio, compressor: Compressor) -> None:
 
 def apply_dynamic_equalizer(audio: Audio, equalizer: Equalizer, amounts: Curve) -> None:
     """Blend `audio` in place from flat, where a block's amount is 0, to `equalizer` at 1."""
-    difference_filter = design_filter(equalizer).copy()
-    difference_filter[0, 0] -= 1
+    difference_filter = design_difference_filter(equalizer)
     # In reverse order, each chunk is read before the previous chunk's filter tail reaches it.
-    for start_index in reversed(range(0, audio.shape[1], CHUNK_SIZE)):
-        chunk = audio[:, start_index : start_index + CHUNK_SIZE].copy()
-        first_block = start_index // BLOCK_SIZE
-        apply_gains(chunk, amounts[first_block : first_block + CHUNK_SIZE // BLOCK_SIZE + 1])
-        add_convolution(audio[:, start_index:], chunk, difference_filter)
+    for chunk in reversed(split_chunks(audio.shape[1])):
+        samples = audio[:, chunk].copy()
+        apply_gains(samples, amounts[_get_chunk_blocks(chunk)])
+        add_convolution(audio[:, chunk.start :], samples, difference_filter)
 
 
 def measure_true_peaks_db(audio: Audio) -> Curve:
     """Return the inter-sample peak of each block."""
     peaks = create_block_curve(audio.shape[1])
-    for channel in audio:
-        np.maximum(peaks, _measure_channel_peaks(channel), out=peaks)
+    for chunk in split_chunks(audio.shape[1]):
+        channel_peaks = [_measure_chunk_peaks(channel, chunk) for channel in audio]
+        peaks[_get_chunk_blocks(chunk)] = np.max(channel_peaks, axis=0)
     return convert_power_to_db(peaks * peaks)
 
 
@@ -104,18 +102,18 @@ def compute_limiter_reduction_db(peaks_db: Curve, ceiling_db: float) -> Curve:
     return _limit_decay_rate(released_db[::-1], LIMITER_ATTACK_DB_PER_SECOND)[::-1]
 
 
-def _measure_channel_peaks(channel: Curve) -> Curve:
-    peaks = []
-    step = BLOCK_SIZE * TRUE_PEAK_OVERSAMPLING
-    for start_index in range(0, len(channel), CHUNK_SIZE):
-        # One block of context on each side keeps the resampler's edge ringing out of the result.
-        first_index = max(start_index - BLOCK_SIZE, 0)
-        chunk = channel[first_index : start_index + CHUNK_SIZE + BLOCK_SIZE]
-        magnitudes = np.abs(soxr.resample(chunk, 1, TRUE_PEAK_OVERSAMPLING, "LQ"))
-        chunk_peaks = np.maximum.reduceat(magnitudes, np.arange(0, len(magnitudes), step))
-        context_count = (start_index - first_index) // BLOCK_SIZE
-        peaks.append(chunk_peaks[context_count : context_count + CHUNK_SIZE // BLOCK_SIZE])
-    return np.concatenate(peaks, dtype=np.float32)
+def _get_chunk_blocks(chunk: slice) -> slice:
+    return slice(chunk.start // BLOCK_SIZE, chunk.stop // BLOCK_SIZE)
+
+
+def _measure_chunk_peaks(channel: Curve, chunk: slice) -> Curve:
+    # One block of context on each side keeps the resampler's edge ringing out of the result.
+    context_size = min(chunk.start, BLOCK_SIZE)
+    samples = channel[chunk.start - context_size : chunk.stop + BLOCK_SIZE]
+    magnitudes = np.abs(soxr.resample(samples, 1, TRUE_PEAK_OVERSAMPLING, "LQ"))
+    end_index = context_size + len(channel[chunk])
+    block_indexes = np.arange(context_size, end_index, BLOCK_SIZE) * TRUE_PEAK_OVERSAMPLING
+    return np.maximum.reduceat(magnitudes[: end_index * TRUE_PEAK_OVERSAMPLING], block_indexes)
 
 
 def _limit_decay_rate(curve_db: Curve, db_per_second: float) -> Curve:

@@ -4,15 +4,20 @@ scipy.signal is not used because importing it takes longer than all the filterin
 """
 
 from functools import lru_cache
+from typing import Final
 
 import numpy as np
 from msgspec import Struct
+from numpy.typing import NDArray
 
 from earmark.engine.dsp.signals import Audio, Curve, add_clip, create_silence
 from earmark.engine.output import SAMPLE_RATE_HZ
 
 FILTER_TAP_COUNT = 2048
 DESIGN_FFT_SIZE = 16_384
+MIN_FFT_SIZE = 16_384
+BLOCKS_PER_BATCH = 4  # NumPy computes four transforms at once with SIMD.
+FFT_NORM: Final = "ortho"  # With the default norm, NumPy transforms float32 input in float64.
 MIN_RESPONSE_DB = -80  # The cepstrum of a deeper stopband aliases.
 
 
@@ -63,19 +68,41 @@ def design_filter(equalizer: Equalizer) -> Audio:
 
 
 def add_convolution(destination: Audio, source: Audio, impulse_response: Audio) -> None:
-    """Add `source` convolved with `impulse_response` to `destination`, skipping silent blocks."""
+    """Add `source` convolved with `impulse_response` to `destination`, skipping silence.
+
+    `destination` may be `source`: batches run backwards, so each is read before a tail reaches it.
+    """
     tap_count = impulse_response.shape[1]
-    fft_size = max(DESIGN_FFT_SIZE, 1 << (2 * tap_count).bit_length())
+    fft_size = max(MIN_FFT_SIZE, 1 << (2 * tap_count).bit_length())
     block_size = fft_size - tap_count
+    batch_size = block_size * BLOCKS_PER_BATCH
     response = np.fft.rfft(impulse_response, fft_size)
-    for start_index in range(0, source.shape[1], block_size):
-        block = source[:, start_index : start_index + block_size]
-        if block.any():
-            filtered = np.fft.irfft(np.fft.rfft(block, fft_size) * response)
-            add_clip(destination, filtered.astype(np.float32, copy=False), start_index)
+    for start_index in reversed(range(0, source.shape[1], batch_size)):
+        batch = source[:, start_index : start_index + batch_size]
+        if not batch.any():
+            continue
+        spectra = np.fft.rfft(_split_blocks(batch, block_size, fft_size), norm=FFT_NORM)
+        blocks = np.fft.irfft(spectra * response, norm=FFT_NORM)
+        for block_index, block in enumerate(blocks):
+            add_clip(destination, block, start_index + block_index * block_size)
+
+
+def design_difference_filter(equalizer: Equalizer) -> Audio:
+    """Return the impulse response of what `equalizer` adds to its input."""
+    return design_filter(equalizer) - np.eye(1, FILTER_TAP_COUNT, dtype=np.float32)
 
 
 def equalize_audio(audio: Audio, equalizer: Equalizer) -> Audio:
     output = create_silence(*audio.shape)
     add_convolution(output, audio, design_filter(equalizer))
     return output
+
+
+def _split_blocks(audio: Audio, block_size: int, fft_size: int) -> NDArray[np.float32]:
+    """Return zero-padded blocks, with shape (block_count, channel_count, fft_size)."""
+    start_indexes = range(0, audio.shape[1], block_size)
+    blocks = np.zeros((len(start_indexes), len(audio), fft_size), dtype=np.float32)
+    for block, start_index in zip(blocks, start_indexes, strict=True):
+        samples = audio[:, start_index : start_index + block_size]
+        block[:, : samples.shape[1]] = samples
+    return blocks

@@ -5,7 +5,7 @@ pyloudnorm, which the tests compare this with, imports scipy.signal and filters 
 
 import numpy as np
 
-from earmark.engine.dsp.filters import Equalizer, Shelf, compute_response_db
+from earmark.engine.dsp.filters import FFT_NORM, Equalizer, Shelf, compute_response_db
 from earmark.engine.dsp.signals import Audio, Curve, convert_power_to_db
 
 FRAME_SIZE = 4096
@@ -19,7 +19,7 @@ K_WEIGHTING_DB = (
     - 0.691
 )
 # Parseval's theorem for a one-sided spectrum, with one weight per real and imaginary part.
-POWER_WEIGHTS = np.repeat(10 ** (K_WEIGHTING_DB / 10) * 2 / FRAME_SIZE**2, 2)
+POWER_WEIGHTS = np.repeat(10 ** (K_WEIGHTING_DB / 10) * 2 / FRAME_SIZE, 2)
 
 
 def measure_loudness_lufs(audio: Audio) -> float:
@@ -39,6 +39,7 @@ def _measure_frame_powers(audio: Audio) -> Curve:
         batch = audio[:, start_index : start_index + batch_size]
         batch = np.pad(batch, ((0, 0), (0, -batch.shape[1] % FRAME_SIZE)))
         frames = np.ascontiguousarray(batch).reshape(len(audio), -1, FRAME_SIZE)
-        channel_powers = np.square(np.fft.rfft(frames).view(np.float32)) @ POWER_WEIGHTS
+        spectra = np.fft.rfft(frames, norm=FFT_NORM)
+        channel_powers = np.einsum("cfb,b->cf", np.square(spectra.view(np.float32)), POWER_WEIGHTS)
         powers.append(2 * channel_powers.mean(axis=0))
     return np.concatenate(powers, dtype=np.float32)

@@ -9,6 +9,7 @@ from earmark.engine.dsp.filters import Equalizer, add_convolution, equalize_audi
 from earmark.engine.dsp.signals import (
     Audio,
     apply_fade_in,
+    convert_db_to_gain,
     count_samples,
     create_noise,
     create_time_axis,
@@ -27,9 +28,10 @@ class Reverb(Struct, frozen=True, forbid_unknown_fields=True):
     lowpass_hz: float = 8000
 
 
-def add_reverb(destination: Audio, send: Audio, reverb: Reverb) -> None:
-    """Add the stereo reverberation of mono `send`, at about the midrange level of `send`."""
-    add_convolution(destination, send, _create_room_response(reverb))
+def add_reverb(destination: Audio, send: Audio, reverb: Reverb, level_db: float = 0) -> None:
+    """Add the stereo reverberation of `send`, with `level_db` relative to its midrange level."""
+    gain = np.float32(convert_db_to_gain(level_db))
+    add_convolution(destination, send, gain * _create_room_response(reverb))
 
 
 @lru_cache(maxsize=4)

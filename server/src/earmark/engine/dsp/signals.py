@@ -1,6 +1,7 @@
 """Audio buffers and unit conversions."""
 
 import math
+from functools import lru_cache
 
 import numpy as np
 from numpy.typing import NDArray
@@ -11,6 +12,7 @@ Audio = NDArray[np.float32]  # Shape (channel_count, sample_count), with one or 
 Curve = NDArray[np.float32]  # One dimension: a waveform, an envelope or a frequency response.
 
 SILENCE_POWER = 1e-12
+CHUNK_SIZE = 65_536  # Bounds temporary arrays, whatever the song's length.
 
 
 def convert_db_to_gain(level_db: float) -> float:
@@ -27,6 +29,10 @@ def convert_pitch_to_hz(pitch: float) -> float:
 
 def count_samples(duration_seconds: float) -> int:
     return round(duration_seconds * SAMPLE_RATE_HZ)
+
+
+def split_chunks(sample_count: int) -> list[slice]:
+    return [slice(index, index + CHUNK_SIZE) for index in range(0, sample_count, CHUNK_SIZE)]
 
 
 def create_silence(channel_count: int, sample_count: int) -> Audio:
@@ -64,7 +70,7 @@ def add_clip(destination: Audio, clip: Audio, start_index: int) -> None:
 
 def apply_fade_in(audio: Audio, duration_seconds: float) -> None:
     sample_count = min(count_samples(duration_seconds), audio.shape[1])
-    audio[:, :sample_count] *= np.linspace(0, 1, sample_count, dtype=np.float32) ** 2
+    audio[:, :sample_count] *= _create_fade_curve(sample_count)
 
 
 def apply_fade_out(audio: Audio, duration_seconds: float) -> None:
@@ -79,3 +85,8 @@ def compute_pan_gains(pan: float) -> Audio:
     """Return constant-power channel gains for `pan` from -1 (left) to 1; unity at the centre."""
     angle = (pan + 1) * math.pi / 4
     return np.array([[math.cos(angle)], [math.sin(angle)]], dtype=np.float32) * np.float32(2**0.5)
+
+
+@lru_cache(maxsize=64)
+def _create_fade_curve(sample_count: int) -> Curve:
+    return np.square(np.linspace(0, 1, sample_count, dtype=np.float32))

@@ -1,6 +1,5 @@
-"""Reads and writes the stems and the MP3, a chunk at a time."""
+"""Reads and writes the stems and the MP3."""
 
-from collections.abc import Iterator
 from pathlib import Path
 
 import lameenc
@@ -8,31 +7,41 @@ import numpy as np
 import soundfile
 from numpy.typing import NDArray
 
-from earmark.engine.dsp.dynamics import CHUNK_SIZE
-from earmark.engine.dsp.signals import Audio, add_clip
+from earmark.engine.dsp.signals import Audio, split_chunks
 from earmark.engine.output import SAMPLE_RATE_HZ
 
+Pcm = NDArray[np.int16]  # Shape (sample_count, 2).
+
 PCM_FULL_SCALE = 32_768
-MP3_BIT_RATE_KBPS = 160
+MP3_BIT_RATE_KBPS = 192
 MP3_FRAME_SIZE = 1152
-LAME_QUALITY = 5
+LAME_QUALITY = 7  # Half the time of quality 5, and 5 dB less coding noise than that at 160 kbit/s.
 LAME_DELAY_SAMPLES = 1105  # 576 in the encoder and 529 in the decoder.
-LAME_INPUT_GAIN = 0.95  # LAME attenuates its input by this factor at MP3_BIT_RATE_KBPS.
+LAME_INPUT_GAIN = 0.97  # LAME attenuates its input by this factor at MP3_BIT_RATE_KBPS.
 
 
-def write_stem(audio: Audio, path: Path) -> None:
-    with soundfile.SoundFile(path, "w", SAMPLE_RATE_HZ, 2, "PCM_16") as stem_file:
-        for frames in _convert_to_pcm(audio, gain=1):
-            stem_file.write(frames)
+def convert_to_pcm(audio: Audio) -> Pcm:
+    frames = np.empty(audio.shape[::-1], dtype=np.int16)
+    for channel, pcm_channel in zip(audio, frames.T, strict=True):
+        for chunk in split_chunks(len(channel)):
+            samples = np.rint(channel[chunk] * PCM_FULL_SCALE)
+            pcm_channel[chunk] = samples.clip(-PCM_FULL_SCALE, PCM_FULL_SCALE - 1)
+    return frames
 
 
-def count_stem_samples(path: Path) -> int:
-    return int(soundfile.info(path).frames)
+def add_pcm(destination: Audio, frames: Pcm) -> None:
+    for channel, pcm_channel in zip(destination, frames.T, strict=True):
+        for chunk in split_chunks(len(channel)):
+            channel[chunk] += pcm_channel[chunk] * np.float32(1 / PCM_FULL_SCALE)
 
 
-def add_stem(destination: Audio, path: Path) -> None:
-    for chunk_index, frames in enumerate(soundfile.blocks(path, CHUNK_SIZE, dtype="float32")):
-        add_clip(destination, frames.T, chunk_index * CHUNK_SIZE)
+def write_stem(frames: Pcm, path: Path) -> None:
+    soundfile.write(path, frames, SAMPLE_RATE_HZ, "PCM_16")
+
+
+def read_stem(path: Path) -> Pcm:
+    frames: Pcm = soundfile.read(path, dtype="int16")[0]
+    return frames
 
 
 def compute_mp3_duration_ms(sample_count: int) -> int:
@@ -55,14 +64,7 @@ def write_mp3(audio: Audio, path: Path) -> None:
     input_sample_count = (audio.shape[1] // MP3_FRAME_SIZE - 1) * MP3_FRAME_SIZE
     aligned_audio = audio[:, LAME_DELAY_SAMPLES : LAME_DELAY_SAMPLES + input_sample_count]
     with path.open("wb") as mp3_file:
-        for frames in _convert_to_pcm(aligned_audio, gain=1 / LAME_INPUT_GAIN):
+        for chunk in split_chunks(input_sample_count):
+            frames = convert_to_pcm(aligned_audio[:, chunk] / np.float32(LAME_INPUT_GAIN))
             mp3_file.write(encoder.encode(frames.tobytes()))
         mp3_file.write(encoder.flush())
-
-
-def _convert_to_pcm(audio: Audio, gain: float) -> Iterator[NDArray[np.int16]]:
-    """Yield interleaved frames."""
-    for start_index in range(0, audio.shape[1], CHUNK_SIZE):
-        chunk = np.rint(audio[:, start_index : start_index + CHUNK_SIZE] * (gain * PCM_FULL_SCALE))
-        channels = chunk.clip(-PCM_FULL_SCALE, PCM_FULL_SCALE - 1).astype(np.int16)
-        yield np.stack(tuple(channels), axis=1)

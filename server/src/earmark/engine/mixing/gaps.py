@@ -6,10 +6,10 @@ from pathlib import Path
 
 from earmark.engine.dsp.dynamics import apply_gains
 from earmark.engine.dsp.signals import Audio, create_silence
-from earmark.engine.mixing.audio_files import add_stem, count_stem_samples, write_mp3
+from earmark.engine.mixing.audio_files import add_pcm, read_stem
 from earmark.engine.mixing.levels import build_span_curve
-from earmark.engine.mixing.mastering import master_mix
-from earmark.engine.output import StemKind, TimedWord
+from earmark.engine.mixing.mastering import write_master
+from earmark.engine.output import BACKING_STEMS, StemKind, TimedWord
 
 FADE_SECONDS = 0.016
 
@@ -29,15 +29,12 @@ def write_gap_mix(
     stem_directory: Path, gaps_ms: Sequence[tuple[int, int]], output_path: Path
 ) -> None:
     """Write the mix as an MP3 with the whole vocal stem silent within each of `gaps_ms`."""
-    vocals_path = stem_directory / StemKind.VOCALS.file_name
-    mix = create_silence(2, count_stem_samples(vocals_path))
-    add_stem(mix, vocals_path)
+    vocals = read_stem(stem_directory / StemKind.VOCALS.file_name)
+    mix = create_silence(2, len(vocals))
+    add_pcm(mix, vocals)
     mute_gaps(mix, gaps_ms)
-    for stem in StemKind:
-        if stem is not StemKind.VOCALS:
-            add_stem(mix, stem_directory / stem.file_name)
-    master_mix(mix)
-    write_mp3(mix, output_path)
+    backing_stems = (read_stem(stem_directory / stem.file_name) for stem in BACKING_STEMS)
+    write_master(mix, backing_stems, output_path)
 
 
 def mute_gaps(vocals: Audio, gaps_ms: Sequence[tuple[int, int]]) -> None:

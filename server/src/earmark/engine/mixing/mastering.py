@@ -1,5 +1,8 @@
 """Brings the sum of the stems to streaming loudness."""
 
+from collections.abc import Iterable
+from pathlib import Path
+
 from earmark.engine.dsp.dynamics import (
     apply_gains_db,
     compute_limiter_reduction_db,
@@ -7,9 +10,19 @@ from earmark.engine.dsp.dynamics import (
 )
 from earmark.engine.dsp.loudness import measure_loudness_lufs
 from earmark.engine.dsp.signals import Audio
+from earmark.engine.mixing.audio_files import Pcm, add_pcm, write_mp3
 
 TARGET_LUFS = -14.0
 CEILING_DBTP = -1.9  # MP3 encoding raises peaks, which must stay below -1 dBTP when decoded.
+
+
+def write_master(vocal_stem: Audio, backing_stems: Iterable[Pcm], path: Path) -> None:
+    """Sum the stems, overwriting `vocal_stem`, and write the mastered MP3."""
+    mix = vocal_stem
+    for frames in backing_stems:
+        add_pcm(mix, frames)
+    master_mix(mix)
+    write_mp3(mix, path)
 
 
 def master_mix(mix: Audio) -> None:

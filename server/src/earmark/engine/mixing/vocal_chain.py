@@ -20,6 +20,7 @@ from earmark.engine.dsp.filters import (
     Equalizer,
     Shelf,
     add_convolution,
+    design_difference_filter,
     design_filter,
     equalize_audio,
 )
@@ -54,8 +55,10 @@ MIN_ECHO_INTERVAL_RATIO = 0.8  # Share of a word that has passed when its echo s
 
 
 def mix_vocal_stem(vocals: RenderedVocals, score: Score) -> Audio:
+    """Return the stem, which overwrites `vocals.backing` to save a song-length buffer."""
     effects = load_style(score.genre).vocal_effects
-    stem = equalize_audio(vocals.backing, BACKING_EQUALIZER)
+    stem = vocals.backing
+    add_convolution(stem, stem, design_difference_filter(BACKING_EQUALIZER))
     add_convolution(stem, vocals.lead[np.newaxis], design_filter(LEAD_EQUALIZER))
     apply_compressor(stem, COMPRESSOR)
     _level_sections(stem, vocals.lines)
@@ -63,9 +66,7 @@ def mix_vocal_stem(vocals: RenderedVocals, score: Score) -> Audio:
     rest_end_indexes = [*(_get_index(line.start_ms) for line in vocals.lines[1:]), stem.shape[1]]
     for line, rest_end_index in zip(vocals.lines, rest_end_indexes, strict=True):
         _add_echoes(stem[:, :rest_end_index], line.words[-1], echo_delay, effects.echo_db)
-    reverb_send = mix_to_mono(stem)
-    reverb_send *= convert_db_to_gain(effects.reverb_db)
-    add_reverb(stem, reverb_send, effects.reverb)
+    add_reverb(stem, stem, effects.reverb, effects.reverb_db)
     return stem
 
 
