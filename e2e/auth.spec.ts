@@ -11,7 +11,7 @@ import { getSignInCode } from './support/devApi';
 import { getButton } from './support/locators';
 import { getField, openNewSong } from './support/newSong';
 
-const REFUSAL = 'Sorry, you can’t use Earmark yet.';
+const REFUSAL = 'You can’t use Earmark yet.';
 
 test(
   'refuses a 12-year-old with no way to sign in',

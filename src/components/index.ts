@@ -6,6 +6,7 @@ export { BottomSheet, useCloseSheet } from './BottomSheet';
 export { Button } from './Button';
 export { Chip, ChipGroup } from './Chip';
 export { ConfirmDialog } from './ConfirmDialog';
+export { Dialog } from './Dialog';
 export { Divider } from './Divider';
 export { EmptyState } from './EmptyState';
 export { FieldMessage } from './FieldMessage';

@@ -3,7 +3,7 @@ import { CommonActions, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import {
   act,
-  cleanup,
+  cleanupAsync,
   fireEvent,
   render,
   screen,
@@ -67,7 +67,7 @@ async function renderWithProviders(
   environment: TestEnvironment,
 ) {
   // A second render in one test is a restart, so the first must be unmounted.
-  cleanup();
+  await cleanupAsync();
   const store = createAppStore(environment.services);
   render(
     <AppProviders services={environment.services} store={store}>

@@ -34,6 +34,7 @@ jest.mock('@shopify/react-native-skia', () => ({
 }));
 
 jest.mock('../components/artwork/raster', () => ({
+  __esModule: true,
   renderArtworkPng: () => 'cG5n',
   getArtworkUri: () => 'data:image/png;base64,cG5n',
 }));

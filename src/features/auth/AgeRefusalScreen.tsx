@@ -5,7 +5,7 @@ export function AgeRefusalScreen() {
     <Screen>
       <ScrollContent>
         <EmptyState
-          message="Sorry, you can’t use Earmark yet."
+          message="You can’t use Earmark yet."
           detail="Come back when you’re a bit older. Good luck with your revision."
         />
       </ScrollContent>

@@ -24,18 +24,20 @@ import { recordAgeRefusal } from './ageGateSlice';
 
 const BIRTHDAY_QUESTION = 'Have you had your birthday this year?';
 
-function Introduction() {
+function Introduction({ isFormExpanded }: { isFormExpanded: boolean }) {
   const { isShort } = useSizeClass();
   const hasPendingShare = useAppSelector(
     state => state.links.shareToken !== null,
   );
   return (
     <View style={styles.introduction}>
-      <LiveArtwork
-        {...BRAND_FIGURE}
-        size={isShort ? 148 : 226}
-        accent={DEFAULT_ACCENT}
-      />
+      {!(isShort && isFormExpanded) && (
+        <LiveArtwork
+          {...BRAND_FIGURE}
+          size={isShort ? 148 : 226}
+          accent={DEFAULT_ACCENT}
+        />
+      )}
       <Text
         role="heading"
         variant="display"
@@ -94,6 +96,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const birthYear = parseBirthYear(yearText, currentYear);
   const needsBirthday =
     birthYear !== null && isAgeAmbiguous(birthYear, currentYear);
+  // Asked only after Continue, so that typing does not reveal the cut-off.
+  const isBirthdayAsked = needsBirthday && hasSubmitted;
   const isAnswerMissing = needsBirthday && hasHadBirthday === undefined;
 
   function changeYear(text: string) {
@@ -130,7 +134,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         onLayout={scrollToForm}
         onContentSizeChange={scrollToForm}
       >
-        <Introduction />
+        <Introduction isFormExpanded={isBirthdayAsked} />
         <TextField
           label="Born in"
           variant="title"
@@ -147,8 +151,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           inputMode="numeric"
           autoComplete="off"
         />
-        {/* Shown only after Continue, so that typing does not reveal the cut-off. */}
-        {hasSubmitted && needsBirthday && (
+        {isBirthdayAsked && (
           <BirthdayQuestion
             answer={hasHadBirthday}
             onAnswer={setHasHadBirthday}

@@ -47,7 +47,7 @@ export function SongForm({
   const characterCount = countCharacters(notes);
   const isLengthValid = getNotesLengthError(characterCount, limits) === null;
   const { preview, notesError } = useNotesPreview(
-    { notes, genre, lengthOption },
+    { title, notes, genre, lengthOption },
     isLengthValid && !isOffline,
   );
 

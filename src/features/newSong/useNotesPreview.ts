@@ -21,19 +21,19 @@ export function useNotesPreview(
   request: NotesPreviewRequest,
   isEnabled: boolean,
 ): NotesPreviewResult {
-  const { notes, genre, lengthOption } = request;
+  const { title, notes, genre, lengthOption } = request;
   const [previewNotes, { data, error, originalArgs }] =
     usePreviewNotesMutation();
   useEffect(() => {
     if (isEnabled) {
-      const notesPreviewRequest = { notes, genre, lengthOption };
+      const notesPreviewRequest = { title, notes, genre, lengthOption };
       const timer = setTimeout(
         () => previewNotes({ notesPreviewRequest }),
         PREVIEW_DELAY_MS,
       );
       return () => clearTimeout(timer);
     }
-  }, [genre, isEnabled, lengthOption, notes, previewNotes]);
+  }, [genre, isEnabled, lengthOption, notes, previewNotes, title]);
 
   const isCurrent = shallowEqual(originalArgs?.notesPreviewRequest, request);
   const isNotesError = getErrorCode(error).startsWith('notes_');

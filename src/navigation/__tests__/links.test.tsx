@@ -51,10 +51,12 @@ it('opens a shared song on top of Home from a cold start', async () => {
 });
 
 it('opens a link that arrives while the app is running', async () => {
+  const addEventListener = jest.mocked(Linking.addEventListener).mockClear();
   await renderApp();
-  const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;
 
-  handleUrl({ url: 'https://songs.example.com/s/aB3_x-9' });
+  addEventListener.mock.calls.forEach(([, handleUrl]) =>
+    handleUrl({ url: 'https://songs.example.com/s/aB3_x-9' }),
+  );
   await settleApp();
 
   expect(getCurrentRoute()).toEqual(SHARED_SONG_ROUTE);

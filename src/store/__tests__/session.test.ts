@@ -17,6 +17,8 @@ import { completeSignIn, signOut } from '../sessionThunks';
 const HOUR_MS = 3_600_000;
 const PERSONAL_DATA_PATTERN = /Osmosis|Cell structure|student@example\.com/;
 
+afterEach(() => jest.useRealTimers());
+
 async function startWithPersonalData() {
   const app = await startStore(createTestEnvironment({ songs: [buildSong()] }));
   app.store.dispatch(editDraft({ notes: 'Osmosis' }));
