@@ -1,13 +1,10 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { API_URL } from '../dev/addresses';
 import { signIn } from './support/account';
+import { getVisibleText } from './support/locators';
 import { openPlans, setStoreBehavior } from './support/store';
 
 const NOTES = 'The nucleus controls the cell. Ribosomes make protein.';
-
-function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text).filter({ visible: true });
-}
 
 test.beforeEach(({ page }) => signIn(page));
 

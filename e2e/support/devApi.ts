@@ -38,6 +38,7 @@ export async function seedSong(
     subject?: string;
     genre?: string;
     status?: string;
+    blockReason?: string;
   } = {},
 ): Promise<string> {
   const response = await callDevRoute('songs', { email, ...song });
@@ -46,4 +47,8 @@ export async function seedSong(
 
 export async function hideSong(songId: string) {
   await callDevRoute(`songs/${songId}/hide`, {});
+}
+
+export async function purgeNotes(songId: string) {
+  await callDevRoute(`songs/${songId}/purge-notes`, {});
 }

@@ -4,7 +4,7 @@ import type { Catalog, Tier, TierLimits } from '../../api/generated';
 import { Highlight, Text } from '../../components';
 import { TIER_LABELS } from '../../formatting/labels';
 import { formatDuration, formatNumber } from '../../formatting/text';
-import { createThemedStyles, SPACING } from '../../theme';
+import { createThemedStyles, SPACING, useSizeClass } from '../../theme';
 
 interface Feature {
   name: string;
@@ -83,8 +83,9 @@ interface TierTableProps {
 
 export function TierTable({ catalog, highlightedTier }: TierTableProps) {
   const styles = useStyles();
+  const { isNarrow } = useSizeClass();
   return (
-    <View>
+    <View style={styles.table}>
       <View style={styles.row}>
         <View style={styles.nameCell} />
         {catalog.tiers.map(({ tier }) => {
@@ -92,7 +93,7 @@ export function TierTable({ catalog, highlightedTier }: TierTableProps) {
           return (
             <View key={tier} style={styles[tier]}>
               <Label
-                variant="heading"
+                variant={isNarrow ? 'body' : 'heading'}
                 align="center"
                 maxFontSizeMultiplier={MAX_FONT_SCALE}
               >
@@ -110,6 +111,7 @@ export function TierTable({ catalog, highlightedTier }: TierTableProps) {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  table: { paddingVertical: SPACING.sm },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
