@@ -1,27 +1,28 @@
-import type { FileSaver, RemoteFile } from '../src/services/fileSaver/types';
+import type {
+  FileSaver,
+  LocalFile,
+  SaveOutcome,
+} from '../src/services/fileSaver/types';
 
-export interface FakeFileSaver extends FileSaver {
-  readonly savedFiles: RemoteFile[];
+export class FakeFileSaver implements FileSaver {
+  readonly savedFiles: LocalFile[] = [];
+  canSaveMultipleFiles = true;
+  outcome: SaveOutcome | 'failed' = 'saved';
+
+  async saveFiles(files: LocalFile[]) {
+    if (files.length > 1 && !this.canSaveMultipleFiles) {
+      throw new Error(`files must have length 1, got ${files.length}`);
+    }
+    if (this.outcome === 'failed') {
+      throw new Error('Simulated write failure');
+    }
+    if (this.outcome === 'saved') {
+      this.savedFiles.push(...files);
+    }
+    return this.outcome;
+  }
 }
 
-export function createFakeFileSaver({
-  canSaveMultipleFiles = true,
-} = {}): FakeFileSaver {
-  const savedFiles: RemoteFile[] = [];
-  return {
-    savedFiles,
-    canSaveMultipleFiles,
-    async saveFiles(files, { signal, onProgress }) {
-      let receivedBytes = 0;
-      for (const file of files) {
-        receivedBytes += file.sizeBytes;
-        onProgress(receivedBytes);
-        if (signal.aborted) {
-          return 'cancelled';
-        }
-      }
-      savedFiles.push(...(canSaveMultipleFiles ? files : files.slice(0, 1)));
-      return 'saved';
-    },
-  };
+export function createFakeFileSaver(): FakeFileSaver {
+  return new FakeFileSaver();
 }

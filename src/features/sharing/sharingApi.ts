@@ -1,7 +1,13 @@
 import { ALL_SONGS, songsApi, storeSong } from '../../api/songsApi';
 import type { AppThunk } from '../../store/types';
 
-const { endpoints, util } = songsApi;
+const sharingApi = songsApi.enhanceEndpoints({
+  // A link may be revoked between two visits.
+  endpoints: { getSharedSong: { keepUnusedDataFor: 0 } },
+});
+const { endpoints, util } = sharingApi;
+
+export const { useGetSharedSongQuery } = sharingApi;
 
 function setIsShared(songId: string, isShared: boolean) {
   return util.updateQueryData('listSongs', ALL_SONGS, songs => {

@@ -1,21 +1,17 @@
-export interface RemoteFile {
-  url: string;
+export interface LocalFile {
+  /** Without percent-encoding, as `FileStore.getFileUri` returns it. */
+  uri: string;
+  /** Used on Android; iOS takes the last segment of `uri`. */
   fileName: string;
-  sizeBytes: number;
-}
-
-export interface SaveOptions {
-  signal: AbortSignal;
-  /** `receivedBytes` is the total over all files. */
-  onProgress(receivedBytes: number): void;
+  mimeType: string;
 }
 
 export type SaveOutcome = 'saved' | 'cancelled';
 
-/** Downloads files and saves them through the system file picker. */
+/** Copies files to a location that the user chooses in the system file picker. */
 export interface FileSaver {
   /** False on Android, whose picker saves one file per dialog. */
   readonly canSaveMultipleFiles: boolean;
-  /** Rejects when a download or a write fails. */
-  saveFiles(files: RemoteFile[], options: SaveOptions): Promise<SaveOutcome>;
+  /** Rejects when a write fails, or when the picker cannot save all of `files`. */
+  saveFiles(files: LocalFile[]): Promise<SaveOutcome>;
 }
