@@ -24,8 +24,7 @@ def choose_harmony_pitches(
 ) -> tuple[int, ...]:
     melody = [note.pitch for note in notes]
     pitches = np.array(key.list_pitches(min(melody), max(melody) + max(COST_BY_INTERVAL_SEMITONES)))
-    note_spans = [(note.start_beat, note.start_beat + note.duration_beats) for note in notes]
-    costs = compute_dissonance_costs(note_spans, chords, pitches)
+    costs = compute_dissonance_costs(notes, chords, pitches)
     costs += [
         [COST_BY_INTERVAL_SEMITONES.get(pitch - melody_pitch, np.inf) for pitch in pitches]
         for melody_pitch in melody

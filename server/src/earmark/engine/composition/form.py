@@ -5,8 +5,9 @@ from dataclasses import replace
 
 from earmark.engine.composition.duration import INTRO_BAR_COUNT, OUTRO_BAR_COUNT
 from earmark.engine.composition.harmony import SEMITONES_PER_OCTAVE, Key
+from earmark.engine.composition.phrasing import SectionTopline
+from earmark.engine.composition.progressions import truncate_chords
 from earmark.engine.composition.score import BEATS_PER_BAR, Chord, FormPart, Note, ScoreSection
-from earmark.engine.composition.topline import SectionTopline
 
 HOOK_BAR_COUNT = 2
 MAX_INTRO_SECONDS = 8.5
@@ -43,12 +44,11 @@ def quote_hook(part: FormPart, chorus: SectionTopline, key: Key, bar_count: int)
     """Return the first `bar_count` bars of the chorus, repeated if it is shorter."""
     beat_count = bar_count * BEATS_PER_BAR
     repeat_beats = range(0, beat_count, chorus.bar_count * BEATS_PER_BAR)
-    chords = tuple(
-        Chord(start, min(chord.duration_beats, beat_count - start), chord.pitch_classes)
+    chords = [
+        replace(chord, start_beat=repeat_beat + chord.start_beat)
         for repeat_beat in repeat_beats
         for chord in chorus.chords
-        if (start := repeat_beat + chord.start_beat) < beat_count
-    )
+    ]
     # The last beat is left free for the singer's pickup.
     melody = tuple(
         replace(note, duration_beats=min(note.duration_beats, beat_count - note.start_beat))
@@ -56,7 +56,9 @@ def quote_hook(part: FormPart, chorus: SectionTopline, key: Key, bar_count: int)
         for note in phrase.notes
         if 0 <= note.start_beat < beat_count - 1
     )
-    return ScoreSection(part, 0, bar_count, key.scale, chords, melody)
+    return ScoreSection(
+        part, 0, bar_count, key.scale, tuple(truncate_chords(chords, beat_count)), melody
+    )
 
 
 def build_intro(

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
-from earmark.engine.composition.score import BEATS_PER_BAR, Chord
+from earmark.engine.composition.score import Chord
 
 SEMITONES_PER_OCTAVE = 12
 DEGREES_PER_OCTAVE = 7
@@ -46,24 +46,6 @@ class Key:
         steps = CHORD_STEPS_BY_EXTENSION[symbol.removeprefix(numeral)]
         pitch_classes = tuple(self.get_pitch_class(root_degree + step) for step in steps)
         return Chord(start_beat, duration_beats, pitch_classes)
-
-
-def loop_chords(key: Key, symbols: Sequence[str], bar_count: int) -> list[Chord]:
-    return [
-        key.build_chord(symbols[bar_index % len(symbols)], bar_index * BEATS_PER_BAR, BEATS_PER_BAR)
-        for bar_index in range(bar_count)
-    ]
-
-
-def spread_chord_pair(
-    key: Key, symbols: Sequence[str], start_beat: int, beat_count: int
-) -> list[Chord]:
-    """Fill whole bars with two chords, changing on a bar line unless there is only one bar."""
-    first_beats = beat_count // (2 * BEATS_PER_BAR) * BEATS_PER_BAR or BEATS_PER_BAR // 2
-    return [
-        key.build_chord(symbols[0], start_beat, first_beats),
-        key.build_chord(symbols[1], start_beat + first_beats, beat_count - first_beats),
-    ]
 
 
 def find_chord(chords: Sequence[Chord], beat: float) -> Chord:

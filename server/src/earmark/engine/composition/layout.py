@@ -26,7 +26,7 @@ class DeliveryTiming:
     preferred_stretch_ratio: float
     min_interval_seconds: float
     min_last_note_seconds: float
-    max_last_note_seconds: float
+    last_vowel_seconds: float
     rest_seconds: float  # Includes the first consonants of the next line.
 
     @property
@@ -35,9 +35,9 @@ class DeliveryTiming:
 
 
 DELIVERY_TIMINGS = {
-    Delivery.RAPPED: DeliveryTiming(0.92, 1.05, 0.16, 0.28, 0.4, 0.2),
-    Delivery.SUNG: DeliveryTiming(1.0, 1.3, 0.15, 0.36, 0.65, 0.22),
-    Delivery.SUSTAINED: DeliveryTiming(1.15, 1.45, 0.24, 0.65, 1.15, 0.22),
+    Delivery.RAPPED: DeliveryTiming(0.92, 1.05, 0.16, 0.28, 0.2, 0.2),
+    Delivery.SUNG: DeliveryTiming(1.0, 1.3, 0.15, 0.36, 0.33, 0.22),
+    Delivery.SUSTAINED: DeliveryTiming(1.1, 1.4, 0.23, 0.7, 0.58, 0.22),
 }
 
 

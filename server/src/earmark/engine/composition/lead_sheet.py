@@ -9,10 +9,11 @@ from earmark.engine.composition.backing_vocals import (
 )
 from earmark.engine.composition.duration import INTRO_BAR_COUNT, OUTRO_BAR_COUNT
 from earmark.engine.composition.form import build_intro, build_outro, move_notes, move_section
+from earmark.engine.composition.phrasing import SectionTopline
 from earmark.engine.composition.score import BEATS_PER_BAR, FormPart, Score, ScoreSection, VocalLine
 from earmark.engine.composition.song_plan import SongPlan, plan_song
 from earmark.engine.composition.styles import Delivery
-from earmark.engine.composition.topline import SectionTopline, ToplineWriter
+from earmark.engine.composition.topline import ToplineWriter
 from earmark.engine.lyrics.types import LineRole, Lyrics, SectionKind
 from earmark.engine.options import MAX_DURATION_SECONDS, SongOptions
 

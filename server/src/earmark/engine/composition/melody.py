@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import pairwise
 
 import numpy as np
 from numpy.typing import NDArray
@@ -15,27 +14,29 @@ from earmark.engine.composition.harmony import (
 )
 from earmark.engine.composition.melody_model import MAX_STEP, load_melody_model
 from earmark.engine.composition.rhythm import Costs, get_metric_strength
-from earmark.engine.composition.score import Chord
+from earmark.engine.composition.score import Chord, Note
 
 Pitches = NDArray[np.int64]
 
 RANGE_BELOW_CENTRE_SEMITONES = 7
 RANGE_ABOVE_CENTRE_SEMITONES = 5
-CANDIDATE_COUNT = 16
+CANDIDATE_COUNT = 10
 NOISE_SCALE = 0.55
 
 NON_CHORD_COST_BY_STRENGTH = (0.1, 0.2, 1.0, 4.0, 4.0)
 NON_CHORD_COST_PER_BEAT = 0.8
 HELD_NON_CHORD_COST = 8.0
 NON_PENTATONIC_COST = 0.6
-CONTOUR_WEIGHT = 0.13
+TARGET_WEIGHT = 0.25
 ACCENT_LIFT_SEMITONES = 0.9
-MOTIF_PITCH_COST = 2.6
-MOTIF_STEP_COST = 1.2
-WRONG_CADENCE_COST = 20.0
+MOTIF_PITCH_COST = 4.0
+MOTIF_STEP_COST = 1.8
+WRONG_CADENCE_COST = 1000.0
 EARLY_TONIC_COST = 1.5
-MODEL_WEIGHT = 0.8
-LEAP_COST_PER_STEP = 0.25
+MODEL_WEIGHT = 0.7
+THIRD_REPEAT_COST = 1.1
+LEAP_COST_PER_STEP = 0.12
+CADENCE_LEAP_COST_PER_STEP = 3.0
 UNRESOLVED_DISSONANCE_COST = 1.5
 TRITONE_COST = 6.0
 RISE_TO_WEAK_SYLLABLE_COST = 0.25
@@ -43,20 +44,15 @@ RISE_TO_WEAK_SYLLABLE_COST = 0.25
 
 @dataclass(frozen=True)
 class MelodyRequest:
-    onset_beats: tuple[float, ...]
-    end_beat: float
+    notes: Sequence[Note]  # Their pitches are ignored.
     accents: Sequence[float]
     key: Key
     chords: Sequence[Chord]
     centre_pitch: int
-    contour: Sequence[float]  # Semitones from `centre_pitch`, spread evenly over the line.
+    target_offsets: Sequence[float]  # Semitones from `centre_pitch`, one for each note.
     ends_on_tonic: bool
     motif_pitches: Sequence[int | None]  # The pitch that each note imitates, if any.
-    is_motif_transposable: bool  # Imitate the motif's steps, not its pitches.
-
-    @property
-    def note_spans(self) -> list[tuple[float, float]]:
-        return list(pairwise((*self.onset_beats, self.end_beat)))
+    is_motif_transposable: bool
 
 
 def mark_non_chord_tones(chord: Chord, pitches: Pitches) -> NDArray[np.bool_]:
@@ -65,33 +61,31 @@ def mark_non_chord_tones(chord: Chord, pitches: Pitches) -> NDArray[np.bool_]:
 
 
 def compute_dissonance_costs(
-    note_spans: Sequence[tuple[float, float]], chords: Sequence[Chord], pitches: Pitches
+    notes: Sequence[Note], chords: Sequence[Chord], pitches: Pitches
 ) -> Costs:
     """Return costs by [note, pitch], from the chords at each note's onset and midpoint."""
     rows = []
-    for start_beat, end_beat in note_spans:
-        onset_cost = NON_CHORD_COST_BY_STRENGTH[get_metric_strength(start_beat)]
-        is_held = end_beat - start_beat > 1 or end_beat == note_spans[-1][1]
+    for note in notes:
+        onset_cost = NON_CHORD_COST_BY_STRENGTH[get_metric_strength(note.start_beat)]
+        is_held = note.duration_beats > 1 or note is notes[-1]
         sustain_cost = (
-            HELD_NON_CHORD_COST if is_held else NON_CHORD_COST_PER_BEAT * (end_beat - start_beat)
+            HELD_NON_CHORD_COST if is_held else NON_CHORD_COST_PER_BEAT * note.duration_beats
         )
+        onset_chord = find_chord(chords, note.start_beat)
+        sustain_chord = find_chord(chords, note.start_beat + note.duration_beats / 2)
         rows.append(
-            onset_cost * mark_non_chord_tones(find_chord(chords, start_beat), pitches)
-            + sustain_cost
-            * mark_non_chord_tones(find_chord(chords, (start_beat + end_beat) / 2), pitches)
+            onset_cost * mark_non_chord_tones(onset_chord, pitches)
+            + sustain_cost * mark_non_chord_tones(sustain_chord, pitches)
         )
     return np.array(rows)
 
 
 def compute_note_costs(request: MelodyRequest, pitches: Pitches) -> Costs:
     """Return costs by [note, pitch]."""
-    contour_beats = np.linspace(
-        request.onset_beats[0], request.onset_beats[-1], len(request.contour)
-    )
-    targets = request.centre_pitch + np.interp(request.onset_beats, contour_beats, request.contour)
+    targets = request.centre_pitch + np.array(request.target_offsets)
     targets += ACCENT_LIFT_SEMITONES * np.array(request.accents)
-    costs: Costs = CONTOUR_WEIGHT * (pitches - targets[:, None]) ** 2
-    costs += compute_dissonance_costs(request.note_spans, request.chords, pitches)
+    costs: Costs = TARGET_WEIGHT * (pitches - targets[:, None]) ** 2
+    costs += compute_dissonance_costs(request.notes, request.chords, pitches)
     # A diatonic scale without the two notes of its tritone is pentatonic.
     tritone_classes = (pitches + TRITONE_SEMITONES) % SEMITONES_PER_OCTAVE
     costs += NON_PENTATONIC_COST * np.isin(tritone_classes, request.key.scale)
@@ -111,12 +105,13 @@ def compute_step_costs(request: MelodyRequest, pitches: Pitches) -> Costs:
     steps = indices - indices[:, None]
     semitones = pitches - pitches[:, None]
     leap_sizes = (np.abs(steps) - 1).clip(min=0)
-    costs = np.zeros((len(request.onset_beats) - 1, *steps.shape))
+    costs = np.zeros((len(request.notes) - 1, *steps.shape))
     costs += TRITONE_COST * (np.abs(semitones) == TRITONE_SEMITONES)
-    for index, (start_beat, end_beat) in enumerate(request.note_spans[:-1]):
-        is_dissonant = mark_non_chord_tones(find_chord(request.chords, start_beat), pitches)
+    costs[-1:] += CADENCE_LEAP_COST_PER_STEP * request.ends_on_tonic * leap_sizes
+    for index, note in enumerate(request.notes[:-1]):
+        is_dissonant = mark_non_chord_tones(find_chord(request.chords, note.start_beat), pitches)
         accent_drop = max(request.accents[index] - request.accents[index + 1], 0)
-        costs[index] += LEAP_COST_PER_STEP * leap_sizes / min(end_beat - start_beat, 1)
+        costs[index] += LEAP_COST_PER_STEP * leap_sizes / min(note.duration_beats, 1)
         costs[index] += UNRESOLVED_DISSONANCE_COST * (
             is_dissonant[:, None] & (np.abs(semitones) > 3)
         )
@@ -134,7 +129,10 @@ def build_model_costs(pitch_count: int) -> Costs:
     """Return the trained model's costs by three consecutive pitch indices."""
     indices = np.arange(pitch_count)
     step_indices = (indices - indices[:, None]).clip(-MAX_STEP, MAX_STEP) + MAX_STEP
-    return MODEL_WEIGHT * load_melody_model().step_costs[step_indices[:, :, None], step_indices]
+    costs = MODEL_WEIGHT * load_melody_model().step_costs[step_indices[:, :, None], step_indices]
+    # The most probable melody under the model alone stays on one pitch.
+    costs[indices, indices, indices] += THIRD_REPEAT_COST
+    return costs
 
 
 def decode_pitch_indices(note_costs: Costs, step_costs: Costs, model_costs: Costs) -> list[int]:
@@ -156,13 +154,14 @@ def compute_shape_cost(melody: Pitches) -> float:
     """Return the cost of whole-line faults that a note-by-note search cannot see."""
     intervals = np.diff(melody)
     span_semitones = int(np.ptp(melody))
-    missing_pitch_count = max(min(4, (len(melody) + 2) // 2) - len(set(melody.tolist())), 0)
+    missing_pitch_count = max(min(4, (len(melody) + 3) // 2) - len(set(melody.tolist())), 0)
     excess_repeat_count = max(np.sum(intervals == 0) - 0.4 * len(intervals), 0)
     excess_leap_count = max(np.sum(np.abs(intervals) > 4) - 1, 0)
     return float(
         2.5 * missing_pitch_count
         + 1.5 * excess_repeat_count
         + 2.0 * excess_leap_count
+        + 1.5 * max(min(len(melody) + 1, 5) - span_semitones, 0)
         + max(span_semitones - 9, 0)
     )
 

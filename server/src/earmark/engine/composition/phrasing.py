@@ -1,22 +1,48 @@
-"""The role of each line in its section's tune, and the chords that follow from the roles."""
+"""The role of each line in its section's tune."""
 
+from dataclasses import dataclass
 from enum import StrEnum
-from itertools import pairwise
 
-from earmark.engine.composition.harmony import loop_chords, spread_chord_pair
-from earmark.engine.composition.layout import TICKS_PER_BEAT, TICKS_PER_PHRASE, SectionLayout
-from earmark.engine.composition.score import BEATS_PER_BAR, Chord
-from earmark.engine.composition.song_plan import SongPlan
+from earmark.engine.composition.layout import TICKS_PER_PHRASE, LineSlot, SectionLayout
+from earmark.engine.composition.score import Chord, Note, Voice
 from earmark.engine.lyrics.types import SectionKind
 
 
 class PhraseRole(StrEnum):
     OPENING = "opening"  # States the motif over the first two chords.
     RESPONSE = "response"  # Varies it over the other two.
-    CLOSING = "closing"  # Resolves a chorus, or rises out of a verse or bridge.
+    TURNAROUND = "turnaround"  # Replaces every second response in a verse.
+    BUILD = "build"  # Rises out of a verse or bridge.
 
 
-def assign_chorus_roles(layout: SectionLayout) -> list[PhraseRole]:
+VERSE_ROLES = (PhraseRole.OPENING, PhraseRole.RESPONSE, PhraseRole.OPENING, PhraseRole.TURNAROUND)
+
+
+@dataclass(frozen=True)
+class Phrase:
+    """One sung or rapped line. Beats count from the start of its section."""
+
+    slot: LineSlot
+    kind: SectionKind
+    role: PhraseRole
+    voice: Voice
+    notes: tuple[Note, ...] = ()
+
+    def has_same_context(self, other: "Phrase") -> bool:
+        """Return whether both lie over the same chords in the same range."""
+        is_same_offset = (self.slot.start_tick - other.slot.start_tick) % TICKS_PER_PHRASE == 0
+        is_same_position = self.kind is SectionKind.CHORUS or is_same_offset
+        return is_same_position and (self.role, self.voice) == (other.role, other.voice)
+
+
+@dataclass(frozen=True)
+class SectionTopline:
+    bar_count: int
+    chords: tuple[Chord, ...]
+    phrases: tuple[Phrase, ...]
+
+
+def alternate_roles(layout: SectionLayout) -> list[PhraseRole]:
     """Alternate the roles, except that a repeated line keeps its role and so its tune."""
     roles_by_text: dict[str, PhraseRole] = {}
     roles: list[PhraseRole] = []
@@ -28,30 +54,9 @@ def assign_chorus_roles(layout: SectionLayout) -> list[PhraseRole]:
 
 
 def assign_phrase_roles(kind: SectionKind, layout: SectionLayout) -> list[PhraseRole]:
-    if kind is SectionKind.CHORUS:
-        roles = assign_chorus_roles(layout)
+    if kind is SectionKind.VERSE:
+        phrase_indices = [slot.start_tick // TICKS_PER_PHRASE for slot in layout.slots]
+        roles = [VERSE_ROLES[index % len(VERSE_ROLES)] for index in phrase_indices]
     else:
-        roles = [
-            PhraseRole.RESPONSE if slot.start_tick // TICKS_PER_PHRASE % 2 else PhraseRole.OPENING
-            for slot in layout.slots
-        ]
-    return [*roles[:-1], PhraseRole.CLOSING]
-
-
-def harmonize_section(kind: SectionKind, layout: SectionLayout, plan: SongPlan) -> list[Chord]:
-    """Loop the progression by bar; in a chorus it follows the lines, whatever their lengths."""
-    symbols = plan.progressions[kind]
-    if kind is not SectionKind.CHORUS:
-        return loop_chords(plan.key, symbols, layout.bar_count)
-    symbols_by_role = {
-        PhraseRole.OPENING: symbols[:2],
-        PhraseRole.RESPONSE: symbols[2:],
-        PhraseRole.CLOSING: plan.progressions["cadence"],
-    }
-    start_beats = [slot.start_tick // TICKS_PER_BEAT for slot in layout.slots]
-    line_spans = pairwise([*start_beats, layout.bar_count * BEATS_PER_BAR])
-    return [
-        chord
-        for role, (start, end) in zip(assign_phrase_roles(kind, layout), line_spans, strict=True)
-        for chord in spread_chord_pair(plan.key, symbols_by_role[role], start, end - start)
-    ]
+        roles = alternate_roles(layout)
+    return roles if kind is SectionKind.CHORUS else [*roles[:-1], PhraseRole.BUILD]

@@ -2,6 +2,7 @@
 
 import math
 from dataclasses import dataclass
+from itertools import pairwise
 
 import numpy as np
 from numpy.typing import NDArray
@@ -16,26 +17,33 @@ from earmark.engine.composition.prosody import (
     compute_accents,
     estimate_spoken_intervals,
     mark_word_stresses,
+    sum_phone_seconds,
 )
 from earmark.engine.composition.score import BEATS_PER_BAR
 from earmark.engine.composition.styles import Delivery
+from earmark.engine.lyrics.types import LineRole
 
 Costs = NDArray[np.float64]
 
 METRIC_PERIODS_BEATS = (0.5, 1, 2, 4)
+SYNCOPATION_STRENGTH = 3
 STEP_COUNTS = np.arange(1, MAX_INTERVAL_TICKS + 1)
 MIN_CLEAR_STRETCH_RATIO = 0.8  # Faster syllables lose their consonants.
+FINAL_LENGTHENING_RATIO = 1.5
+HOOK_HOLD_RATIO = 1.5
 SPEECH_CONTRAST_EXPONENT = 0.7  # Singing evens out the syllable lengths of speech.
 
 DURATION_WEIGHT = 5.0
 COMPRESSION_WEIGHT = 60.0
 MODEL_WEIGHT = 0.3
+MAX_ON_PATTERN_MODEL_COST = 1.0
 ACCENT_WEIGHT = 0.3
 MISPLACED_STRESS_COST = 2.0
-OFF_PATTERN_COST = 0.9
-OFF_MOTIF_COST = 1.5
+OFF_PATTERN_COST = 1.0
+OFF_MOTIF_COST = 0.3
+MOTIF_ONSET_BONUS = 0.7
 MOTIF_ENDING_BONUS = 1.5
-WEAK_ENDING_COST = 1.0
+WEAK_ENDING_COST = 0.5
 LATE_ENTRY_COST_PER_BEAT = 0.8
 SHORT_ENDING_COST_PER_SECOND = 2.0
 
@@ -89,21 +97,58 @@ def compute_duration_costs(request: RhythmRequest, available_seconds: float) -> 
     return costs
 
 
+def mark_pattern_onsets(pattern: str, steps: NDArray[np.int64]) -> NDArray[np.bool_]:
+    return np.array([symbol == "x" for symbol in pattern]).take(steps, mode="wrap")
+
+
 def compute_pattern_costs(request: RhythmRequest, steps: NDArray[np.int64]) -> Costs:
     """Return the cost of an onset at each step: the motif applies where it reaches."""
-    is_off_pattern = np.array(list(request.pattern))[steps % len(request.pattern)] != "x"
-    costs: Costs = OFF_PATTERN_COST * is_off_pattern
+    costs: Costs = OFF_PATTERN_COST * ~mark_pattern_onsets(request.pattern, steps)
     if request.motif_beats:
         motif_steps = np.rint(np.array(request.motif_beats) * request.steps_per_beat)
-        is_covered = steps <= motif_steps[-1]
-        costs[is_covered] = OFF_MOTIF_COST * ~np.isin(steps[is_covered], motif_steps)
+        costs[steps <= motif_steps[-1]] += OFF_MOTIF_COST
+        costs[np.isin(steps, motif_steps)] = -MOTIF_ONSET_BONUS
     return costs
+
+
+def compute_accent_costs(
+    request: RhythmRequest, steps: NDArray[np.int64], strengths: NDArray[np.int64]
+) -> Costs:
+    """Return costs by [syllable, step]. An onset tied over a beat takes that beat's accent."""
+    next_beat_steps = steps + -steps % request.steps_per_beat
+    is_syncopated = (
+        mark_pattern_onsets(request.pattern, steps)
+        & ~mark_pattern_onsets(request.pattern, steps + 1)
+        & ~mark_pattern_onsets(request.pattern, next_beat_steps)
+    )
+    felt_strengths = np.where(is_syncopated, SYNCOPATION_STRENGTH, strengths.clip(min=1))
+    costs: Costs = -ACCENT_WEIGHT * np.outer(compute_accents(request.slot.line), felt_strengths)
+    return costs
+
+
+def compute_model_costs(request: RhythmRequest, steps: NDArray[np.int64]) -> Costs:
+    """Return costs by [step, length]; the corpus has none of the pattern's syncopations."""
+    costs = load_melody_model().interval_costs[steps % METRE_PERIOD_TICKS]
+    starts_on_pattern = mark_pattern_onsets(request.pattern, steps[:, None])
+    ends_on_pattern = mark_pattern_onsets(request.pattern, steps[:, None] + STEP_COUNTS)
+    max_costs = np.where(starts_on_pattern & ends_on_pattern, MAX_ON_PATTERN_MODEL_COST, np.inf)
+    weighted_costs: Costs = MODEL_WEIGHT * np.minimum(costs, max_costs)
+    return weighted_costs
+
+
+def get_last_note_seconds(request: RhythmRequest) -> float:
+    """Return the preferred length of the last vowel and the consonants after it."""
+    line = request.slot.line
+    vowel_seconds = DELIVERY_TIMINGS[request.delivery].last_vowel_seconds
+    if line.role is LineRole.HOOK:
+        vowel_seconds *= HOOK_HOLD_RATIO
+    return vowel_seconds + FINAL_LENGTHENING_RATIO * sum_phone_seconds(line.syllables[-1].coda)
 
 
 def compute_ending_costs(request: RhythmRequest, beats: NDArray[np.float64]) -> Costs:
     timing = DELIVERY_TIMINGS[request.delivery]
     tail_seconds = (request.slot.end_tick / TICKS_PER_BEAT - beats) * 60 / request.tempo_bpm
-    missing_seconds = timing.max_last_note_seconds + timing.rest_seconds - tail_seconds
+    missing_seconds = get_last_note_seconds(request) + timing.rest_seconds - tail_seconds
     costs: Costs = SHORT_ENDING_COST_PER_SECOND * missing_seconds.clip(min=0)
     costs += WEAK_ENDING_COST * (beats % METRIC_PERIODS_BEATS[0] != 0)
     if request.motif_beats:
@@ -143,11 +188,9 @@ def search_onset_beats(request: RhythmRequest) -> tuple[float, ...]:
     steps = list_onset_steps(request)
     beats = steps / request.steps_per_beat
     strengths = np.array([get_metric_strength(beat) for beat in beats])
-    accents = np.array(compute_accents(request.slot.line))
 
-    onset_costs = compute_pattern_costs(request, steps) - ACCENT_WEIGHT * np.outer(
-        accents, strengths.clip(min=1)
-    )
+    onset_costs = compute_accent_costs(request, steps, strengths)
+    onset_costs += compute_pattern_costs(request, steps)
     entry_beats = beats - request.slot.start_tick / TICKS_PER_BEAT
     onset_costs[0] += LATE_ENTRY_COST_PER_BEAT * entry_beats.clip(min=0)
     onset_costs[-1] += compute_ending_costs(request, beats)
@@ -155,17 +198,17 @@ def search_onset_beats(request: RhythmRequest) -> tuple[float, ...]:
     duration_costs = compute_duration_costs(request, (len(steps) - 1) * request.step_seconds)
     interval_costs = duration_costs[:, None, :] + compute_stress_costs(request, strengths)
     if request.delivery is not Delivery.RAPPED:
-        interval_costs += (
-            MODEL_WEIGHT * load_melody_model().interval_costs[steps % METRE_PERIOD_TICKS]
-        )
+        interval_costs += compute_model_costs(request, steps)
     return tuple(beats[find_cheapest_path(onset_costs, interval_costs)].tolist())
 
 
-def get_end_beat(request: RhythmRequest, last_onset_beat: float) -> float:
-    """Return the beat on which the line's last note is released."""
+def search_note_spans(request: RhythmRequest) -> list[tuple[float, float]]:
+    """Return each note's start and end beat. The last is held for as long as its slot allows."""
     timing = DELIVERY_TIMINGS[request.delivery]
     beats_per_second = request.tempo_bpm / 60
-    return min(
-        last_onset_beat + timing.max_last_note_seconds * beats_per_second,
+    onset_beats = search_onset_beats(request)
+    end_beat = min(
+        onset_beats[-1] + get_last_note_seconds(request) * beats_per_second,
         request.slot.end_tick / TICKS_PER_BEAT - timing.rest_seconds * beats_per_second,
     )
+    return list(pairwise([*onset_beats, end_beat]))

@@ -31,6 +31,10 @@ class Note:
     duration_beats: float
     pitch: int  # MIDI note number.
 
+    @property
+    def end_beat(self) -> float:
+        return self.start_beat + self.duration_beats
+
 
 @dataclass(frozen=True)
 class Chord:

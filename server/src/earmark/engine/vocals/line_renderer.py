@@ -21,8 +21,8 @@ from earmark.engine.vocals.time_warp import build_time_warp
 from earmark.engine.vocals.vocoder import Samples, synthesize_waveform
 
 FORMANT_RATIOS = {Voice.LOWER: 1.02, Voice.HIGHER: 1.14}
-MAX_CONSONANT_STRETCH_RATIO = 1.4  # Larger ratios smear plosive bursts.
-MAX_CHORUS_CONSONANT_STRETCH_RATIO = 1.05  # Leaves more of each note to its vowel.
+MAX_CONSONANT_STRETCH_RATIO = 1.3  # Larger ratios smear plosive bursts.
+MAX_CHORUS_CONSONANT_STRETCH_RATIO = 1.0  # Leaves more of each note to its vowel.
 LEAD_DRIFT_CENTS = 4
 BACKING_DRIFT_CENTS = 9
 BACKING_DETUNES_CENTS = (-7, 7)  # Left and right.

@@ -18,7 +18,7 @@ from earmark.engine.vocals.speech_model import predict_speech
 from earmark.engine.vocals.vocoder import Samples
 
 THREAD_COUNT = 2
-SPEECH_STRETCH_RATIO = 1.0
+SPEECH_STRETCH_RATIO = 1.25
 DOUBLE_GAIN = 10 ** (-11 / 20)
 HARMONY_GAIN = 10 ** (-10 / 20)
 

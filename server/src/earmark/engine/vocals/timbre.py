@@ -27,12 +27,6 @@ FORMANT_EMPHASIS_RATIO = 1.4  # Restores the peaks that the statistical model av
 EXTENSION_BAND_HZ = (5500, 7000)  # Its mean level is continued above the speech bandwidth.
 EXTENSION_SLOPE_DB_PER_KHZ = -2.0
 SONORANT_EXTRA_SLOPE_DB_PER_KHZ = -1.0
-VOWEL_LEVEL_DB = -20.0
-LEVEL_CORRECTION_RATIO = 0.7
-MAX_LEVEL_CORRECTION_DB = 12.0
-GAIN_SMOOTHING_SECONDS = 0.04
-SIBILANCE_CUTOFF_HZ = 4000
-MAX_SIBILANCE_DB = VOWEL_LEVEL_DB - 12
 SONORITY_SMOOTHING_SECONDS = 0.015
 VOICING_THRESHOLDS = (0.72, 0.86)  # Low-band voicing of unvoiced and of fully voiced frames.
 # Frequencies in hertz, then aperiodicity in decibels.
@@ -42,10 +36,11 @@ OBSTRUENT_APERIODICITY = ((0, 1000, 3000), (-30, -10, 0))
 
 @dataclass(frozen=True)
 class Timbre:
-    """Arrays are indexed by [frame, frequency bin]."""
+    """Arrays are indexed by frame, then by frequency bin."""
 
     envelope: Frames
     aperiodicity: Frames
+    is_vowel: NDArray[np.bool_]
 
 
 def build_cosine_basis(frequencies_hz: NDArray[np.floating]) -> NDArray[np.float64]:
@@ -86,22 +81,6 @@ def build_envelope(
     return envelope
 
 
-def compute_gains_db(envelope: Frames, is_vowel: NDArray[np.bool_]) -> NDArray[np.float64]:
-    """Level the vowels around VOWEL_LEVEL_DB and limit sibilance to MAX_SIBILANCE_DB."""
-    levels_db = 10 * np.log10(envelope.mean(axis=1))
-    median_db = np.median(levels_db[is_vowel])
-    corrections_db = (LEVEL_CORRECTION_RATIO * (median_db - levels_db)).clip(
-        max=MAX_LEVEL_CORRECTION_DB
-    )
-    gains_db = (
-        smooth_curve(corrections_db * is_vowel, GAIN_SMOOTHING_SECONDS) + VOWEL_LEVEL_DB - median_db
-    )
-    first_sibilant_bin = FREQUENCIES_HZ.searchsorted(SIBILANCE_CUTOFF_HZ)
-    sibilance_db = 10 * np.log10(envelope[:, first_sibilant_bin:].sum(axis=1) / len(FREQUENCIES_HZ))
-    limited_gains_db: NDArray[np.float64] = np.minimum(gains_db, MAX_SIBILANCE_DB - sibilance_db)
-    return limited_gains_db
-
-
 def build_aperiodicity(band_voicing: Frames, sonority: NDArray[np.float64]) -> Frames:
     """Voice all sonorants cleanly, and obstruents as far as the speech model does."""
     obstruent_voicing = (1 - sonority) * np.interp(band_voicing[:, 0], VOICING_THRESHOLDS, (0, 1))
@@ -119,7 +98,8 @@ def build_aperiodicity(band_voicing: Frames, sonority: NDArray[np.float64]) -> F
 def build_timbre(speech: Speech, warp: TimeWarp, formant_ratio: float) -> Timbre:
     frame_phones = warp.frame_phones
     sonority = smooth_curve(np.isin(frame_phones, SONORANTS), SONORITY_SMOOTHING_SECONDS)
-    envelope = build_envelope(warp.warp_frames(speech.mel_cepstra), sonority, formant_ratio)
-    gains_db = compute_gains_db(envelope, np.isin(frame_phones, VOWELS))
-    envelope *= np.exp(LOG_POWER_PER_DB * gains_db).astype(np.float32)[:, None]
-    return Timbre(envelope, build_aperiodicity(warp.warp_frames(speech.band_voicing), sonority))
+    return Timbre(
+        envelope=build_envelope(warp.warp_frames(speech.mel_cepstra), sonority, formant_ratio),
+        aperiodicity=build_aperiodicity(warp.warp_frames(speech.band_voicing), sonority),
+        is_vowel=np.isin(frame_phones, VOWELS),
+    )

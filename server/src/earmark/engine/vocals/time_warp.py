@@ -1,18 +1,19 @@
 """The mapping from sung time to spoken time that puts each vowel on its note."""
 
 from dataclasses import dataclass
+from itertools import pairwise
 
 import numpy as np
 from numpy.typing import NDArray
 
-from earmark.engine.vocals.phones import DIPHTHONGS, VOWELS
+from earmark.engine.vocals.phones import DIPHTHONGS, SONORANTS, VOWELS
 from earmark.engine.vocals.speech_model import FRAME_SECONDS, Speech
 
 Seconds = NDArray[np.float64]
 
 MAX_LEADING_CONSONANT_SECONDS = 0.17  # Fits in the shortest rest between lines.
-MAX_FINAL_CONSONANT_SECONDS = 0.24
-MIN_VOWEL_SHARE = 0.3
+SONORANT_STRETCH_RATIO = 1.25  # Relative to other consonants: a sonorant carries the pitch.
+MIN_VOWEL_SHARE = 0.25
 PADDING_SECONDS = 0.03
 # The part of a vowel that is held; a diphthong is held on its first target.
 MONOPHTHONG_NUCLEUS = (0.3, 0.7)
@@ -44,24 +45,31 @@ class TimeWarp:
         return warped
 
 
+def limit_total(durations: Seconds, max_seconds: float) -> None:
+    durations *= max_seconds / max(durations.sum(), max_seconds)
+
+
 def fit_phone_durations(
+    phones: tuple[str, ...],
     spoken_durations: Seconds,
-    vowel_indices: list[int],
     note_durations: Seconds,
     max_consonant_stretch_ratio: float,
 ) -> Seconds:
     """Give each note its vowel and the consonants up to the next vowel."""
-    leading, *groups = np.split(spoken_durations.copy(), vowel_indices)
-    leading *= MAX_LEADING_CONSONANT_SECONDS / max(leading.sum(), MAX_LEADING_CONSONANT_SECONDS)
-    for group, note_seconds in zip(groups, note_durations, strict=True):
-        consonants = group[1:]
-        consonants *= min(note_seconds / group.sum(), max_consonant_stretch_ratio)
-        max_seconds = note_seconds * (1 - MIN_VOWEL_SHARE)
-        if group is groups[-1]:
-            max_seconds = min(max_seconds, MAX_FINAL_CONSONANT_SECONDS)
-        consonants *= max_seconds / max(consonants.sum(), max_seconds)
-        group[0] = note_seconds - consonants.sum()
-    return np.concatenate([leading, *groups])
+    durations = spoken_durations.copy()
+    vowel_indices = np.flatnonzero(np.isin(phones, VOWELS))
+    max_ratios = max_consonant_stretch_ratio * np.where(
+        np.isin(phones, SONORANTS), SONORANT_STRETCH_RATIO, 1
+    )
+    limit_total(durations[: vowel_indices[0]], MAX_LEADING_CONSONANT_SECONDS)
+    note_spans = pairwise([*vowel_indices, len(phones)])
+    for (vowel_index, end_index), note_seconds in zip(note_spans, note_durations, strict=True):
+        consonants = slice(vowel_index + 1, end_index)
+        ratio = note_seconds / durations[vowel_index:end_index].sum()
+        durations[consonants] *= np.minimum(ratio, max_ratios[consonants])
+        limit_total(durations[consonants], note_seconds * (1 - MIN_VOWEL_SHARE))
+        durations[vowel_index] = note_seconds - durations[consonants].sum()
+    return durations
 
 
 def split_at_nuclei(
@@ -91,12 +99,11 @@ def build_time_warp(
     speech: Speech, note_boundaries: Seconds, max_consonant_stretch_ratio: float
 ) -> TimeWarp:
     phones = speech.phones[1:-1]
-    vowel_indices = [index for index, phone in enumerate(phones) if phone in VOWELS]
     spoken_durations = np.diff(speech.phone_ends[:-1])
     sung_durations = fit_phone_durations(
-        spoken_durations, vowel_indices, np.diff(note_boundaries), max_consonant_stretch_ratio
+        phones, spoken_durations, np.diff(note_boundaries), max_consonant_stretch_ratio
     )
-    start_seconds = -float(sung_durations[: vowel_indices[0]].sum())
+    start_seconds = -float(sung_durations[: np.isin(phones, VOWELS).argmax()].sum())
     spoken_parts, sung_parts = split_at_nuclei(phones, spoken_durations, sung_durations)
     sung_knots = accumulate_padded(start_seconds, sung_parts)
     spoken_knots = accumulate_padded(speech.phone_ends[0], spoken_parts)
