@@ -9,18 +9,17 @@ from earmark.engine.arrangement.arranger import arrange_score
 from earmark.engine.arrangement.types import Track
 from earmark.engine.composition.lead_sheet import compose_score
 from earmark.engine.composition.score import Score
-from earmark.engine.dsp.signals import Audio, apply_fade_out
+from earmark.engine.dsp.signals import Audio
 from earmark.engine.instruments.midi import write_midi_file
 from earmark.engine.instruments.sampler import Sampler, find_soundfont
 from earmark.engine.lyrics.types import Lyrics
 from earmark.engine.mixing.audio_files import (
     Pcm,
     compute_mp3_duration_ms,
-    convert_to_pcm,
     write_stem,
 )
 from earmark.engine.mixing.backing import mix_backing_stem
-from earmark.engine.mixing.mastering import write_master
+from earmark.engine.mixing.mastering import finish_stem, write_master
 from earmark.engine.mixing.vocal_chain import mix_vocal_stem
 from earmark.engine.options import SongOptions
 from earmark.engine.output import (
@@ -32,8 +31,6 @@ from earmark.engine.output import (
     TimedLine,
 )
 from earmark.engine.vocals.renderer import render_vocals
-
-FINAL_FADE_SECONDS = 1.0  # Closes the reverb tails.
 
 
 class SongComposer:
@@ -49,7 +46,7 @@ class SongComposer:
         with ThreadPoolExecutor(max_workers=1) as executor:
             backing = executor.submit(render_backing_stems, score, tracks, soundfont_path)
             vocal_stem, lines = _render_vocal_stem(score)
-            stems = {StemKind.VOCALS: _finish_stem(vocal_stem), **backing.result()}
+            stems = {StemKind.VOCALS: finish_stem(vocal_stem), **backing.result()}
             mix_path = output_directory / MIX_FILE_NAME
             master = executor.submit(write_master, vocal_stem, backing.result().values(), mix_path)
             for stem, frames in stems.items():
@@ -65,7 +62,7 @@ def render_backing_stems(
     """Only one stem at a time is held as floats, which bounds the memory of a long song."""
     with closing(Sampler(soundfont_path)) as sampler:
         return {
-            stem: _finish_stem(mix_backing_stem(stem, tracks, score, sampler))
+            stem: finish_stem(mix_backing_stem(stem, tracks, score, sampler))
             for stem in BACKING_STEMS
         }
 
@@ -73,8 +70,3 @@ def render_backing_stems(
 def _render_vocal_stem(score: Score) -> tuple[Audio, tuple[TimedLine, ...]]:
     vocals = render_vocals(score)
     return mix_vocal_stem(vocals, score), vocals.lines
-
-
-def _finish_stem(audio: Audio) -> Pcm:
-    apply_fade_out(audio, FINAL_FADE_SECONDS)
-    return convert_to_pcm(audio)

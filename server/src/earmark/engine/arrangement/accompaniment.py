@@ -1,6 +1,6 @@
 """Turns a part's step pattern and a segment's chords into notes."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 
 from earmark.engine.arrangement.notation import Step, loop_pattern, select_pattern
 from earmark.engine.arrangement.segments import Segment
@@ -66,7 +66,7 @@ def _write_final_chord(part: ChordPart, segment: Segment) -> list[NoteEvent]:
     symbol = "1" if part.voicing is Voicing.ROOT else "X"
     step = Step(0, segment.duration_beats * ENDING_HOLD_RATIO, symbol)
     chord = segment.chords[-1]
-    return _play_chord(part, iter([step]), chord, chord, segment)
+    return _play_chord(part, [step], chord, chord, segment)
 
 
 def _cut_steps(steps: Sequence[Step], chord: Chord) -> Iterator[Step]:
@@ -88,7 +88,7 @@ def _cut_steps(steps: Sequence[Step], chord: Chord) -> Iterator[Step]:
 
 
 def _play_chord(
-    part: ChordPart, steps: Iterator[Step], chord: Chord, next_chord: Chord, segment: Segment
+    part: ChordPart, steps: Iterable[Step], chord: Chord, next_chord: Chord, segment: Segment
 ) -> list[NoteEvent]:
     scale = segment.section.scale
     voicing = voice_chord(chord.pitch_classes, part.voicing, part.lowest_pitch, scale)
@@ -157,15 +157,11 @@ def _find_scale_neighbor(pitch: int, direction: int, scale: tuple[int, ...]) -> 
 
 
 def _sustain_notes(notes: Sequence[NoteEvent], end_beat: float) -> list[NoteEvent]:
-    """Hold each note until its pitch is struck again, a muted stroke, or `end_beat`."""
+    """Hold each note until its pitch is struck again, or until `end_beat`."""
     next_start_beats: dict[int, float] = {}
     sustained = []
     for note in reversed(notes):
-        if note.is_muted:
-            end_beat = note.start_beat
-            sustained.append(note)
-            continue
-        release_beat = min(next_start_beats.get(note.pitch, end_beat), end_beat)
+        release_beat = next_start_beats.get(note.pitch, end_beat)
         sustained.append(note._replace(duration_beats=release_beat - note.start_beat))
         next_start_beats[note.pitch] = note.start_beat
     return sustained[::-1]

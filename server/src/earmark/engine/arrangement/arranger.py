@@ -9,6 +9,7 @@ from earmark.engine.arrangement.humanization import humanize_takes
 from earmark.engine.arrangement.melodies import write_melody
 from earmark.engine.arrangement.segments import Segment, split_score
 from earmark.engine.arrangement.styles import (
+    AnyPart,
     ChordPart,
     DrumPart,
     MelodyPart,
@@ -27,8 +28,6 @@ MELODY_UNDER_VOCAL_GAIN_DB = -4
 DOUBLING_GAIN_DB = -10
 TAKE_GAIN_DB = -3  # Two takes together reach the level of the part.
 
-AnyPart = DrumPart | ChordPart | MelodyPart
-
 
 def arrange_score(score: Score) -> tuple[Track, ...]:
     style = load_style(score.genre)
@@ -36,9 +35,8 @@ def arrange_score(score: Score) -> tuple[Track, ...]:
     generator = Random(f"arrangement {score.genre} {score.seed}")
     # Drums and bass share a variant, because their patterns are written to lock together.
     groove_index = generator.randrange(VARIANT_COUNT)
-    parts: list[AnyPart] = [style.drums, *style.chord_parts, *style.melody_parts]
     tracks = []
-    for part in parts:
+    for part in style.parts:
         if patch_names := _get_patch_names(part, score):
             is_in_groove = part.stem is not StemKind.MUSIC or part.follows_groove
             variant_index = groove_index if is_in_groove else generator.randrange(VARIANT_COUNT)

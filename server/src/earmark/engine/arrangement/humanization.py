@@ -1,10 +1,12 @@
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import groupby
 from random import Random
 
 from earmark.engine.arrangement.types import NoteEvent, Track
 
-VELOCITY_JITTER_RATIO = 0.1
+VELOCITY_RATIO_RANGE = (0.88, 1.12)
+STRUM_RATIO_RANGE = (0.6, 1.4)
 FIRST_STROKE_DELAY_SECONDS = 0.03
 
 
@@ -31,20 +33,16 @@ def _humanize_track(track: Track, seed: int) -> Track:
 def _humanize_notes(
     notes: Sequence[NoteEvent], timing_jitter_ms: float, generator: Random
 ) -> tuple[NoteEvent, ...]:
-    """Vary velocities, and move each stroke as a whole by at most `timing_jitter_ms`."""
-    delays_seconds = {
-        start_beat: generator.triangular(-1, 1) * timing_jitter_ms / 1000
-        for start_beat in sorted({note.start_beat for note in notes})
-    }
-    return tuple(
-        note._replace(
-            delay_seconds=note.delay_seconds + delays_seconds[note.start_beat],
-            velocity=min(
-                note.velocity * (1 + generator.triangular(-1, 1) * VELOCITY_JITTER_RATIO), 1
-            ),
-        )
-        for note in notes
-    )
+    """Vary each stroke's timing and strum speed, and each note's velocity."""
+    humanized = []
+    for _, stroke in groupby(sorted(notes), lambda note: note.start_beat):
+        jitter_seconds = generator.triangular(-1, 1) * timing_jitter_ms / 1000
+        strum_ratio = generator.triangular(*STRUM_RATIO_RANGE)
+        for note in stroke:
+            delay_seconds = note.delay_seconds * strum_ratio + jitter_seconds
+            velocity = min(note.velocity * generator.triangular(*VELOCITY_RATIO_RANGE), 1)
+            humanized.append(note._replace(delay_seconds=delay_seconds, velocity=velocity))
+    return tuple(humanized)
 
 
 def _delay_first_strokes(notes: Sequence[NoteEvent]) -> tuple[NoteEvent, ...]:

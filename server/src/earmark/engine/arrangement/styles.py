@@ -84,6 +84,9 @@ class DrumPart(Part, frozen=True, kw_only=True):
     crash_interval_bars: int = 8
 
 
+AnyPart = DrumPart | ChordPart | MelodyPart
+
+
 class VocalEffects(Struct, frozen=True, forbid_unknown_fields=True):
     reverb: Reverb
     reverb_db: float
@@ -98,6 +101,10 @@ class Style(Struct, frozen=True, kw_only=True, forbid_unknown_fields=True):
     drums: DrumPart
     chord_parts: tuple[ChordPart, ...]
     melody_parts: tuple[MelodyPart, ...]
+
+    @property
+    def parts(self) -> tuple[AnyPart, ...]:
+        return (self.drums, *self.chord_parts, *self.melody_parts)
 
 
 @cache

@@ -1,25 +1,31 @@
-"""Integrated loudness as ITU-R BS.1770 defines it, with the K-weighting applied per FFT frame.
+"""Integrated loudness after ITU-R BS.1770, approximated by K-weighting each FFT frame.
 
 pyloudnorm, which the tests compare this with, imports scipy.signal and filters in float64.
 """
 
+from functools import cache
+
 import numpy as np
 
-from earmark.engine.dsp.filters import FFT_NORM, Equalizer, Shelf, compute_response_db
-from earmark.engine.dsp.signals import Audio, Curve, convert_power_to_db
+from earmark.engine.dsp.filters import FFT_NORM
+from earmark.engine.dsp.signals import Audio, Curve, convert_db_to_gain, convert_power_to_db
+from earmark.engine.output import SAMPLE_RATE_HZ
 
-FRAME_SIZE = 4096
-FRAMES_PER_GATING_BLOCK = 4
-FRAMES_PER_BATCH = 32
+FRAME_SIZE = 8192
+FRAMES_PER_GATING_BLOCK = 2
+FRAMES_PER_BATCH = 16
 ABSOLUTE_GATE_LUFS = -70.0
 RELATIVE_GATE_POWER_RATIO = 0.1
-K_WEIGHTING_DB = (
-    2 * compute_response_db(Equalizer(highpass_hz=38, order=1), FRAME_SIZE)
-    + compute_response_db(Equalizer(high_shelf=Shelf(1550, 4)), FRAME_SIZE)
-    - 0.691
+# The standard's shelf and high-pass biquads, as numerator and denominator.
+K_WEIGHTING_BIQUADS = (
+    (
+        (1.53512485958697, -2.69169618940638, 1.19839281085285),
+        (1, -1.69065929318241, 0.73248077421585),
+    ),
+    ((1, -2, 1), (1, -1.99004745483398, 0.99007225036621)),
 )
-# Parseval's theorem for a one-sided spectrum, with one weight per real and imaginary part.
-POWER_WEIGHTS = np.repeat(10 ** (K_WEIGHTING_DB / 10) * 2 / FRAME_SIZE, 2)
+K_WEIGHTING_SAMPLE_RATE_HZ = 48_000
+K_WEIGHTING_OFFSET_DB = -0.691
 
 
 def measure_loudness_lufs(audio: Audio) -> float:
@@ -34,12 +40,24 @@ def measure_loudness_lufs(audio: Audio) -> float:
 
 def _measure_frame_powers(audio: Audio) -> Curve:
     batch_size = FRAME_SIZE * FRAMES_PER_BATCH
+    weights = _compute_power_weights()
     powers = []
     for start_index in range(0, audio.shape[1], batch_size):
         batch = audio[:, start_index : start_index + batch_size]
         batch = np.pad(batch, ((0, 0), (0, -batch.shape[1] % FRAME_SIZE)))
         frames = np.ascontiguousarray(batch).reshape(len(audio), -1, FRAME_SIZE)
         spectra = np.fft.rfft(frames, norm=FFT_NORM)
-        channel_powers = np.einsum("cfb,b->cf", np.square(spectra.view(np.float32)), POWER_WEIGHTS)
+        channel_powers = np.einsum("cfb,b->cf", np.square(spectra.view(np.float32)), weights)
         powers.append(2 * channel_powers.mean(axis=0))
     return np.concatenate(powers, dtype=np.float32)
+
+
+@cache
+def _compute_power_weights() -> Curve:
+    """Return one weight for each real and each imaginary part of a frame's one-sided spectrum."""
+    frequencies_hz = np.fft.rfftfreq(FRAME_SIZE, 1 / SAMPLE_RATE_HZ)
+    z = np.exp(2j * np.pi * frequencies_hz / K_WEIGHTING_SAMPLE_RATE_HZ)
+    gains = np.full(len(z), convert_db_to_gain(K_WEIGHTING_OFFSET_DB))
+    for numerator, denominator in K_WEIGHTING_BIQUADS:
+        gains *= np.abs(np.polyval(numerator, z) / np.polyval(denominator, z))
+    return np.repeat(2 * gains**2 / FRAME_SIZE, 2).astype(np.float32)

@@ -55,6 +55,12 @@ def integrate_frequencies(frequencies_hz: Curve) -> Curve:
     return np.multiply(cycles - np.floor(cycles), 2 * np.pi, dtype=np.float32)
 
 
+def interpolate_samples(audio: Audio, positions: NDArray[np.floating]) -> Audio:
+    """Read `audio` at fractional sample `positions`, as a tape running at varying speed does."""
+    indexes = np.arange(audio.shape[1])
+    return np.array([np.interp(positions, indexes, channel) for channel in audio], np.float32)
+
+
 def measure_peak(audio: Audio) -> float:
     return max(float(audio.max()), -float(audio.min()), SILENCE_POWER)
 

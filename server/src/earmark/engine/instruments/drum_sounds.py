@@ -7,7 +7,7 @@ import msgspec
 import numpy as np
 from msgspec import Struct
 
-from earmark.engine.dsp.filters import Equalizer, equalize_audio
+from earmark.engine.dsp.filters import Bell, Equalizer, equalize_audio
 from earmark.engine.dsp.signals import (
     Audio,
     apply_fade_out,
@@ -17,6 +17,7 @@ from earmark.engine.dsp.signals import (
     create_silence,
     create_time_axis,
     integrate_frequencies,
+    interpolate_samples,
     measure_peak,
     mix_to_mono,
 )
@@ -28,6 +29,7 @@ BURST_DECAY_SECONDS = 0.003
 CRACKLE_THRESHOLD = 3.6  # Gaussian noise exceeds this about seven times a second.
 HISS_GAIN = 0.012
 SWELL_START_HZ = 1500
+SCRATCH_VOWEL = Equalizer(400, 3000, bells=(Bell(750, 14, 0.25), Bell(1250, 14, 0.2)))
 FADE_OUT_RATIO = 0.3
 HELD_FADE_OUT_SECONDS = 0.02
 
@@ -64,7 +66,11 @@ class CrackleLayer(Layer, frozen=True, tag="crackle"):
     """The surface noise of a record."""
 
 
-AnyLayer = ToneLayer | NoiseLayer | SampleLayer | SwellLayer | CrackleLayer
+class ScratchLayer(Layer, frozen=True, tag="scratch"):
+    """A breathy vowel on a record that is pushed forward and pulled back during the note."""
+
+
+AnyLayer = ToneLayer | NoiseLayer | SampleLayer | SwellLayer | CrackleLayer | ScratchLayer
 
 
 class DrumSound(Struct, frozen=True, forbid_unknown_fields=True):
@@ -109,6 +115,8 @@ def _render_layer(layer: AnyLayer, velocity: float, sample_count: int, sampler: 
         return _shape_noise(noise, layer)
     if isinstance(layer, SwellLayer):
         return _shape_swell(noise)
+    if isinstance(layer, ScratchLayer):
+        return _shape_scratch(noise)
     return np.asarray((noise - CRACKLE_THRESHOLD).clip(min=0) + HISS_GAIN * noise, np.float32)
 
 
@@ -132,3 +140,10 @@ def _shape_swell(noise: Audio) -> Audio:
     progress = np.linspace(0, 1, noise.shape[1], dtype=np.float32)
     dark_noise = equalize_audio(noise, Equalizer(lowpass_hz=SWELL_START_HZ))
     return np.asarray(progress**2 * (2 * dark_noise + progress**2 * noise), np.float32)
+
+
+def _shape_scratch(noise: Audio) -> Audio:
+    angles = np.linspace(0, 2 * np.pi, noise.shape[1])
+    positions = (1 - np.cos(angles)) * noise.shape[1] / 4
+    record = equalize_audio(noise, SCRATCH_VOWEL)
+    return np.asarray(interpolate_samples(record, positions) * np.sin(angles), np.float32)

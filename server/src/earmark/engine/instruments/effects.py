@@ -5,7 +5,6 @@ import soxr
 
 from earmark.engine.dsp.dynamics import (
     BLOCK_RATE_HZ,
-    apply_compressor,
     apply_gains_db,
     create_block_curve,
     smooth_curve,
@@ -19,6 +18,7 @@ from earmark.engine.dsp.signals import (
     count_samples,
     create_silence,
     create_time_axis,
+    interpolate_samples,
     measure_peak,
     mix_to_mono,
 )
@@ -28,14 +28,16 @@ from earmark.engine.output import SAMPLE_RATE_HZ
 AMPLIFIER_OVERSAMPLING = 4
 AMPLIFIER_BIAS = 0.25
 POWER_STAGE_DRIVE = 1.8
-# Cutting bass before the distortion keeps chords tight; the cabinet restores it afterwards.
-PREAMPLIFIER = Equalizer(highpass_hz=260, lowpass_hz=5500, order=1, bells=(Bell(900, 5, 2),))
+# Distorting the samples' bass blurs chords, and distorting their peak at 2.5 kHz makes noise.
+PREAMPLIFIER = Equalizer(highpass_hz=130, lowpass_hz=6000, order=1, bells=(Bell(2500, -8, 1.6),))
 CABINET = Equalizer(
     highpass_hz=85,
     lowpass_hz=5400,
     order=4,
-    bells=(Bell(130, 4, 1), Bell(480, -3, 1.4), Bell(1400, -3, 0.6), Bell(3200, 2.5, 1)),
+    bells=(Bell(120, 2, 1), Bell(480, -4, 1.6), Bell(3300, 4, 1.4)),
 )
+VIBRATO_HZ = 5.5
+VIBRATO_ONSET_SECONDS = 0.4
 CHORUS_DELAYS_SECONDS = (0.013, 0.019)
 CHORUS_RATES_HZ = (0.63, 0.47)
 CHORUS_SWEEP_SECONDS = 0.0016
@@ -48,8 +50,6 @@ SIDECHAIN_SMOOTHING_SECONDS = 0.02
 def apply_patch_effects(audio: Audio, patch: Patch, beat_seconds: float) -> Audio:
     if patch.amplifier_gain_db is not None:
         audio = amplify_guitar(audio, patch.amplifier_gain_db)
-    if patch.compressor:
-        apply_compressor(audio, patch.compressor)
     if patch.saturation:
         audio = saturate_audio(audio, patch.saturation)
     if patch.equalizer:
@@ -78,18 +78,27 @@ def amplify_guitar(audio: Audio, gain_db: float) -> Audio:
     return equalize_audio(output[np.newaxis], CABINET)
 
 
+def add_vibrato(note: Audio, cents: float) -> Audio:
+    """Start the vibrato gradually, so that only held notes have it."""
+    times = create_time_axis(note.shape[1])
+    depth_samples = SAMPLE_RATE_HZ * (2 ** (cents / 1200) - 1) / (2 * np.pi * VIBRATO_HZ)
+    onset = (times / VIBRATO_ONSET_SECONDS).clip(max=1) ** 2
+    offsets = depth_samples * onset * np.sin(2 * np.pi * VIBRATO_HZ * times)
+    return interpolate_samples(note, np.arange(note.shape[1]) + offsets)
+
+
 def add_chorus(audio: Audio, depth: float) -> Audio:
     """Add a differently modulated copy to each side."""
-    mono = mix_to_mono(audio)[0]
-    times = create_time_axis(len(mono))
-    indexes = np.arange(len(mono))
-    output = create_silence(2, len(mono))
+    mono = mix_to_mono(audio)
+    times = create_time_axis(audio.shape[1])
+    indexes = np.arange(audio.shape[1])
+    output = create_silence(2, audio.shape[1])
     output += audio
     for channel, delay_seconds, rate_hz in zip(
         output, CHORUS_DELAYS_SECONDS, CHORUS_RATES_HZ, strict=True
     ):
         delays = delay_seconds + CHORUS_SWEEP_SECONDS * np.sin(2 * np.pi * rate_hz * times)
-        channel += depth * np.interp(indexes - delays * SAMPLE_RATE_HZ, indexes, mono)
+        channel += depth * interpolate_samples(mono, indexes - delays * SAMPLE_RATE_HZ)[0]
     return output
 
 

@@ -17,6 +17,7 @@ from earmark.engine.dsp.signals import (
     mix_to_mono,
 )
 from earmark.engine.instruments.drum_sounds import load_drum_sounds, render_drum_hit
+from earmark.engine.instruments.effects import add_vibrato
 from earmark.engine.instruments.patches import (
     FmSource,
     KitPiece,
@@ -65,10 +66,11 @@ class Instrument:
         source = self.patch.source
         if isinstance(source, KitSource):
             return self._get_drum_hit(source, layer, duration_seconds) * gain
-        sample_count = count_samples(duration_seconds + self.patch.release_seconds)
+        held_seconds = max(duration_seconds - self.patch.damping_seconds, duration_seconds / 2)
+        sample_count = count_samples(held_seconds + self.patch.release_seconds)
         if layer not in self._held_notes or self._held_notes[layer].shape[1] < sample_count:
             waveform = self._render_source(source, layer, sample_count)
-            self._held_notes[layer] = self._apply_envelope(waveform)
+            self._held_notes[layer] = self._shape_note(waveform)
         audio = self._held_notes[layer][:, :sample_count] * gain
         apply_fade_out(audio, self.patch.release_seconds)
         return audio
@@ -108,8 +110,10 @@ class Instrument:
         key_offset = SECOND_TAKE_KEY_OFFSET * self._is_second_take
         return self._sampler.render_note(preset, pitch, layer.velocity, sample_count, key_offset)
 
-    def _apply_envelope(self, waveform: Audio) -> Audio:
+    def _shape_note(self, waveform: Audio) -> Audio:
         audio = mix_to_mono(waveform) if self.patch.is_mono else waveform
+        if self.patch.vibrato_cents:
+            audio = add_vibrato(audio, self.patch.vibrato_cents)
         if self.patch.decay_seconds:
             audio *= np.exp(-create_time_axis(audio.shape[1]) / self.patch.decay_seconds)
         apply_fade_in(audio, self.patch.attack_seconds)

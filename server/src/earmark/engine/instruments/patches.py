@@ -6,7 +6,6 @@ from pathlib import Path
 import msgspec
 from msgspec import Struct
 
-from earmark.engine.dsp.dynamics import Compressor
 from earmark.engine.dsp.filters import Equalizer
 
 
@@ -30,7 +29,6 @@ class SubtractiveSource(Source, frozen=True, tag="subtractive"):
     open_cutoff_hz: float = 8000
     closed_cutoff_hz: float = 2000
     filter_decay_seconds: float = 0.2
-    vibrato_cents: float = 0
 
 
 class FmSource(Source, frozen=True, tag="fm"):
@@ -74,9 +72,10 @@ class Patch(Struct, frozen=True, kw_only=True, forbid_unknown_fields=True):
     attack_seconds: float = 0.001
     decay_seconds: float | None = None  # Time constant; None leaves the source's own decay.
     release_seconds: float = 0.08
+    damping_seconds: float = 0  # A note ends this early, as a pick stops a string before a stroke.
+    vibrato_cents: float = 0
     is_mono: bool = False
     amplifier_gain_db: float | None = None
-    compressor: Compressor | None = None
     saturation: float = 0
     equalizer: Equalizer | None = None
     chorus_depth: float = 0

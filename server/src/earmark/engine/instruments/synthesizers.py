@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 
 import numpy as np
-from numpy.typing import NDArray
 
 from earmark.engine.dsp.signals import (
     Audio,
@@ -19,8 +18,6 @@ WAVETABLE_BITS = 15
 PHASE_BITS = 32
 MAX_PARTIAL_HZ = 18_000
 CENTS_PER_OCTAVE = 1200
-VIBRATO_HZ = 5.5
-VIBRATO_ONSET_SECONDS = 0.35
 PUNCH_SEMITONES = 14
 PUNCH_DECAY_SECONDS = 0.012
 PHASE_SKEW = 0.6  # Adds the even harmonics that carry the bass line on a phone speaker.
@@ -35,7 +32,6 @@ def render_subtractive_note(
     sweep_table = _build_wavetable(source, frequency_hz, source.open_cutoff_hz) - closed_table
     openness = np.exp(-times / source.filter_decay_seconds)
     generator = np.random.default_rng(round(frequency_hz))
-    vibrato_phases = _compute_vibrato_phases(source.vibrato_cents, frequency_hz, times)
     sample_indexes = np.arange(sample_count, dtype=np.uint32)
     audio = create_silence(2, sample_count)
     for voice_index in range(source.voice_count):
@@ -43,7 +39,7 @@ def render_subtractive_note(
         voice_hz = frequency_hz * 2 ** (spread * source.detune_cents / CENTS_PER_OCTAVE)
         # Unsigned overflow wraps the phase at each cycle.
         phases = sample_indexes * np.uint32(voice_hz / SAMPLE_RATE_HZ * 2**PHASE_BITS)
-        phases += vibrato_phases + generator.integers(2**PHASE_BITS, dtype=np.uint32)
+        phases += generator.integers(2**PHASE_BITS, dtype=np.uint32)
         indexes = (phases >> (PHASE_BITS - WAVETABLE_BITS)).astype(np.intp)
         voice = closed_table.take(indexes) + openness * sweep_table.take(indexes)
         pan = spread if voice_index % 2 else -spread
@@ -93,12 +89,3 @@ def _build_wavetable(source: SubtractiveSource, frequency_hz: float, cutoff_hz: 
     amplitudes /= np.sqrt(1 + (harmonics * frequency_hz / max(cutoff_hz, frequency_hz)) ** 6)
     spectrum = np.concatenate(([0], -1j * amplitudes), dtype=np.complex64)
     return np.fft.irfft(spectrum, 2**WAVETABLE_BITS, norm="forward").astype(np.float32)
-
-
-def _compute_vibrato_phases(cents: float, frequency_hz: float, times: Curve) -> NDArray[np.uint32]:
-    if not cents:
-        return np.zeros(1, dtype=np.uint32)
-    depth_cycles = frequency_hz * (2 ** (cents / CENTS_PER_OCTAVE) - 1) / (2 * np.pi * VIBRATO_HZ)
-    onset = (times / VIBRATO_ONSET_SECONDS).clip(max=1)
-    cycles = depth_cycles * onset * np.sin(2 * np.pi * VIBRATO_HZ * times)
-    return np.asarray(cycles * 2**PHASE_BITS, dtype=np.int64).astype(np.uint32)

@@ -12,6 +12,7 @@ from earmark.engine.mixing.mastering import write_master
 from earmark.engine.output import BACKING_STEMS, StemKind, TimedWord
 
 FADE_SECONDS = 0.016
+MARGIN_SECONDS = FADE_SECONDS / 2 + 0.004  # Gain changes only once per 1.5 ms block.
 
 
 def list_key_term_gaps(words: Sequence[TimedWord], duration_ms: int) -> list[tuple[int, int]]:
@@ -40,7 +41,7 @@ def write_gap_mix(
 def mute_gaps(vocals: Audio, gaps_ms: Sequence[tuple[int, int]]) -> None:
     """Silence each gap in place, with the fades just outside it."""
     spans_seconds = [
-        (start_ms / 1000 - FADE_SECONDS / 2, end_ms / 1000 + FADE_SECONDS / 2)
+        (start_ms / 1000 - MARGIN_SECONDS, end_ms / 1000 + MARGIN_SECONDS)
         for start_ms, end_ms in gaps_ms
     ]
     apply_gains(vocals, 1 - build_span_curve(spans_seconds, vocals.shape[1], FADE_SECONDS))

@@ -9,11 +9,27 @@ from earmark.engine.dsp.dynamics import (
     measure_true_peaks_db,
 )
 from earmark.engine.dsp.loudness import measure_loudness_lufs
-from earmark.engine.dsp.signals import Audio
-from earmark.engine.mixing.audio_files import Pcm, add_pcm, write_mp3
+from earmark.engine.dsp.signals import Audio, apply_fade_in, apply_fade_out
+from earmark.engine.mixing.audio_files import (
+    LAME_DELAY_SAMPLES,
+    Pcm,
+    add_pcm,
+    convert_to_pcm,
+    write_mp3,
+)
 
+FADE_IN_SECONDS = 0.005
+FADE_OUT_SECONDS = 1.0
 TARGET_LUFS = -14.0
 CEILING_DBTP = -1.9  # MP3 encoding raises peaks, which must stay below -1 dBTP when decoded.
+
+
+def finish_stem(audio: Audio) -> Pcm:
+    """Fade both ends of `audio` in place, so that the MP3 neither starts nor stops mid-note."""
+    audio[:, :LAME_DELAY_SAMPLES] = 0
+    apply_fade_in(audio[:, LAME_DELAY_SAMPLES:], FADE_IN_SECONDS)
+    apply_fade_out(audio, FADE_OUT_SECONDS)
+    return convert_to_pcm(audio)
 
 
 def write_master(vocal_stem: Audio, backing_stems: Iterable[Pcm], path: Path) -> None:
