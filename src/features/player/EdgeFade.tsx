@@ -4,14 +4,17 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { useColors } from '../../theme';
 
-const EDGE_FADE_HEIGHT = 28;
+const EDGE_FADE_HEIGHT = 32;
 
-/** Fades scrolling content into the background at one edge of the parent. */
+/** A gradient from transparent to the background colour, which is at `edge`. */
 export function EdgeFade({ edge }: { edge: 'top' | 'bottom' }) {
   const { background } = useColors();
   const gradientId = useId();
   return (
-    <View aria-hidden style={[styles.fade, styles[edge]]}>
+    <View
+      aria-hidden
+      style={[styles.fade, edge === 'bottom' && styles.flipped]}
+    >
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
@@ -26,13 +29,6 @@ export function EdgeFade({ edge }: { edge: 'top' | 'bottom' }) {
 }
 
 const styles = StyleSheet.create({
-  fade: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    height: EDGE_FADE_HEIGHT,
-    pointerEvents: 'none',
-  },
-  top: { top: -1 },
-  bottom: { bottom: -1, transform: [{ scaleY: -1 }] },
+  fade: { height: EDGE_FADE_HEIGHT, pointerEvents: 'none' },
+  flipped: { transform: [{ scaleY: -1 }] },
 });

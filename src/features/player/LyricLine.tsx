@@ -39,6 +39,7 @@ function LyricLineView({
 }: LyricLineProps) {
   const isMotionReduced = useReducedMotion();
   const hasBlank = line.words.some(word => isWordBlank(word, mode, phase));
+  const blankShape = mode === 'hideLyrics' ? 'bar' : 'rule';
   const showSource = onShowSource && (() => onShowSource(line.index));
 
   function renderWord(word: SongWord, wordIndex: number) {
@@ -49,7 +50,7 @@ function LyricLineView({
         key={wordIndex}
         text={word.text}
         color={isEmphasised ? 'text' : 'textMuted'}
-        isBlank={isWordBlank(word, mode, phase)}
+        blank={isWordBlank(word, mode, phase) ? blankShape : undefined}
       >
         {phase === 'current' && (
           <WordHighlight

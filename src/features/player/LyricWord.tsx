@@ -65,21 +65,24 @@ export function WordHighlight({
 interface LyricWordProps {
   text: string;
   color: ColorName;
-  isBlank: boolean;
+  /** Drawn in place of the word: a rule for a gap, a bar for a hidden line. */
+  blank?: 'rule' | 'bar';
   /** The word's WordHighlight, while its line is current. */
   children?: ReactNode;
 }
 
 /** A blank keeps its word's size, so revealing it moves nothing. */
-export function LyricWord({ text, color, isBlank, children }: LyricWordProps) {
+export function LyricWord({ text, color, blank, children }: LyricWordProps) {
   const colors = useColors();
+  const barColor = color === 'text' ? 'textDisabled' : 'divider';
+  const backgroundColor = colors[blank === 'bar' ? barColor : color];
   return (
     <View style={styles.word}>
-      <Text variant="lyric" color={color} style={isBlank && styles.invisible}>
+      <Text variant="lyric" color={color} style={blank && styles.invisible}>
         {text}
       </Text>
-      {isBlank && (
-        <View style={[styles.blank, { backgroundColor: colors[color] }]} />
+      {blank && (
+        <View style={[styles.blank, styles[blank], { backgroundColor }]} />
       )}
       {children}
     </View>
@@ -93,9 +96,9 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: WORD_PADDING,
     right: WORD_PADDING,
-    bottom: '24%',
-    height: 1,
   },
+  rule: { bottom: '24%', height: 1 },
+  bar: { top: '28%', bottom: '24%' },
   // The extra point hides the seam between words of fractional width.
   clip: {
     position: 'absolute',

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 
 import type { SongLine } from '../../api/generated';
-import { Text, Touchable } from '../../components';
+import { Highlight, Touchable } from '../../components';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   createThemedStyles,
@@ -100,36 +100,41 @@ export function Lyrics({ lines, ...lineProps }: LyricsProps) {
           />
         ))}
       </Animated.ScrollView>
-      <EdgeFade edge="top" />
-      <EdgeFade edge="bottom" />
-      {!isFollowing && (
-        <Touchable onPress={resumeFollowing} style={styles.followTarget}>
-          <View style={styles.followButton}>
-            <Text variant="label" color="background">
-              Back to current line
-            </Text>
+      <View style={styles.overlay}>
+        <EdgeFade edge="top" />
+        <View style={styles.spacer} />
+        <EdgeFade edge="bottom" />
+        {!isFollowing && (
+          <View style={styles.followBar}>
+            <Touchable onPress={resumeFollowing} style={styles.followButton}>
+              <Highlight
+                accent={lineProps.accent}
+                variant="label"
+                style={styles.followLabel}
+              >
+                Back to current line
+              </Highlight>
+            </Touchable>
           </View>
-        </Touchable>
-      )}
+        )}
+      </View>
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   container: { flex: 1 },
-  content: { paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.sm },
-  followTarget: {
+  content: { paddingHorizontal: PAGE_MARGIN, paddingTop: SPACING.md },
+  overlay: {
     position: 'absolute',
-    bottom: SPACING.sm,
-    alignSelf: 'center',
-    minHeight: TOUCH_TARGET_SIZE,
-    justifyContent: 'center',
+    top: -1,
+    bottom: -1,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
   },
-  followButton: {
-    paddingHorizontal: SPACING.md,
-    paddingVertical: 10,
-    borderWidth: SPACING.xs,
-    borderColor: colors.background,
-    backgroundColor: colors.text,
-  },
+  spacer: { flex: 1, pointerEvents: 'none' },
+  followBar: { alignItems: 'center', backgroundColor: colors.background },
+  followLabel: { paddingHorizontal: 12, paddingVertical: SPACING.sm },
+  followButton: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
 }));

@@ -7,9 +7,11 @@ import { Header, IconButton, Screen } from '../../components';
 import { joinDetails } from '../../formatting/text';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
+import { useSizeClass } from '../../theme';
 import { SongMenu } from '../songMenu/SongMenu';
 import { LyricsModePicker } from './LyricsModePicker';
 import {
+  selectIsTrackHidden,
   selectQueue,
   selectQueueSongId,
   selectSongMetadata,
@@ -17,19 +19,24 @@ import {
 } from './playerSelectors';
 import { PlayerView } from './PlayerView';
 
+const MAX_HEADER_LENGTHS = { narrow: 18, regular: 24 };
+
+/** Omits the subject if it would push the queue position out of the header. */
 function useHeaderTitle(): string {
+  const { isNarrow } = useSizeClass();
   const { songIds, index } = useAppSelector(selectQueue);
   const subject = useAppSelector(selectSongMetadata)?.subject;
-  return joinDetails(
-    subject,
-    songIds.length > 1 && `${index + 1} of ${songIds.length}`,
-  );
+  const position = songIds.length > 1 && `${index + 1} of ${songIds.length}`;
+  const title = joinDetails(subject, position);
+  const maxLength = MAX_HEADER_LENGTHS[isNarrow ? 'narrow' : 'regular'];
+  return position && title.length > maxLength ? `Song ${position}` : title;
 }
 
 export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {
   const title = useHeaderTitle();
   const isFocused = useIsFocused();
   const track = useAppSelector(selectTrack);
+  const isHidden = useAppSelector(selectIsTrackHidden);
   const songId = useAppSelector(selectQueueSongId);
   // The menu keeps its song when the queue advances underneath it.
   const [menuSongId, setMenuSongId] = useState<string | null>(null);
@@ -69,7 +76,7 @@ export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {
             />
           </Header>
           <PlayerView songKey={track.songId} onShowSource={showSource} />
-          <LyricsModePicker />
+          {!isHidden && <LyricsModePicker />}
         </>
       )}
       <SongMenu songId={menuSongId} onClose={() => setMenuSongId(null)} />

@@ -12,6 +12,7 @@ import { Lyrics } from './Lyrics';
 import { PlaybackErrorState } from './PlaybackErrorState';
 import {
   selectLoadedSong,
+  selectLyricsMode,
   selectPlaybackError,
   selectSongMetadata,
 } from './playerSelectors';
@@ -24,7 +25,13 @@ import {
   PreviousButton,
   RepeatButton,
 } from './TransportButtons';
+import type { LyricsMode } from './types';
 import { usePlaybackPosition } from './usePlaybackPosition';
+
+const MODE_HINTS: Partial<Record<LyricsMode, string>> = {
+  fillGaps: 'Sing the missing words',
+  hideLyrics: 'Tap a line to see it',
+};
 
 interface PlayerViewProps {
   /** Changes with the song, which resets the scroll position and revealed lines. */
@@ -38,6 +45,7 @@ export function PlayerView({ songKey, onShowSource }: PlayerViewProps) {
   const metadata = useAppSelector(selectSongMetadata);
   const song = useAppSelector(selectLoadedSong);
   const errorCode = useAppSelector(selectPlaybackError);
+  const mode = useAppSelector(selectLyricsMode);
   const positionMs = usePlaybackPosition();
 
   function renderLyrics() {
@@ -62,16 +70,23 @@ export function PlayerView({ songKey, onShowSource }: PlayerViewProps) {
     <View style={styles.container}>
       {metadata && <SongHeading song={metadata} />}
       {renderLyrics()}
-      <View style={styles.controls}>
-        <SeekBar song={song} positionMs={positionMs} />
-        <View style={styles.transport}>
-          <RepeatButton />
-          <PreviousButton />
-          <PlayButton size={isShort ? 56 : 64} isFilled />
-          <NextButton />
-          <SpeedButton />
+      {errorCode !== 'song_hidden' && (
+        <View style={styles.controls}>
+          <SeekBar
+            durationMs={metadata?.durationMs ?? 0}
+            lines={song?.lines}
+            positionMs={positionMs}
+            hint={errorCode ? undefined : MODE_HINTS[mode]}
+          />
+          <View style={styles.transport}>
+            <RepeatButton />
+            <PreviousButton />
+            <PlayButton size={isShort ? 56 : 64} isFilled />
+            <NextButton />
+            <SpeedButton />
+          </View>
         </View>
-      </View>
+      )}
     </View>
   );
 }

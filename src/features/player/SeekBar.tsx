@@ -8,6 +8,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { SongLine } from '../../api/generated';
 import { Text } from '../../components';
 import { formatDuration } from '../../formatting/text';
 import { useAppDispatch } from '../../store/hooks';
@@ -15,7 +16,6 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../theme';
 import { getSections, type Section } from './lyricTiming';
 import { seekPlayback } from './playerThunks';
 import { SeekTrack } from './SeekTrack';
-import type { PlayableSong } from './types';
 import { useBoundaryIndex } from './usePlaybackPosition';
 
 const ACCESSIBILITY_STEP_MS = 10_000;
@@ -80,14 +80,17 @@ function getSectionLabel(sections: Section[], positionMs: number): string {
 }
 
 interface SeekBarProps {
-  song: PlayableSong | null;
+  durationMs: number;
+  /** Undefined while the lyrics load. */
+  lines?: SongLine[];
   positionMs: SharedValue<number>;
+  /** Shown between the times, except while scrubbing. */
+  hint?: string;
 }
 
-export function SeekBar({ song, positionMs }: SeekBarProps) {
+export function SeekBar({ durationMs, lines, positionMs, hint }: SeekBarProps) {
   const dispatch = useAppDispatch();
-  const durationMs = song?.durationMs ?? 0;
-  const sections = useMemo(() => getSections(song?.lines ?? []), [song]);
+  const sections = useMemo(() => getSections(lines ?? []), [lines]);
   const elapsedMs = useElapsedMs(durationMs);
 
   function seekWithinSong(targetMs: number) {
@@ -98,6 +101,7 @@ export function SeekBar({ song, positionMs }: SeekBarProps) {
     durationMs,
     seekWithinSong,
   );
+  const labelColor = previewMs === null ? 'textMuted' : 'text';
   const progress = useDerivedValue(() =>
     durationMs > 0
       ? Math.min((scrubMs.get() ?? positionMs.get()) / durationMs, 1)
@@ -130,15 +134,17 @@ export function SeekBar({ song, positionMs }: SeekBarProps) {
           progress={progress}
         />
         <View style={styles.labels}>
-          <Text
-            variant="label"
-            color={previewMs === null ? 'textMuted' : 'text'}
-          >
+          <Text variant="label" color={labelColor}>
             {formatDuration(previewMs ?? elapsedMs)}
           </Text>
-          {previewMs !== null && (
-            <Text variant="label">{getSectionLabel(sections, previewMs)}</Text>
-          )}
+          <Text
+            variant="label"
+            color={labelColor}
+            numberOfLines={1}
+            style={styles.hint}
+          >
+            {previewMs === null ? hint : getSectionLabel(sections, previewMs)}
+          </Text>
           <Text variant="label" color="textMuted">
             {formatDuration(durationMs)}
           </Text>
@@ -153,6 +159,8 @@ const styles = StyleSheet.create({
   labels: {
     flexDirection: 'row',
     justifyContent: 'space-between',
+    gap: SPACING.sm,
     pointerEvents: 'none',
   },
+  hint: { flexShrink: 1 },
 });

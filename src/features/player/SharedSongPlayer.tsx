@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { LoadingState } from '../../components';
@@ -16,17 +17,25 @@ interface SharedSongPlayerProps {
 export function SharedSongPlayer({ shareToken, song }: SharedSongPlayerProps) {
   const dispatch = useAppDispatch();
   const track = useAppSelector(selectTrack);
-  // A refetch changes `song`, and must not restart playback.
-  const startSong = useEffectEvent(() =>
-    dispatch(playSharedSong(shareToken, song)),
-  );
-  useEffect(() => {
-    startSong();
-    return () => dispatch(restoreQueue());
-  }, [dispatch, shareToken]);
+  const isFocused = useIsFocused();
+  const isCurrentTrack =
+    track?.kind === 'share' && track.shareToken === shareToken;
 
-  return track?.kind === 'share' ? (
-    <PlayerView songKey={track.shareToken} />
+  // A screen above this one may have played something else.
+  const startUnlessCurrent = useEffectEvent(() => {
+    if (!isCurrentTrack) {
+      dispatch(playSharedSong(shareToken, song));
+    }
+  });
+  useEffect(() => {
+    if (isFocused) {
+      startUnlessCurrent();
+    }
+  }, [isFocused, shareToken]);
+  useEffect(() => () => dispatch(restoreQueue()), [dispatch]);
+
+  return isCurrentTrack ? (
+    <PlayerView songKey={shareToken} />
   ) : (
     <LoadingState />
   );

@@ -25,7 +25,7 @@ function SpeedOptions() {
         Speed
       </Text>
       <Text variant="caption" color="textMuted">
-        Slow it down to learn it. The pitch stays the same.
+        The pitch stays the same.
       </Text>
       <ChipGroup label="Speed" style={styles.chips}>
         {PLAYBACK_RATES.map(rate => (

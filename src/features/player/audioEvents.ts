@@ -1,8 +1,8 @@
 import type { AudioPlayerEvent } from '../../services/audioPlayer/types';
 import type { AppThunk } from '../../store/types';
-import { hasClockDrifted } from './playbackClock';
+import { correctClock } from './playbackClock';
 import { selectAdjacentIndex, selectShouldPlay } from './playerSelectors';
-import { setBuffering, setIntent } from './playerSlice';
+import { applyClockCorrection, setBuffering, setIntent } from './playerSlice';
 import {
   pausePlayback,
   playNextSong,
@@ -26,8 +26,9 @@ const MIN_PROGRESS_MS = 1000;
 function handlePosition(positionMs: number): AppThunk {
   return (dispatch, getState) => {
     const { clock, source } = getState().player;
-    if (source && hasClockDrifted(clock, positionMs, Date.now())) {
-      dispatch(syncClock(positionMs));
+    const correctedClock = correctClock(clock, positionMs, Date.now());
+    if (source && correctedClock !== clock) {
+      dispatch(applyClockCorrection(correctedClock));
     }
   };
 }

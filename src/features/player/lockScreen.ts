@@ -5,14 +5,13 @@ import type { FileStore } from '../../services/fileStore/types';
 import type { AppStartListening } from '../../store/types';
 import { getSubjectAccent, LIGHT_COLORS } from '../../theme';
 import {
-  selectClock,
   selectIsTrackHidden,
-  selectLoadedSong,
   selectSettings,
   selectShouldPlay,
   selectSongMetadata,
   selectTrack,
 } from './playerSelectors';
+import { setClock } from './playerSlice';
 import { getPosition } from './trackLoading';
 import type { SongMetadata } from './types';
 
@@ -44,8 +43,9 @@ export function registerLockScreenUpdates(
   startListening: AppStartListening,
 ): void {
   startListening({
-    predicate: (_action, state, previousState) =>
-      selectClock(state) !== selectClock(previousState) ||
+    // The system extrapolates the position, so clock corrections are not sent.
+    predicate: (action, state, previousState) =>
+      setClock.match(action) ||
       selectSongMetadata(state) !== selectSongMetadata(previousState),
     async effect(_action, { cancelActiveListeners, extra, getState, pause }) {
       cancelActiveListeners();
@@ -66,7 +66,7 @@ export function registerLockScreenUpdates(
         title: song.title,
         subtitle: joinDetails(song.subject, GENRE_LABELS[song.genre]),
         artworkUri,
-        durationMs: selectLoadedSong(state)?.durationMs ?? 0,
+        durationMs: song.durationMs ?? 0,
         positionMs: getPosition(state),
         playbackRate: selectSettings(state).playbackRate,
         isPlaying: selectShouldPlay(state),

@@ -1,18 +1,33 @@
 import { selectSongs, selectSongsById } from '../../api/songsApi';
 import { endSession } from '../../store/sessionSlice';
-import { enterBackground } from '../../store/lifecycleActions';
+import {
+  enterBackground,
+  restoreConnection,
+} from '../../store/lifecycleActions';
 import type { AppStartListening } from '../../store/types';
+import { removeDownloads } from '../downloads/downloadsSlice';
 import { registerLockScreenUpdates } from './lockScreen';
 import {
   selectClock,
+  selectIsTrackDownloaded,
   selectIsTrackHidden,
+  selectIsWaitingForAudio,
+  selectPlaybackError,
   selectQueue,
   selectTrack,
 } from './playerSelectors';
-import { setQueue } from './playerSlice';
+import { setQueue, setTrack } from './playerSlice';
 import { pausePlayback, restoreQueue } from './playerThunks';
 import { removeSongs } from './queue';
-import { changeTrack, failPlayback, getPosition } from './trackLoading';
+import {
+  changeTrack,
+  failPlayback,
+  getPosition,
+  loadTrack,
+  reloadSource,
+} from './trackLoading';
+
+const AUDIO_TIMEOUT_MS = 30_000;
 
 function registerExcerptEnd(startListening: AppStartListening): void {
   startListening({
@@ -64,12 +79,48 @@ function registerDeletedSongs(startListening: AppStartListening): void {
   });
 }
 
+function registerSourceRecovery(startListening: AppStartListening): void {
+  // The audio library has no timeout for opening or reading a stream.
+  startListening({
+    predicate: (action, state, previousState) =>
+      setTrack.match(action) ||
+      selectIsWaitingForAudio(state) !== selectIsWaitingForAudio(previousState),
+    async effect(
+      _action,
+      { cancelActiveListeners, delay, dispatch, getState },
+    ) {
+      cancelActiveListeners();
+      if (selectIsWaitingForAudio(getState())) {
+        await delay(AUDIO_TIMEOUT_MS);
+        dispatch(failPlayback('timeout'));
+      }
+    },
+  });
+
+  startListening({
+    predicate: (action, state) =>
+      restoreConnection.match(action) &&
+      selectPlaybackError(state) === 'offline',
+    effect: (_action, { dispatch }) => dispatch(loadTrack()),
+  });
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      removeDownloads.match(action) &&
+      state.player.source !== null &&
+      selectIsTrackDownloaded(previousState) &&
+      !selectIsTrackDownloaded(state),
+    effect: (_action, { dispatch }) => dispatch(reloadSource()),
+  });
+}
+
 export function registerPlayerListeners(
   startListening: AppStartListening,
 ): void {
   registerLockScreenUpdates(startListening);
   registerExcerptEnd(startListening);
   registerDeletedSongs(startListening);
+  registerSourceRecovery(startListening);
 
   startListening({
     predicate: (_action, state, previousState) =>

@@ -36,13 +36,19 @@ export function selectSongMetadata(state: RootState): SongMetadata | null {
     : (selectSong(state, track.songId) ?? selectLoadedSong(state));
 }
 
-export function selectIsTrackHidden(state: RootState): boolean {
+function selectTrackSongId(state: RootState): string | null {
   const track = selectTrack(state);
-  return (
-    track !== null &&
-    track.kind !== 'share' &&
-    selectSong(state, track.songId)?.status === 'hidden'
-  );
+  return track && track.kind !== 'share' ? track.songId : null;
+}
+
+export function selectIsTrackHidden(state: RootState): boolean {
+  const songId = selectTrackSongId(state);
+  return songId !== null && selectSong(state, songId)?.status === 'hidden';
+}
+
+export function selectIsTrackDownloaded(state: RootState): boolean {
+  const songId = selectTrackSongId(state);
+  return songId !== null && selectIsDownloaded(state, songId);
 }
 
 export function selectShouldPlay(state: RootState): boolean {

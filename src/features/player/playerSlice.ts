@@ -21,6 +21,8 @@ interface LoadedSource extends AudioSource {
   startPositionMs: number;
 }
 
+type TimedPosition = Pick<PlaybackClock, 'positionMs' | 'timestampMs'>;
+
 interface PlayerState {
   settings: PlayerSettings;
   queue: Queue;
@@ -108,11 +110,15 @@ export const playerSlice = createSlice({
     setBuffering(state, action: PayloadAction<boolean>) {
       state.isBuffering = action.payload;
     },
-    setClock(state, action: PayloadAction<Omit<PlaybackClock, 'rate'>>) {
+    setClock(state, action: PayloadAction<TimedPosition>) {
       const isAudible =
         state.intent === 'play' && state.source && !state.isBuffering;
       const rate = isAudible ? state.settings.playbackRate : 0;
-      state.clock = { ...action.payload, rate };
+      const startedAtMs = action.payload.timestampMs;
+      state.clock = { ...action.payload, rate, startedAtMs };
+    },
+    applyClockCorrection(state, action: PayloadAction<PlaybackClock>) {
+      state.clock = action.payload;
     },
   },
   extraReducers: builder =>
@@ -134,4 +140,5 @@ export const {
   setIntent,
   setBuffering,
   setClock,
+  applyClockCorrection,
 } = playerSlice.actions;

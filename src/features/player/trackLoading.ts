@@ -2,10 +2,10 @@ import { getErrorCode, getErrorMessage } from '../../api/errors';
 import { songsApi } from '../../api/songsApi';
 import { showToast } from '../../store/toastSlice';
 import type { AppThunk, RootState } from '../../store/types';
-import { selectIsDownloaded } from '../downloads/downloadsSlice';
 import { getClockPosition } from './playbackClock';
 import {
   selectClock,
+  selectIsTrackDownloaded,
   selectIsTrackHidden,
   selectLoadedSong,
   selectRequiredMix,
@@ -96,7 +96,7 @@ function handleLoadError(error: unknown): AppThunk {
     if (getState().player.source) {
       // Only a change of mix failed, so the previous mix keeps playing.
       dispatch(
-        showToast(`The singing can’t change. ${getErrorMessage(error)}`),
+        showToast(`The vocals didn’t switch. ${getErrorMessage(error)}`),
       );
     } else {
       dispatch(failPlayback(errorCode));
@@ -122,10 +122,7 @@ export function loadTrack(): AppThunk<Promise<void>> {
     }
     try {
       const songLoad = dispatch(loadSong(track, loadId));
-      if (
-        track.kind !== 'share' &&
-        selectIsDownloaded(getState(), track.songId)
-      ) {
+      if (selectIsTrackDownloaded(getState())) {
         // Damaged lyrics remove the whole download, including its audio.
         await songLoad;
       }

@@ -1,5 +1,5 @@
 import type { ApiErrorCode } from '../../api/errors';
-import type { AudioMix, SharedSong } from '../../api/generated';
+import type { AudioMix, SharedSong, SongSummary } from '../../api/generated';
 
 export const REPEAT_MODES = ['off', 'playlist', 'one'] as const;
 export const LYRICS_MODES = ['singAlong', 'fillGaps', 'hideLyrics'] as const;
@@ -16,7 +16,10 @@ export interface PlayerSettings {
 
 /** The fields that a library song and a shared song have in common. */
 export type PlayableSong = Omit<SharedSong, 'savedSongId'>;
-export type SongMetadata = Omit<PlayableSong, 'durationMs' | 'lines'>;
+export type SongMetadata = Pick<
+  SongSummary,
+  Exclude<keyof PlayableSong, 'lines'>
+>;
 
 export type Track =
   | { kind: 'queue'; songId: string }

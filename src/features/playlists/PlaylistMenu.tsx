@@ -16,7 +16,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppDispatch } from '../../store/hooks';
 import { SPACING } from '../../theme';
 import { DownloadMenuItem } from '../downloads/DownloadMenuItem';
-import { OnlineMenuItem } from '../songMenu/OnlineMenuItem';
+import { MenuOfflineBanner, OnlineMenuItem } from '../songMenu/OnlineMenuItem';
 import { editPlaylist } from './playlistsThunks';
 import { getReadySongIds, usePlaylistSongs } from './playlistSongs';
 
@@ -57,6 +57,7 @@ export function PlaylistMenu({ playlist }: { playlist: PlaylistDetail }) {
         <Text variant="heading" numberOfLines={2} style={styles.title}>
           {playlist.name}
         </Text>
+        <MenuOfflineBanner />
         {readySongIds.length > 0 && (
           <DownloadMenuItem
             songIds={readySongIds}

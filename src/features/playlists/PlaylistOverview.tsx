@@ -49,7 +49,9 @@ function PlaylistHeading({
   const isLong = countCharacters(name) > MAX_LARGE_NAME_LENGTH;
   return (
     <View style={styles.heading}>
-      <PlaylistCover songs={songs} height={isNarrow ? 52 : 66} />
+      {songs.length > 0 && (
+        <PlaylistCover songs={songs} height={isNarrow ? 52 : 66} />
+      )}
       <View style={styles.texts}>
         <Text
           role="heading"
@@ -123,21 +125,24 @@ export function PlaylistOverview({
           <EmptyState
             message="Pick the songs you want to revise together."
             detail={isOffline ? 'Go online to add songs.' : undefined}
-            action={
-              isOffline
-                ? undefined
-                : { label: 'Add songs', onPress: editActions.onAddSongs }
-            }
           />
         }
       />
       <MiniPlayer />
       <Footer>
-        <Button
-          label="Play all"
-          disabled={firstAvailableIndex < 0}
-          onPress={() => playFromIndex(firstAvailableIndex)}
-        />
+        {songs.length === 0 ? (
+          <Button
+            label="Add songs"
+            disabled={isOffline}
+            onPress={editActions.onAddSongs}
+          />
+        ) : (
+          <Button
+            label="Play all"
+            disabled={firstAvailableIndex < 0}
+            onPress={() => playFromIndex(firstAvailableIndex)}
+          />
+        )}
       </Footer>
       <SongMenu
         songId={menuSongId}

@@ -1,18 +1,22 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { SongSummary } from '../../api/generated';
 import { Icon, IconButton, SongRow } from '../../components';
 import { joinDetails } from '../../formatting/text';
 import { useAppSelector } from '../../store/hooks';
-import { PAGE_MARGIN } from '../../theme';
+import { PAGE_MARGIN, SPACING } from '../../theme';
 import { describeProgress } from '../downloads/downloadMessages';
 import {
   selectDownloadProgress,
   selectIsDownloaded,
 } from '../downloads/downloadsSlice';
-import { selectIsSongAvailable } from '../player/playerSelectors';
+import {
+  selectIsSongAvailable,
+  selectQueueSongId,
+} from '../player/playerSelectors';
 
 interface PlaylistSongRowProps {
   song: SongSummary;
@@ -34,6 +38,8 @@ export function PlaylistSongRow({
   const progress = useAppSelector(state =>
     selectDownloadProgress(state, song.id),
   );
+  const isCurrent = useAppSelector(selectQueueSongId) === song.id;
+  const statusIcon = isCurrent ? AudioLines : isDownloaded && ArrowDownToLine;
 
   function getDetail() {
     if (progress !== null) {
@@ -50,23 +56,32 @@ export function PlaylistSongRow({
       detail={getDetail()}
       isDimmed={!isAvailable}
       disabled={!isAvailable}
-      trailing={isDownloaded && <Icon icon={ArrowDownToLine} size={15} />}
-      trailingLabel={isDownloaded ? 'Downloaded' : undefined}
+      trailingLabel={joinDetails(
+        isCurrent && 'Now playing',
+        isDownloaded && 'Downloaded',
+      )}
       onPress={onPlay}
       onLongPress={onOpenMenu}
       action={
-        <IconButton
-          icon={Ellipsis}
-          size={20}
-          label={`Menu for ${song.title}`}
-          onPress={onOpenMenu}
-          style={styles.menuButton}
-        />
+        <View style={styles.trailing}>
+          {statusIcon && <Icon icon={statusIcon} size={16} />}
+          <IconButton
+            icon={Ellipsis}
+            size={20}
+            label={`Menu for ${song.title}`}
+            onPress={onOpenMenu}
+          />
+        </View>
       }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  menuButton: { marginRight: -PAGE_MARGIN / 2 },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: SPACING.xs,
+    marginRight: -PAGE_MARGIN / 2,
+  },
 });

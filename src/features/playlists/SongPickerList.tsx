@@ -1,12 +1,14 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
+import { StyleSheet } from 'react-native';
 
 import type { PlaylistDetail, SongSummary } from '../../api/generated';
 import { selectSongs } from '../../api/songsApi';
-import { EmptyState, Icon, SongRow } from '../../components';
+import { EmptyState, Icon, SongRow, Touchable } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { SPACING } from '../../theme';
 import { togglePlaylistSong } from './playlistsThunks';
 import { RowList } from './RowList';
 
@@ -19,21 +21,29 @@ export function SongPickerList({ playlist }: { playlist: PlaylistDetail }) {
 
   function renderSong({ item: song }: { item: SongSummary }) {
     const isChecked = playlist.songIds.includes(song.id);
+    const toggleSong = () => {
+      haptics.playFeedback('selection');
+      dispatch(togglePlaylistSong(playlist, song.id));
+    };
     return (
       <SongRow
         song={song}
         role="checkbox"
         aria-checked={isChecked}
-        trailing={
-          <Icon
-            icon={isChecked ? SquareCheck : Square}
-            color={isChecked ? 'text' : 'textMuted'}
-          />
+        onPress={toggleSong}
+        action={
+          <Touchable
+            aria-hidden
+            tabIndex={-1}
+            onPress={toggleSong}
+            style={styles.checkbox}
+          >
+            <Icon
+              icon={isChecked ? SquareCheck : Square}
+              color={isChecked ? 'text' : 'textMuted'}
+            />
+          </Touchable>
         }
-        onPress={() => {
-          haptics.playFeedback('selection');
-          dispatch(togglePlaylistSong(playlist, song.id));
-        }}
       />
     );
   }
@@ -54,3 +64,11 @@ export function SongPickerList({ playlist }: { playlist: PlaylistDetail }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  checkbox: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: SPACING.md,
+  },
+});

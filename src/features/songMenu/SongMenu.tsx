@@ -6,6 +6,7 @@ import { BottomSheet } from '../../components';
 import { useAppSelector } from '../../store/hooks';
 import { AddToPlaylistSheet } from '../playlists/AddToPlaylistSheet';
 import { DeleteSongDialog } from './DeleteSongDialog';
+import { MenuOfflineBanner } from './OnlineMenuItem';
 import { RenameSongDialog } from './RenameSongDialog';
 import { SongMenuHeader } from './SongMenuHeader';
 import { type SongDialog, SongMenuItems } from './SongMenuItems';
@@ -24,6 +25,7 @@ function SongActions({ song, playlistId, isOpen, onClose }: SongActionsProps) {
     <>
       <BottomSheet label="Song menu" isOpen={isOpen} onClose={onClose}>
         <SongMenuHeader song={song} />
+        <MenuOfflineBanner />
         <SongMenuItems
           song={song}
           playlistId={playlistId}

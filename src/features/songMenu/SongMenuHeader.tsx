@@ -13,7 +13,7 @@ import {
 import { STATUS_LABELS } from '../../formatting/labels';
 import { formatCount, joinDetails } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { getSubjectAccent, SPACING } from '../../theme';
+import { getSubjectAccent, SPACING, useSizeClass } from '../../theme';
 
 function describeSong(song: SongSummary): string {
   if (song.status !== 'ready') {
@@ -28,6 +28,7 @@ function describeSong(song: SongSummary): string {
 export function SongMenuHeader({ song }: { song: SongSummary }) {
   const navigation = useAppNavigation();
   const closeSheet = useCloseSheet();
+  const { isNarrow } = useSizeClass();
   const isReady = song.status === 'ready';
   return (
     <Touchable
@@ -36,7 +37,7 @@ export function SongMenuHeader({ song }: { song: SongSummary }) {
       onPress={() =>
         closeSheet(() => navigation.navigate('Sources', { songId: song.id }))
       }
-      style={styles.header}
+      style={[styles.header, isNarrow && styles.narrowHeader]}
     >
       <Artwork
         genre={song.genre}
@@ -65,5 +66,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.md,
   },
+  narrowHeader: { gap: SPACING.sm },
   texts: { flex: 1 },
 });

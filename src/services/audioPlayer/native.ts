@@ -12,6 +12,8 @@ import type { AudioPlayer, AudioPlayerEvent, NowPlayingInfo } from './types';
 
 /** A position further than this from a pending seek predates that seek. */
 const SEEK_TOLERANCE_MS = 1000;
+/** A source that the decoder could not open plays silence and sends no event. */
+const FIRST_EVENT_TIMEOUT_MS = 8000;
 
 interface SourceLoad {
   id: number;
@@ -30,6 +32,7 @@ class NativeAudioPlayer implements AudioPlayer {
   private loadCount = 0;
   private playbackRate = 1;
   private pendingSeekMs: number | null = null;
+  private firstEventTimer?: ReturnType<typeof setTimeout>;
   private lastSessionTask: Promise<unknown> = Promise.resolve();
 
   readonly Host = this.host.AudioHost;
@@ -62,11 +65,16 @@ class NativeAudioPlayer implements AudioPlayer {
       await this.context?.resume();
       // The system refuses the session during a call.
     }).catch(() => this.emitEvent({ type: 'interruptionBegan' }));
+    clearTimeout(this.firstEventTimer);
+    this.firstEventTimer = setTimeout(
+      () => this.emitEvent({ type: 'failed' }),
+      FIRST_EVENT_TIMEOUT_MS,
+    );
     element.play();
   }
 
   pausePlayback() {
-    this.getLoadedElement()?.pause();
+    this.pauseElement();
     // A running context uses the battery, and iOS shows it as playing.
     this.runSessionTask(async () => this.context?.suspend());
   }
@@ -112,8 +120,13 @@ class NativeAudioPlayer implements AudioPlayer {
     return this.currentLoad?.isLoaded ? this.elementRef.current : null;
   }
 
-  private cancelLoad() {
+  private pauseElement() {
+    clearTimeout(this.firstEventTimer);
     this.getLoadedElement()?.pause();
+  }
+
+  private cancelLoad() {
+    this.pauseElement();
     this.currentLoad?.reject(
       new Error(`Audio load ${this.currentLoad.id} was superseded`),
     );
@@ -122,14 +135,16 @@ class NativeAudioPlayer implements AudioPlayer {
   }
 
   private renderElement(load: SourceLoad) {
-    const ignoreIfSuperseded =
+    // The returned handler ignores the events of a superseded load.
+    const bindToLoad =
       <Args extends unknown[]>(handler: (...args: Args) => void) =>
       (...args: Args) => {
         if (load === this.currentLoad) {
+          clearTimeout(this.firstEventTimer);
           handler(...args);
         }
       };
-    const handleEnded = ignoreIfSuperseded(() => this.handleEnded(load));
+    const handleEnded = bindToLoad(() => this.handleEnded(load));
     this.context ??= new AudioContext();
 
     this.host.setElement({
@@ -144,18 +159,18 @@ class NativeAudioPlayer implements AudioPlayer {
           load.isLoaded = true;
           load.resolve();
         },
-        onError: ignoreIfSuperseded(error =>
+        onError: bindToLoad(error =>
           load.isLoaded
             ? this.emitEvent({ type: 'failed' })
             : load.reject(error),
         ),
-        onPositionChange: ignoreIfSuperseded(seconds =>
+        onPositionChange: bindToLoad(seconds =>
           this.handlePosition(seconds * 1000),
         ),
-        onWaiting: ignoreIfSuperseded(() =>
+        onWaiting: bindToLoad(() =>
           this.emitEvent({ type: 'buffering', isBuffering: true }),
         ),
-        onPlaying: ignoreIfSuperseded(() =>
+        onPlaying: bindToLoad(() =>
           this.emitEvent({ type: 'buffering', isBuffering: false }),
         ),
         // The library replaces its source node after `onEnded` returns, so a

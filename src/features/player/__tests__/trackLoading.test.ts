@@ -1,6 +1,10 @@
 import { AppState } from 'react-native';
 
 import { advanceTime } from '../../../testing';
+import {
+  removeDownloads,
+  requestDownloads,
+} from '../../downloads/downloadsSlice';
 import { selectPlaybackError } from '../playerSelectors';
 import {
   changeLyricsMode,
@@ -136,6 +140,43 @@ it('loads the song again when Play follows a failure', async () => {
   await app.dispatchAndSettle(resumePlayback());
 
   expect(app.audioPlayer.isPlaying).toBe(true);
+});
+
+it('times out after buffering for 30 s', async () => {
+  const { audioPlayer, store } = await startPlaying();
+
+  audioPlayer.emitEvent({ type: 'buffering', isBuffering: true });
+  await advanceTime(30_000);
+
+  expect(selectPlaybackError(store.getState())).toBe('timeout');
+});
+
+it('loads the song, paused, when the connection returns', async () => {
+  const app = await startListeningStore();
+  app.disconnectNetwork();
+  await app.startQueue();
+
+  app.network.setConnected(true);
+  await advanceTime(1000);
+
+  expect(app.audioPlayer).toMatchObject({
+    loadedUri: FULL_MIX_URL,
+    isPlaying: false,
+  });
+});
+
+it('continues from the stream when the download is removed', async () => {
+  const app = await startListeningStore();
+  await app.dispatchAndSettle(requestDownloads(['cells']));
+  await app.startQueue();
+  await app.advancePlayback(2000);
+
+  await app.dispatchAndSettle(removeDownloads(['cells']));
+
+  expect(app.audioPlayer).toMatchObject({
+    loadedUri: FULL_MIX_URL,
+    positionMs: 2000,
+  });
 });
 
 it('plays the next song from a file while the app is in the background', async () => {

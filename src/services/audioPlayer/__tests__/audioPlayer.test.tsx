@@ -24,6 +24,10 @@ const NOW_PLAYING = {
   isPlaying: true,
 };
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 function mountPlayer(player, advanceTime) {
   const events = [];
   player.addListener(event => events.push(event));
@@ -198,6 +202,14 @@ describe('native audio player and the system', () => {
     emitSystemEvent(eventName, systemEvent);
 
     expect(events).toEqual([expectedEvent]);
+  });
+
+  it('reports a failure when a started source sends no event', async () => {
+    const { events } = await playSong(mountNativePlayer());
+
+    jest.advanceTimersByTime(8000);
+
+    expect(events).toEqual([{ type: 'failed' }]);
   });
 
   it('reports headphones that are unplugged on Android', () => {
