@@ -1,19 +1,23 @@
 """The cost of ending a line between two words: 0 at a sentence end, most inside a phrase."""
 
+import re
+
 from earmark.engine.lyrics.fluency import score_pause
 from earmark.engine.lyrics.syntax import (
     PREPOSITION_TAGS,
     count_finite_verbs,
+    has_word_in,
     is_negation,
     is_noun,
     is_plain_word,
     is_verb,
+    split_subject,
 )
-from earmark.engine.lyrics.tokens import OPERATOR_TAG, RELATION_TAG, Phrase, Token
+from earmark.engine.lyrics.tokens import OPERATOR_TAG, RELATION_TAG, VERSE_LINE_MARK, Phrase, Token
 from earmark.engine.lyrics.word_classes import WORD_CLASSES
 from earmark.engine.notes.english.tokens import FINITE_VERB_TAGS
 
-SENTENCE_COST = 0.0
+SENTENCE_COST = 0.0  # Also between coordinated main clauses.
 PUNCTUATION_COST = 0.15
 CLAUSE_COST = 0.35
 PHRASE_COST = 0.8
@@ -26,6 +30,7 @@ BRACKET_COST = 0.8
 PAUSE_MODEL_WEIGHT = 0.1
 LOOKAHEAD_TOKEN_COUNT = 5
 
+ABBREVIATION_PATTERN = re.compile(r"(?:[A-Za-z]\.)+|(?:Mrs?|Dr|St|Mt|Fig|No|vs|approx)\.")
 # Words that belong to what follows them.
 PROCLITIC_TAGS = frozenset({"DT", "IN", "TO", "CC", "PRP$", "POS", "MD", "WDT", "WP", "WRB", "EX"})
 
@@ -41,13 +46,34 @@ def _compute_break_cost(phrase: Phrase, index: int) -> float:
     if _is_misleading_break(phrase, index):
         return MISLEADING_COST
     bracket_cost = BRACKET_COST if left.depth else 0.0
-    if any(mark in left.suffix for mark in ".?!;:–—"):
+    if left.suffix.endswith(VERSE_LINE_MARK):
+        return SENTENCE_COST
+    if ABBREVIATION_PATTERN.fullmatch(left.core + left.suffix) and right.tag in ("NNP", "CD"):
+        return INSIDE_PHRASE_COST
+    if _ends_main_clause(phrase, index):
         return SENTENCE_COST + bracket_cost
+    if any(mark in left.suffix for mark in ":–—"):
+        return PUNCTUATION_COST + bracket_cost
     if "," in left.suffix:
         is_tight = left.tag == right.tag and left.tag in ("JJ", "CD")
         return (COMPLEMENT_COST if is_tight else PUNCTUATION_COST) + bracket_cost
     model_cost = PAUSE_MODEL_WEIGHT * max(0.0, -score_pause(phrase, index))
     return _compute_syntactic_cost(phrase, index) + model_cost + bracket_cost
+
+
+def _ends_main_clause(phrase: Phrase, index: int) -> bool:
+    left, right = phrase[index - 1], phrase[index]
+    if any(mark in left.suffix for mark in ".?!;"):
+        return True
+    if right.tag != "CC" and right.key not in ("so", "whereas", "while"):
+        return False
+    subject, _ = split_subject(phrase[index + 1 :])
+    has_own_subject = (
+        0 < len(subject) <= LOOKAHEAD_TOKEN_COUNT
+        and not has_word_in(subject, "clause_openers")
+        and ("," in left.suffix or count_finite_verbs(phrase[:index][-LOOKAHEAD_TOKEN_COUNT:]) > 0)
+    )
+    return has_own_subject and count_finite_verbs(phrase[:index]) > 0
 
 
 def _is_misleading_break(phrase: Phrase, index: int) -> bool:
@@ -85,6 +111,8 @@ def _compute_syntactic_cost(phrase: Phrase, index: int) -> float:
     if following and _is_fixed(right, following[0]) and is_noun(left):
         return PHRASE_COST
     if right.tag in PREPOSITION_TAGS:
+        if not following or following[0].tag in PREPOSITION_TAGS:
+            return INSIDE_PHRASE_COST  # A particle, as in "acted upon by".
         return _compute_preposition_cost(left, right)
     return _compute_content_word_cost(left, right, following)
 
@@ -118,8 +146,10 @@ def _compute_content_word_cost(left: Token, right: Token, following: Phrase) -> 
         return PHRASE_COST
     if right.tag in FINITE_VERB_TAGS and left.tag not in ("PRP", "RB"):
         return COMPLEMENT_COST
+    if left.tag == "RB":
+        return INSIDE_PHRASE_COST
     if right.tag in ("DT", "PRP$") or (right.tag == "PRP" and not is_verb(left)):
         return COMPLEMENT_COST
-    if left.tag in ("VB", "VBZ", "VBP", "VBD", "RP") and right.tag.startswith(("NN", "JJ", "CD")):
+    if left.tag in ("VB", "VBZ", "VBP", "VBD") and right.tag.startswith(("NN", "JJ", "CD")):
         return TIGHT_COST
     return INSIDE_PHRASE_COST

@@ -5,12 +5,11 @@ from collections.abc import Iterator, Sequence
 from itertools import product
 
 from earmark.engine.lyrics.hooks import Hook, list_term_lines
-from earmark.engine.lyrics.phrasings import Phrasing, list_phrasings
+from earmark.engine.lyrics.phrasings import Phrasing, list_chorus_phrasings
 from earmark.engine.lyrics.rhyme import list_couplets, score_couplets
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle
-from earmark.engine.lyrics.syntax import has_mathematics, has_word_in, split_label
-from earmark.engine.lyrics.topic import collect_stems
+from earmark.engine.lyrics.syntax import collect_stems, has_mathematics, has_word_in, split_label
 from earmark.engine.lyrics.types import LyricLine, SectionKind
 from earmark.engine.notes.types import FactKind
 
@@ -20,29 +19,34 @@ PATTERN_COSTS: PatternCosts = {
     ("hook", 2, "closing"): 0.0,
     ("hook", "terms", 2): 0.6,
     ("hook", 1, "terms", "closing"): 0.6,
+    ("hook", 1, "hook", "terms"): 0.8,
+    ("hook", 2, "terms"): 1.5,
     ("hook", 3): 0.8,
-    (3, "closing"): 1.2,
     ("hook", 1, "hook", "repeat"): 2.5,
     ("hook", 2): 3.5,
     ("hook", 1): 4.5,
-    ("hook", 1, "hook", 1): 5.0,
+    ("hook", 1, "hook", 1): 6.0,
     ("hook", "terms", "hook", "repeat"): 2.5,
     ("hook", "terms"): 4.0,
-    ("hook", "closing"): 7.0,
+    ("hook", 4, "closing"): 10.0,
+    ("hook", "closing"): 14.0,
 }
 # The topic is named once, like a heading, and never chanted.
 RESTRAINED_PATTERN_COSTS: PatternCosts = {
     ("hook", 3): 0.0,
     ("hook", 2): 0.0,
     ("hook", 1): 1.5,
-    ("hook", "closing"): 7.0,
+    ("hook", 4): 6.0,
+    ("hook", "closing"): 14.0,
 }
-SHORTLIST_LENGTH = 10
-MAX_FACT_LINE_COUNT = 3
+SHORTLIST_LENGTH = 12
+MAX_FACT_LINE_COUNT = 4
 FACT_VALUE = 1.0
-PRIORITY_WEIGHT = 8.0
+PRIORITY_WEIGHT = 9.0
 TOPIC_BONUS = 2.0
-DEPENDENT_FACT_COST = 2.5
+TOPIC_SUBJECT_BONUS = 3.0
+DEPENDENT_FACT_COST = 4.5
+RHYME_WEIGHT_RATIO = 0.8  # Which fact is repeated matters more here than in a verse.
 TAG_RHYME_RATIO = 0.25  # A rhyme on a tag is worth less than a rhyme on the notes' own words.
 TAG_BONUS = 0.2
 
@@ -86,10 +90,14 @@ class ChorusSearch:
                 yield Phrasing(lines + repeated_lines, cost)
 
     def _score_rhymes(self, lines: Sequence[LyricLine]) -> float:
-        return self._style.rhyme_weight * sum(
-            score_couplets(couplet)
-            * (TAG_RHYME_RATIO if couplet[1] in self._hook.tagged_lines else 1.0)
-            for couplet in dict.fromkeys(list_couplets(lines))
+        return (
+            RHYME_WEIGHT_RATIO
+            * self._style.rhyme_weight
+            * sum(
+                score_couplets(couplet)
+                * (TAG_RHYME_RATIO if couplet[1] in self._hook.tagged_lines else 1.0)
+                for couplet in dict.fromkeys(list_couplets(lines))
+            )
         )
 
     def _list_fact_phrasings(self, statements: Sequence[Statement]) -> Iterator[Phrasing]:
@@ -100,7 +108,7 @@ class ChorusSearch:
             if _can_be_chorus(statement) and statement.syllable_count <= max_count
         }
         for statement in heapq.nlargest(SHORTLIST_LENGTH, values, key=values.__getitem__):
-            for phrasing in list_phrasings(statement, self._style, SectionKind.CHORUS):
+            for phrasing in list_chorus_phrasings(statement, self._style):
                 yield Phrasing(phrasing.lines, phrasing.cost - values[statement])
 
     def _compute_value(self, statement: Statement) -> float:
@@ -112,6 +120,7 @@ class ChorusSearch:
             FACT_VALUE
             + PRIORITY_WEIGHT * statement.priority
             + TOPIC_BONUS * len(shared_stems) / max(len(topic_stems), 1)
+            + TOPIC_SUBJECT_BONUS * bool(topic_stems & collect_stems(statement.phrase[:2]))
             - DEPENDENT_FACT_COST * (has_context_label or body[0].is_in("pronouns"))
         )
 

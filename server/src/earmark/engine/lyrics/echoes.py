@@ -1,45 +1,53 @@
 """Short repetitions of what a fact is about."""
 
+from itertools import takewhile
+
+from earmark.engine.lyrics.rearrangements import split_definition
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import Metre
 from earmark.engine.lyrics.syntax import (
     count_finite_verbs,
+    detach_phrase,
     extract_key_term,
+    find_noun_phrase_start,
     has_negation,
     has_word_in,
     is_noun_phrase,
     is_plain_word,
     is_year,
+    split_label,
+    split_subject,
 )
 from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, count_syllables, join_phrases
+from earmark.engine.notes.english.lexicon import get_zipf_frequency
+from earmark.engine.notes.types import FactKind
 
 MAX_TERM_SYLLABLE_COUNT = 8
 MAX_DOUBLED_SYLLABLE_COUNT = 8
+MAX_ZIPF_FREQUENCY = 4.2
 
 
 def find_repeatable_term(statement: Statement) -> Phrase:
     """Return the key term if it names something and may be sung alone, or an empty phrase."""
     term = extract_key_term(statement.phrase)
-    if not term or not statement.fact.is_repeatable:
-        return ()
-    is_vague = len(term) == 1 and (term[0].is_in("vague_nouns") or len(term[0].core) < 3)
-    is_name = is_noun_phrase(term) and all(is_plain_word(t) or t.core.isupper() for t in term)
-    if is_vague or not (is_name or is_year(term[-1])) or has_word_in(term, "unchanted_terms"):
-        return ()
-    if count_syllables(term) > MAX_TERM_SYLLABLE_COUNT:
-        return ()
-    term_index = next(i for i, token in enumerate(statement.phrase) if token.is_key_term)
-    preceding = statement.phrase[:term_index]
-    # Repeating "energy" after "osmosis does not need energy" would teach the opposite.
-    return () if has_negation(preceding) or has_word_in(preceding, "reporting_words") else term
+    preceding = tuple(takewhile(lambda token: not token.is_key_term, statement.phrase))
+    is_repeatable = statement.fact.is_repeatable and _is_asserted(preceding)
+    return term if is_repeatable and _is_chantable(term) else ()
 
 
-def build_echo(statement: Statement, metre: Metre) -> Phrase:
-    """Return the line that may follow `statement`, or an empty phrase."""
-    term = find_repeatable_term(statement)
-    if not term or (_has_several_clauses(statement) and not statement.phrase[-1].is_key_term):
-        return ()
-    return double_short_phrase(term, metre)
+def list_echoes(statement: Statement, metre: Metre) -> list[Phrase]:
+    """Return the lines that may follow `statement`: its key term, subject and last words."""
+    if not statement.fact.is_repeatable:
+        return []
+    terms = [] if _has_several_clauses(statement) else _list_main_terms(statement)
+    return _build_distinct_lines([_find_final_term(statement), *terms], metre)
+
+
+def list_calls(statement: Statement, metre: Metre) -> list[Phrase]:
+    """Return the lines that may announce `statement` by naming what it is about."""
+    if not statement.fact.is_repeatable or statement.fact.kind is FactKind.QUESTION_AND_ANSWER:
+        return []
+    return _build_distinct_lines(_list_main_terms(statement), metre)
 
 
 def double_short_phrase(phrase: Phrase, metre: Metre) -> Phrase:
@@ -57,5 +65,56 @@ def double_short_phrase(phrase: Phrase, metre: Metre) -> Phrase:
 
 def _has_several_clauses(statement: Statement) -> bool:
     """After "cations are positive and anions are negative", "cations" would seem negative."""
-    relative_count = sum(token.key in ("that", "where", "when") for token in statement.phrase)
-    return count_finite_verbs(statement.phrase) - relative_count > 1
+    return count_finite_verbs(statement.phrase) > 1 and split_definition(statement) is None
+
+
+def _build_distinct_lines(terms: list[Phrase], metre: Metre) -> list[Phrase]:
+    distinct_terms = {term[-1].key: term for term in terms if term}
+    return [double_short_phrase(term, metre) for term in distinct_terms.values()]
+
+
+def _list_main_terms(statement: Statement) -> list[Phrase]:
+    key_term = find_repeatable_term(statement)
+    subject = _find_subject(statement.phrase)
+    return [key_term, subject] if key_term and _is_memorable(key_term, statement) else [subject]
+
+
+def _find_final_term(statement: Statement) -> Phrase:
+    phrase = statement.phrase
+    term = detach_phrase(phrase[find_noun_phrase_start(phrase, len(phrase)) :])
+    is_usable = _is_asserted(phrase) and _is_chantable(term) and _is_memorable(term, statement)
+    return term if is_usable else ()
+
+
+def _is_asserted(preceding: Phrase) -> bool:
+    """Repeating "energy" after "osmosis does not need energy" would teach the opposite."""
+    return not has_negation(preceding) and not has_word_in(preceding, "reporting_words")
+
+
+def _is_memorable(term: Phrase, statement: Statement) -> bool:
+    """Whether `term` is what the fact defines, its only number, or technical vocabulary."""
+    if is_year(term[-1]):
+        return sum(token.tag == "CD" for token in statement.phrase) == 1
+    is_technical = min(get_zipf_frequency(token.key) for token in term) < MAX_ZIPF_FREQUENCY
+    is_defined = term[-1].is_key_term and (len(term) > 1 or statement.phrase[0].is_key_term)
+    return is_technical or is_defined
+
+
+def _find_subject(phrase: Phrase) -> Phrase:
+    _, body = split_label(phrase)
+    subject = split_subject(body)[0]
+    return detach_phrase(subject) if _is_chantable(subject) else ()
+
+
+def _is_chantable(term: Phrase) -> bool:
+    if not term or count_syllables(term) > MAX_TERM_SYLLABLE_COUNT:
+        return False
+    has_excluded_word = any(
+        has_word_in(term, name) for name in ("unchanted_terms", "pronouns", "quantifiers")
+    )
+    if has_excluded_word or term[-1].is_in("vague_nouns"):
+        return False
+    is_wording = all(
+        is_plain_word(token) or token.core.isupper() or token.tag == "DT" for token in term
+    )
+    return is_year(term[-1]) or (is_noun_phrase(term) and is_wording and len(term[-1].core) > 2)

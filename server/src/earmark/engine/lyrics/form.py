@@ -10,7 +10,7 @@ from earmark.engine.options import LengthOption
 
 MIN_VERSE_LINE_COUNT = 3
 TYPICAL_VERSE_LINE_COUNT = 10
-SPLIT_COUPLET_COST = 4.0
+SPLIT_COUPLET_COST = 2.5
 SAME_HEADING_COST = 1.0
 
 Lines = tuple[LyricLine, ...]
@@ -31,7 +31,7 @@ FORMS = {
 
 
 def arrange_sections(
-    sung_facts: Sequence[SungFact],
+    verses: Sequence[Lines],
     chorus_lines: Lines,
     bridge_lines: Lines,
     form: Form,
@@ -40,9 +40,8 @@ def arrange_sections(
     """Alternate verses and choruses, with the bridge before the last chorus."""
     chorus = LyricSection(SectionKind.CHORUS, chorus_lines)
     bridge = [LyricSection(SectionKind.BRIDGE, bridge_lines)] if bridge_lines else []
-    verses = split_verses(sung_facts, form.max_verse_count)
     if len(verses) == 1 and len(verses[0]) < TYPICAL_VERSE_LINE_COUNT:
-        verses *= 2  # Very short notes make a song by repetition.
+        verses = [*verses, *verses]  # Very short notes make a song by repetition.
     sections = [
         section for lines in verses for section in (LyricSection(SectionKind.VERSE, lines), chorus)
     ]
@@ -55,9 +54,13 @@ def arrange_sections(
     return (*sections, *bridge, chorus)
 
 
-def split_verses(sung_facts: Sequence[SungFact], max_verse_count: int) -> list[Lines]:
+def join_lines(sung_facts: Sequence[SungFact]) -> Lines:
+    return tuple(line for fact in sung_facts for line in fact.lines)
+
+
+def split_verses(sung_facts: Sequence[SungFact], max_verse_count: int) -> list[Sequence[SungFact]]:
     """Make verses of similar length that end with a couplet, at a heading where possible."""
-    line_count = sum(len(fact.lines) for fact in sung_facts)
+    line_count = len(join_lines(sung_facts))
     preferred_count = max(2, round(line_count / TYPICAL_VERSE_LINE_COUNT))
     verse_count = min(preferred_count, max_verse_count, line_count // MIN_VERSE_LINE_COUNT)
     groups = []
@@ -66,7 +69,7 @@ def split_verses(sung_facts: Sequence[SungFact], max_verse_count: int) -> list[L
         index = _find_verse_end(remaining, verse_count - len(groups))
         groups.append(remaining[:index])
         remaining = remaining[index:]
-    return [tuple(line for fact in group for line in fact.lines) for group in (*groups, remaining)]
+    return [*groups, remaining]
 
 
 def _find_verse_end(sung_facts: Sequence[SungFact], verse_count: int) -> int:

@@ -11,7 +11,7 @@ from earmark.engine.lyrics.line_breaking import compute_length_cost
 from earmark.engine.lyrics.phrasings import Phrasing
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle, Metre
-from earmark.engine.lyrics.syntax import is_noun
+from earmark.engine.lyrics.syntax import collect_stems, is_noun
 from earmark.engine.lyrics.tokens import (
     Phrase,
     capitalize_phrase,
@@ -20,13 +20,13 @@ from earmark.engine.lyrics.tokens import (
     decapitalize_phrase,
     join_phrases,
 )
-from earmark.engine.lyrics.topic import collect_stems
 from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
 from earmark.engine.notes.types import Span
 
 FALLBACK_HOOK = "Here is what to know"
-MAX_LISTED_TERM_COUNT = 6
+MAX_LISTED_TERM_COUNT = 7
 TERM_PAIR_COST = 0.6
+HEADING_COST = 0.5  # Terms under one heading belong together.
 
 
 @dataclass(frozen=True)
@@ -54,16 +54,17 @@ def build_hook(topic: Phrase, notes: str, style: LyricStyle) -> Hook:
 
 
 def list_term_lines(statements: Sequence[Statement], topic: Phrase, metre: Metre) -> list[Phrasing]:
-    """Return lines such as "Alpha, beta, gamma", whose terms open facts under one heading."""
+    """Return lines such as "Alpha, beta, gamma", whose terms are the subjects of facts."""
     terms = _collect_subject_terms(statements, topic)
     phrasings = []
     for group in (*combinations(terms, 3), *combinations(terms, 2)):
-        if len({statement.fact.passage.heading_spans for statement in group}) > 1:
-            continue
+        heading_count = len({statement.fact.passage.heading_spans for statement in group})
         phrase = _join_terms([terms[item] for item in group])
         if count_syllables(phrase) <= metre.max_syllable_count:
             spans = {span for item in group for span in item.fact.passage.source_spans}
-            cost = compute_length_cost(count_syllables(phrase), metre)
+            cost = compute_length_cost(count_syllables(phrase), metre) + HEADING_COST * (
+                heading_count - 1
+            )
             line = _build_hook_line(phrase, tuple(sorted(spans)))
             phrasings.append(Phrasing((line,), cost + TERM_PAIR_COST * (len(group) == 2)))
     return phrasings

@@ -1,21 +1,31 @@
 """Finds the best ways to divide a phrase into lines."""
 
 import heapq
+from collections.abc import Sequence
+from dataclasses import replace
 from itertools import accumulate, pairwise
 from typing import NamedTuple
 
-from earmark.engine.lyrics.boundaries import PHRASE_COST, PUNCTUATION_COST, compute_break_costs
+from earmark.engine.lyrics.boundaries import (
+    PHRASE_COST,
+    PUNCTUATION_COST,
+    SENTENCE_COST,
+    compute_break_costs,
+)
 from earmark.engine.lyrics.styles import Metre
-from earmark.engine.lyrics.tokens import Phrase
+from earmark.engine.lyrics.tokens import VERSE_LINE_MARK, Phrase
 
-DIVISION_COUNT = 8
-MAX_COST_ABOVE_BEST = 2.5  # Bounds how much sense a rhyme can cost.
+DIVISION_COUNT = 10
+# These bound how much sense, and how much sense and metre together, a rhyme can cost.
+MAX_SENSE_COST_ABOVE_BEST = 2.2
+MAX_COST_ABOVE_BEST = 3.6
 MAX_OVERFLOW_SYLLABLE_COUNT = 10
 LENGTH_DEVIATION_WEIGHT = 5.0
-OVERFLOW_COST_PER_SYLLABLE = 0.8
+OVERFLOW_COST_PER_SYLLABLE = 1.0
 MIN_SYLLABLE_COUNT = 4
 FRAGMENT_COST = 2.0
-STRADDLE_COST = 1.2
+PUNCTUATION_STRADDLE_COST = 1.2
+CLAUSE_STRADDLE_COST = 3.0
 INLINE_ANSWER_COST = 6.0  # An answer needs its own line, so that there is time to recall it.
 
 
@@ -24,37 +34,23 @@ class Division(NamedTuple):
     lines: tuple[Phrase, ...]
 
 
+class _Path(NamedTuple):
+    cost: float
+    sense_cost: float
+    break_indexes: tuple[int, ...]
+
+
 def divide_phrase(phrase: Phrase, metre: Metre) -> list[Division]:
-    """Return the cheapest divisions, best first, by k-best dynamic programming."""
-    break_costs = compute_break_costs(phrase)
-    offsets = [0, *accumulate(token.syllable_count for token in phrase)]
-    max_count = metre.max_syllable_count + MAX_OVERFLOW_SYLLABLE_COUNT
-    answer_indexes = [index + 1 for index, token in enumerate(phrase) if "?" in token.suffix]
-    paths_by_end: list[list[tuple[float, tuple[int, ...]]]] = [[(0.0, (0,))]]
-    for end in range(1, len(phrase) + 1):
-        paths = []
-        for start in reversed(range(end)):
-            syllable_count = offsets[end] - offsets[start]
-            if syllable_count > max_count and start < end - 1:
-                break
-            is_answer = (
-                start in answer_indexes
-                and end == len(phrase)
-                and syllable_count <= metre.max_syllable_count
-            )
-            line_cost = (
-                (0.0 if is_answer else compute_length_cost(syllable_count, metre))
-                + INLINE_ANSWER_COST * any(start < index < end for index in answer_indexes)
-                + _compute_straddle_cost(break_costs[start : end + 1])
-                + break_costs[end]
-            )
-            paths += [(cost + line_cost, (*breaks, end)) for cost, breaks in paths_by_end[start]]
-        paths_by_end.append(heapq.nsmallest(DIVISION_COUNT, paths))
-    best_cost = paths_by_end[-1][0][0]
+    """Return the cheapest divisions, best first."""
+    paths = _find_cheapest_paths(phrase, metre)
     return [
-        Division(cost, tuple(phrase[start:end] for start, end in pairwise(breaks)))
-        for cost, breaks in paths_by_end[-1]
-        if cost <= best_cost + MAX_COST_ABOVE_BEST
+        Division(
+            path.cost,
+            tuple(_cut_line(phrase, start, end) for start, end in pairwise(path.break_indexes)),
+        )
+        for path in paths
+        if path.cost <= paths[0].cost + MAX_COST_ABOVE_BEST
+        and path.sense_cost <= paths[0].sense_cost + MAX_SENSE_COST_ABOVE_BEST
     ]
 
 
@@ -68,9 +64,49 @@ def compute_length_cost(syllable_count: int, metre: Metre) -> float:
     )
 
 
-def _compute_straddle_cost(break_costs: list[float]) -> float:
-    """Penalise a line that runs across punctuation but starts or ends inside a clause."""
+def _find_cheapest_paths(phrase: Phrase, metre: Metre) -> list[_Path]:
+    """K-best dynamic programming over the index at which a line ends."""
+    break_costs = compute_break_costs(phrase)
+    offsets = [0, *accumulate(token.syllable_count for token in phrase)]
+    answer_indexes = [index + 1 for index, token in enumerate(phrase) if "?" in token.suffix]
+    paths_by_end = [[_Path(0.0, 0.0, (0,))]]
+    for end in range(1, len(phrase) + 1):
+        paths = []
+        for start in reversed(range(end)):
+            overflow_count = offsets[end] - offsets[start] - metre.max_syllable_count
+            if overflow_count > MAX_OVERFLOW_SYLLABLE_COUNT and start < end - 1:
+                break
+            sense_cost = break_costs[end] + _compute_straddle_cost(break_costs[start : end + 1])
+            sense_cost += INLINE_ANSWER_COST * any(start < index < end for index in answer_indexes)
+            cost = sense_cost
+            if start not in answer_indexes or end < len(phrase) or overflow_count > 0:
+                cost += compute_length_cost(offsets[end] - offsets[start], metre)
+            paths += [
+                _Path(path.cost + cost, path.sense_cost + sense_cost, (*path.break_indexes, end))
+                for path in paths_by_end[start]
+            ]
+        paths_by_end.append(heapq.nsmallest(DIVISION_COUNT, paths))
+    return paths_by_end[-1]
+
+
+def _compute_straddle_cost(break_costs: Sequence[float]) -> float:
+    """Penalise a line that crosses a stronger boundary than those at which it starts and ends.
+
+    "cations are reduced, and at the anode," joins the halves of two clauses into a false one.
+    """
     first_cost, *inner_costs, last_cost = break_costs
-    if not inner_costs or min(inner_costs) > PUNCTUATION_COST:
-        return 0.0
-    return STRADDLE_COST * ((first_cost >= PHRASE_COST) + (last_cost >= PHRASE_COST) / 2)
+    inner_cost = min(inner_costs, default=PHRASE_COST)
+    if inner_cost == SENTENCE_COST:
+        return CLAUSE_STRADDLE_COST * ((first_cost > inner_cost) + (last_cost > inner_cost))
+    if inner_cost <= PUNCTUATION_COST:
+        return PUNCTUATION_STRADDLE_COST * (
+            (first_cost >= PHRASE_COST) + (last_cost >= PHRASE_COST)
+        )
+    return 0.0
+
+
+def _cut_line(phrase: Phrase, start: int, end: int) -> Phrase:
+    last = phrase[end - 1]
+    if last.suffix.endswith(VERSE_LINE_MARK):
+        last = replace(last, suffix=last.suffix.removesuffix(VERSE_LINE_MARK))
+    return (*phrase[start : end - 1], last)

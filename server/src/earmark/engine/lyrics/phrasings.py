@@ -1,16 +1,23 @@
 """The candidate ways to sing one fact: word order, line breaks and an optional echo."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import product
+from typing import NamedTuple
 
-from earmark.engine.lyrics.echoes import build_echo
+from earmark.engine.lyrics.echoes import double_short_phrase, list_calls, list_echoes
 from earmark.engine.lyrics.fluency import score_fluency
 from earmark.engine.lyrics.line_breaking import divide_phrase
+from earmark.engine.lyrics.questions import IN_PLACE_QUESTION_COST, list_exchanges
 from earmark.engine.lyrics.rearrangements import list_rearrangements
+from earmark.engine.lyrics.rhyme import UNSTRESSED_RHYME_SCORE, score_couplets
 from earmark.engine.lyrics.statements import Statement
-from earmark.engine.lyrics.styles import LyricStyle
+from earmark.engine.lyrics.styles import LyricStyle, Metre
+from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, set_final_mark
 from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
 
 REARRANGEMENT_COST = 1.1  # The student's own order wins unless another reads or rhymes better.
+CALL_AND_RESPONSE_COST = 1.6
 FLUENCY_WEIGHT = 1.0
 
 
@@ -20,30 +27,72 @@ class Phrasing:
     cost: float
 
 
-def list_phrasings(statement: Statement, style: LyricStyle, kind: SectionKind) -> list[Phrasing]:
-    """Return the ways to state the whole fact in a section of `kind`, cheapest first."""
-    orders = [(statement.phrase, 0.0)]
-    for phrase in [] if style.is_restrained else list_rearrangements(statement):
-        fluency_loss = max(0.0, score_fluency(statement.phrase) - score_fluency(phrase))
-        orders.append((phrase, REARRANGEMENT_COST + FLUENCY_WEIGHT * fluency_loss))
-    phrasings = [
-        Phrasing(
-            tuple(statement.build_line(line, LineRole.STATEMENT) for line in division.lines),
-            order_cost + division.cost,
-        )
-        for phrase, order_cost in orders
-        for division in divide_phrase(phrase, style.metres[kind])
-    ]
-    return sorted(phrasings, key=lambda phrasing: phrasing.cost)
+class _Wording(NamedTuple):
+    phrase: Phrase
+    cost: float
+
+
+def list_chorus_phrasings(statement: Statement, style: LyricStyle) -> list[Phrasing]:
+    wordings = _list_declarative_wordings(statement, style)
+    return _divide_wordings(statement, wordings, style.metres[SectionKind.CHORUS])
 
 
 def list_verse_phrasings(statement: Statement, style: LyricStyle) -> list[Phrasing]:
-    phrasings = list_phrasings(statement, style, SectionKind.VERSE)
-    echo = () if style.is_restrained else build_echo(statement, style.metres[SectionKind.VERSE])
-    if not echo:
+    metre = style.metres[SectionKind.VERSE]
+    phrasings = _divide_wordings(statement, _list_declarative_wordings(statement, style), metre)
+    if style.is_restrained:
         return phrasings
-    echo_line = statement.build_line(echo, LineRole.ECHO)
-    return phrasings + [
-        Phrasing((*phrasing.lines, echo_line), phrasing.cost + style.echo_cost)
-        for phrasing in phrasings
+    return [
+        *phrasings,
+        *_add_echoes(statement, phrasings, style),
+        *_divide_wordings(statement, _list_call_and_response_wordings(statement, metre), metre),
+    ]
+
+
+def _add_echoes(
+    statement: Statement, phrasings: list[Phrasing], style: LyricStyle
+) -> Iterator[Phrasing]:
+    """A term may follow the fact, or come first where it rhymes with the fact's first line."""
+    metre = style.metres[SectionKind.VERSE]
+    for phrase, phrasing in product(list_echoes(statement, metre), phrasings):
+        line = statement.build_line(phrase, LineRole.ECHO)
+        if len(phrasing.lines[-1].words) > len(phrase) + 1 or score_couplets(
+            (phrasing.lines[-1], line)
+        ):
+            yield Phrasing((*phrasing.lines, line), phrasing.cost + style.echo_cost)
+    for phrase, phrasing in product(list_calls(statement, metre), phrasings):
+        line = statement.build_line(set_final_mark(phrase, "…"), LineRole.ECHO)
+        if score_couplets((line, phrasing.lines[0])) > UNSTRESSED_RHYME_SCORE:
+            yield Phrasing((line, *phrasing.lines), phrasing.cost + style.echo_cost)
+
+
+def _list_declarative_wordings(statement: Statement, style: LyricStyle) -> list[_Wording]:
+    wordings = [_Wording(statement.phrase, 0.0)]
+    for phrase in [] if style.is_restrained else list_rearrangements(statement):
+        fluency_loss = max(0.0, score_fluency(statement.phrase) - score_fluency(phrase))
+        wordings.append(_Wording(phrase, REARRANGEMENT_COST + FLUENCY_WEIGHT * fluency_loss))
+    return wordings
+
+
+def _list_call_and_response_wordings(statement: Statement, metre: Metre) -> list[_Wording]:
+    return [
+        _Wording(
+            capitalize_phrase(exchange.question) + double_short_phrase(exchange.answer, metre),
+            CALL_AND_RESPONSE_COST + exchange.cost,
+        )
+        for exchange in list_exchanges(statement)
+        if exchange.cost <= IN_PLACE_QUESTION_COST
+    ]
+
+
+def _divide_wordings(
+    statement: Statement, wordings: list[_Wording], metre: Metre
+) -> list[Phrasing]:
+    return [
+        Phrasing(
+            tuple(statement.build_line(line, LineRole.STATEMENT) for line in division.lines),
+            wording.cost + division.cost,
+        )
+        for wording in wordings
+        for division in divide_phrase(wording.phrase, metre)
     ]

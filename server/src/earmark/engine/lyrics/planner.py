@@ -7,7 +7,7 @@ from earmark.engine.composition.duration import estimate_duration_seconds
 from earmark.engine.composition.layout import Pacing
 from earmark.engine.lyrics.bridge import BridgeSearch
 from earmark.engine.lyrics.chorus import ChorusSearch
-from earmark.engine.lyrics.form import FORMS, Lines, arrange_sections
+from earmark.engine.lyrics.form import FORMS, Lines, arrange_sections, join_lines, split_verses
 from earmark.engine.lyrics.hooks import Hook
 from earmark.engine.lyrics.selection import (
     compute_value,
@@ -142,18 +142,37 @@ class SongPlanner:
             verse_statements = list(self._statements)
         return _Outline(density, chorus_lines, chorus_statements, verse_statements)
 
+    def _write_bridge(self, outline: _Outline, facts: Sequence[SungFact]) -> Lines:
+        """Prefer facts that no verse has already asked about."""
+        max_line_count = min(
+            self._form.max_bridge_line_count, outline.density.max_bridge_line_count
+        )
+        sung = list(
+            dict.fromkeys([*outline.chorus_statements, *(fact.statement for fact in facts)])
+        )
+        asked = {fact.statement for fact in facts if fact.has_question}
+        unasked = [statement for statement in sung if statement not in asked]
+        lines = self._bridge_search.write_bridge(unasked, max_line_count)
+        return lines or self._bridge_search.write_bridge(sung, max_line_count)
+
     def _arrange_within_limit(
         self, outline: _Outline, facts: Sequence[SungFact]
     ) -> Sections | None:
         if not facts:
             return None
-        statements = [*outline.chorus_statements, *(fact.statement for fact in facts)]
-        bridge_lines = self._bridge_search.write_bridge(
-            list(dict.fromkeys(statements)),
-            min(self._form.max_bridge_line_count, outline.density.max_bridge_line_count),
-        )
+        groups = split_verses(facts, self._form.max_verse_count)
+        if any(len(join_lines(group)) % 2 for group in groups[:-1]):
+            # A verse that ends inside a couplet shifts every later couplet.
+            groups = [
+                self._verse_search.phrase_all(
+                    [fact.statement for fact in group], DENSEST.verse_line_cost
+                )
+                for group in groups
+            ]
+        verses = [join_lines(group) for group in groups]
+        bridge_lines = self._write_bridge(outline, [fact for group in groups for fact in group])
         sections = arrange_sections(
-            facts, outline.chorus_lines, bridge_lines, self._form, self._style.opens_with_chorus
+            verses, outline.chorus_lines, bridge_lines, self._form, self._style.opens_with_chorus
         )
         seconds = estimate_duration_seconds(sections, self._genre, outline.density.pacing)
         return sections if seconds <= self._max_seconds else None

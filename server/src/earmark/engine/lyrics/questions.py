@@ -16,6 +16,7 @@ from earmark.engine.lyrics.syntax import (
     is_simple_clause,
     is_year,
     split_label,
+    split_subject,
 )
 from earmark.engine.lyrics.tokens import (
     RELATION_TAG,
@@ -25,12 +26,13 @@ from earmark.engine.lyrics.tokens import (
     decapitalize_phrase,
     set_final_mark,
 )
-from earmark.engine.notes.english.tokens import FINITE_VERB_TAGS
 from earmark.engine.notes.types import FactKind
 
+LONGER_WORDING_COST = 0.6
 IN_PLACE_QUESTION_COST = 0.8
-COMPLEX_QUESTION_COST = 2.5
-LABEL_QUESTION_COST = 3.0
+# These exceed the reward for a rhyme, so such questions are a last resort.
+COMPLEX_QUESTION_COST = 10.0
+LABEL_QUESTION_COST = 9.0
 LABELLED_QUESTION_COST = 1.5
 TERM_SUFFIXES = ("sis", "ion", "ism", "ase", "ity", "ogy", "ium", "ide", "ane", "ene", "ote")
 
@@ -68,8 +70,7 @@ def _split_written_question(phrase: Phrase) -> Iterator[Exchange]:
 
 def _ask_for_subject(body: Phrase) -> Iterator[Exchange]:
     """Ask "What controls the cell?" of "The nucleus controls the cell"."""
-    index = next((i for i, token in enumerate(body) if token.tag in FINITE_VERB_TAGS), 0)
-    subject, predicate = body[:index], body[index:]
+    subject, predicate = split_subject(body)
     if not _is_specific(subject) or subject[-1].suffix or len(predicate) < 2:
         return
     relative_count = sum(token.key in ("that", "which", "where", "when") for token in predicate)
@@ -77,7 +78,8 @@ def _ask_for_subject(body: Phrase) -> Iterator[Exchange]:
         return
     is_defining_clause = predicate[1].is_in("clause_openers")  # "What is where…?"
     question_word = _choose_subject_word(subject, predicate[0])
-    if question_word and not is_defining_clause:
+    is_too_general = predicate[0].is_in("copulas") and len(predicate) < 4  # "What is moderate?"
+    if question_word and not (is_defining_clause or is_too_general or subject[0].tag == "CD"):
         yield Exchange(create_phrase(question_word) + predicate, subject)
 
 
@@ -126,19 +128,20 @@ def _ask_for_right_side(body: Phrase) -> Iterator[Exchange]:
 
 def _ask_for_meaning(statement: Statement, label: Phrase, body: Phrase) -> Iterator[Exchange]:
     """Ask "What is an enzyme?" or "What does osmosis mean?", or else "What about alpha?"."""
-    is_definition = statement.fact.kind is FactKind.DEFINITION
-    if not label and (definition := split_definition(statement)):
-        term, meaning = definition
-        if not _may_be_person(term):
-            opening = create_phrase(f"what {statement.phrase[len(term)].key}")
-            yield Exchange(opening + decapitalize_phrase(term), meaning)
-    elif is_noun_phrase(label):
-        term = decapitalize_phrase(set_final_mark(label, ""))
-        if is_definition and label[-1].is_key_term and not _may_be_person(term):
-            yield Exchange(create_phrase("what does") + term + create_phrase("mean"), body)
-            yield Exchange(create_phrase("can you define") + term, body)
-        else:
-            yield Exchange(create_phrase("what about") + term, body, LABEL_QUESTION_COST)
+    term, meaning = (label, body) if label else split_definition(statement) or ((), ())
+    if not is_noun_phrase(term):
+        return
+    term = decapitalize_phrase(set_final_mark(term, ""))
+    is_definition = statement.fact.kind is FactKind.DEFINITION and term[-1].is_key_term
+    if not is_definition or _may_be_person(term):
+        yield Exchange(create_phrase("what about") + term, meaning, LABEL_QUESTION_COST)
+        return
+    if not label:
+        yield Exchange(create_phrase(f"what {statement.phrase[len(term)].key}") + term, meaning)
+    if term[0].tag != "DT" and term[-1].tag != "NNS":
+        question = create_phrase("what does") + term + create_phrase("mean")
+        yield Exchange(question, meaning, LONGER_WORDING_COST)
+    yield Exchange(create_phrase("can you define") + term, meaning, 2 * LONGER_WORDING_COST)
 
 
 def _may_be_person(phrase: Phrase) -> bool:

@@ -3,7 +3,6 @@
 Each rule returns None unless the sentence is simple enough for the reordering to be safe.
 """
 
-from dataclasses import replace
 from itertools import pairwise
 
 from earmark.engine.lyrics.statements import Statement
@@ -29,6 +28,7 @@ from earmark.engine.lyrics.tokens import (
 )
 from earmark.engine.notes.types import FactKind
 
+GOVERNOR_TAGS = PREPOSITION_TAGS | {"VB", "VBZ", "VBP"}
 PROCESS_SUFFIXES = ("ion", "sis", "ing", "phase")  # Processes are listed in the order they occur.
 
 
@@ -97,15 +97,16 @@ def advance_modifier(clause: Phrase) -> Phrase | None:
 
 def swap_final_pair(statement: Statement, clause: Phrase) -> Phrase | None:
     """Turn "make salt and water" into "make water and salt"."""
-    if len(clause) < 4 or has_inner_punctuation(clause) or clause[-1].suffix:
+    if len(clause) < 4 or has_inner_punctuation(clause[-3:]) or clause[-1].suffix:
         return None
     governor, first, conjunction, second = clause[-4:]
     is_pair = (
-        conjunction.key == "and"
+        conjunction.key in ("and", "or")
+        and not first.prefix
         and sum(token.tag == "CC" for token in statement.phrase) == 1
         and first.tag == second.tag
         and first.tag in ("NN", "NNS", "JJ", "RB")
-        and governor.tag in (*PREPOSITION_TAGS, "VB", "VBZ", "VBP")
+        and (governor.suffix == ":" or (not governor.suffix and governor.tag in GOVERNOR_TAGS))
         and governor.key != "of"  # "loss of habitat and pollution" has two readings.
     )
     is_ordered = has_word_in(statement.phrase, "order_words") or any(
@@ -113,7 +114,7 @@ def swap_final_pair(statement: Statement, clause: Phrase) -> Phrase | None:
     )
     if not is_pair or is_ordered or has_negation(clause):
         return None
-    return (*clause[:-3], second, conjunction, replace(first, suffix=""))
+    return (*clause[:-3], second, conjunction, first)
 
 
 def _accepts_modifier(clause: Phrase) -> bool:

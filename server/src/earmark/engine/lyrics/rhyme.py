@@ -13,7 +13,7 @@ UNSTRESSED_RHYME_SCORE = 0.4  # "reaction" and "solution".
 
 class LineEnding(NamedTuple):
     word: str
-    vowel: str  # The vowel with primary stress.
+    vowel: str  # The last vowel with primary or secondary stress.
     rime: tuple[str, ...]  # The phones after that vowel.
     trailing_syllable_count: int
     last_syllable_rime: tuple[str, ...]
@@ -22,7 +22,7 @@ class LineEnding(NamedTuple):
 def get_line_ending(line: LyricLine) -> LineEnding:
     word = line.words[-1].spoken_words[-1]
     stressed_index = max(
-        (index for index, syllable in enumerate(word.syllables) if syllable.stress == 1), default=0
+        (index for index, syllable in enumerate(word.syllables) if syllable.stress), default=0
     )
     stressed, *trailing = word.syllables[stressed_index:]
     rime = stressed.coda + tuple(

@@ -4,9 +4,13 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from earmark.engine.lyrics.statements import Statement
-from earmark.engine.lyrics.syntax import count_finite_verbs, has_mathematics, split_label
+from earmark.engine.lyrics.syntax import (
+    collect_stems,
+    count_finite_verbs,
+    has_mathematics,
+    split_label,
+)
 from earmark.engine.lyrics.tokens import Phrase, count_syllables
-from earmark.engine.lyrics.topic import collect_stems
 from earmark.engine.notes.types import FactKind
 
 TOPIC_DEFINITION_BONUS = 0.4
@@ -19,7 +23,7 @@ PRONOUN_SUBJECT_PENALTY = 0.1
 MIN_PRIORITY = 0.05
 
 BASE_VALUE = 1.0
-PRIORITY_WEIGHT = 20.0
+PRIORITY_WEIGHT = 14.0
 TYPICAL_FACT_SYLLABLE_COUNT = 22
 LENGTH_EXPONENT = 0.7  # A fact of twice the length teaches less than twice as much.
 

@@ -57,6 +57,10 @@ def has_inner_punctuation(phrase: Phrase) -> bool:
     return any(token.suffix for token in phrase[:-1]) or any(token.prefix for token in phrase[1:])
 
 
+def collect_stems(phrase: Phrase) -> set[str]:
+    return {token.stem for token in phrase if token.tag.startswith(("NN", "JJ", "POS"))}
+
+
 def count_finite_verbs(phrase: Phrase) -> int:
     return sum(token.tag in FINITE_VERB_TAGS for token in phrase)
 
@@ -93,6 +97,12 @@ def split_label(phrase: Phrase) -> tuple[Phrase, Phrase]:
         if token.suffix.endswith(":") and token.depth == 0:
             return phrase[: index + 1], phrase[index + 1 :]
     return (), phrase
+
+
+def split_subject(clause: Phrase) -> tuple[Phrase, Phrase]:
+    """Split before the first finite verb. The subject is empty when there is no such verb."""
+    index = next((i for i, token in enumerate(clause) if token.tag in FINITE_VERB_TAGS), 0)
+    return clause[:index], clause[index:]
 
 
 def find_noun_phrase_start(phrase: Phrase, end_index: int) -> int:

@@ -21,6 +21,7 @@ from earmark.engine.speech.types import SpokenToken, SpokenWord
 OPENING_MARKS = "“‘\"'(["
 CLOSING_MARKS = " .,;:!?”’\"')]–—…"
 PAUSE_MARKS = " .,;:!?–—"
+VERSE_LINE_MARK = " /"  # Separates the lines of quoted poetry.
 RELATIONS = frozenset("=≈≠<>≤≥→⇌∝≡⇒")
 OPERATORS = frozenset("+−-×÷/*±·")
 RELATION_TAG = "RELATION"
@@ -49,6 +50,10 @@ class Token:
     @cached_property
     def key(self) -> str:
         return self.core.lower().replace("’", "'")
+
+    @property
+    def stem(self) -> str:
+        return self.key.removesuffix("'s").removesuffix("s")
 
     @cached_property
     def syllable_count(self) -> int:
@@ -120,7 +125,7 @@ def _recase(phrase: Phrase, change_initial: Callable[[str], str]) -> Phrase:
 
 def _split_punctuation(text: str) -> tuple[str, str, str]:
     start = len(text) - len(text.lstrip(OPENING_MARKS))
-    end = max(start, len(text.rstrip(CLOSING_MARKS)))
+    end = max(start, len(text.removesuffix(VERSE_LINE_MARK).rstrip(CLOSING_MARKS)))
     while end < len(text) and count_open_brackets(text[start:end]) > 0:
         end += 1  # The bracket belongs to the word, as in "NaCl(aq)".
     return text[:start], text[start:end], text[end:]

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cached_property
 
 from earmark.engine.notes.types import Passage, Span
 from earmark.engine.speech.types import SpokenWord, Syllable
@@ -27,7 +28,7 @@ class LyricWord:
     spoken_words: tuple[SpokenWord, ...]
     is_key_term: bool
 
-    @property
+    @cached_property
     def syllables(self) -> tuple[Syllable, ...]:
         return tuple(syllable for word in self.spoken_words for syllable in word.syllables)
 
@@ -49,7 +50,7 @@ class LyricLine:
     def spoken_text(self) -> str:
         return " ".join(spoken.text for word in self.words for spoken in word.spoken_words)
 
-    @property
+    @cached_property
     def syllables(self) -> tuple[Syllable, ...]:
         return tuple(syllable for word in self.words for syllable in word.syllables)
 

@@ -15,11 +15,19 @@ MIN_LINES_PER_ECHO = 4
 UNEVEN_COUPLET_COST_PER_SYLLABLE = 0.08
 OPEN_COUPLET_COST = 0.35  # A fact ends on the first line of a couplet.
 UNPAIRED_LAST_LINE_COST = 1.0
+# Sizes are in musical phrases. An echo mostly fills the rest at the end of one.
+ECHO_SIZE = 0.25
+MIN_LINE_SIZE = 0.4
+OVERFLOW_SIZE = 0.4
 
 
 class SungFact(NamedTuple):
     statement: Statement
     lines: tuple[LyricLine, ...]
+
+    @property
+    def has_question(self) -> bool:
+        return any(line.words[-1].text.endswith("?") for line in self.lines)
 
 
 class _LineShape(NamedTuple):
@@ -32,7 +40,7 @@ class _Candidate(NamedTuple):
     first_line: _LineShape
     last_line: _LineShape
     scores: tuple[float, float]  # When it starts on the first and on the second line of a couplet.
-    size: float  # In full lines.
+    size: float
     has_echo: bool
 
 
@@ -78,9 +86,11 @@ class VerseSearch:
         for candidate in self._list_candidates(statement):
             line_count = len(candidate.sung_fact.lines)
             allowance_change = line_count - MIN_LINES_PER_ECHO * candidate.has_echo
+            has_call = candidate.sung_fact.lines[0].role is LineRole.ECHO
             gain = value - line_cost * candidate.size
             for path in paths:
-                if path.echo_allowance + allowance_change < 0:
+                # A call that closed a couplet would sound like an echo of the previous fact.
+                if path.echo_allowance + allowance_change < 0 or (has_call and path.open_line):
                     continue
                 parity = int(path.open_line is not None)
                 score = path.score + gain + candidate.scores[parity]
@@ -112,8 +122,8 @@ class VerseSearch:
                 self._score_lines(shapes) - phrasing.cost,
                 self._score_lines(shapes[1:]) - phrasing.cost,
             ),
-            size=sum(_estimate_line_size(shape.syllable_count / max_count) for shape in shapes),
-            has_echo=phrasing.lines[-1].role is LineRole.ECHO,
+            size=sum(_estimate_line_size(line, max_count) for line in phrasing.lines),
+            has_echo=any(line.role is LineRole.ECHO for line in phrasing.lines),
         )
 
     def _score_lines(self, shapes: Sequence[_LineShape]) -> float:
@@ -126,11 +136,11 @@ class VerseSearch:
         return rhyme_score - UNEVEN_COUPLET_COST_PER_SYLLABLE * length_difference
 
 
-def _estimate_line_size(fill_ratio: float) -> float:
-    """A short line shares a musical phrase with another, and a long one spills into the next."""
-    if fill_ratio > 1:
-        return fill_ratio + 0.4
-    return 0.7 if fill_ratio < 0.45 else 1.0
+def _estimate_line_size(line: LyricLine, max_syllable_count: int) -> float:
+    if line.role is LineRole.ECHO:
+        return ECHO_SIZE
+    fill_ratio = len(line.syllables) / max_syllable_count
+    return MIN_LINE_SIZE + (1 - MIN_LINE_SIZE) * fill_ratio + OVERFLOW_SIZE * (fill_ratio > 1)
 
 
 def _has_sung(path: _Path, statement: Statement | None) -> bool:

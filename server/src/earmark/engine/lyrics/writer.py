@@ -12,6 +12,7 @@ from earmark.engine.lyrics.syntax import has_word_in
 from earmark.engine.lyrics.topic import find_topic
 from earmark.engine.lyrics.types import LineRole, Lyrics
 from earmark.engine.notes.parser import parse_notes
+from earmark.engine.notes.sensitivity import is_sensitive_text
 from earmark.engine.notes.types import ParsedNotes, UnusableNotesError, UnusableNotesReason
 from earmark.engine.options import SongOptions
 
@@ -29,7 +30,8 @@ def write_parsed_lyrics(parsed: ParsedNotes, notes: str, options: SongOptions) -
     """Each line's `fact_index` is an index into `parsed.facts`."""
     statements = prepare_statements(parsed.facts)
     topic = find_topic([options.title, parsed.topic or ""], statements)
-    is_restrained = parsed.is_sensitive or has_word_in(topic, "unchanted_terms")
+    is_sensitive = parsed.is_sensitive or is_sensitive_text(options.title)
+    is_restrained = is_sensitive or has_word_in(topic, "unchanted_terms")
     style = load_lyric_style(options.genre, is_restrained)
     if sum(item.syllable_count for item in statements) < MIN_SYLLABLE_COUNT_FOR_HOOK_TAG:
         style = replace(style, hook_tags=())
@@ -39,10 +41,10 @@ def write_parsed_lyrics(parsed: ParsedNotes, notes: str, options: SongOptions) -
     sections = SongPlanner(statements, hook, style, options).plan_song(word_count)
     if sections is None:
         raise UnusableNotesError(UnusableNotesReason.NO_FACTS)
-    return _build_lyrics(sections, parsed)
+    return _build_lyrics(sections, parsed, is_sensitive)
 
 
-def _build_lyrics(sections: Sections, parsed: ParsedNotes) -> Lyrics:
+def _build_lyrics(sections: Sections, parsed: ParsedNotes, is_sensitive: bool) -> Lyrics:
     covered_indexes = {
         line.fact_index
         for section in sections
@@ -54,4 +56,4 @@ def _build_lyrics(sections: Sections, parsed: ParsedNotes) -> Lyrics:
         *parsed.unreadable_passages,
     ]
     omitted_passages.sort(key=lambda passage: max(passage.source_spans, default=(0, 0)))
-    return Lyrics(sections, len(covered_indexes), tuple(omitted_passages), parsed.is_sensitive)
+    return Lyrics(sections, len(covered_indexes), tuple(omitted_passages), is_sensitive)

@@ -21,6 +21,7 @@ from earmark.engine.speech.rules import (
 
 # At each offset, the first rule that matches and returns a reading wins.
 RULES = (
+    words.UNAMBIGUOUS_WORD_RULE,
     *words.ABBREVIATION_RULES,
     *references.RULES,
     *dates.RULES,

@@ -3,8 +3,8 @@
 import re
 
 from earmark.engine.speech.context import (
-    FRACTIONS,
     GREEK_LETTERS,
+    LEFT_OPERAND,
     RELATIONS,
     SUBSCRIPTS,
     SUPERSCRIPTS,
@@ -16,7 +16,7 @@ from earmark.engine.speech.rules.algebra import FUNCTION
 FUNCTION_NAME = (
     rf"(?:(?<![A-Za-z])(?:[fghP]|fg|gf)['’′]*|{FUNCTION})[{SUPERSCRIPTS}{SUBSCRIPTS}]*(?:\^-1)?"
 )
-FACTOR = rf"(?:[0-9)\]{FRACTIONS}{GREEK_LETTERS}{SUPERSCRIPTS}{SUBSCRIPTS}]|(?<![A-Za-z])[A-Za-z]{{1,2}})"
+FACTOR = rf"{LEFT_OPERAND}|\]"
 HYPHEN_AS_MINUS = r"(?:\b[A-Za-z]{1,2}|[0-9²³][a-z]{0,2}) ?[-–] ?(?:[0-9]|\w\w?\b)"
 SUM_PATTERN = re.compile(rf"\S ?[+−±] ?\S|{HYPHEN_AS_MINUS}")
 TERM_PATTERN = re.compile(rf"[-−]?(?:[0-9./]|[A-Za-z](?![a-z]{{2}})|[{GREEK_LETTERS}²³])+")

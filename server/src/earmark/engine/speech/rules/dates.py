@@ -23,7 +23,9 @@ def is_year(value: int, context: Context) -> bool:
     """Tell "in 1500" from "1500 people"."""
     if context.is_before(ERA) or context.is_after(rf"\b(?:AD|{MONTH}\.?(?: {DAY})?,?) "):
         return value <= LAST_YEAR
-    has_year_cue = context.is_after_cue("year_cues") and not context.is_after(r"(?:[0-9]|one) in ")
+    has_year_cue = context.is_after(r"\b(?i:in|since|until) (?:about|around|roughly) ") or (
+        context.is_after_cue("year_cues") and not context.is_after(r"(?:[0-9]|one) in ")
+    )
     if value > LAST_YEAR or _is_measured(context, has_year_cue):
         return False
     if value < FIRST_FOUR_DIGIT_YEAR:

@@ -6,9 +6,8 @@ import unicodedata
 from earmark.engine.speech.context import (
     FRACTIONS,
     GREEK_LETTERS,
+    LEFT_OPERAND,
     RELATIONS,
-    SUBSCRIPTS,
-    SUPERSCRIPTS,
     Context,
     Rule,
 )
@@ -17,9 +16,8 @@ from earmark.engine.speech.rules.algebra import FUNCTION
 from earmark.engine.speech.rules.measures import UNIT
 from earmark.engine.speech.tables import CUES, build_alternation, load_table
 
-_SYMBOLS = rf"0-9{GREEK_LETTERS}{FRACTIONS}"
-LEFT_OPERAND = rf"(?:[{_SYMBOLS}{SUPERSCRIPTS}{SUBSCRIPTS})!°]|(?<![A-Za-z'’])[A-Za-z]{{1,2}})"
-RIGHT_OPERAND = rf"(?:[{_SYMBOLS}(√∞]|[A-Za-z]{{1,2}}(?![A-Za-z'’])|{FUNCTION}\b)"
+SHORT_NAME = "[A-Za-z]{1,2}(?![A-Za-z'’])"
+RIGHT_OPERAND = rf"(?:[0-9{GREEK_LETTERS}{FRACTIONS}(√∞]|{SHORT_NAME}|{FUNCTION}\b)"
 RANGE_START = rf"({NUMBER})(?:st|nd|rd|th|s|%|[ap]m| ?BCE?| ?AD| ?{UNIT})? ?"
 MULTIPLIED_WORDS = r" (?:more|less|as|[a-z]{3,}er|magnification|lens|objective)\b"
 YEAR = r"(?:1[0-9]|20)[0-9]{2}\b"

@@ -15,6 +15,13 @@ MIN_UNLISTED_ACRONYM_LENGTH = 5
 CASE_RUN_PATTERN = re.compile(r"[A-Z]{2,}s(?![a-z])|[A-Z]+(?![a-z]{2})|[A-Z]?[a-z]+")
 
 
+def read_unambiguous_word(match: re.Match[str], _: Context) -> str | None:
+    key = match[0].lower()
+    return (
+        None if key in load_table("abbreviations") or key in load_table("functions") else match[0]
+    )
+
+
 def read_abbreviation(match: re.Match[str], context: Context) -> str | None:
     written = match[0].removesuffix(".")
     key = written.lower()
@@ -90,6 +97,11 @@ def _read_capitals(word: str, context: Context) -> str:
     return word.lower() if letters in CUES["acronyms"] or is_word or is_pronounceable else spelled
 
 
+# Most words need none of the other rules, so trying this one first halves the time.
+UNAMBIGUOUS_WORD_RULE = Rule(
+    rf"\b(?:[Tt]he|and|[A-WYZa-wyz][a-z]{{4,{MAX_WORD_LENGTH}}})(?=[ ,.:;]|$)",
+    read_unambiguous_word,
+)
 ABBREVIATION_RULES = (
     Rule(
         rf"(?<![\w/])(?ai:{build_alternation(load_table('abbreviations'))})(?:(?<=w/)|{WORD_END}\.?)",
