@@ -36,6 +36,10 @@
       textarea {
         outline: none;
       }
+      /* On a phone, a multi-line field grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>
