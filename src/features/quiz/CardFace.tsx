@@ -13,7 +13,7 @@ interface CardFaceProps {
 }
 
 // Every blank has one width, so it gives no hint of the term's length.
-const BLANK = '_____';
+const BLANK = '\u00a0'.repeat(10);
 const MAX_LARGE_TEXT_WORD_COUNT = 16;
 
 export function CardFace({ card, song, isRevealed }: CardFaceProps) {
@@ -54,7 +54,11 @@ export function CardFace({ card, song, isRevealed }: CardFaceProps) {
           <Fragment key={index}>
             {index > 0 && ' '}
             {!isKeyTerm && text}
-            {isKeyTerm && !isRevealed && BLANK}
+            {isKeyTerm && !isRevealed && (
+              <Text variant={variant} style={styles.blank}>
+                {BLANK}
+              </Text>
+            )}
             {isKeyTerm && isRevealed && (
               <Text
                 testID="key-term"
@@ -76,4 +80,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   song: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   label: { flex: 1 },
+  blank: { textDecorationLine: 'underline' },
 });

@@ -46,9 +46,7 @@ async function revealAndAnswer(label) {
 it('shows the key term nowhere before the reveal, title included', async () => {
   await renderQuiz([buildCard('Osmosis')]);
 
-  expect(screen.getByTestId('quiz-card')).toHaveTextContent(
-    'Biology_____ matters',
-  );
+  expect(screen.getByTestId('quiz-card')).toHaveTextContent('Biology matters');
 });
 
 it('shows the key term after the reveal', async () => {
@@ -64,7 +62,7 @@ it('asks a missed card again with its term hidden', async () => {
 
   await revealAndAnswer('Not yet');
 
-  expect(screen.getByText('_____ matters')).toBeVisible();
+  expect(screen.getByLabelText('blank matters')).toBeVisible();
 });
 
 it('scores only the cards that were remembered first time', async () => {
