@@ -110,7 +110,7 @@ def _measure_chunk_peaks(channel: Curve, chunk: slice) -> Curve:
     # One block of context on each side keeps the resampler's edge ringing out of the result.
     context_size = min(chunk.start, BLOCK_SIZE)
     samples = channel[chunk.start - context_size : chunk.stop + BLOCK_SIZE]
-    magnitudes = np.abs(soxr.resample(samples, 1, TRUE_PEAK_OVERSAMPLING, "LQ"))
+    magnitudes = np.abs(soxr.resample(samples, 1, TRUE_PEAK_OVERSAMPLING))
     end_index = context_size + len(channel[chunk])
     block_indexes = np.arange(context_size, end_index, BLOCK_SIZE) * TRUE_PEAK_OVERSAMPLING
     return np.maximum.reduceat(magnitudes[: end_index * TRUE_PEAK_OVERSAMPLING], block_indexes)

@@ -13,7 +13,7 @@ from earmark.engine.instruments.sampler import Sampler
 
 PRE_ROLL_SECONDS = 0.15  # Holds the strums and slow attacks that start before the first beat.
 TAIL_SECONDS = 0.05  # Holds the filters' decay.
-MUFFLING = Equalizer(lowpass_hz=900)
+MUFFLING = Equalizer(lowpass_hz=1200)
 
 
 def render_phrases(track: Track, score: Score, sampler: Sampler) -> dict[Phrase, Audio]:

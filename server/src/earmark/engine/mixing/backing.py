@@ -27,6 +27,7 @@ from earmark.engine.output import StemKind
 
 # Cuts the voice's fundamental and formants out of the music, and leaves its bass and treble.
 VOCAL_DUCKING = Equalizer(bells=(Bell(350, -2.5, 2.5), Bell(2200, -5, 2.2)))
+CHORUS_SCENES = (Scene.CHORUS, Scene.FINAL_CHORUS)
 DUCKING_RAMP_SECONDS = 0.3
 DUCKING_LEAD_SECONDS = 0.15  # Consonants precede a line's first note.
 
@@ -69,17 +70,17 @@ def _measure_scenes(track: Track, phrases: Mapping[Phrase, Audio]) -> dict[Scene
     """Return the loudness of each scene's loudest phrase.
 
     Levelling by measurement keeps the balance whichever patch, key and pattern the seed chooses.
-    A drum kit has one level for the whole song, so that a lone hi-hat stays quiet.
+    A drum kit has its first chorus's level throughout, so that a lone hi-hat stays quiet.
     """
+    scenes = {region.scene for region in track.regions}
+    if isinstance(track.part, DrumPart):
+        choruses = (region for region in track.regions if region.scene in CHORUS_SCENES)
+        reference = next(choruses, track.regions[-1])
+        return dict.fromkeys(scenes, measure_loudness_lufs(phrases[reference.phrase]))
     phrase_lufs = {phrase: measure_loudness_lufs(audio) for phrase, audio in phrases.items()}
-    is_kit = isinstance(track.part, DrumPart)
     return {
-        scene: max(
-            phrase_lufs[region.phrase]
-            for region in track.regions
-            if is_kit or region.scene is scene
-        )
-        for scene in {region.scene for region in track.regions}
+        scene: max(phrase_lufs[region.phrase] for region in track.regions if region.scene is scene)
+        for scene in scenes
     }
 
 

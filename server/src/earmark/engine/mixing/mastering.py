@@ -21,7 +21,8 @@ from earmark.engine.mixing.audio_files import (
 FADE_IN_SECONDS = 0.005
 FADE_OUT_SECONDS = 1.0
 TARGET_LUFS = -14.0
-CEILING_DBTP = -1.9  # MP3 encoding raises peaks, which must stay below -1 dBTP when decoded.
+# MP3 coding noise raises drum peaks by about 1 dB, and the decoded limit is -1 dBTP.
+CEILING_DBTP = -2.5
 
 
 def finish_stem(audio: Audio) -> Pcm:
