@@ -11,7 +11,7 @@ import { ToastHost } from './components';
 import { type Services, ServicesContext } from './services';
 import type { AppStore } from './store/createStore';
 import { startApp } from './store/startApp';
-import { createThemedStyles, useIsDarkTheme } from './theme';
+import { createThemedStyles, ThemeProvider, useIsDarkTheme } from './theme';
 
 interface AppProvidersProps {
   services: Services;
@@ -19,22 +19,30 @@ interface AppProvidersProps {
   children: ReactNode;
 }
 
-export function AppProviders({ services, store, children }: AppProvidersProps) {
+function RootView({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const isDarkTheme = useIsDarkTheme();
-  useEffect(() => store.dispatch(startApp()), [store]);
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle={isDarkTheme ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ServicesContext value={services}>
-          <Provider store={store}>
-            {children}
-            <ToastHost />
-          </Provider>
-        </ServicesContext>
+        {children}
+        <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+export function AppProviders({ services, store, children }: AppProvidersProps) {
+  useEffect(() => store.dispatch(startApp()), [store]);
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <ThemeProvider>
+          <RootView>{children}</RootView>
+        </ThemeProvider>
+      </Provider>
+    </ServicesContext>
   );
 }
 

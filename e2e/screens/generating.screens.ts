@@ -35,6 +35,9 @@ for (const { name, ...song } of SEEDED_STATES) {
       subject: 'Biology',
       genre: 'indie_pop',
     });
+    // Freezes the status: the worker adopts a seeded song that is unfinished.
+    await page.routeWebSocket('**/songs/status', () => {});
+    await page.route('**/songs/*', () => {});
     await page.reload();
     await page.getByText(song.title).click();
     await captureScreen(page, name);

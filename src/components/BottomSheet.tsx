@@ -1,13 +1,18 @@
 import {
-  type ComponentRef,
   createContext,
   type ReactNode,
-  useCallback,
   useContext,
   useEffect,
   useRef,
 } from 'react';
-import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Keyboard,
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ViewProps,
+} from 'react-native';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import Animated, {
   type SharedValue,
@@ -26,6 +31,7 @@ import {
 import { runAfterModalDismissal } from './runAfterModalDismissal';
 
 const HANDLE_HEIGHT = 24;
+const DISMISSAL_DRAG_DISTANCE = 80;
 const SLIDE = { duration: ANIMATION_DURATION_MS };
 
 type CloseSheet = (afterClose?: () => void) => void;
@@ -39,23 +45,49 @@ export function useCloseSheet(): CloseSheet {
   return useContext(CloseSheetContext);
 }
 
+function useDragToClose(dragOffset: SharedValue<number>): ViewProps {
+  const closeSheet = useCloseSheet();
+  const startYRef = useRef(0);
+  const getDistance = (event: GestureResponderEvent) =>
+    Math.max(0, event.nativeEvent.pageY - startYRef.current);
+  const cancelDrag = () => dragOffset.set(withTiming(0, SLIDE));
+  return {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant(event) {
+      startYRef.current = event.nativeEvent.pageY;
+    },
+    onResponderMove: event => dragOffset.set(getDistance(event)),
+    onResponderRelease: event =>
+      getDistance(event) > DISMISSAL_DRAG_DISTANCE
+        ? closeSheet()
+        : cancelDrag(),
+    onResponderTerminate: cancelDrag,
+  };
+}
+
 interface SheetSurfaceProps {
   openRatio: SharedValue<number>;
   children: ReactNode;
 }
 
-// The library animates a fixed height on the JavaScript thread. This surface
-// takes the height of its content and slides on the UI thread instead.
 function SheetSurface({ openRatio, children }: SheetSurfaceProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const closeSheet = useCloseSheet();
   const windowHeight = useWindowDimensions().height;
   const surfaceHeight = useSharedValue(windowHeight);
+  const dragOffset = useSharedValue(0);
+  const dragHandlers = useDragToClose(dragOffset);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: openRatio.get() }));
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - openRatio.get()) * surfaceHeight.get() }],
+    transform: [
+      {
+        translateY:
+          dragOffset.get() + (1 - openRatio.get()) * surfaceHeight.get(),
+      },
+    ],
   }));
+  const maxHeight = windowHeight - insets.top - HANDLE_HEIGHT - SPACING.xxl;
   return (
     <>
       <Animated.View
@@ -66,19 +98,13 @@ function SheetSurface({ openRatio, children }: SheetSurfaceProps) {
         onLayout={event => surfaceHeight.set(event.nativeEvent.layout.height)}
         style={[styles.surface, slideStyle]}
       >
-        <View style={styles.handleArea}>
+        <View testID="sheet-handle" style={styles.handleArea} {...dragHandlers}>
           <View style={styles.handle} />
         </View>
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          style={[
-            styles.scroller,
-            {
-              maxHeight:
-                windowHeight - insets.top - HANDLE_HEIGHT - SPACING.xxl,
-            },
-          ]}
+          style={{ maxHeight }}
           contentContainerStyle={[
             styles.content,
             { paddingBottom: insets.bottom + SPACING.md },
@@ -100,54 +126,39 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
+// The library supplies the modal and its backdrop. It animates a fixed height
+// on the JavaScript thread, so SheetSurface sizes and slides itself instead.
 function OpenSheet({ label, onClose, children }: BottomSheetProps) {
   const styles = useStyles();
-  const sheetRef = useRef<ComponentRef<typeof RawBottomSheet>>(null);
-  const afterCloseRef = useRef<() => void>(undefined);
+  const isClosingRef = useRef(false);
   const openRatio = useSharedValue(0);
-
-  // The library's drag handler keeps the `onClose` of its first render.
-  const onCloseRef = useRef(onClose);
-  useEffect(() => {
-    onCloseRef.current = onClose;
-  });
 
   useEffect(() => {
     Keyboard.dismiss();
-    sheetRef.current?.open();
     openRatio.set(withTiming(1, SLIDE));
   }, [openRatio]);
 
-  const closeSheet = useCallback<CloseSheet>(
-    afterClose => {
-      afterCloseRef.current = afterClose;
-      openRatio.set(withTiming(0, SLIDE));
-      setTimeout(() => sheetRef.current?.close(), SLIDE.duration);
-    },
-    [openRatio],
-  );
-
-  function handleClosed() {
-    onCloseRef.current();
-    if (afterCloseRef.current) {
-      runAfterModalDismissal(afterCloseRef.current);
-      afterCloseRef.current = undefined;
+  function closeSheet(afterClose?: () => void) {
+    if (isClosingRef.current) {
+      return;
     }
+    isClosingRef.current = true;
+    openRatio.set(withTiming(0, SLIDE));
+    setTimeout(() => {
+      onClose();
+      if (afterClose) {
+        runAfterModalDismissal(afterClose);
+      }
+    }, SLIDE.duration);
   }
 
   return (
     <RawBottomSheet
-      ref={sheetRef}
-      draggable
-      openDuration={0}
       closeDuration={0}
-      onClose={handleClosed}
-      customStyles={{
-        wrapper: styles.wrapper,
-        container: styles.container,
-        draggableIcon: styles.dragTarget,
-      }}
+      onClose={() => closeSheet()}
+      customStyles={{ wrapper: styles.wrapper, container: styles.container }}
       customModalProps={{
+        visible: true,
         'aria-label': label,
         statusBarTranslucent: true,
         navigationBarTranslucent: true,
@@ -172,7 +183,6 @@ const useStyles = createThemedStyles(colors => ({
     overflow: 'visible',
     backgroundColor: 'transparent',
   },
-  dragTarget: { height: HANDLE_HEIGHT, margin: 0, opacity: 0 },
   scrim: {
     position: 'absolute',
     left: 0,
@@ -181,15 +191,12 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.scrim,
     pointerEvents: 'none',
   },
-  surface: { marginTop: -HANDLE_HEIGHT, pointerEvents: 'box-none' },
+  surface: { backgroundColor: colors.background },
   handleArea: {
     height: HANDLE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.background,
-    pointerEvents: 'none',
   },
   handle: { width: 36, height: 2, backgroundColor: colors.textDisabled },
-  scroller: { backgroundColor: colors.background },
   content: { paddingHorizontal: PAGE_MARGIN },
 }));

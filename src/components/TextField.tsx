@@ -72,5 +72,9 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 128, paddingTop: 12, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 5 * TYPOGRAPHY.body.lineHeight,
+    marginTop: 12,
+    textAlignVertical: 'top',
+  },
 });

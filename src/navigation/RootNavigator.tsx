@@ -32,6 +32,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 // These slide up but stay cards: an iOS modal would cover the toast.
 const SLIDE_UP = {
   animation: 'slide_from_bottom',
+  gestureDirection: 'vertical',
   animationDuration: ANIMATION_DURATION_MS,
 } as const;
 

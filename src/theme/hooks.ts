@@ -1,13 +1,10 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useIsDarkTheme } from './ThemeProvider';
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './tokens';
 
 const NARROW_WIDTH = 350;
 const SHORT_HEIGHT = 700;
-
-export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark';
-}
 
 export function useColors(): Colors {
   return useIsDarkTheme() ? DARK_COLORS : LIGHT_COLORS;

@@ -1,3 +1,4 @@
 export * from './accents';
 export * from './hooks';
+export * from './ThemeProvider';
 export * from './tokens';

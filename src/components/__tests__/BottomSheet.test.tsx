@@ -58,3 +58,31 @@ it('closes on the Android back button', async () => {
 
   expect(isSheetVisible()).toBe(false);
 });
+
+it('closes on a press of the backdrop', async () => {
+  await renderComponent(<Menu />);
+
+  fireEvent.press(screen.getByTestId('TouchableOpacity'));
+  await settleApp();
+
+  expect(isSheetVisible()).toBe(false);
+});
+
+it.each([
+  { distance: 30, isOpen: true },
+  { distance: 120, isOpen: false },
+])(
+  'has isOpen $isOpen after a drag of $distance dp',
+  async ({ distance, isOpen }) => {
+    await renderComponent(<Menu />);
+    const handle = screen.getByTestId('sheet-handle');
+
+    fireEvent(handle, 'responderGrant', { nativeEvent: { pageY: 400 } });
+    fireEvent(handle, 'responderRelease', {
+      nativeEvent: { pageY: 400 + distance },
+    });
+    await settleApp();
+
+    expect(isSheetVisible()).toBe(isOpen);
+  },
+);

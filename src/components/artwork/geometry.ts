@@ -64,7 +64,7 @@ function buildRingArcs(
 }
 
 function getRingCount(size: number): number {
-  if (size < 40) {
+  if (size < 48) {
     return 4;
   }
   return size < 100 ? 5 : 9;

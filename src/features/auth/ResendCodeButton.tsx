@@ -1,12 +1,10 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../api/errors';
 import { useRequestCodeMutation } from '../../api/generated';
-import { TextButton } from '../../components';
+import { ValueRow } from '../../components';
 import { formatDuration } from '../../formatting/text';
 import { useShowToast } from '../../store/hooks';
-import { SPACING } from '../../theme';
 
 const RESEND_DELAY_MS = 30_000;
 
@@ -41,20 +39,15 @@ export function ResendCodeButton({ email, onSent }: ResendCodeButtonProps) {
   }
 
   return (
-    <TextButton
-      variant="label"
-      label={
+    <ValueRow
+      value="Send a new code"
+      detail={
         isWaiting
-          ? `Send a new code in ${formatDuration(RESEND_DELAY_MS - elapsedMs)}`
-          : 'Send a new code'
+          ? `In ${formatDuration(RESEND_DELAY_MS - elapsedMs)}`
+          : 'Check your junk folder first'
       }
       disabled={isWaiting || isLoading}
       onPress={resendCode}
-      style={styles.button}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-start', marginTop: SPACING.md },
-});

@@ -49,7 +49,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
   return (
     <SignInLayout
       title="Check your email"
-      explanation={`We sent a six-digit code to ${email}.`}
+      explanation={`We sent a six-digit code to\n${email}`}
       action={
         <Button
           label="Sign in"
@@ -63,7 +63,7 @@ export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
         label="Code"
         variant="title"
         placeholder="––––––"
-        hint="Not there? Try your junk folder."
+        hint="It works for ten minutes."
         error={error && getErrorMessage(error)}
         value={digits}
         onChangeText={changeCode}

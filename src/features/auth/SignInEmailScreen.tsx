@@ -40,7 +40,7 @@ export function SignInEmailScreen({
   return (
     <SignInLayout
       title="What’s your email?"
-      explanation="We’ll send you a code, so there’s no password to remember. If you’re new, this makes your account."
+      explanation="We’ll send you a code to sign in or make your account. No password needed."
       action={
         <Button
           label="Send code"

@@ -42,11 +42,19 @@ export function FailedView({ song }: { song: SongSummary }) {
         explanation="Something went wrong on our side, so it hasn’t used any of today’s songs."
       >
         <ValueRow
-          label="Or"
+          label="Notes"
           value="Edit notes"
-          detail="Change them, or the genre"
+          detail="Or pick another genre"
           disabled={isOffline || isBusy}
           onPress={editNotes}
+        />
+        <ValueRow
+          label="Help"
+          value="Tell us about it"
+          detail="If it keeps happening"
+          onPress={() =>
+            navigation.navigate('Help', { category: 'bug', songId: song.id })
+          }
         />
       </OutcomeLayout>
       <Footer note={quota && formatQuota(quota)}>

@@ -62,7 +62,7 @@ export function ProgressView({ song }: { song: SongSummary }) {
         GENRE_LABELS[song.genre],
         formatDuration(song.durationMs ?? 0),
       )
-    : 'About a minute, often less';
+    : 'Takes about a minute';
   return (
     <>
       <ScrollContent>

@@ -5,6 +5,8 @@ import { isUnfinished } from '../../api/songsApi';
 import { LiveArtwork, Text } from '../../components';
 import { getSubjectAccent, SPACING, useSizeClass } from '../../theme';
 
+const MAX_LARGE_TITLE_LENGTH = 40;
+
 interface SongHeadingProps {
   song: SongSummary;
   detail: string;
@@ -25,9 +27,13 @@ export function SongHeading({ song, detail }: SongHeadingProps) {
       />
       <View style={isShort ? styles.rowTexts : styles.columnTexts}>
         <Text
-          variant={isShort ? 'lyric' : 'title'}
+          variant={
+            isShort || song.title.length > MAX_LARGE_TITLE_LENGTH
+              ? 'lyric'
+              : 'title'
+          }
           align={align}
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {song.title}
         </Text>

@@ -77,7 +77,7 @@ interface StepRowProps {
 }
 
 function StepRow({ step, state, accent }: StepRowProps) {
-  const lineHeight = useSizeClass().isShort ? 34 : 44;
+  const lineHeight = useSizeClass().isShort ? 38 : 44;
   return (
     <View accessible role="listitem" aria-label={`${step.name}, ${state}`}>
       <FieldRow label={<StepMarker state={state} />} labelHeight={lineHeight}>
@@ -135,5 +135,5 @@ const styles = StyleSheet.create({
   steps: { marginTop: SPACING.md },
   name: { alignItems: 'flex-start', justifyContent: 'center' },
   highlight: { marginLeft: -SPACING.xs },
-  detail: { marginTop: -SPACING.xs },
+  detail: { marginTop: -SPACING.xs, marginBottom: SPACING.xs },
 });

@@ -1,12 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import type { SongSummary } from '../../api/generated';
-import {
-  isUnfinished,
-  selectSong,
-  selectSongs,
-  songsApi,
-} from '../../api/songsApi';
+import { isUnfinished, selectSongs, songsApi } from '../../api/songsApi';
 import { navigationRef } from '../../navigation/navigationRef';
 import type { SongNotification } from '../../services/notifier/types';
 import { enterBackground, enterForeground } from '../../store/lifecycleActions';
@@ -15,7 +10,7 @@ import {
   selectAreNotificationsEnabled,
 } from '../../store/preferencesSlice';
 import { showToast } from '../../store/toastSlice';
-import type { AppStartListening, AppThunk } from '../../store/types';
+import type { AppStartListening, AppThunk, RootState } from '../../store/types';
 
 const REMINDER_DELAY_MS = 90_000;
 
@@ -33,11 +28,11 @@ function buildResultNotification({
       };
 }
 
-function buildReminder(songId: string): SongNotification {
+function buildReminder({ id: songId, title }: SongSummary): SongNotification {
   return {
     songId,
     title: 'Check on your song',
-    body: 'It should be finished by now.',
+    body: `“${title}” should be finished by now.`,
   };
 }
 
@@ -58,15 +53,12 @@ function requestPermissionOnce(): AppThunk<Promise<void>> {
 }
 
 function announceResult(
-  songId: string,
+  song: SongSummary,
   isInForeground: boolean,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { haptics, notifier }) => {
-    const song = selectSong(getState(), songId);
-    if (!song) {
-      return;
-    }
-    if (isInForeground && isGeneratingScreenOpen(songId)) {
+    await notifier.cancelScheduledNotifications([song.id]);
+    if (isInForeground && isGeneratingScreenOpen(song.id)) {
       haptics.playFeedback(song.status === 'ready' ? 'success' : 'impact');
       return;
     }
@@ -86,6 +78,14 @@ interface NotificationState {
   /** Unfinished songs that were submitted since the app started. */
   pendingSongIds: Set<string>;
   isInForeground: boolean;
+}
+
+/** Omits a pending song that has left the library. */
+function selectPendingSongs(
+  state: RootState,
+  pendingSongIds: Set<string>,
+): SongSummary[] {
+  return selectSongs(state).filter(song => pendingSongIds.has(song.id));
 }
 
 function registerSubmissionListener(
@@ -130,7 +130,10 @@ function registerReminderListener(
       if (state.isInForeground) {
         await notifier.cancelScheduledNotifications();
       } else if (selectAreNotificationsEnabled(getState())) {
-        const reminders = [...state.pendingSongIds].map(buildReminder);
+        const reminders = selectPendingSongs(
+          getState(),
+          state.pendingSongIds,
+        ).map(buildReminder);
         await Promise.all(
           reminders.map(reminder =>
             notifier.scheduleNotification(reminder, REMINDER_DELAY_MS),
@@ -154,23 +157,23 @@ function registerResultListener(
       _action,
       { dispatch, getOriginalState, getState, extra: { notifier } },
     ) {
-      const previousState = getOriginalState();
-      const endedSongIds = [...pendingSongIds].filter(songId => {
-        const song = selectSong(getState(), songId);
-        const wasInLibrary = selectSong(previousState, songId) !== undefined;
-        return song ? !isUnfinished(song) : wasInLibrary;
-      });
-      if (endedSongIds.length === 0) {
-        return;
-      }
-      endedSongIds.forEach(songId => pendingSongIds.delete(songId));
-      await notifier.cancelScheduledNotifications(endedSongIds);
+      const hadPendingSongs =
+        selectPendingSongs(getOriginalState(), pendingSongIds).length > 0;
+      const finishedSongs = selectPendingSongs(
+        getState(),
+        pendingSongIds,
+      ).filter(song => !isUnfinished(song));
+      finishedSongs.forEach(song => pendingSongIds.delete(song.id));
       await Promise.all(
-        endedSongIds.map(songId =>
-          dispatch(announceResult(songId, state.isInForeground)),
+        finishedSongs.map(song =>
+          dispatch(announceResult(song, state.isInForeground)),
         ),
       );
-      if (pendingSongIds.size === 0) {
+      const wasWaiting = hadPendingSongs || finishedSongs.length > 0;
+      if (
+        wasWaiting &&
+        selectPendingSongs(getState(), pendingSongIds).length === 0
+      ) {
         await notifier.stopBackgroundTask();
       }
     },

@@ -36,12 +36,19 @@ export function useSongSearch(query: string) {
       return [];
     }
     const serverMatchIds = new Set(serverMatches?.map(song => song.id));
-    return songs.filter((song, index) => {
-      const text = `${searchTitles[index]}\n${downloadedLyrics.get(song.id) ?? ''}`;
-      return (
-        serverMatchIds.has(song.id) || terms.every(term => text.includes(term))
-      );
-    });
+    const containsAllTerms = (text: string) =>
+      terms.every(term => text.includes(term));
+    const titleMatches = songs.filter((_song, index) =>
+      containsAllTerms(searchTitles[index]),
+    );
+    const allMatches = songs.filter(
+      ({ id }, index) =>
+        serverMatchIds.has(id) ||
+        containsAllTerms(
+          `${searchTitles[index]}\n${downloadedLyrics.get(id) ?? ''}`,
+        ),
+    );
+    return [...new Set([...titleMatches, ...allMatches])];
   }, [downloadedLyrics, query, searchTitles, serverMatches, songs]);
 
   return {

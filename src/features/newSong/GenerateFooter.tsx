@@ -18,7 +18,7 @@ function QuotaNotice({ canUpgrade }: { canUpgrade: boolean }) {
   return (
     <View style={styles.quotaNotice}>
       <Text variant="caption" color="textMuted" style={styles.quotaText}>
-        You’ve used today’s songs. We’ll keep your draft.
+        {'You’ve used today’s songs.\nWe’ll keep your draft.'}
       </Text>
       {canUpgrade && (
         <TextButton
@@ -36,7 +36,7 @@ function getFooterHint(
   preview: NotesPreview | undefined,
 ): string | undefined {
   if (isOffline) {
-    return 'Connect to make a song. We’ll keep your draft.';
+    return 'Draft saved. Connect to make your song.';
   }
   if (preview && preview.coveredFactCount < preview.factCount) {
     return `About ${preview.coveredFactCount} of your ${preview.factCount} facts will fit. You can make another song from the rest.`;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Catalog, TierLimits } from '../../api/generated';
@@ -15,7 +15,12 @@ import { TIER_LABELS } from '../../formatting/labels';
 import { formatNumber } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppDispatch, useIsOffline } from '../../store/hooks';
-import { SPACING, TOUCH_TARGET_SIZE, useSizeClass } from '../../theme';
+import {
+  SPACING,
+  TOUCH_TARGET_SIZE,
+  TYPOGRAPHY,
+  useSizeClass,
+} from '../../theme';
 import { findLowestTier, getNotesLengthError } from './draftRules';
 import {
   type EditError,
@@ -73,6 +78,8 @@ interface NotesFieldProps {
   catalog: Catalog;
   serverError: string | null;
   onUseExample: () => void;
+  /** Called with the field's offset when the keyboard would cover it. */
+  onScrollRequest: (offset: number) => void;
 }
 
 export function NotesField({
@@ -82,13 +89,19 @@ export function NotesField({
   catalog,
   serverError,
   onUseExample,
+  onScrollRequest,
 }: NotesFieldProps) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { isNarrow, isShort } = useSizeClass();
+  const offsetRef = useRef(0);
   const [editError, setEditError] = useState<EditError>(null);
 
   const isEmpty = characterCount === 0;
+  // The example link takes its space from the input, so typing moves nothing.
+  const inputHeight =
+    (isShort ? 5 : 7) * TYPOGRAPHY.body.lineHeight -
+    (isEmpty ? TOUCH_TARGET_SIZE : 0);
   const lengthError = isEmpty
     ? null
     : getNotesLengthError(characterCount, limits);
@@ -98,7 +111,11 @@ export function NotesField({
   );
 
   return (
-    <FieldGroup>
+    <FieldGroup
+      onLayout={event => {
+        offsetRef.current = event.nativeEvent.layout.y;
+      }}
+    >
       <FieldRow label="Notes">
         <Input
           aria-label="Notes"
@@ -106,8 +123,17 @@ export function NotesField({
           value={notes}
           onChangeText={text => setEditError(dispatch(setNotes(text)))}
           multiline
-          style={isShort ? styles.shortInput : styles.input}
+          onFocus={() => isShort && onScrollRequest(offsetRef.current)}
+          style={{ height: inputHeight, minHeight: inputHeight }}
         />
+        {isEmpty && (
+          <TextButton
+            label="Use example notes"
+            color="textMuted"
+            onPress={onUseExample}
+            style={styles.link}
+          />
+        )}
         <View style={isNarrow ? styles.stackedToolbar : styles.toolbar}>
           <Text
             variant="compactLabel"
@@ -119,14 +145,7 @@ export function NotesField({
           <NotesActions catalog={catalog} onResult={setEditError} />
         </View>
         <FieldMessage error={editError ?? lengthError ?? serverError} />
-        {isEmpty && (
-          <TextButton
-            label="Use example notes"
-            color="textMuted"
-            onPress={onUseExample}
-            style={styles.link}
-          />
-        )}
+
         {characterCount > limits.maxNotesLength && largerTier && (
           <TextButton
             label={`${TIER_LABELS[largerTier]} takes longer notes`}
@@ -140,9 +159,6 @@ export function NotesField({
 }
 
 const styles = StyleSheet.create({
-  // Whole lines, and low enough to stay above the keyboard.
-  input: { height: 173 },
-  shortInput: { height: 128 },
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',

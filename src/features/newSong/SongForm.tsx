@@ -76,6 +76,7 @@ export function SongForm({
           catalog={catalog}
           serverError={error ? null : notesError}
           onUseExample={onUseExample}
+          onScrollRequest={y => scrollRef.current?.scrollTo({ y })}
         />
         <GenreGrid selectedGenre={genre} accent={getSubjectAccent(subject)} />
         <LengthField

@@ -1,9 +1,14 @@
+import { StyleSheet } from 'react-native';
+
 import type { Catalog, Level } from '../../api/generated';
 import { FieldGroup, PickerRow, TextField } from '../../components';
 import { LEVEL_LABELS } from '../../formatting/labels';
 import { useAppDispatch } from '../../store/hooks';
+import { SPACING, TYPOGRAPHY } from '../../theme';
 import { getTitleError } from './draftRules';
 import { type Draft, editDraft } from './draftSlice';
+
+const MAX_LARGE_TITLE_LENGTH = 32;
 
 const LEVEL_OPTIONS = Object.entries(LEVEL_LABELS).map(([value, label]) => ({
   value: value as Level,
@@ -27,12 +32,19 @@ export function TopicFields({
     <FieldGroup>
       <TextField
         label="Title"
-        variant="subtitle"
+        variant={
+          draft.title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'subtitle'
+        }
         placeholder="Your topic"
         error={getTitleError(draft.title, catalog.maxTitleLength, hasSubmitted)}
         value={draft.title}
-        onChangeText={title => dispatch(editDraft({ title }))}
+        onChangeText={text =>
+          dispatch(editDraft({ title: text.replace(/[\r\n]+/g, ' ') }))
+        }
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        multiline
+        style={styles.title}
       />
       <PickerRow
         label="Subject"
@@ -54,3 +66,12 @@ export function TopicFields({
     </FieldGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  title: {
+    minHeight: TYPOGRAPHY.subtitle.lineHeight,
+    maxHeight: 6 * TYPOGRAPHY.heading.lineHeight,
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.sm,
+  },
+});

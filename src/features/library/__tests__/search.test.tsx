@@ -80,3 +80,13 @@ it('says that the search was limited when the server fails', async () => {
     screen.getByText(/only search titles and downloaded lyrics/),
   ).toBeOnTheScreen();
 });
+
+it('lists title matches before lyric matches', async () => {
+  const { api } = await renderLibrary();
+  api.setReply('GET /songs', [CELL_SONG, NOVEL_SONG]);
+
+  expect(await searchTitles('novel')).toEqual([
+    NOVEL_SONG.title,
+    CELL_SONG.title,
+  ]);
+});

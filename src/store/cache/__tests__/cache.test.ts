@@ -7,7 +7,9 @@ import {
   settleApp,
   startStore,
 } from '../../../testing';
+import { createAppStore } from '../../createStore';
 import { enterForeground } from '../../lifecycleActions';
+import { restoreCache } from '../cacheListeners';
 import { CACHE_DEFINITIONS } from '../registry';
 import version1Entries from './version1.json';
 
@@ -119,22 +121,20 @@ it('writes a burst of edits once', async () => {
 
 // version1.json is what release 1.0 stores. Add a migration rather than edit it.
 it('restores every entry that release 1.0 stored', async () => {
-  const environment = createTestEnvironment();
-  const { keyValueStorage, network } = environment.services;
-  Object.entries(version1Entries).forEach(([key, entry]) =>
-    keyValueStorage.values.set(key, JSON.stringify(entry)),
+  const { services } = createTestEnvironment();
+  const storedEntries = Object.entries(version1Entries);
+  storedEntries.forEach(([key, entry]) =>
+    services.keyValueStorage.values.set(key, JSON.stringify(entry)),
   );
-  network.setConnected(false);
+  const store = createAppStore(services);
 
-  const { store } = await startStore(environment);
+  await store.dispatch(restoreCache());
 
-  const restoredKeys = CACHE_DEFINITIONS.flatMap(
+  const restoredEntries = CACHE_DEFINITIONS.flatMap(
     ({ scope = 'account', name, selectEntries }) =>
-      Object.keys(selectEntries(store.getState()) ?? {}).map(
-        id => `${scope}/${name}/${id}`,
+      Object.entries(selectEntries(store.getState()) ?? {}).map(
+        ([id, data]) => [`${scope}/${name}/${id}`, { version: 1, data }],
       ),
-  ).filter(key => keyValueStorage.values.has(key));
-  expect(restoredKeys).toEqual(
-    expect.arrayContaining(Object.keys(version1Entries)),
   );
+  expect(Object.fromEntries(restoredEntries)).toMatchObject(version1Entries);
 });
