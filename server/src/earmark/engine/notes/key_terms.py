@@ -10,7 +10,7 @@ from earmark.engine.notes.english.lexicon import (
     FUNCTION_WORDS,
     count_words,
     get_content_lemmas,
-    get_lemmas,
+    get_word_classes,
     get_zipf_frequency,
     is_usually_verb,
 )
@@ -20,7 +20,7 @@ from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.statements.statement import Statement
 from earmark.engine.notes.types import FactKind, Span
 
-MAX_TERM_WORD_COUNT = 4
+MAX_TERM_WORD_COUNT = 5
 MAX_CHUNK_WORD_COUNT = 3
 # A word scores its rarity, from 0 at COMMON_ZIPF to 3 at RAREST_ZIPF.
 COMMON_ZIPF, RAREST_ZIPF = 5.5, 2.5
@@ -33,10 +33,11 @@ VAGUE_NOUNS = WordList("vague_nouns", "aspects", "stances")
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
 CONTRAST_WORDS = WordList("contrast_words")
 NAMING_PATTERN = regex.compile(r"(?r)\b(?:called|known as|termed|named) (?:the |an? )?“?$")
+TERM_WORD_PATTERN = regex.compile(r"\p{L}{2}|\p{Lu}")
 EXAMPLE_PATTERN = regex.compile(r"(?:such as|for example|like|including),? [^.:]*$")
 NUMBER_PATTERN = regex.compile(
     r"(?<![^\s(<>])[£$€+−-]?\d(?:[\d,.:/]*\d)?(?:s|st|nd|rd|th)?(?:[-–]\d(?:[\d,.]*\d)?)?"
-    r"(?: [×x] 10[⁻⁰¹²³⁴-⁹]+)?(?: ?(?:%|°[CF]?)| (?:[mb]illion|trillion|percent|BCE?|AD)\b|[gmVJNW])?"
+    r"(?: [×x] 10[⁻⁰¹²³⁴-⁹]+)?(?: ?(?:%|°[CF]?)| (?:thousand|[mb]illion|trillion|percent|BCE?|AD)\b|[gmVJNW])?"
     r"(?![^\s,.;:)])"
 )
 NAME_SUFFIX_PATTERN = regex.compile(r" [IVX]+\b|'s(?: (?:law|number|constant|theorem|solution))?|")
@@ -102,7 +103,7 @@ def _find_layout_candidates(
 
 
 def _locate_term(text: str, term: str, score: float) -> Iterator[Candidate]:
-    bare_term = regex.sub(r"(?i)^(?:in |at )?(?:the|an?) ", "", term.strip(" .,:;!?“”"))
+    bare_term = regex.sub(r"(?i)^(?:in |at )?(?:the|an?) (?!and|or)", "", term.strip(" .,:;!?“”"))
     match = regex.search(rf"(?ir)(?<!\w){regex.escape(bare_term)}(?![\w'])", text)
     if match and 0 < count_words(bare_term) <= MAX_TERM_WORD_COUNT:
         yield Candidate(*match.span(), score + match.start() / len(text) / 10)
@@ -128,7 +129,7 @@ def _find_word_candidates(text: str) -> Iterator[Candidate]:
         modifies_noun = next_token is not None and (next_token.is_noun or next_token.tag == "JJ")
         if token.text in CONTRAST_WORDS:
             yield Candidate(token.start, token.end, 1.0 if modifies_noun else 2.4)
-        if token.text in FUNCTION_WORDS or not regex.search(r"\p{L}{2}|\p{Lu}", token.text):
+        if token.text in FUNCTION_WORDS or not TERM_WORD_PATTERN.search(token.text):
             continue
         if token.is_noun and not (next_token and _is_modifier(token, next_token)):
             yield _score_chunk(text, _extend_chunk(tokens, index))
@@ -184,5 +185,5 @@ def _score_chunk(text: str, chunk: Sequence[Token]) -> Candidate:
 def _measure_rarity(token: Token) -> float:
     """A word that the frequency list lacks is more often a misspelling than a term."""
     frequency = get_zipf_frequency(token.text)
-    is_known = frequency > 0 or get_lemmas(token.text) or not token.text.isalpha()
+    is_known = frequency > 0 or get_word_classes(token.text) or not token.text.isalpha()
     return COMMON_ZIPF - max(RAREST_ZIPF, frequency) if is_known else 1.5

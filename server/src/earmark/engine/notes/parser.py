@@ -20,6 +20,8 @@ from earmark.engine.notes.statements.verbatim import read_verbatim
 from earmark.engine.notes.types import Fact, ParsedNotes, UnusableNotesError, UnusableNotesReason
 
 MIN_TOPIC_COVERAGE = 0.8
+# A word in this many of the facts is what the notes are about, and makes a poor key term.
+MIN_RECURRING_COUNT, MIN_RECURRING_RATIO = 4, 0.4
 MAX_CAPTION_LENGTH = 40
 
 
@@ -80,7 +82,10 @@ def _build_facts(
 ) -> tuple[Fact, ...]:
     emphasis_index = EmphasisIndex(notes)
     lemma_counts = count_lemmas(statements)
-    topic_lemmas = get_content_lemmas(topic or "")
+    recurring_count = max(MIN_RECURRING_COUNT, MIN_RECURRING_RATIO * len(statements))
+    topic_lemmas = get_content_lemmas(topic or "") | {
+        lemma for lemma, count in lemma_counts.items() if count >= recurring_count
+    }
 
     def build_fact(statement: Statement) -> Fact:
         emphasized_terms = emphasis_index.get_terms(statement.source_spans)

@@ -1,17 +1,18 @@
 """The part of the notes that a song left out, as notes for another song."""
 
+import textwrap
 from collections.abc import Iterator, Sequence
 from contextlib import suppress
 from dataclasses import dataclass
+from itertools import chain, takewhile
 
+from earmark.engine.notes.layout.headings import InferredLevel
 from earmark.engine.notes.layout.lines import MarkerStyle, Table, split_lines
 from earmark.engine.notes.layout.outline import Block, build_outline
-from earmark.engine.notes.layout.source_text import UNREADABLE_MARK, SourceText
+from earmark.engine.notes.layout.source_text import ELISION_MARK, SourceText
 from earmark.engine.notes.parser import parse_notes
-from earmark.engine.notes.statements.defects import ELISION_MARK
+from earmark.engine.notes.statements.context import HEADING_SEPARATOR_PATTERN
 from earmark.engine.notes.types import Passage, Span, UnusableNotesError
-
-INDENT = "  "
 
 
 @dataclass(frozen=True)
@@ -25,7 +26,8 @@ def build_remaining_notes(notes: str, omitted_passages: Sequence[Passage]) -> st
     """Return the omitted passages under their headings, in a form that parses to the same facts.
 
     The student's wording is kept wherever it still gives the same fact. A passage that relied on
-    a sung one, as a pronoun does, is written as its stand-alone fact instead.
+    a sung one, as a pronoun does, is written as its stand-alone fact instead, above the first
+    heading if the headings would change it.
     """
     if not omitted_passages:
         return ""
@@ -43,10 +45,11 @@ def build_remaining_notes(notes: str, omitted_passages: Sequence[Passage]) -> st
         [span for spans in fact_texts.keys() - omitted_spans for span in spans]
     )
     blocks = build_outline(split_lines(notes))
-    draft = RemainderWriter(omissions, sung_offsets, rewritten=set()).write_outline(blocks)
+    draft = RemainderWriter(omissions, sung_offsets, written=set()).write_outline(blocks)
     kept_texts = {None, *_read_fact_texts(draft).values()}
-    changed = {omission for omission in omissions if omission.fact_text not in kept_texts}
-    return RemainderWriter(omissions, sung_offsets, rewritten=changed).write_outline(blocks)
+    changed = [omission for omission in omissions if omission.fact_text not in kept_texts]
+    outline = RemainderWriter(omissions, sung_offsets, written=set(changed)).write_outline(blocks)
+    return "\n".join([*(f"- {omission.fact_text}" for omission in changed), "", outline]).strip()
 
 
 def _read_fact_texts(notes: str) -> dict[tuple[Span, ...], str]:
@@ -60,66 +63,89 @@ def _expand_spans(spans: Sequence[Span]) -> set[int]:
 
 
 class RemainderWriter:
+    """Writes each omission that is not in `written` once, in its position in the outline."""
+
     def __init__(
-        self, omissions: Sequence[Omission], sung_offsets: set[int], rewritten: set[Omission]
+        self, omissions: Sequence[Omission], sung_offsets: set[int], written: set[Omission]
     ) -> None:
         self._omissions = {
             offset: omission for omission in omissions for offset in omission.offsets
         }
         self._sung_offsets = sung_offsets
-        self._rewritten = rewritten
-        self._written: set[Omission] = set()
+        self._written = written
 
     def write_outline(self, blocks: Sequence[Block]) -> str:
-        return "\n".join(line for block in blocks for line in self._write_block(block)).strip()
+        # A Markdown heading would capture any later block that is not itself a heading.
+        section_count = len(list(takewhile(_is_section, reversed(blocks))))
+        first_section_index = len(blocks) - section_count
+        lines = self._write_blocks(blocks[:first_section_index])
+        for section in blocks[first_section_index:]:
+            if self._find_omissions(section.line.content) or not self._is_intact(
+                section.line.content
+            ):
+                lines += self._write_block(section)
+            elif children := self._write_blocks(section.children):
+                lines += [f"\n# {section.line.text}", *children]
+        return "\n".join(lines).strip()
+
+    def _write_blocks(self, blocks: Sequence[Block]) -> list[str]:
+        return [text for block in blocks for text in self._write_block(block)]
 
     def _write_block(self, block: Block) -> list[str]:
         line = block.line
         if line.table:
             return self._write_table(line.table)
-        children = [text for child in block.children for text in self._write_block(child)]
-        omissions = self._find_omissions(line.content)
-        is_sung = not self._sung_offsets.isdisjoint(_expand_spans(line.content.spans))
-        is_changed = any(
-            omission in self._rewritten or not omission.fact_text for omission in omissions
+        marker = (
+            line.marker if line.marker_style is MarkerStyle.NUMBER or line.marker == "+" else "-"
         )
-        if is_sung or is_changed or line.is_verse:
-            return [*self._rewrite_omissions(omissions), *children]
-        if not (omissions or children):
+        if line.is_verse or not self._is_intact(line.content):
+            return [
+                *self._rewrite_omissions(line.content, marker),
+                *self._write_blocks(block.children),
+            ]
+        children = self._write_blocks(block.children)
+        if not (children or self._find_omissions(line.content)):
             return []
-        is_kept = line.marker_style is MarkerStyle.NUMBER or line.marker == "+"
-        text = f"{line.marker if is_kept else '-'} {line.text.replace(UNREADABLE_MARK, '')}"
-        return [text, *(INDENT + child if child else "" for child in children)]
+        # Without its "#", a heading with a subtitle would be read as a term and its definition.
+        prefix = "# " if _is_section(block) and HEADING_SEPARATOR_PATTERN.search(line.text) else ""
+        return [
+            f"{marker} {prefix}{line.text}",
+            *(textwrap.indent(child, "  ") for child in children),
+        ]
 
     def _write_table(self, table: Table) -> list[str]:
         """A sung cell is left empty, and a row with nothing left is dropped."""
-        rows, rewritten_lines = [], []
-        for row in table.rows:
-            cells, has_omission = [], False
-            for cell in row:
-                omissions = self._find_omissions(cell)
-                is_intact = self._sung_offsets.isdisjoint(_expand_spans(cell.spans)) and all(
-                    omission.fact_text and omission not in self._rewritten for omission in omissions
-                )
-                cells.append(cell.text if is_intact else "")
-                has_omission |= is_intact and bool(omissions)
-                rewritten_lines += [] if is_intact else self._rewrite_omissions(omissions)
-            rows += [cells] if has_omission else []
-        if rows and table.header:
-            rows[:0] = [[cell.text for cell in table.header], ["---"] * len(table.header)]
-        return [
-            *(f"| {' | '.join(cells)} |" for cells in rows),
-            *[""] * bool(rows),
-            *rewritten_lines,
+        rows = [
+            [cell.text if self._is_intact(cell) else "" for cell in row]
+            for row in table.rows
+            if any(self._is_intact(cell) and self._find_omissions(cell) for cell in row)
         ]
+        header = [cell.text for cell in table.header] or ["Term", "Definition"]
+        rows = [header, ["---"] * len(header), *rows] if rows else []
+        lines = ["".join(f"| {' | '.join(cells)} |\n" for cells in rows)] if rows else []
+        for cell in chain.from_iterable(table.rows):
+            if not self._is_intact(cell):
+                lines += self._rewrite_omissions(cell, "-")
+        return lines
+
+    def _is_intact(self, content: SourceText) -> bool:
+        return self._sung_offsets.isdisjoint(_expand_spans(content.spans)) and all(
+            omission.fact_text and omission not in self._written
+            for omission in self._find_omissions(content)
+        )
 
     def _find_omissions(self, content: SourceText) -> list[Omission]:
         omissions = (self._omissions.get(start) for start, _ in content.character_spans)
         return [omission for omission in dict.fromkeys(omissions) if omission]
 
-    def _rewrite_omissions(self, omissions: Sequence[Omission]) -> Iterator[str]:
+    def _rewrite_omissions(self, content: SourceText, marker: str) -> Iterator[str]:
         """The elision mark stops an unreadable passage from attaching to a new neighbour."""
-        for omission in omissions:
+        for omission in self._find_omissions(content):
             if omission not in self._written:
                 self._written.add(omission)
-                yield f"- {omission.fact_text or f'{ELISION_MARK} {omission.source_text}'}"
+                text = omission.fact_text or f"{ELISION_MARK} {omission.source_text}"
+                yield f"{marker} {text}"
+
+
+def _is_section(block: Block) -> bool:
+    return block.line.heading_level not in {None, InferredLevel.LEAD_IN}

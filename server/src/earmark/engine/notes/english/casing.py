@@ -4,7 +4,9 @@ import regex
 
 from earmark.engine.notes.english.lexicon import FUNCTION_WORDS, is_common_word
 
-CAPITALIZED_WORD_PATTERN = regex.compile(r"(?:\p{Lu}\p{Ll}+(?:'\p{Ll}+)?|A(?= \p{L}{2}))\b")
+CAPITALIZED_WORD_PATTERN = regex.compile(
+    r"(?:\p{Lu}\p{Ll}+(?:'\p{Ll}+)?|A(?= \p{L}{2})(?! (?:and|or|is|to|pairs)\b))\b"
+)
 
 
 def capitalize_initial(text: str) -> str:

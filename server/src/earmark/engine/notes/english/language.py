@@ -22,7 +22,7 @@ WORD_PATTERN = regex.compile(
 
 def is_other_language(text: str) -> bool:
     """Formulae and short labels have too few words to judge, and count as English."""
-    words = [word for word in WORD_PATTERN.findall(text) if not regex.search(r"\B\p{Lu}", word)]
+    words = [word for word in WORD_PATTERN.findall(text) if word[1:] == word[1:].lower()]
     if len(words) < MIN_JUDGED_WORD_COUNT:
         return False
     foreign_count = sum(word.islower() and word in FOREIGN_FUNCTION_WORDS for word in words)

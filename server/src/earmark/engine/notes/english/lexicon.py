@@ -1,14 +1,16 @@
 """What a dictionary and a frequency list say about a word out of context."""
 
-from functools import lru_cache
+import gzip
+from functools import cache, lru_cache
+from pathlib import Path
 
-import lemminflect
 import regex
 import wordfreq
 
 from earmark.engine.notes.english.word_lists import WordList
 
-WORD_CACHE_SIZE = 8192
+DICTIONARY_PATH = Path(__file__).with_name("dictionary.tsv.gz")
+WORD_CLASSES = {"NOUN", "VERB", "ADJ", "ADV", "AUX"}
 FUNCTION_WORDS = WordList("function_words", "prepositions", "auxiliaries", "subordinators")
 IRREGULAR_PLURALS = WordList("irregular_plurals")
 SINGULAR_NOUNS = WordList("singular_nouns")
@@ -24,36 +26,22 @@ def get_zipf_frequency(word: str) -> float:
     return wordfreq.zipf_frequency(word, "en")
 
 
-@lru_cache(maxsize=WORD_CACHE_SIZE)
-def get_lemmas(word: str) -> dict[str, tuple[str, ...]]:
-    """Map each word class that `word` can have (NOUN, VERB, ADJ, ADV, AUX) to its lemmas."""
-    return dict(lemminflect.getAllLemmas(word.lower()))
+def get_word_classes(word: str) -> set[str]:
+    """Return which of WORD_CLASSES `word` can be."""
+    return WORD_CLASSES.intersection(_get_entry(word))
 
 
-@lru_cache(maxsize=WORD_CACHE_SIZE)
-def get_verb_tags(word: str) -> frozenset[str]:
+def get_verb_tags(word: str) -> set[str]:
     """Return the Penn tags that `word` can have as a verb."""
-    return frozenset(
-        tag
-        for lemma in get_lemmas(word).get("VERB", ())
-        for tag in ("VB", "VBZ", "VBD", "VBN", "VBG")
-        if word.lower() in lemminflect.getInflection(lemma, tag, inflect_oov=False)
-    )
+    return {field for field in _get_entry(word) if field.startswith("VB")}
 
 
-@lru_cache(maxsize=WORD_CACHE_SIZE)
 def is_usually_verb(word: str) -> bool:
-    """A verb's past form is as frequent as its -s form ("moved"); a noun's is not ("planted")."""
-    for lemma in get_lemmas(word).get("VERB", ()):
-        past_forms = lemminflect.getInflection(lemma, "VBD", inflect_oov=False)
-        present_forms = lemminflect.getInflection(lemma, "VBZ", inflect_oov=False)
-        if past_forms and present_forms:
-            return max(map(get_zipf_frequency, past_forms)) >= get_zipf_frequency(present_forms[0])
-    return False
+    return "USUALLY_VERB" in _get_entry(word)
 
 
 def is_dictionary_word(word: str) -> bool:
-    return bool(get_lemmas(word)) or word in FUNCTION_WORDS or word in IRREGULAR_PLURALS
+    return bool(get_word_classes(word)) or word in FUNCTION_WORDS or word in IRREGULAR_PLURALS
 
 
 def is_common_word(word: str) -> bool:
@@ -68,19 +56,31 @@ def is_plural_noun(word: str) -> bool:
         return True
     if regex.search(r"(?:ss|us|sis)$", lower_word) or word.isupper() or word in SINGULAR_NOUNS:
         return False
-    lemmas = get_lemmas(word).get("NOUN")
-    return set(lemmas) != {lower_word} if lemmas else lower_word.endswith("s")
+    entry = _get_entry(word)
+    return "PLURAL" in entry if "NOUN" in entry else lower_word.endswith("s")
 
 
 def get_content_lemmas(text: str) -> set[str]:
     """Return the lemmas of the content words, under which "enzyme" equals "Enzymes"."""
-    words = (word.removesuffix("'s") for word in WORD_PATTERN.findall(text.lower()))
-    return {
-        next(iter(get_lemmas(word).values()), (word.removesuffix("s"),))[0]
-        for word in words
-        if word not in FUNCTION_WORDS
-    }
+    return set(map(_get_content_lemma, WORD_PATTERN.findall(text.lower()))) - {""}
 
 
 def count_words(text: str) -> int:
     return len(text.split())
+
+
+@lru_cache(maxsize=4096)
+def _get_content_lemma(word: str) -> str:
+    word = word.removesuffix("'s")
+    return "" if word in FUNCTION_WORDS else next(iter(_get_entry(word)), word.removesuffix("s"))
+
+
+def _get_entry(word: str) -> list[str]:
+    """Return the lemma of `word` followed by its word classes, verb tags and flags."""
+    return _load_dictionary().get(word.lower(), "").split()
+
+
+@cache
+def _load_dictionary() -> dict[str, str]:
+    lines = gzip.decompress(DICTIONARY_PATH.read_bytes()).decode().splitlines()
+    return dict(line.split("\t") for line in lines)

@@ -8,8 +8,8 @@ import regex
 
 from earmark.engine.notes.english.lexicon import (
     FUNCTION_WORDS,
-    get_lemmas,
     get_verb_tags,
+    get_word_classes,
     is_plural_noun,
     is_usually_verb,
 )
@@ -21,8 +21,9 @@ SUBORDINATORS = WordList("subordinators")
 PREPOSITIONS = WordList("prepositions")
 INSTRUCTION_VERBS = WordList("instruction_verbs")
 STATIVE_VERBS = WordList("stative_verbs")
+CHANGE_NOUNS = WordList("change_nouns")
 LEADING_ADVERBS = WordList("leading_adverbs")
-RELATION_PATTERN = regex.compile(r"[=≈≠≤≥∝≡⇌]| [<>] |\+.{1,80}→|→.{1,80}\+")
+RELATION_PATTERN = regex.compile(r" = |[≈≠≤≥∝≡⇌]| [<>] |\+.{1,80}→|→.{1,80}\+")
 OPERATOR_PATTERN = regex.compile(r"[+−×÷/^√²³½π∝⇌]| [x-] ")
 QUOTATION_PATTERN = regex.compile(r"“[^“”]+”")
 
@@ -53,7 +54,7 @@ class Phrase:
 
 
 def analyze_phrase(text: str) -> Phrase:
-    all_tokens = tuple(tag_text(text))
+    all_tokens = tag_text(text)
     tokens = [token for token in all_tokens if not token.is_enclosed or token.text == "“"]
     verb_index = _find_main_verb_index(tokens)
     if text.endswith("?"):
@@ -129,7 +130,7 @@ def _find_leading_verb(tokens: Sequence[Token], main_verb_index: int | None) -> 
     verb_tags = get_verb_tags(token.text) - {"VBG"}
     if not verb_tags or token.text in FUNCTION_WORDS:
         return None
-    is_only_verb = set(get_lemmas(token.text)) == {"VERB"}
+    is_only_verb = get_word_classes(token.text) == {"VERB"}
     if next_token is None:
         return token if is_only_verb else None
     if next_token.tag in {"DT", "PRP$", "PRP"} and (
@@ -139,6 +140,8 @@ def _find_leading_verb(tokens: Sequence[Token], main_verb_index: int | None) -> 
     if main_verb_index is not None and main_verb_index > index:
         return token if "VBZ" in verb_tags and is_only_verb else None
     if next_token.text in {",", ":", "–", "=", "→", "+"}:
+        return None
+    if next_token.text == "in" and token.text in CHANGE_NOUNS:
         return None
     if next_token.text == "of":
         return token if is_only_verb or verb_tags >= {"VBN"} and "VB" not in verb_tags else None
@@ -182,8 +185,8 @@ def _classify_verbless(text: str, tokens: Sequence[Token]) -> Shape:
 
 
 def _is_adjective(token: Token) -> bool:
-    word_classes = get_lemmas(token.text)
+    word_classes = get_word_classes(token.text)
     is_tagged_adjective = token.tag.startswith(("JJ", "RB"))
     return ("ADJ" in word_classes and "NOUN" not in word_classes) or (
-        is_tagged_adjective and not word_classes.keys().isdisjoint({"ADJ", "ADV"})
+        is_tagged_adjective and not word_classes.isdisjoint({"ADJ", "ADV"})
     )

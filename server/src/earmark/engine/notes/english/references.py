@@ -73,9 +73,11 @@ def _has_local_referent(pronoun: Token, earlier_tokens: Sequence[Token], phrase:
         # The noun of an opening phrase is no referent ("In fact it"), but a later subject is.
         follows_opener = (
             word in SUBJECT_PRONOUNS
-            and len(earlier_tokens) <= 4
-            and any(token.tag == "IN" for token in earlier_tokens[:1])
-            and not any(token.is_finite_verb for token in earlier_tokens)
+            and phrase.verb is not None
+            and not any(
+                token.is_finite_verb or token.text in ":–-" or token.text in SUBORDINATORS
+                for token in earlier_tokens
+            )
         )
         candidates = [] if follows_opener else find_candidate_referents(pronoun, earlier_tokens)
         return bool(candidates) or can_refer_to(pronoun, phrase.subject)
@@ -101,7 +103,11 @@ def find_candidate_referents(pronoun: Token, tokens: Sequence[Token]) -> list[To
     word = pronoun.text.lower()
     nouns = [token for token in tokens if token.is_noun or token.tag == "VBG"]
     if word in PERSON_PRONOUNS:
-        return [noun for noun in nouns if noun.is_name or noun.text in PERSON_NOUNS]
+        return [
+            noun
+            for noun in nouns
+            if noun.is_name or is_name(noun.text) or noun.text in PERSON_NOUNS
+        ]
     if word in PLURAL_PRONOUNS and len(nouns) > 1 and any(token.tag == "CC" for token in tokens):
         return nouns
     return [noun for noun in nouns if is_plural_noun(noun.text) == (word in PLURAL_PRONOUNS)]
@@ -127,9 +133,10 @@ def has_personal_title(noun_phrase: str) -> bool:
 
 
 def is_name(noun_phrase: str) -> bool:
+    """A word that no dictionary has counts in lower case too, as students type "hyde"."""
     words = noun_phrase.split()
     is_capitalized = all(word[0].isupper() and word != "The" for word in words)
-    return bool(words) and is_capitalized and not all(map(is_common_word, words))
+    return (is_capitalized or noun_phrase.isalpha()) and not all(map(is_common_word, words))
 
 
 def replace_pronoun(phrase: Phrase, pronoun: Token, referent: str) -> str | None:

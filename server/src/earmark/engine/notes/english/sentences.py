@@ -80,11 +80,13 @@ def _split_clauses(sentence: SourceText) -> Iterator[SourceText]:
 
 def _can_split(left: str, separator: str, right: str) -> bool:
     """A condition or an attribution on the left may also govern the right."""
-    if count_words(left) < MIN_CLAUSE_WORD_COUNT or GOVERNING_WORDS.occurs_in(left):
-        return False
     if separator + right == f": {UNREADABLE_MARK}":
         is_lead_in = regex.search(r"\b(?:is|are|by|as|equation|formula)$", left)
         return not is_lead_in and analyze_phrase(left).shape is Shape.CLAUSE
+    if count_words(left.rpartition(";")[2]) < MIN_CLAUSE_WORD_COUNT or GOVERNING_WORDS.occurs_in(
+        left
+    ):
+        return False
     if all(NAMED_EQUATION_PATTERN.match(side) for side in (left, right)):
         return separator in {", ", "; "}
     word_count = count_words(left) + count_words(right)
@@ -97,16 +99,15 @@ def _can_split(left: str, separator: str, right: str) -> bool:
 
 def _is_loose_boundary(left: str, separator: str, right: str) -> bool:
     """The right side may depend on the left; it is then read like any dependent sentence."""
-    is_marked = separator not in {", ", " and "} or CLAUSE_START_PATTERN.match(right)
+    has_clause_start = CLAUSE_START_PATTERN.match(right) is not None
+    is_marked = has_clause_start or separator not in {", ", " and "} or right.startswith("the ")
     if not is_marked or PREPOSITIONS.starts_text(left):
         return False
-    first_clause = (
-        regex.split(r", | and ", right, maxsplit=1)[0] if right.startswith("the ") else right
-    )
-    return all(
-        analyze_phrase(expand_shorthand(side)).shape is Shape.CLAUSE
-        for side in (first_clause, left)
-    )
+    first_clause = right if has_clause_start else regex.split(r", | and ", right, maxsplit=1)[0]
+    phrase = analyze_phrase(expand_shorthand(first_clause))
+    if phrase.shape is not Shape.CLAUSE or not (has_clause_start or phrase.subject):
+        return False
+    return analyze_phrase(expand_shorthand(left)).shape is Shape.CLAUSE
 
 
 def _is_closed_clause(text: str, separator: str) -> bool:

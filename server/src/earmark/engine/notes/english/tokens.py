@@ -1,14 +1,15 @@
 """Tagged tokens. The tagger was trained on full sentences, so the dictionary corrects it."""
 
 from dataclasses import dataclass
+from functools import lru_cache
 
 import regex
 
 from earmark.engine.notes.english.casing import lowercase_initial
 from earmark.engine.notes.english.lexicon import (
     FUNCTION_WORDS,
-    get_lemmas,
     get_verb_tags,
+    get_word_classes,
     is_common_word,
     is_plural_noun,
     is_usually_verb,
@@ -46,10 +47,12 @@ class Token:
         return self.tag in FINITE_VERB_TAGS
 
 
-def tag_text(text: str) -> list[Token]:
+# Several stages analyse the same sentence in turn.
+@lru_cache(maxsize=256)
+def tag_text(text: str) -> tuple[Token, ...]:
     matches = list(TOKEN_PATTERN.finditer(lowercase_initial(text)))
     words = [match[0] for match in matches]
-    tags = tag_words([regex.sub("[“”]", '"', word) for word in words])
+    tags = tag_words(['"' if word in "“”" else word for word in words])
     tokens: list[Token] = []
     depth = 0
     for index, match in enumerate(matches):
@@ -58,12 +61,12 @@ def tag_text(text: str) -> list[Token]:
         start, end = match.span()
         tokens.append(Token(text[start:end], tags[index], start, end, is_enclosed=depth > 0))
         depth = max(0, depth - (match[0] in ")]”"))
-    return tokens
+    return tuple(tokens)
 
 
 def _correct_tag(words: list[str], tags: list[str], index: int) -> str:
     word, tag = words[index], tags[index]
-    if not regex.search(r"\p{L}", word):
+    if not any(map(str.isalpha, word)):
         return "CD" if word[0].isnumeric() else "SYM" if tag[0] in "NVJR" else tag
     if word.islower() and word in AUXILIARIES:
         is_infinitive = index > 0 and tags[index - 1] in {"TO", "MD", "DT", "POS", "JJ"}
@@ -74,13 +77,13 @@ def _correct_tag(words: list[str], tags: list[str], index: int) -> str:
         return "NNP" if word.istitle() and (index > 0 or not is_common_word(word)) else tag
     if _is_mistagged_verb(words, tags, index):
         return "VBZ" if word.endswith("s") and "VBZ" in get_verb_tags(word) else "VBP"
-    word_classes = get_lemmas(word)
+    word_classes = get_word_classes(word)
     if tag == "VBZ" and "NOUN" in word_classes and _precedes_plural_verb(words, index):
         return "NNS"
-    if set(word_classes) == {"VERB"} and tag[0] in "NJ" and get_verb_tags(word) & {"VB", "VBZ"}:
+    if word_classes == {"VERB"} and tag[0] in "NJ" and get_verb_tags(word) & {"VB", "VBZ"}:
         return "VBZ" if "VBZ" in get_verb_tags(word) else "VB"
     is_false_verb = tag.startswith("VB") and word_classes and "VERB" not in word_classes
-    if is_false_verb or tag.startswith("NNP") or set(word_classes) == {"NOUN"}:
+    if is_false_verb or tag.startswith("NNP") or word_classes == {"NOUN"}:
         return "JJ" if "ADJ" in word_classes else "NNS" if is_plural_noun(word) else "NN"
     return _correct_past_tag(words, tags, index)
 
@@ -89,7 +92,7 @@ def _precedes_plural_verb(words: list[str], index: int) -> bool:
     next_word = "".join(words[index + 1 : index + 2])
     if next_word in FUNCTION_WORDS or "VB" not in get_verb_tags(next_word):
         return next_word in AUXILIARIES
-    is_only_verb = set(get_lemmas(next_word)) == {"VERB"}
+    is_only_verb = get_word_classes(next_word) == {"VERB"}
     return is_only_verb or (is_usually_verb(next_word) and not is_usually_verb(words[index]))
 
 
@@ -101,7 +104,7 @@ def _is_mistagged_verb(words: list[str], tags: list[str], index: int) -> bool:
         return False
     if ("VB" if is_plural_noun(words[subject_index]) else "VBZ") not in get_verb_tags(word):
         return False
-    if set(get_lemmas(word)) == {"VERB"}:
+    if get_word_classes(word) == {"VERB"}:
         return True
     next_word = words[index + 1] if index + 1 < len(words) else ""
     if next_word == "of" or not FINITE_VERB_TAGS.isdisjoint(tags[max(0, index - 8) : index + 8]):
@@ -117,7 +120,10 @@ def _correct_past_tag(words: list[str], tags: list[str], index: int) -> str:
     next_tag = tags[index + 1] if index + 1 < len(tags) else ""
     if "VB" not in verb_tags and (verb_tags == {"VBD"} or next_tag in {"DT", "NNP", "PRP$"}):
         return tags[index] if words[index] in {"called", "named"} else "VBD"
-    if words[index + 1 : index + 2] == ["by"] and "VBN" in verb_tags:
+    following_words = words[index + 1 : index + 10]
+    # A past main clause would not continue in the present: "energy released when a bond is made".
+    is_present = following_words[:1] == ["when"] and not {"is", "are"}.isdisjoint(following_words)
+    if "VBN" in verb_tags and (is_present or following_words[:1] == ["by"]):
         return "VBN"
     lacks_verb = len(words) >= MIN_SENTENCE_WORD_COUNT and FINITE_VERB_TAGS.isdisjoint(
         tags[: index + 8]

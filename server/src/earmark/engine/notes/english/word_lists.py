@@ -15,20 +15,32 @@ class WordList:
         self._list_names = list_names
 
     @cached_property
-    def pattern(self) -> re.Pattern[str]:
-        entries = {
+    def _entries(self) -> set[str]:
+        return {
             " ".join(entry.split())
             for name in self._list_names
             for entry in _load_word_lists()[name].split(",")
         }
+
+    @cached_property
+    def _exact_entries(self) -> set[str]:
+        return {entry.replace("(s)", suffix) for entry in self._entries for suffix in ("", "s")}
+
+    @cached_property
+    def _prefixes(self) -> tuple[str, ...]:
+        return tuple(entry.rstrip("*") for entry in self._entries if entry.endswith("*"))
+
+    @cached_property
+    def pattern(self) -> re.Pattern[str]:
         alternatives = "|".join(
             re.escape(entry).replace(r"\*", r"\w*").replace(r"\(s\)", "s?")
-            for entry in sorted(entries, key=lambda entry: (-len(entry), entry))
+            for entry in sorted(self._entries, key=lambda entry: (-len(entry), entry))
         )
         return re.compile(rf"(?<![\w'])(?:{alternatives})(?!\w|'t)", re.IGNORECASE)
 
     def __contains__(self, text: str) -> bool:
-        return self.pattern.fullmatch(text) is not None
+        word = text.lower()
+        return word in self._exact_entries or (word.isalpha() and word.startswith(self._prefixes))
 
     def occurs_in(self, text: str) -> bool:
         return self.pattern.search(text) is not None

@@ -75,7 +75,8 @@ def _introduces_list(line: Line, next_line: Line) -> bool:
     ):
         return True
     has_children = next_line.marker or next_line.table or next_line.indent > line.indent + 1
-    return bool(has_children) and is_title_like(line.text)
+    is_subtitle = next_line.heading_level and regex.match(r"(?:\p{Lu}\p{Ll}+\b ?){3}", line.text)
+    return bool(has_children or is_subtitle) and is_title_like(line.text)
 
 
 def _is_title(lines: Sequence[Line], index: int, *, follows_heading: bool) -> bool:

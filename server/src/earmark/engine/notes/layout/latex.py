@@ -28,7 +28,14 @@ UNIT_MACROS = {
     **{"kilo": "k", "mega": "M", "giga": "G", "per": "/", "squared": "²", "cubed": "³"},
     **{"metre": "m", "meter": "m", "second": "s", "gram": "g", "kilogram": "kg", "mole": "mol"},
     **{"joule": "J", "newton": "N", "watt": "W", "volt": "V", "ampere": "A", "coulomb": "C"},
-    **{"kelvin": "K", "celsius": "°C", "hertz": "Hz", "pascal": "Pa", "electronvolt": "eV"},
+    **{
+        "amu": "u",
+        "kelvin": "K",
+        "celsius": "°C",
+        "hertz": "Hz",
+        "pascal": "Pa",
+        "electronvolt": "eV",
+    },
 }
 LINE_ENVIRONMENTS = {"align", "aligned", "equation", "gather", "gathered", "split"}
 

@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from enum import Enum, auto
-from itertools import groupby
+from itertools import groupby, pairwise
 
 import regex
 
@@ -59,7 +59,7 @@ MARKER_PATTERN = regex.compile(
     r"|(?P<ARROW>→|[-=]{1,2}>|[⇒↳])"
     r"|(?P<BULLET>[-*+–—](?=\s|$)|-(?!ve\b)(?=\p{L}{3}|\p{L}{1,2} +\p{L}{2}|[\"“])"
     r"|[•·●‣⁃∙►▸➢➤❖◆◇□☐✓\p{Co}]|\p{Extended_Pictographic}+)"
-    r"|(?P<NUMBER>\(?\d{1,2}[.)](?=\s|$|\p{L}{2})|\d{1,2}(?:\.\d{1,2}){2,3}\.?(?=\s|$))"
+    r"|(?P<NUMBER>\(?\d{1,2}[.)](?=\s++(?![−+×÷=] )|$|\p{L}{2})|\d{1,2}(?:\.\d{1,2}){2,3}\.?(?=\s|$))"
     r"|(?P<ROMAN>\(?(?:i{1,3}|iv|vi{1,3})[.)](?=\s))"
     r"|(?P<LETTER>\(?[a-hA-H]\)(?=\s)|[a-h]\.(?=\s+\D)|[A-D]\.(?=\s+\p{Lu}\p{Ll})))"
     r"\s*(?:\[[ xX]\]\s*)?"
@@ -83,22 +83,16 @@ SPACE_RUN_PATTERN = regex.compile(r" {2,}")
 def split_lines(notes: str) -> list[Line]:
     """Return the lines of `notes` that have content. Tabs inside a line are kept for tables."""
     source = remove_document_markup(normalize_characters(SourceText.from_notes(notes)))
-    # A digit without punctuation is a quantity, unless the lines count up from 1.
-    if "123" in "".join(BARE_NUMBER_PATTERN.findall(source.text)):
-        source = source.replace_matches(BARE_NUMBER_PATTERN, lambda number: f"{number[0]}.")
-    lines: list[Line] = []
-    follows_blank_line = False
-    for raw_line in _tabulate_aligned_columns(source.split_at(regex.compile(r"\n"))):
-        text = " ".join(raw_line.text.split())
-        if PAGE_FURNITURE_PATTERN.fullmatch(text):
-            continue
-        line = None if RULE_PATTERN.fullmatch(text) else _parse_line(raw_line)
-        if line:
-            lines.append(replace(line, follows_blank_line=follows_blank_line and bool(lines)))
-        follows_blank_line = line is None
-    # In double-spaced notes a blank line separates nothing.
-    if all(line.follows_blank_line for line in lines[1:]):
-        lines = [replace(line, follows_blank_line=False) for line in lines]
+    raw_lines = [
+        raw_line
+        for raw_line in _punctuate_bare_numbers(source).split_at(regex.compile(r"\n"))
+        if not PAGE_FURNITURE_PATTERN.fullmatch(" ".join(raw_line.text.split()))
+    ]
+    lines = _mark_blank_lines([_parse_line(line) for line in _tabulate_aligned_columns(raw_lines)])
+    margin = min((line.indent for line in lines[1:]), default=0)
+    if len(lines) > 1 and lines[0].marker and lines[0].indent < margin < lines[1].indent:
+        # Trimming the notes removed the indent of the first line only.
+        lines[0] = replace(lines[0], indent=margin)
     return [_remove_decoration(lines, index) for index in range(len(lines))]
 
 
@@ -109,6 +103,25 @@ def split_paragraphs(lines: Sequence[Line]) -> list[list[Line]]:
             paragraphs.append([])
         paragraphs[-1].append(line)
     return paragraphs
+
+
+def _punctuate_bare_numbers(source: SourceText) -> SourceText:
+    """A leading digit is a quantity, unless the lines count up or one continues with "The"."""
+    is_counting = "123" in "".join(BARE_NUMBER_PATTERN.findall(source.text))
+    if not is_counting and not regex.search(r"(?m)^[ \t]*\d +(?:The|An?) ", source.text):
+        return source
+    return source.replace_matches(BARE_NUMBER_PATTERN, lambda number: f"{number[0]}.")
+
+
+def _mark_blank_lines(lines: Sequence[Line | None]) -> list[Line]:
+    """In double-spaced notes, only a wider gap than the usual one separates paragraphs."""
+    indexes = [index for index, line in enumerate(lines) if line]
+    gaps = [index - previous_index for previous_index, index in pairwise(indexes)]
+    usual_gap = min(gaps, default=0)
+    return [
+        replace(line, follows_blank_line=gap > usual_gap)
+        for line, gap in zip(filter(None, lines), [0, *gaps], strict=False)
+    ]
 
 
 def _tabulate_aligned_columns(raw_lines: Sequence[SourceText]) -> Iterator[SourceText]:
@@ -124,6 +137,8 @@ def _tabulate_aligned_columns(raw_lines: Sequence[SourceText]) -> Iterator[Sourc
 
 
 def _parse_line(raw_line: SourceText) -> Line | None:
+    if RULE_PATTERN.fullmatch(raw_line.text.strip()):
+        return None
     prefix = INDENT_PATTERN.match(raw_line.text)
     assert prefix is not None  # Every part of the pattern is optional.
     content = raw_line[prefix.end() :].strip_characters()

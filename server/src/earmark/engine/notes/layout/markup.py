@@ -29,7 +29,7 @@ LINK_OR_IMAGE_PATTERN = regex.compile(f"(?i){IMAGE}|{LINK}|{URL}")
 HIDDEN_PATTERN = regex.compile(
     r"(?is)\A\s*---\s*\n(?=[a-z_]+:).{0,1000}?\n---|<!--.{0,2000}?-->|%%.{1,2000}?%%"
     r"|(?<!~)~~(?!~).{1,2000}?~~|<(del|s|strike)>.{0,2000}?</\1>|(?:[^\n]\u0336)+"
-    rf"|(?<=^|\n)\[\^[^\]\n]{{1,40}}\]:[^\n]*|\[\^[^\]\n]{{1,40}}\]|{IMAGE}"
+    rf"|\[\^[^\]\n]{{1,40}}\]:[^\n]*|\[\^[^\]\n]{{1,40}}\]|{IMAGE}"
     r"|(?<=[.,;”\"])(?:\[\d{1,3}\])+|\[(?:citation needed|edit)\]|\[![a-z]{1,20}\][+-]?"
 )
 LINK_LINE_PATTERN = regex.compile(rf"(?m)^[ \t>*+•\d.)-]{{0,40}}{LINK}[ \t.]*$")
@@ -124,7 +124,7 @@ def _remove_html(source: SourceText) -> SourceText:
         HTML_SCRIPT_PATTERN,
         lambda match: format_script("^" if match[1].lower() == "sup" else "_", match[2]),
     )
-    source = source.replace_matches(regex.compile(r"(?i),? ?<br ?/?>(?= *[^\s|])"), ", ")
+    source = source.replace_matches(regex.compile(r"(?i)[,;.]? ?<br ?/?>(?= *[^\s|])"), "; ")
     source = source.replace_matches(regex.compile(r"(?i)<br ?/?>"), "")
     return source.replace_matches(HTML_TAG_PATTERN, "").replace_matches(
         regex.compile(r"&#?\w{2,8};"), lambda match: html.unescape(match[0]).replace("\xa0", " ")

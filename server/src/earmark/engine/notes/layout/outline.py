@@ -8,6 +8,7 @@ import regex
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.headings import InferredLevel, infer_headings, is_title_like
 from earmark.engine.notes.layout.lines import Line, MarkerStyle
+from earmark.engine.notes.layout.source_text import ELISION_MARK
 from earmark.engine.notes.layout.tables import group_tables
 from earmark.engine.notes.layout.wrapping import join_wrapped_lines
 
@@ -39,7 +40,7 @@ def build_outline(lines: Sequence[Line]) -> list[Block]:
 def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
     """Return whether the last of `ancestors` is the parent of `line`."""
     parent = ancestors[-1].line
-    if parent.table or parent.is_verse:
+    if parent.table or parent.is_verse or parent.text.startswith(ELISION_MARK):
         return False
     if _is_marked_heading(line) or _is_marked_heading(parent):
         return not parent.marker and _outranks(parent, line)
@@ -53,6 +54,12 @@ def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
         is_closed = parent.text.endswith(".") or (
             line.follows_blank_line and not parent.heading_level
         )
+        resumes_list = (
+            line.marker_style is MarkerStyle.NUMBER
+            and not ancestors[-1].children
+            and line.marker.strip("().") != "1"
+        )
+        is_closed = is_closed or (resumes_list and not parent.heading_level)
         return not is_closed or REPORTING_WORDS.occurs_in(parent.text[-80:])
     return _outranks(parent, line) and (bool(line.heading_level) or _is_open(ancestors[-1], line))
 

@@ -10,6 +10,7 @@ from earmark.engine.notes.types import Span
 
 # Substituted for content with no plain-text form, so that its sentence is left out whole.
 UNREADABLE_MARK = "\ufffd"
+ELISION_MARK = "[…]"  # Opens a passage whose context has been removed.
 MAX_SPAN_GAP_LENGTH = 2  # Emphasis marks and line endings do not split a span.
 
 

@@ -84,6 +84,9 @@ def _align_tabbed_rows(rows: Sequence[Row], lines: Sequence[Line]) -> list[Row]:
     filled_rows = [tuple(cell for cell in row if cell) for row in rows]
     if len({len(row) for row in filled_rows}) == 1:
         return filled_rows
+    # Trimming the notes removes the tab of an empty corner cell.
+    if {len(row) for row in rows[1:]} == {len(rows[0]) + 1}:
+        return [(SourceText(), *rows[0]), *rows[1:]]
     margin = min(line.indent for line in lines)
     return [
         (SourceText(), *row) if line.indent > margin else row

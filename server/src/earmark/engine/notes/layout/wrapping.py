@@ -34,7 +34,7 @@ def join_wrapped_lines(lines: Sequence[Line]) -> list[Line]:
     joined_lines: list[Line] = []
     for paragraph in split_paragraphs(lines):
         if _is_stanza(paragraph, follows_stanza=bool(joined_lines) and joined_lines[-1].is_verse):
-            joined_lines.append(replace(_join_lines(paragraph), is_verse=True))
+            joined_lines.append(_join_verse_lines(paragraph))
         else:
             joined_lines += map(_join_lines, _group_wrapped_lines(paragraph, wrap_width))
     return joined_lines
@@ -134,6 +134,11 @@ def _is_stanza(lines: Sequence[Line], *, follows_stanza: bool) -> bool:
         for line, next_line in pairwise(lines)
     )
     return follows_stanza or run_on_count * 2 >= len(lines)
+
+
+def _join_verse_lines(lines: Sequence[Line]) -> Line:
+    parts = [*(line.content.append_text(" / ") for line in lines[:-1]), lines[-1].content]
+    return replace(lines[0], content=SourceText.from_parts(parts), is_verse=True)
 
 
 def _join_lines(lines: Sequence[Line]) -> Line:

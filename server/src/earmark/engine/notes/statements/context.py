@@ -27,7 +27,7 @@ BELIEF_HOLDERS = WordList("belief_holders")
 
 NUMBERING_PATTERN = regex.compile(
     r"(?i)^(?:(?:topic|unit|chapter|lesson|section|module|week|paper|part|lecture) \d+[\w.]*"
-    r"|\p{L}?\d+(?:\.\d+)+|(?-i:[BCP]\d{1,2}(?= \p{L})))(?:[:.]? +|$)"
+    r"|\p{L}?\d+(?:\.\d+)+|\d{1,2}(?=[:.] )|(?-i:[BCP]\d{1,2}(?= \p{L})))(?:[:.]? +|$)"
 )
 SYNONYM_PATTERN = regex.compile(r" \(\p{L}\p{Ll}{4,}\)$")
 HEADING_SEPARATOR_PATTERN = regex.compile(r": | [-–—|] (?!\d)")
@@ -40,6 +40,7 @@ class Context:
     subject: str = ""  # What a phrase without a subject of its own is about.
     is_reported: bool = False  # The passage is someone's belief or claim.
     is_doubtful: bool = False  # The passage may be false.
+    is_sole_item: bool = False  # Nothing else is under the heading, so it may define it.
     is_later_step: bool = False  # The first step of its sequence has the labels.
 
     @property

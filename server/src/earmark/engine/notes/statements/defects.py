@@ -1,5 +1,8 @@
 """Reasons that a sentence cannot be sung, whatever its context supplies."""
 
+from collections.abc import Sequence
+from dataclasses import replace
+
 import regex
 
 from earmark.engine.notes.english.asides import is_aside
@@ -7,11 +10,10 @@ from earmark.engine.notes.english.language import is_other_language
 from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.source_text import UNREADABLE_MARK
-from earmark.engine.notes.statements.statement import Defect
+from earmark.engine.notes.statements.statement import Defect, Statement
 
 MAX_WORD_COUNT = 48
 MAX_LENGTH = 400
-ELISION_MARK = "[…]"  # Opens a passage whose context has been removed.
 FIGURE_REFERENCES = WordList("figure_references")
 DEBRIS_PATTERN = regex.compile(
     rf"[{UNREADABLE_MARK}\\{{}}`*✓✗←]|\^\^|\^(?![\w(−-])|[²³⁰-⁹]\^|(?<!\w)_|_(?![\w(])|__|\||==|#(?!\d)(?<!C#)"
@@ -19,8 +21,14 @@ DEBRIS_PATTERN = regex.compile(
 )
 # A line of working that continues, or concludes, one particular calculation.
 WORKING_PATTERN = regex.compile(
-    r"^[=≈→+×÷] | [=→+×÷]$|^(?i:solve )?[\d ()+−-]*[xy][\d ()+−-]* = [-−]?[\d./]+$"
+    r"^[=≈→+×÷] | [=→+×÷]$"
+    r"|^(?i:solve )?(?:[\d ()+−/-]*(?<!\d )[xy]){1,2}[\d ()+−/-]* = [\d ()+−./-]+$"
 )
+# One answer to several questions, or a comparison with nothing.
+INCOMPLETE_PATTERN = regex.compile(
+    r"^[^“]*\? [^“]*\? |^(?:\w+ ){1,3}(?:is|are) (?:the same|opposite|different)$"
+)
+WORDLESS_PATTERN = regex.compile(r"(?i)[\P{L}xy]*")
 
 
 def find_defect(text: str) -> Defect | None:
@@ -41,3 +49,33 @@ def is_too_long(text: str) -> bool:
 
 def has_debris(text: str) -> bool:
     return DEBRIS_PATTERN.search(text) is not None
+
+
+def mark_final_defects(statements: Sequence[Statement]) -> list[Statement]:
+    """A line of numbers in the same section as a calculation is part of that calculation."""
+    calculations = {
+        statement.context.heading_spans
+        for statement in statements
+        if WORKING_PATTERN.search(statement.phrase.text)
+    }
+    return [
+        replace(statement, defect=statement.defect or Defect.NEEDS_CONTEXT)
+        if statement.context.heading_spans in calculations
+        and not statement.tested_term
+        and WORDLESS_PATTERN.fullmatch(statement.phrase.text)
+        else _check_final_text(statement)
+        for statement in statements
+    ]
+
+
+def _check_final_text(statement: Statement) -> Statement:
+    """Labels can add length or debris to a sentence that had neither."""
+    if statement.defect in {None, Defect.NEEDS_CONTEXT, Defect.TOO_LONG} and has_debris(
+        statement.text
+    ):
+        return replace(statement, defect=Defect.NOT_TEXT)
+    if not statement.defect and is_too_long(statement.text):
+        return replace(statement, defect=Defect.TOO_LONG)
+    if not statement.defect and INCOMPLETE_PATTERN.search(statement.text):
+        return replace(statement, defect=Defect.NEEDS_CONTEXT)
+    return statement

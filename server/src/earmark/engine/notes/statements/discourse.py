@@ -17,9 +17,8 @@ from earmark.engine.notes.english.references import (
     find_candidate_referents,
     find_dangling_reference,
     has_personal_title,
-    is_name,
 )
-from earmark.engine.notes.english.tokens import AUXILIARIES, Token
+from earmark.engine.notes.english.tokens import AUXILIARIES, Token, tag_text
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.statements.context import REPORTING_WORDS
 from earmark.engine.notes.statements.labels import Role
@@ -120,25 +119,34 @@ def _read_continued_report(phrase: Phrase, position: Position) -> Reading | None
 
 
 def _read_reference(phrase: Phrase, reference: Token, position: Position) -> Reading:
+    return (
+        _read_resolved(resolve_reference(phrase, reference, position), position)
+        or _read_under_heading(phrase, reference, position)
+        or _join_to_previous(phrase, position)
+        or _read_resolved(
+            resolve_reference(phrase, reference, position, ignores_rivals=True), position
+        )
+        or _leave_out(phrase, position)
+    )
+
+
+def _read_under_heading(phrase: Phrase, reference: Token, position: Position) -> Reading | None:
+    """Put the heading in front of the reference, as it is in the notes: "Banquo: he is loyal"."""
     context = position.context
-    if resolved := _read_resolved(resolve_reference(phrase, reference, position), position):
-        return resolved
-    if context.labels and not _may_refer_to_previous(phrase, reference, position):
-        is_unnamed = (
-            reference.text.lower() in PERSON_PRONOUNS
-            and not regex.search(r" \p{Lu}", context.labels[-1].text)
-            and not is_name(context.subject)
+    if not context.labels or _may_refer_to_previous(phrase, reference, position):
+        return None
+    labels = context.labels
+    if reference.text.lower() in PERSON_PRONOUNS:
+        labels = tuple(
+            replace(
+                label, is_fragment=not find_candidate_referents(reference, tag_text(label.text))
+            )
+            for label in labels
         )
-        labels = (
-            *context.labels[:-1],
-            replace(context.labels[-1], is_fragment=is_unnamed or context.labels[-1].is_fragment),
-        )
-        statement = phrase_statement(phrase, replace(context, labels=labels), needs_label=True)
-        return Reading(replace(statement, subject=context.subject))
-    if joined := _join_to_previous(phrase, position):
-        return joined
-    text = resolve_reference(phrase, reference, position, ignores_rivals=True)
-    return _read_resolved(text, position) or _leave_out(phrase, position)
+        if all(label.is_fragment for label in labels):
+            return None
+    statement = phrase_statement(phrase, replace(context, labels=labels), needs_label=True)
+    return Reading(replace(statement, subject=context.subject))
 
 
 def _read_resolved(text: str | None, position: Position) -> Reading | None:
@@ -207,7 +215,10 @@ def _join_to_previous(phrase: Phrase, position: Position) -> Reading | None:
         return None
     if count_words(previous.text) + count_words(phrase.text) > MAX_JOINED_WORD_COUNT:
         return None
-    if _continues_sentence(phrase):
+    is_example_clause = (
+        phrase.text.lower().startswith("for example") and phrase.shape is Shape.CLAUSE
+    )
+    if _continues_sentence(phrase) and not is_example_clause:
         suffix = ", " + regex.sub(r"^so,", "so", lowercase_initial(phrase.text))
     else:
         suffix = f". {capitalize_initial(phrase.text)}"

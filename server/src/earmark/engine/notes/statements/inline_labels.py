@@ -3,7 +3,7 @@
 import regex
 
 from earmark.engine.notes.english.dates import DATE_PATTERN
-from earmark.engine.notes.english.lexicon import count_words, get_lemmas, get_zipf_frequency
+from earmark.engine.notes.english.lexicon import count_words, get_word_classes, get_zipf_frequency
 from earmark.engine.notes.english.phrases import OPERATOR_PATTERN, Shape, analyze_phrase
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.statements.context import Context, enter_inline_label
@@ -19,7 +19,7 @@ STANCES = WordList("stances")
 LEAD_IN_END_PATTERN = regex.compile(
     r"(?i)(?<=\S )(?:that|to|by|of|from|with|in|into|on|as|for|because|if|when|is|are|was|were|has"
     r"|have|had|can|cannot|must|should|would|will|could|be|not|never|\w+n't)$"
-    r"|\b(?:includ(?:es?|ed|ing)|believe[sd]?|argue[sd]?|claimed|thinks?|contains?)$"
+    r"|\b(?<!(?:is|are|be|was|were) )(?:includ(?:es?|ed|ing)|believe[sd]?|argue[sd]?|claimed|thinks?|contains?)$"
 )
 SEPARATOR_PATTERN = regex.compile(
     r"(?:\([^()]*\)|“[^“”]*”|\d [-–] \d{1,4}\b(?![,.]\d| ?%| \p{Ll}))(*SKIP)(*FAIL)"
@@ -54,7 +54,7 @@ def split_inline_label(text: str, context: Context) -> tuple[str, Context]:
 
 
 def _is_technical_noun(word: str) -> bool:
-    return set(get_lemmas(word)) == {"NOUN"} and get_zipf_frequency(word) < MAX_TECHNICAL_ZIPF
+    return get_word_classes(word) == {"NOUN"} and get_zipf_frequency(word) < MAX_TECHNICAL_ZIPF
 
 
 def _is_label(name: str, separator: str, body: str) -> bool:

@@ -23,8 +23,11 @@ ASPECT_PREPOSITIONS = {
     "evidence": "for",
     "method": "for",
     "test": "for",
+    "equation": "for",
+    "formula": "for",
     "treatment": "for",
 }
+APPOSED_ASPECTS = WordList("apposed_aspects")
 BELIEF_HOLDERS = WordList("belief_holders")
 PRONOUN_PATTERN = regex.compile(r"(?i)\b(?:it|its|they|them|their|he|his|she|her|this|these)\b")
 
@@ -119,7 +122,9 @@ def _is_mentioned(label: Label, text: str, dependence: Dependence) -> bool:
         return (
             regex.match(rf"(?i)(?:(?:many|most|some|the) )?{regex.escape(name)}", text) is not None
         )
-    if dependence is Dependence.FRAGMENT or label.role is not Role.TOPIC:
+    if dependence is Dependence.FRAGMENT:
+        return lemmas <= text_lemmas and (len(lemmas) == 1 or label.text.lower() in text.lower())
+    if label.role is not Role.TOPIC:
         return lemmas <= text_lemmas
     words = [word for word in label.text.split() if get_content_lemmas(word)]
     is_person = has_personal_title(label.text) or is_name(label.text)
@@ -164,7 +169,7 @@ def _combine_labels(outer: Label, inner: Label) -> Label | None:
     last_word = inner.text.split()[-1].lower()
     if last_word in {"for", "against"}:
         return Label(f"{inner.text} {_lowercase_name(outer.text)}", Role.ASPECT)
-    if ASPECTS_OF_TOPIC.starts_text(outer.text) or last_word.startswith("quot"):
+    if ASPECTS_OF_TOPIC.starts_text(outer.text) or last_word in APPOSED_ASPECTS:
         return None
     preposition = ASPECT_PREPOSITIONS.get(last_word.removesuffix("s"), "of")
     return Label(f"{inner.text} {preposition} {_lowercase_name(outer.text)}", Role.ASPECT)

@@ -75,7 +75,7 @@ def _is_short_item(block: Block, context: Context) -> bool:
     text = expand_shorthand(line.text)
     if not regex.fullmatch(r"(?:[\w '/%£$()]|(?<=\w)[-.,](?=\w))+[.,;]?", text):
         return False
-    if is_aside(text) or DEPENDENT_OPENERS.starts_text(text):
+    if text.startswith("(") or is_aside(text) or DEPENDENT_OPENERS.starts_text(text):
         return False
     # In a comma-separated list, a negation would appear to cover the items after it.
     if regex.match(r"(?i)(?:no|not|never|without|\w+n't)\b", text):

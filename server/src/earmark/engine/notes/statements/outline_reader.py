@@ -11,6 +11,7 @@ from earmark.engine.notes.english.sentences import split_sentences
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.headings import InferredLevel, is_title_like
 from earmark.engine.notes.layout.outline import Block
+from earmark.engine.notes.layout.source_text import ELISION_MARK
 from earmark.engine.notes.statements.context import (
     REPORTING_WORDS,
     Context,
@@ -18,10 +19,9 @@ from earmark.engine.notes.statements.context import (
     release_scopes,
 )
 from earmark.engine.notes.statements.defects import (
-    ELISION_MARK,
     MAX_LENGTH,
-    has_debris,
     is_too_long,
+    mark_final_defects,
 )
 from earmark.engine.notes.statements.inline_labels import ends_mid_sentence
 from earmark.engine.notes.statements.labels import Label, Role
@@ -46,32 +46,15 @@ MIN_CLAUSE_HEADING_WORD_COUNT = 4
 MIN_PROSE_WORD_COUNT = 20
 CONDITION_WORDS = WordList("condition_words")
 STANCES = WordList("stances")
-# One answer to several questions, or a comparison with nothing.
-INCOMPLETE_PATTERN = regex.compile(
-    r"^[^“]*\? [^“]*\? |^(?:\w+ ){1,3}(?:is|are) (?:the same|opposite|different)$"
-)
 SKIPPED_HEADINGS = WordList("skipped_headings")
-VERSE_BREAK_PATTERN = regex.compile(r"(?<=[.;!?]) ")
+VERSE_BREAK_PATTERN = regex.compile(r"(?<=[.;!?]) (?:/ )?|(?<=^[^/]*/[^/]*,) / ")
 
 
 def read_outline(blocks: Sequence[Block]) -> list[Statement]:
     """Return a statement for every passage of `blocks`, readable or not, in order."""
     reader = SentenceReader()
     _read_blocks(reader, blocks, Context())
-    return [_check_final_text(statement) for statement in reader.statements]
-
-
-def _check_final_text(statement: Statement) -> Statement:
-    """Labels can add length or debris to a sentence that had neither."""
-    if statement.defect in {None, Defect.NEEDS_CONTEXT, Defect.TOO_LONG} and has_debris(
-        statement.text
-    ):
-        return replace(statement, defect=Defect.NOT_TEXT)
-    if not statement.defect and is_too_long(statement.text):
-        return replace(statement, defect=Defect.TOO_LONG)
-    if not statement.defect and INCOMPLETE_PATTERN.search(statement.text):
-        return replace(statement, defect=Defect.NEEDS_CONTEXT)
-    return statement
+    return mark_final_defects(reader.statements)
 
 
 def _read_blocks(reader: SentenceReader, blocks: Sequence[Block], context: Context) -> None:
@@ -84,7 +67,7 @@ def _read_blocks(reader: SentenceReader, blocks: Sequence[Block], context: Conte
         block_context = enter_marker(step_context, block, is_signed=is_signed)
         if block.line.table:
             read_table(reader, block.line.table, block_context)
-        elif block.line.text.startswith(ELISION_MARK) and not block.children:
+        elif block.line.text.startswith(ELISION_MARK):
             reader.leave_out(
                 block.line.text, block.line.content.spans, block_context, Defect.DOUBTFUL
             )
@@ -131,7 +114,11 @@ def _read_section(
     start = len(reader.statements)
     reader.start_section()
     context = enter_heading(context, heading, is_contrasted=is_contrasted)
-    _read_blocks(reader, block.children, context)
+    _read_blocks(
+        reader,
+        block.children,
+        replace(context, is_sole_item=is_contrasted and len(block.children) == 1),
+    )
     if len(reader.statements) > start:
         reader.statements[start] = mark_heading_definition(reader.statements[start], context)
     reader.start_section()
@@ -202,7 +189,7 @@ def _enter_parent(
     context: Context, parent: Statement, *, is_lead_in: bool, introduces_list: bool
 ) -> Context:
     is_reported = REPORTING_WORDS.occurs_in(parent.sentence)
-    if parent.defect and not (is_lead_in and parent.defect is Defect.NEEDS_CONTEXT):
+    if parent.defect:
         is_incomplete = parent.defect is not Defect.ASIDE and (is_reported or is_lead_in)
         return replace(context, is_doubtful=context.is_doubtful or is_incomplete)
     if parent.tested_term and parent.subject and not introduces_list and not is_reported:

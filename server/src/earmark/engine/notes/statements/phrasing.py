@@ -9,8 +9,8 @@ from earmark.engine.notes.english.casing import capitalize_initial, lowercase_in
 from earmark.engine.notes.english.dates import DATE_PATTERN
 from earmark.engine.notes.english.lexicon import (
     count_words,
-    get_lemmas,
     get_verb_tags,
+    get_word_classes,
     get_zipf_frequency,
 )
 from earmark.engine.notes.english.phrases import (
@@ -105,7 +105,7 @@ def agrees_with_subject(phrase: Phrase, subject: str) -> bool:
             "VBN" not in verb_tags or _is_active_past(verb, phrase.complement)
         )
     if is_plural:
-        return "VB" in verb_tags and "ADJ" not in get_lemmas(verb)
+        return "VB" in verb_tags and "ADJ" not in get_word_classes(verb)
     return "VBZ" in verb_tags
 
 
@@ -146,7 +146,7 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
         is_definition = regex.match(
             rf"{opener}(?:[\p{{Ll}},-]+ ){{1,4}}(?:of|that|which|by which) ", body
         )
-        is_complement = is_inline and bool(is_definition)
+        is_complement = is_inline and bool(is_definition) and phrase.shape is Shape.NOUN_PHRASE
     return f"{subject} {choose_copula(subject)} {body}" if is_complement else None
 
 
@@ -179,6 +179,12 @@ def _get_dependence(phrase: Phrase, context: Context) -> Dependence:
     if phrase.shape is Shape.EQUATION and regex.match(r"[^=→]*\p{L}{4}", phrase.text):
         return Dependence.GENERIC
     if phrase.shape is not Shape.CLAUSE or not phrase.verb:
+        return Dependence.FRAGMENT
+    if (
+        context.is_sole_item
+        and regex.match(r"(?i)(?:the|an?) ", phrase.text)
+        and not _is_definition(phrase)
+    ):
         return Dependence.FRAGMENT
     if not phrase.subject and regex.match(r"an? [^,]+, ", phrase.text):
         return Dependence.FRAGMENT

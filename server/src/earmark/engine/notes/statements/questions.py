@@ -16,6 +16,9 @@ PROMPT_PATTERN = regex.compile(
     r"(?i)^(?:describe|explain|define|outline|discuss) (?!means)|, (?:describe|explain)$"
     r"|^(?:state|name|list|give) (?:the|an?|one|two|three|four|\d)\b"
 )
+QUESTION_SUBJECT_PATTERN = regex.compile(
+    r"(?i)(?:who|what) (?:is|are|was|were) ((?:the |an? )?(?!(?:it|its|he|his|she|her|they|their|this)\b)[\w-]+(?: [\w-]+)?)\?"
+)
 RHETORICAL_PATTERN = regex.compile(r"(?i)^(?:but|or|and)\b.*\?$|\bright\?$")
 
 
@@ -36,7 +39,8 @@ def enter_question(question: str, context: Context, outer_context: Context) -> C
             question = f"{context.labels[-1].text} {question}"[-2 * MAX_LENGTH :]
         context = outer_context
     label = Label(question, Role.QUESTION, is_required=True)
-    return replace(context, is_doubtful=False).add_label(label)
+    subject = QUESTION_SUBJECT_PATTERN.match(question)
+    return replace(context, is_doubtful=False).add_label(label, subject[1] if subject else "")
 
 
 def release_questions(context: Context) -> Context:

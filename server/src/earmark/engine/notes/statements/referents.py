@@ -104,6 +104,8 @@ def _choose_thing(pronoun: Token, position: Position, *, ignores_rivals: bool) -
     subject = previous.subject
     if not can_refer_to(pronoun, subject):
         return None
+    if previous.phrase.subject != subject and can_refer_to(pronoun, previous.phrase.subject):
+        return None  # "Solids: particles are close together" has two subjects.
     starts_item = not position.continues_block and not previous.tested_term
     if starts_item and can_refer_to(pronoun, topic) and not is_same_entity(subject, topic):
         return None
@@ -133,7 +135,9 @@ def _has_rival(pronoun: Token, phrase: Phrase, referent: str) -> bool:
         not is_described
         if noun.text in PERSON_NOUNS
         else not (
-            is_common_word(noun.text) or PLACE_OR_THING_PATTERN.search(phrase.text[: noun.start])
+            is_common_word(noun.text)
+            or regex.search(r"(?:ish|ese|ian)$", noun.text)
+            or PLACE_OR_THING_PATTERN.search(phrase.text[: noun.start])
         )
         for noun in rivals
     )

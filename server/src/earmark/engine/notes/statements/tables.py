@@ -20,7 +20,6 @@ from earmark.engine.notes.statements.context import Context, enter_inline_label
 from earmark.engine.notes.statements.defects import MAX_LENGTH, find_defect
 from earmark.engine.notes.statements.labels import Dependence, Label, Role, add_labels
 from earmark.engine.notes.statements.phrasing import (
-    agrees_with_subject,
     choose_copula,
 )
 from earmark.engine.notes.statements.questions import enter_question
@@ -30,12 +29,15 @@ from earmark.engine.notes.types import FactKind
 
 MAX_ROW_NAME_WORD_COUNT = 5
 MAX_CAPTION_WORD_COUNT = 8
+MAX_VALUE_WORD_COUNT = 10
 CELL_WORDS = {TICK: "yes", CROSS: "no"}
 EMPTY_CELL_PATTERN = regex.compile(r"(?i)[-–—/?]*|n/a")
 DEFINITION_COLUMNS = WordList("definition_columns")
 ATTRIBUTE_COLUMNS = WordList("attribute_columns")
 LIST_COLUMNS = WordList("stances", "false_labels", "doubtful_headings", "aspect_modifiers")
 COLUMN_NAMES = WordList("column_names", "aspects", "definition_columns", "classifying_aspects")
+DESCRIBING_COLUMNS = WordList("descriptive_aspects", "function_columns")
+CELL_ITEM_PATTERN = regex.compile(r"; (?=\p{Lu})| ?• ?")
 GREEK_LETTER_NAMES = {"alpha", "beta", "gamma"}
 
 
@@ -77,7 +79,12 @@ def read_table(reader: SentenceReader, table: Table, context: Context) -> None:
 
 
 def _clean_cell(cell: SourceText) -> str:
-    return CELL_WORDS.get(cell.text) or expand_shorthand(cell.text[: 2 * MAX_LENGTH]).rstrip(".:")
+    first_item, *other_items = (
+        expand_shorthand(cell.text[: 2 * MAX_LENGTH]).rstrip(".:").split("; ")
+    )
+    return CELL_WORDS.get(cell.text) or ", ".join(
+        [first_item, *map(lowercase_initial, other_items)]
+    )
 
 
 def _has_row_names(header: Sequence[str], table: Table) -> bool:
@@ -103,7 +110,11 @@ def _name_row(name: str, header: Sequence[str]) -> str:
         return f"{name} {era[1]}"
     if name.lower() in GREEK_LETTER_NAMES:
         return f"{name} {corner.split()[-1].lower()}"
-    return f"{corner} {name}" if regex.fullmatch(r"[^\p{L}]+|\p{Lu}", name) else name
+    return (
+        f"{corner} {name}"
+        if regex.fullmatch(r"[^\p{L}]+|(?!U[KS])\p{Lu}{1,2}|[IVX]+", name)
+        else name
+    )
 
 
 def _read_cell(
@@ -113,20 +124,28 @@ def _read_cell(
         return
     reader.start_section()
     value = _clean_cell(cell)
-    is_function = attribute.lower() in {"function", "role"} and agrees_with_subject(
-        analyze_phrase(value), entity
-    )
-    if entity.endswith("?"):
-        reader.read_sentences(split_sentences(cell), enter_question(entity, context, context))
-    elif not entity or not attribute or attribute in DEFINITION_COLUMNS or is_function:
-        reader.read_sentences(
-            split_sentences(cell), enter_inline_label(context, entity or attribute)
-        )
+    if item_context := _enter_cell(value, entity, attribute, context):
+        for item in filter(None, cell.split_at(CELL_ITEM_PATTERN)):
+            reader.read_sentences(split_sentences(item), item_context)
     elif defect := (Defect.DOUBTFUL if context.is_doubtful else find_defect(value)):
         reader.leave_out(value, cell.spans, context, defect)
     else:
         statement = _state_attribute(value, entity, attribute, context)
         reader.statements.append(replace(statement, source_spans=cell.spans))
+
+
+def _enter_cell(value: str, entity: str, attribute: str, context: Context) -> Context | None:
+    """Return the context of a cell that reads like list items, or None for a plain value."""
+    if entity.endswith("?"):
+        return enter_question(entity, context, context)
+    entity_context = enter_inline_label(context, entity or attribute)
+    if not entity or not attribute or attribute in DEFINITION_COLUMNS:
+        return entity_context
+    phrase = analyze_phrase(value)
+    if attribute in DESCRIBING_COLUMNS and phrase.verb:
+        return entity_context
+    is_prose = count_words(value) > MAX_VALUE_WORD_COUNT or ": " in value
+    return enter_inline_label(entity_context, attribute) if is_prose else None
 
 
 def _state_attribute(value: str, entity: str, attribute: str, context: Context) -> Statement:
@@ -171,4 +190,8 @@ def _describe_attribute(entity: str, attribute: str, value: str) -> str:
         and analyze_phrase(value).shape in {Shape.NOUN_PHRASE, Shape.ADJECTIVE}
     ):
         return f"The {attribute} of {lowercase_initial(entity)} is {value}"
-    return f"{entity}, {attribute}{'' if attribute.endswith('?') else ':'} {value}"
+    return (
+        f"{entity}: {attribute} {capitalize_initial(value)}"
+        if attribute.endswith("?")
+        else f"{entity}, {attribute}: {value}"
+    )

@@ -26,7 +26,7 @@ def read_verbatim(lines: Sequence[Line]) -> list[Statement]:
     statements = []
     for line in lines:
         for chunk in CHUNK_PATTERN.finditer(line.text):
-            text = "" if is_too_long(chunk[0]) else expand_shorthand(chunk[0]).rstrip(".,;:!")
+            text = "" if is_too_long(chunk[0]) else expand_shorthand(chunk[0]).rstrip(".,;:! ")
             is_readable = has_english_word(text) and not has_debris(text)
             statements.append(
                 Statement(
