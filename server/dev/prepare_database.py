@@ -52,11 +52,6 @@ def build_alembic_config(database_url: str) -> Config:
     return Config(ALEMBIC_CONFIG_PATH, attributes={"database_url": database_url})
 
 
-def create_and_migrate_database(database_url: str) -> None:
-    asyncio.run(create_missing_database(database_url))
-    command.upgrade(build_alembic_config(database_url), "head")
-
-
 @contextmanager
 def report_unavailable(server_name: str, variable_name: str) -> Iterator[None]:
     try:
@@ -77,7 +72,8 @@ def prepare_database(should_reset: bool) -> None:
     with report_unavailable("PostgreSQL", "DATABASE_URL"):
         if should_reset:
             asyncio.run(drop_database(settings.database_url))
-        create_and_migrate_database(settings.database_url)
+        asyncio.run(create_missing_database(settings.database_url))
+    command.upgrade(build_alembic_config(settings.database_url), "head")
 
 
 if __name__ == "__main__":

@@ -4,7 +4,6 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 import click
-import structlog
 import uvicorn
 from fastapi import FastAPI
 
@@ -25,8 +24,6 @@ from earmark.subprocesses import start_fork_server
 MAX_WEBSOCKET_MESSAGE_SIZE_BYTES = 4096
 SHUTDOWN_GRACE_SECONDS = 10
 
-logger = structlog.get_logger()
-
 
 def create_app(settings: ApiSettings, services: ApiServices) -> FastAPI:
     @asynccontextmanager
@@ -38,7 +35,6 @@ def create_app(settings: ApiSettings, services: ApiServices) -> FastAPI:
             # Workers do this too, but songs must also be refunded when no worker is left.
             interval_seconds = settings.maintenance_interval_seconds
             async with run_periodic_tasks(resources, {fail_stalled_songs: interval_seconds}):
-                logger.info("api_started")
                 yield
 
     app = FastAPI(lifespan=run_lifespan, openapi_url=None)

@@ -19,10 +19,10 @@ async def add_to_count(
     """Return the new count of `subject` and the seconds that remain in its window."""
     key = resources.build_redis_key("rate", limit.name, subject)
     async with resources.redis.pipeline() as pipeline:
+        pipeline.set(key, 0, ex=limit.window, nx=True)
         pipeline.incrby(key, amount)
-        pipeline.expire(key, limit.window, nx=True)
         pipeline.ttl(key)
-        count, _, remaining_seconds = await pipeline.execute()
+        _, count, remaining_seconds = await pipeline.execute()
     return count, remaining_seconds
 
 

@@ -21,6 +21,7 @@ from earmark.database import CONNECT_TIMEOUT_SECONDS, create_database_engine
 from earmark.media.storage import MediaStorage
 from earmark.settings import Settings
 
+REDIS_COMMAND_TIMEOUT_SECONDS = 10
 # What PostgreSQL, Redis and the media directory raise when they cannot serve a call.
 INFRASTRUCTURE_ERRORS = (DBAPIError, PoolTimeoutError, PostgresError, RedisError, OSError)
 
@@ -46,6 +47,7 @@ def create_redis_client(redis_url: str, queue_name: str) -> ArqRedis:
     pool = ConnectionPool.from_url(
         redis_url,
         socket_connect_timeout=CONNECT_TIMEOUT_SECONDS,
+        socket_timeout=REDIS_COMMAND_TIMEOUT_SECONDS,
         # Pooled connections are stale after a Redis restart.
         retry=Retry(NoBackoff(), retries=1),
         retry_on_error=[RedisConnectionError],

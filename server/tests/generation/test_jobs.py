@@ -7,7 +7,7 @@ import pytest
 from earmark.clock import get_current_time
 from earmark.generation.transitions import fail_song
 from tests.support.clients import get_error, wait_until
-from tests.support.environment import list_media_files
+from tests.support.environment import list_media_files, override_settings
 from tests.support.fake_engine import RUNNING_STAGES, FakeLyricWriter, PausableEngine
 from tests.support.processes import is_process_running
 from tests.support.songs import (
@@ -161,6 +161,15 @@ async def test_timeout_includes_time_in_queue(client, resources):
     await run_job(resources, song)
 
     assert (await get_status(client, song), await get_remaining_count(client)) == ("failed", 3)
+
+
+async def test_stage_that_never_ends_fails_at_the_timeout(client, resources, engine):
+    song = await create_song(client)
+    engine.pause_stage("composing")
+
+    await run_job(override_settings(resources, generation_timeout_seconds=1), song, composer=engine)
+
+    assert (await get_status(client, song), list_media_files(resources)) == ("failed", [])
 
 
 async def test_deleting_song_kills_its_subprocess(client, engine, start_paused_job):

@@ -90,7 +90,12 @@ async def test_invalid_request_is_refused_without_counting_quota(client, overrid
 
 @pytest.mark.parametrize(
     ("notes", "expected_code"),
-    [(LINK_NOTES, "notes_only_links_or_images"), (FRENCH_NOTES, "notes_not_english")],
+    [
+        (LINK_NOTES, "notes_only_links_or_images"),
+        (FRENCH_NOTES, "notes_not_english"),
+        ("\n".join([NOTES] * 2 + [FRENCH_NOTES] * 20), "notes_not_english"),
+    ],
+    ids=["links", "french", "french-with-english-opening"],
 )
 async def test_refusal_of_unusable_notes_names_the_cause(
     client, replace_services, notes, expected_code
@@ -98,6 +103,10 @@ async def test_refusal_of_unusable_notes_names_the_cause(
     replace_services(lyric_writer=SongLyricWriter())
 
     assert get_error(await post_song(client, notes=notes)) == (422, expected_code)
+
+
+async def test_notes_whose_first_fact_comes_late_are_accepted(client):
+    assert (await post_song(client, notes="https://example.com\n" * 20 + NOTES)).status_code == 202
 
 
 async def test_harmful_notes_without_any_fact_end_blocked(client, resources):

@@ -17,7 +17,7 @@ def build_section_cards(*sections):
 
 
 def format_prompt(card):
-    return " ".join("___" if word["is_key_term"] else word["text"] for word in card.words)
+    return " ".join("___" if word["isKeyTerm"] else word["text"] for word in card.words)
 
 
 def test_card_spans_every_line_of_its_fact():

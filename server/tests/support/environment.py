@@ -8,9 +8,10 @@ from dataclasses import replace
 from datetime import timedelta
 from uuid import uuid4
 
+from alembic import command
 from sqlalchemy import delete, make_url, update
 
-from dev.prepare_database import create_and_migrate_database, drop_database
+from dev.prepare_database import build_alembic_config, create_missing_database, drop_database
 from earmark.clock import get_current_time
 from earmark.media.models import PendingMediaDeletion
 from earmark.rate_limits import add_to_count
@@ -19,11 +20,12 @@ from earmark.users.models import User
 
 
 @asynccontextmanager
-async def create_temporary_database():
+async def create_temporary_database(revision="head"):
     server_url = make_url(os.environ.get("DATABASE_URL", "postgresql://localhost"))
     url = server_url.set(database=f"earmark_test_{uuid4().hex}").render_as_string(False)
     try:
-        await asyncio.to_thread(create_and_migrate_database, url)
+        await create_missing_database(url)
+        await asyncio.to_thread(command.upgrade, build_alembic_config(url), revision)
         yield url
     finally:
         await drop_database(url)

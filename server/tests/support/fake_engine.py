@@ -2,6 +2,7 @@
 
 import os
 import re
+import sys
 import time
 from dataclasses import dataclass
 from pathlib import Path
@@ -140,3 +141,13 @@ class PausableEngine:
             self._get_path(stage, "pid").write_text(str(os.getpid()))
         while self._get_path(stage, "pause").exists():
             time.sleep(0.02)
+
+
+class LeakingEngine(PausableEngine):
+    """Prints the notes and quotes them in its errors, as a third-party library might."""
+
+    def write_lyrics(self, notes, options):
+        print(notes, file=sys.stderr, flush=True)
+        if "[fail]" in notes:
+            raise ValueError(notes)
+        return super().write_lyrics(notes, options)

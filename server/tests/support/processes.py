@@ -1,6 +1,9 @@
+import asyncio
 import os
 import socket
 import subprocess
+import sys
+import tempfile
 from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
@@ -15,6 +18,7 @@ from tests.support.clients import (
 )
 from tests.support.environment import build_environment, build_settings, create_temporary_database
 
+EARMARK_PATH = str(Path(sys.executable).with_name("earmark"))
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
 
@@ -31,12 +35,12 @@ def is_process_running(pid):
 
 @dataclass
 class ManagedProcess:
-    """A process that counts as started once it has written `ready_text` to its log."""
+    """A process that counts as started once `port` is open or, for a worker, once it logs so."""
 
     command: list[str]
     environment: dict[str, str]
     log_path: Path
-    ready_text: str
+    port: int | None
     process: subprocess.Popen | None = None
 
     @property
@@ -51,15 +55,19 @@ class ManagedProcess:
             return
         log_offset = len(self.read_log())
         self._spawn_process()
-        await wait_until(
-            lambda: self.ready_text in self.read_log()[log_offset:] or not self.is_running
-        )
+        await wait_until(lambda: not self.is_running or self._is_ready(log_offset))
         assert self.is_running, self.read_log()[log_offset:]
 
     def kill_process(self):
         if self.is_running:
             self.process.kill()
             self.process.wait()
+
+    def _is_ready(self, log_offset):
+        if self.port is None:
+            return "worker_started" in self.read_log()[log_offset:]
+        with socket.socket() as probe:
+            return probe.connect_ex(("127.0.0.1", self.port)) == 0
 
     def _spawn_process(self):
         with self.log_path.open("a") as log_file:
@@ -92,7 +100,7 @@ class Cluster:
 
 def create_redis_process(port, directory):
     command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    return ManagedProcess(command, {}, directory / "redis.log", "Ready to accept connections")
+    return ManagedProcess(command, {}, directory / "redis.log", port)
 
 
 @asynccontextmanager
@@ -108,20 +116,28 @@ async def open_cluster(directory, entry_command, **setting_overrides):
             **setting_overrides,
         )
 
-        def create_process(name, arguments, ready_text):
+        def create_process(name, arguments, port=None):
             log_path = directory / f"{name}.log"
             command = [*entry_command, *arguments]
-            return ManagedProcess(command, build_environment(settings), log_path, ready_text)
+            return ManagedProcess(command, build_environment(settings), log_path, port)
 
         cluster = Cluster(
             resources=await stack.enter_async_context(open_resources(settings)),
             redis=create_redis_process(redis_port, directory),
-            api=create_process("api", ["run-api", "--port", str(api_port)], "api_started"),
-            workers=[
-                create_process(f"worker-{index}", ["run-worker"], "worker_started")
-                for index in range(2)
-            ],
+            api=create_process("api", ["run-api", "--port", str(api_port)], api_port),
+            workers=[create_process(f"worker-{index}", ["run-worker"]) for index in range(2)],
         )
         for process in [cluster.redis, cluster.api, *cluster.workers]:
             stack.callback(process.kill_process)
         yield cluster
+
+
+@asynccontextmanager
+async def start_production_cluster(worker_count=1):
+    """Start Redis, the API and the workers, on a temporary database and media directory."""
+    with tempfile.TemporaryDirectory() as directory:
+        async with open_cluster(Path(directory), [EARMARK_PATH]) as cluster:
+            await cluster.redis.ensure_running()
+            processes = [cluster.api, *cluster.workers[:worker_count]]
+            await asyncio.gather(*(process.ensure_running() for process in processes))
+            yield cluster

@@ -11,7 +11,7 @@ from tests.support.environment import clear_data
 from tests.support.fake_engine import RUNNING_STAGES, PausableEngine
 from tests.support.processes import open_cluster
 
-ENTRY_COMMAND = [sys.executable, "-m", "tests.support.entry_point"]
+ENTRY_COMMAND = [sys.executable, "-m", "tests.system.entry_point"]
 
 
 @pytest.fixture(scope="session")
@@ -38,6 +38,7 @@ async def cluster(shared_cluster):
     await wait_until(lambda: count_worker_slots(shared_cluster.resources))
     yield shared_cluster
     shared_cluster.workers[1].kill_process()
+    await shared_cluster.redis.ensure_running()
     await clear_data(shared_cluster.resources)
 
 

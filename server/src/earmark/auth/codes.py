@@ -41,10 +41,11 @@ class SignInCodeStore:
         async with self.resources.redis.pipeline() as pipeline:
             pipeline.hget(key, "hash")
             pipeline.hincrby(key, "attempt_count")
-            # HINCRBY creates the key when no code is pending.
-            pipeline.expire(key, timedelta(minutes=CODE_LIFETIME_MINUTES), nx=True)
-            expected_hash, attempt_count, _ = await pipeline.execute()
+            expected_hash, attempt_count = await pipeline.execute()
 
+        if expected_hash is None:
+            # HINCRBY has just created the key, without an expiry.
+            await self.resources.redis.expire(key, timedelta(minutes=CODE_LIFETIME_MINUTES))
         if expected_hash is None or attempt_count > MAX_ATTEMPT_COUNT:
             raise ApiError(ErrorCode.CODE_EXPIRED, "code has expired or has no attempts left")
         if not hmac.compare_digest(expected_hash.decode(), self._hash_code(email, code)):

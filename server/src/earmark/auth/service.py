@@ -19,18 +19,26 @@ from earmark.users.models import User
 from earmark.users.service import describe_account
 
 MIN_AGE_YEARS = 13
+DAILY_LIMIT_MULTIPLIER = 3
 TOKEN_LIFETIME = timedelta(days=90)
+
+
+def build_code_limits(settings: ApiSettings, email: str, client_host: str) -> dict[RateLimit, str]:
+    """Map each limit to the hash of the address that it counts."""
+    client_hash = compute_keyed_hash(settings, client_host)
+    email_hash = compute_keyed_hash(settings, email)
+    daily_count = DAILY_LIMIT_MULTIPLIER * settings.hourly_codes_per_address
+    return {
+        RateLimit("hourly-codes-per-client", settings.hourly_codes_per_client): client_hash,
+        RateLimit("hourly-codes-per-address", settings.hourly_codes_per_address): email_hash,
+        RateLimit("daily-codes-per-address", daily_count, timedelta(days=1)): email_hash,
+    }
 
 
 async def send_code(
     resources: Resources, settings: ApiSettings, mailer: Mailer, email: str, client_host: str
 ) -> None:
-    client_limit = RateLimit("codes-per-client", settings.hourly_codes_per_client)
-    address_limit = RateLimit("codes-per-address", settings.hourly_codes_per_address)
-    subjects_by_limit = {
-        client_limit: compute_keyed_hash(settings, client_host),
-        address_limit: compute_keyed_hash(settings, email),
-    }
+    subjects_by_limit = build_code_limits(settings, email, client_host)
     for limit, subject in subjects_by_limit.items():
         await enforce_rate_limit(resources, limit, subject)
 

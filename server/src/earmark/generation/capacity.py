@@ -2,7 +2,9 @@
 
 import statistics
 import time
+from collections.abc import Awaitable
 from datetime import timedelta
+from typing import cast
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -45,7 +47,8 @@ async def record_real_time_factor(resources: Resources, real_time_factor: float)
 
 
 async def estimate_real_time_factor(resources: Resources) -> float:
-    samples = await resources.redis.sort(resources.build_redis_key("real-time-factors"))
+    key = resources.build_redis_key("real-time-factors")
+    samples = await cast(Awaitable[list[bytes]], resources.redis.lrange(key, 0, -1))
     return statistics.median(map(float, samples)) if samples else DEFAULT_REAL_TIME_FACTOR
 
 

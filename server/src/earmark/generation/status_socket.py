@@ -20,6 +20,7 @@ from earmark.songs.schemas import SongSummary, StatusSubscription
 
 UNAUTHORIZED_CLOSE_CODE = 4401
 SUBSCRIPTION_TIMEOUT_SECONDS = 15
+MESSAGE_WAIT_SECONDS = 60
 SNAPSHOT_PERIOD = timedelta(minutes=10)
 
 
@@ -79,7 +80,11 @@ async def forward_changes(
 
     async with resources.redis.pubsub() as subscription:
         await subscription.subscribe(build_status_channel(resources, await authenticate_user()))
-        async for message in subscription.listen():
+        while True:
+            # listen() would fail with the command timeout whenever no status changes.
+            message = await subscription.get_message(timeout=MESSAGE_WAIT_SECONDS)
+            if message is None:
+                continue
             if message["type"] == "subscribe":
                 # Covers changes from before the subscription, also after Redis has reconnected.
                 await send_songs(Song.created_at > get_current_time() - SNAPSHOT_PERIOD)

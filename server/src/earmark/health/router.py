@@ -2,6 +2,7 @@ import asyncio
 from collections.abc import Awaitable
 from typing import Literal
 
+import aiofiles.os
 from fastapi import APIRouter
 from sqlalchemy import select
 
@@ -35,5 +36,7 @@ async def get_health(session: DatabaseSession, resources: AppResources) -> Healt
     """Check PostgreSQL, Redis and the media directory. A 503 names the first that failed."""
     await check_dependency("PostgreSQL", session.execute(select(1)))
     await check_dependency("Redis", resources.redis.ping())
-    await check_dependency("The media directory", resources.media_storage.check_writable())
+    await check_dependency(
+        "The media directory", aiofiles.os.listdir(resources.media_storage.root_directory)
+    )
     return Health(status="ok", worker_slot_count=await capacity.count_worker_slots(resources))

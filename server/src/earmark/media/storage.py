@@ -6,7 +6,6 @@ from pathlib import Path
 from uuid import UUID
 
 import aiofiles.os
-import aiofiles.tempfile
 
 from earmark.engine.output import MIX_FILE_NAME, StemKind
 
@@ -25,10 +24,6 @@ class MediaStorage:
 
     async def create_root_directory(self) -> None:
         await aiofiles.os.makedirs(self.root_directory, exist_ok=True)
-
-    async def check_writable(self) -> None:
-        async with aiofiles.tempfile.TemporaryFile(dir=self.root_directory) as file:
-            await file.write(b"\0")
 
     async def create_song_directory(self, song_id: UUID) -> Path:
         directory = self.get_song_directory(song_id)

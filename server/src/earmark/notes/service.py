@@ -1,4 +1,3 @@
-import asyncio
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -17,12 +16,11 @@ from earmark.notes.schemas import (
     SongNotes,
     SourceSpan,
 )
-from earmark.notes.validation import ANALYSIS_TIMEOUT_SECONDS, analyze_notes, require_notes_length
+from earmark.notes.validation import count_facts, require_notes_length, run_analysis
 from earmark.rate_limits import RateLimit, enforce_rate_limit
 from earmark.resources import Resources
 from earmark.songs.models import LyricLine, Song
 from earmark.songs.queries import list_visible_lines
-from earmark.subprocesses import run_in_subprocess
 from earmark.users.models import User
 
 PREVIEW_LIMIT = RateLimit("notes-previews", max_count=300)
@@ -44,10 +42,7 @@ def describe_line_source(line: LyricLine) -> LineSource:
 
 async def find_remaining_notes(notes: NotesInput) -> str | None:
     passages = PASSAGES_ADAPTER.validate_python(notes.omitted_passages)
-    if not passages:
-        return None
-    async with asyncio.timeout(ANALYSIS_TIMEOUT_SECONDS):
-        return await run_in_subprocess(build_remaining_notes, notes.text, passages)
+    return await run_analysis(build_remaining_notes, notes.text, passages) if passages else None
 
 
 async def describe_notes(session: AsyncSession, song: Song) -> SongNotes:
@@ -72,7 +67,7 @@ async def preview_notes(
     require_notes_length(request.notes, user.limits)
     await enforce_rate_limit(resources, PREVIEW_LIMIT, user.id)
     options = SongOptions(request.title, request.genre, request.length_option, seed=0)
-    return await analyze_notes(lyric_writer, request.notes, options)
+    return await run_analysis(count_facts, lyric_writer, request.notes, options)
 
 
 async def purge_expired_notes(resources: Resources) -> None:

@@ -8,7 +8,8 @@ import regex
 
 from earmark.engine.lyrics.types import LineRole
 from earmark.engine.output import TimedLine, TimedWord
-from earmark.quiz.models import Card, StoredCardWord
+from earmark.quiz.models import Card
+from earmark.quiz.schemas import QuizCardWord
 from earmark.songs.search import normalize_search_text
 
 TOKEN_PATTERN = regex.compile(r"\d+\.\d+|[\p{Letter}\p{Number}]+")
@@ -35,7 +36,7 @@ def split_into_stems(text: str) -> list[str]:
     return [PLURAL_SUFFIX_PATTERN.sub("", token) for token in tokens]
 
 
-def mark_every_occurrence(words: Sequence[TimedWord]) -> list[StoredCardWord]:
+def mark_every_occurrence(words: Sequence[TimedWord]) -> list[QuizCardWord]:
     """Also mark repetitions of the key term, which would give the answer away."""
     indexed_stems = [
         (index, stem) for index, word in enumerate(words) for stem in split_into_stems(word.text)
@@ -52,7 +53,7 @@ def mark_every_occurrence(words: Sequence[TimedWord]) -> list[StoredCardWord]:
             if [stem for _, stem in window] == term:
                 marked_indexes.update(index for index, _ in window)
     return [
-        StoredCardWord(text=word.text, is_key_term=index in marked_indexes)
+        QuizCardWord(text=word.text, is_key_term=index in marked_indexes)
         for index, word in enumerate(words)
     ]
 
@@ -61,13 +62,13 @@ def build_cards(song_id: UUID, lines: Sequence[TimedLine]) -> list[Card]:
     cards = []
     for indexes in find_statements(lines):
         words = mark_every_occurrence([word for index in indexes for word in lines[index].words])
-        blank_count = sum(word["is_key_term"] for word in words)
+        blank_count = sum(word.is_key_term for word in words)
         if 0 < blank_count < len(words):
             cards.append(
                 Card(
                     song_id=song_id,
                     line_index=indexes[0],
-                    words=words,
+                    words=[word.model_dump() for word in words],
                     start_ms=lines[indexes[0]].start_ms,
                     end_ms=lines[indexes[-1]].end_ms,
                 )

@@ -1,6 +1,5 @@
 from datetime import datetime
 from enum import StrEnum
-from typing import TypedDict
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index
@@ -17,18 +16,14 @@ class ReviewRating(StrEnum):
     GOOD = "good"
 
 
-class StoredCardWord(TypedDict):
-    text: str
-    is_key_term: bool
-
-
 class Card(Base):
     __tablename__ = "quiz_cards"
 
     id: Mapped[UuidPrimaryKey]
     song_id: Mapped[UUID] = mapped_column(ForeignKey("songs.id", ondelete="CASCADE"), index=True)
     line_index: Mapped[int]
-    words: Mapped[list[StoredCardWord]] = mapped_column(JSONB)
+    # QuizCardWord objects in their JSON form, which PostgreSQL copies into responses.
+    words: Mapped[list[dict[str, object]]] = mapped_column(JSONB)
     start_ms: Mapped[int]
     end_ms: Mapped[int]
     # The row stays, so that the review log loses no entry and a saved copy gets every card.

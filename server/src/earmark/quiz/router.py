@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, status
+from fastapi import APIRouter, Query, Response, status
 
 from earmark.auth.dependencies import CurrentUser
 from earmark.dependencies import DatabaseSession
@@ -13,14 +13,15 @@ MAX_CURSOR = 2**53 - 1  # The largest integer that JavaScript represents exactly
 router = APIRouter(prefix="/quiz", tags=["quiz"])
 
 
-@router.get("/cards")
+@router.get("/cards", response_model=list[QuizCard])
 async def list_quiz_cards(
     user: CurrentUser,
     session: DatabaseSession,
     song_id: Annotated[UUID | None, Query(alias="songId")] = None,
-) -> list[QuizCard]:
+) -> Response:
     """List the cards of the caller's ready songs, or of one of them, in sung order."""
-    return await service.list_cards(session, user.id, song_id)
+    cards_json = await service.serialize_cards(session, user.id, song_id)
+    return Response(cards_json, media_type="application/json")
 
 
 @router.delete("/cards/{card_id}", status_code=status.HTTP_204_NO_CONTENT)

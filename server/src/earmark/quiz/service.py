@@ -1,7 +1,7 @@
 from uuid import UUID
 
-from sqlalchemy import select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Text, cast, func, select, update
+from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earmark.errors import ApiError, ErrorCode
@@ -13,21 +13,29 @@ from earmark.songs.queries import get_owned_song
 from earmark.users.locking import lock_user
 
 REVIEW_PAGE_SIZE = 2_000
+CARD_COLUMNS = [
+    getattr(Card, name).label(field.alias) for name, field in QuizCard.model_fields.items()
+]
 
 
-async def list_cards(session: AsyncSession, user_id: UUID, song_id: UUID | None) -> list[QuizCard]:
+async def serialize_cards(session: AsyncSession, user_id: UUID, song_id: UUID | None) -> str:
+    """Return a JSON array of QuizCard.
+
+    PostgreSQL builds it, because 10,000 Pydantic models would block the event loop for 0.5 s.
+    """
+    cards = select(*CARD_COLUMNS).where(~Card.is_removed).subquery()
+    ordered_cards = aggregate_order_by(
+        cards.table_valued(), Song.created_at, Song.id, cards.c.lineIndex
+    )
     statement = (
-        select(Card.id, Card.song_id, Card.line_index, Card.words, Card.start_ms, Card.end_ms)
-        .join(Song)
-        .where(Song.owner_id == user_id, Song.status == SongStatus.READY, ~Card.is_removed)
-        .order_by(Song.created_at, Song.id, Card.line_index)
+        select(cast(func.json_agg(ordered_cards), Text))
+        .join_from(cards, Song, Song.id == cards.c.songId)
+        .where(Song.owner_id == user_id, Song.status == SongStatus.READY)
     )
     if song_id is not None:
         await get_owned_song(session, user_id, song_id)
         statement = statement.where(Song.id == song_id)
-    return [
-        QuizCard.model_validate(dict(row)) for row in (await session.execute(statement)).mappings()
-    ]
+    return await session.scalar(statement) or "[]"
 
 
 async def remove_card(session: AsyncSession, user_id: UUID, card_id: UUID) -> None:

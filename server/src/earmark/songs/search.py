@@ -8,7 +8,8 @@ IGNORED_CHARACTERS_PATTERN = regex.compile(r"[\p{Mark}\p{Format}\p{Quotation_Mar
 
 def normalize_search_text(text: str) -> str:
     """Fold case, accents, subscripts and quotes, so "bronte's co2" matches "Brontë’s CO₂"."""
-    return IGNORED_CHARACTERS_PATTERN.sub("", unicodedata.normalize("NFKD", text)).casefold()
+    plain_text: str = IGNORED_CHARACTERS_PATTERN.sub("", unicodedata.normalize("NFKD", text))
+    return plain_text.casefold()
 
 
 def build_search_lyrics(line_texts: Iterable[str]) -> str:

@@ -1,7 +1,6 @@
 """Runs the real API and worker around the fake engine, for tests on real processes."""
 
 import asyncio
-import sys
 
 import click
 
@@ -12,7 +11,7 @@ from earmark.services import ApiServices, WorkerServices
 from earmark.settings import ApiSettings, Settings
 from earmark.subprocesses import start_fork_server
 from earmark.worker import serve_jobs
-from tests.support.fake_engine import FAKE_WORKER_SERVICES, FakeLyricWriter, PausableEngine
+from tests.support.fake_engine import FAKE_WORKER_SERVICES, FakeLyricWriter, LeakingEngine
 
 
 class SilentMailer:
@@ -20,26 +19,19 @@ class SilentMailer:
         pass
 
 
-class LeakingEngine(PausableEngine):
-    """Prints the notes and quotes them in its errors, as a third-party library might."""
-
-    def write_lyrics(self, notes, options):
-        print(notes, file=sys.stderr, flush=True)
-        if "[fail]" in notes:
-            raise ValueError(notes)
-        return super().write_lyrics(notes, options)
-
-
-@click.group()
-def main():
+def prepare_process(*module_names):
     # Starting the fork server first keeps the real engine's data out of it, which saves seconds.
-    asyncio.run(start_fork_server(["earmark.main", "earmark.worker", "tests.support.fake_engine"]))
+    asyncio.run(start_fork_server(["tests.support.fake_engine", *module_names]))
     configure_logging()
+
+
+main = click.Group()
 
 
 @main.command()
 @click.option("--port", type=int)
 def run_api(port):
+    prepare_process("earmark.notes.service", "earmark.media.gap_mix")
     services = ApiServices(
         mailer=SilentMailer(),
         stores=FAKE_STORES,
@@ -51,6 +43,7 @@ def run_api(port):
 
 @main.command()
 def run_worker():
+    prepare_process()
     settings = Settings()
     engine = LeakingEngine(control_directory=settings.media_directory.parent)
     asyncio.run(serve_jobs(settings, WorkerServices(engine, engine, engine)))
