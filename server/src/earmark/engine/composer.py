@@ -13,11 +13,7 @@ from earmark.engine.dsp.signals import Audio
 from earmark.engine.instruments.midi import write_midi_file
 from earmark.engine.instruments.sampler import Sampler, find_soundfont
 from earmark.engine.lyrics.types import Lyrics
-from earmark.engine.mixing.audio_files import (
-    Pcm,
-    compute_mp3_duration_ms,
-    write_stem,
-)
+from earmark.engine.mixing.audio_files import Pcm, compute_mp3_duration_ms, write_stem
 from earmark.engine.mixing.backing import mix_backing_stem
 from earmark.engine.mixing.mastering import finish_stem, write_master
 from earmark.engine.mixing.vocal_chain import mix_vocal_stem
@@ -51,8 +47,8 @@ class SongComposer:
             master = executor.submit(write_master, vocal_stem, backing.result().values(), mix_path)
             for stem, frames in stems.items():
                 write_stem(frames, output_directory / stem.file_name)
+            write_midi_file(score, tracks, output_directory / SCORE_FILE_NAME)
             master.result()
-        write_midi_file(score, tracks, output_directory / SCORE_FILE_NAME)
         return ComposedSong(compute_mp3_duration_ms(vocal_stem.shape[1]), lines)
 
 

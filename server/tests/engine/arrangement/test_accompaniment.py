@@ -12,10 +12,10 @@ def play_pattern(pattern, voicing=Voicing.ROOT, bar_count=1, **settings):
         level_lu=0,
         voicing=voicing,
         lowest_pitch=36,
-        patterns={Scene.VERSE: (pattern,)},
+        patterns={},
         **settings,
     )
-    return write_accompaniment(part, build_segment(Scene.VERSE, bar_count), variant_index=0)
+    return write_accompaniment(part, build_segment(Scene.VERSE, bar_count), pattern)
 
 
 def list_pitches_in_time_order(notes):

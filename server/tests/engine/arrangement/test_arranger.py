@@ -114,6 +114,12 @@ def test_restrained_drums_have_no_crashes_or_risers(genre):
     assert effect_keys.isdisjoint(note.pitch for note in notes)
 
 
+def test_restrained_pop_has_no_four_on_the_floor_kick():
+    beats = list_drum_beats(build_score(Genre.POP, is_restrained=True), Scene.CHORUS, "kick")
+
+    assert {beat % 4 for beat in beats} == {0, 1.5}
+
+
 def test_drill_hi_hats_are_grouped_three_three_two():
     beats = list_drum_beats(build_score(Genre.DRILL), Scene.VERSE, "hat")
 

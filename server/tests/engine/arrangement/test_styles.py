@@ -17,7 +17,9 @@ def list_patch_names(part):
 
 def list_looped_patterns(part):
     scenes = part.patterns.keys() - {Scene.ENDING}
-    return [pattern for scene in scenes for pattern in part.patterns[scene]]
+    pattern_lists = [part.patterns[scene] for scene in scenes]
+    pattern_lists += (part.restrained_patterns or {}).values()
+    return [pattern for patterns in pattern_lists for pattern in patterns]
 
 
 @pytest.mark.parametrize("genre", Genre)

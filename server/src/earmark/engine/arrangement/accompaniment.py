@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 
-from earmark.engine.arrangement.notation import Step, loop_pattern, select_pattern
+from earmark.engine.arrangement.notation import Step, loop_pattern
 from earmark.engine.arrangement.segments import Segment
 from earmark.engine.arrangement.styles import ChordPart, Scene, Voicing
 from earmark.engine.arrangement.types import NoteEvent, Slide
@@ -24,10 +24,7 @@ GUITAR_BASS_STRING_COUNT = 2
 ENDING_HOLD_RATIO = 0.85  # The rest of the ending is left to the release and the reverb.
 
 
-def write_accompaniment(part: ChordPart, segment: Segment, variant_index: int) -> list[NoteEvent]:
-    pattern = select_pattern(part.patterns, segment.scenes, variant_index)
-    if pattern is None:
-        return []
+def write_accompaniment(part: ChordPart, segment: Segment, pattern: str) -> list[NoteEvent]:
     if segment.scene is Scene.ENDING:
         return _write_final_chord(part, segment)
     steps = loop_pattern(pattern, segment.duration_beats)

@@ -7,6 +7,7 @@ from earmark.engine.arrangement.accompaniment import cut_notes, write_accompanim
 from earmark.engine.arrangement.drums import write_drums, write_restrained_drums
 from earmark.engine.arrangement.humanization import humanize_takes
 from earmark.engine.arrangement.melodies import write_melody
+from earmark.engine.arrangement.notation import select_pattern
 from earmark.engine.arrangement.segments import Segment, split_score
 from earmark.engine.arrangement.styles import (
     AnyPart,
@@ -23,7 +24,7 @@ from earmark.engine.composition.score import Score
 from earmark.engine.output import StemKind
 
 VARIANT_COUNT = 60  # Divisible by every number of alternatives up to six.
-RESTRAINED_DRUM_GAIN_DB = -4
+RESTRAINED_GAINS_DB = {StemKind.DRUMS: -5, StemKind.BASS: -2.5, StemKind.MUSIC: -1}
 MELODY_UNDER_VOCAL_GAIN_DB = -4
 DOUBLING_GAIN_DB = -10
 TAKE_GAIN_DB = -3  # Two takes together reach the level of the part.
@@ -79,7 +80,11 @@ def _write_notes(
         return write_groove(part, segment, variant_index)
     if isinstance(part, MelodyPart):
         return write_melody(part, segment, score, variant_index)
-    notes = write_accompaniment(part, segment, variant_index)
+    patterns = part.patterns
+    if score.is_restrained and part.restrained_patterns:
+        patterns = part.restrained_patterns
+    pattern = select_pattern(patterns, segment.scenes, variant_index)
+    notes = write_accompaniment(part, segment, pattern) if pattern else []
     if segment.scene is Scene.BUILD and not score.is_restrained:
         return cut_notes(notes, segment.duration_beats - load_style(score.genre).drop_beats)
     return notes
@@ -103,8 +108,8 @@ def _compute_gain_db(part: AnyPart, segment: Segment, score: Score) -> float:
     )
     if part.is_double_tracked:
         gain_db += TAKE_GAIN_DB
-    if isinstance(part, DrumPart) and score.is_restrained:
-        return gain_db + RESTRAINED_DRUM_GAIN_DB
+    if score.is_restrained:
+        gain_db += RESTRAINED_GAINS_DB[part.stem]
     if isinstance(part, MelodyPart) and not segment.section.instrumental_melody:
         is_doubling = MelodyRole.DOUBLE in part.roles and segment.scene is Scene.FINAL_CHORUS
         return gain_db + (DOUBLING_GAIN_DB if is_doubling else MELODY_UNDER_VOCAL_GAIN_DB)

@@ -10,12 +10,6 @@ from earmark.engine.composition.score import BEATS_PER_BAR
 FILL_INTERVAL_BEATS = 8 * BEATS_PER_BAR
 MAX_FILL_RATIO = 0.25
 CRASH_DURATION_BEATS = 4
-# The groove that a restrained arrangement plays in each scene. It rests in the others.
-RESTRAINED_SCENES = {
-    Scene.VERSE: Scene.BRIDGE,
-    Scene.FULL_VERSE: Scene.VERSE,
-    Scene.CHORUS: Scene.FULL_VERSE,
-}
 
 
 def write_drums(part: DrumPart, segment: Segment, variant_index: int) -> list[NoteEvent]:
@@ -34,11 +28,10 @@ def write_drums(part: DrumPart, segment: Segment, variant_index: int) -> list[No
 
 
 def write_restrained_drums(part: DrumPart, segment: Segment, variant_index: int) -> list[NoteEvent]:
-    """Play each scene one level calmer, without fills, risers or crashes."""
+    """Play a plain groove, without fills or crashes, and leave the last chord to the band."""
     if segment.scene is Scene.ENDING:
         return []
-    scenes = [RESTRAINED_SCENES[scene] for scene in segment.scenes if scene in RESTRAINED_SCENES]
-    groove = select_pattern(part.patterns, scenes, variant_index) or {}
+    groove = select_pattern(part.restrained_patterns, segment.scenes, variant_index) or {}
     return _play_pattern(groove, 0, segment.duration_beats)
 
 

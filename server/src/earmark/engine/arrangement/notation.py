@@ -14,7 +14,7 @@ HOLD = "-"
 REST = "."
 BAR_LINE = "|"
 # A slide holds the note and bends it to this index of the chord's voicing.
-SLIDE_VOICING_INDEXES = {"_": 0, "+": 1, "~": 2, "^": 3}
+SLIDE_VOICING_INDEXES = {"_": 0, "~": 2, "^": 3}
 
 PatternType = TypeVar("PatternType")
 

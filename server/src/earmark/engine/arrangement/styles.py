@@ -65,6 +65,7 @@ class ChordPart(Part, frozen=True, kw_only=True):
     strum_ms: float = 0  # Delay between the notes of a chord.
     muffled_scenes: tuple[Scene, ...] = ()
     patterns: dict[Scene, tuple[str, ...]]  # Alternatives for each scene; the seed chooses one.
+    restrained_patterns: dict[Scene, tuple[str, ...]] | None = None
 
 
 class MelodyPart(Part, frozen=True, kw_only=True):
@@ -80,6 +81,7 @@ class DrumPart(Part, frozen=True, kw_only=True):
     name: str = "Drums"
     stem: StemKind = StemKind.DRUMS
     patterns: dict[Scene, tuple[DrumPattern, ...]]
+    restrained_patterns: dict[Scene, tuple[DrumPattern, ...]]
     fills: tuple[DrumPattern, ...]  # Each replaces the last beats of a section.
     crash_interval_bars: int = 8
 
