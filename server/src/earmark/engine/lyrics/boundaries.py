@@ -46,7 +46,10 @@ def _compute_break_cost(phrase: Phrase, index: int) -> float:
     if _is_misleading_break(phrase, index):
         return MISLEADING_COST
     bracket_cost = BRACKET_COST if left.depth else 0.0
-    if left.suffix.endswith(VERSE_LINE_MARK):
+    starts_verse_line = (
+        left.depth and right.core.istitle() and right.tag in PROCLITIC_TAGS - {"POS"}
+    )
+    if left.suffix.endswith(VERSE_LINE_MARK) or starts_verse_line:
         return SENTENCE_COST
     if ABBREVIATION_PATTERN.fullmatch(left.core + left.suffix) and right.tag in ("NNP", "CD"):
         return INSIDE_PHRASE_COST
@@ -96,11 +99,15 @@ def _compute_syntactic_cost(phrase: Phrase, index: int) -> float:
     left, right = phrase[index - 1], phrase[index]
     following = phrase[index + 1 : index + LOOKAHEAD_TOKEN_COUNT]
     if right.tag == RELATION_TAG:
-        return PHRASE_COST if is_plain_word(left) else FORMULA_COST
-    if left.tag in (RELATION_TAG, OPERATOR_TAG):
+        return INSIDE_PHRASE_COST
+    if left.tag == RELATION_TAG:
+        return PHRASE_COST if is_plain_word(phrase[index - 2]) else FORMULA_COST
+    if left.tag == OPERATOR_TAG:
         return FORMULA_COST if is_plain_word(right) else INSIDE_PHRASE_COST
     if left.tag in PROCLITIC_TAGS or left.is_in("clause_openers") or _is_fixed(left, right):
         return INSIDE_PHRASE_COST + 1
+    if left.tag == "CD" and right.key in ("to", "and", "or", "in") and following:
+        return INSIDE_PHRASE_COST if following[0].tag == "CD" else PHRASE_COST
     starts_equation = bool(following) and following[0].tag == RELATION_TAG and len(right.core) < 3
     if right.prefix or left.suffix or starts_equation:
         return PHRASE_COST
@@ -146,7 +153,7 @@ def _compute_content_word_cost(left: Token, right: Token, following: Phrase) -> 
         return PHRASE_COST
     if right.tag in FINITE_VERB_TAGS and left.tag not in ("PRP", "RB"):
         return COMPLEMENT_COST
-    if left.tag == "RB":
+    if left.tag in ("RB", "JJ"):
         return INSIDE_PHRASE_COST
     if right.tag in ("DT", "PRP$") or (right.tag == "PRP" and not is_verb(left)):
         return COMPLEMENT_COST

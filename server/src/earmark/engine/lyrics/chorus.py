@@ -1,128 +1,152 @@
 """Builds the chorus from the hook and the main facts."""
 
 import heapq
+import math
 from collections.abc import Iterator, Sequence
-from itertools import product
+from itertools import pairwise, product
+from statistics import fmean
 
 from earmark.engine.lyrics.hooks import Hook, list_term_lines
 from earmark.engine.lyrics.phrasings import Phrasing, list_chorus_phrasings
-from earmark.engine.lyrics.rhyme import list_couplets, score_couplets
+from earmark.engine.lyrics.rhyme import score_couplets
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle
 from earmark.engine.lyrics.syntax import collect_stems, has_mathematics, has_word_in, split_label
+from earmark.engine.lyrics.tokens import Phrase
 from earmark.engine.lyrics.types import LyricLine, SectionKind
 from earmark.engine.notes.types import FactKind
 
-# The parts of each chorus pattern, and the pattern's cost. A number is a fact of that many lines.
-PatternCosts = dict[tuple[str | int, ...], float]
-PATTERN_COSTS: PatternCosts = {
-    ("hook", 2, "closing"): 0.0,
+# A number is a fact of that many lines, "terms" is a list of key terms, and "repeat" is the part
+# before the previous one.
+Pattern = tuple[str | int, ...]
+PATTERN_COSTS: dict[Pattern, float] = {
+    ("hook", 1, "hook", 1): -1.5,
+    (1, "hook", 1, "hook"): -1.0,
+    ("hook", 2, "hook"): 0.0,
+    (3, "hook"): 0.5,
+    (2, "terms", "hook"): 0.5,
     ("hook", "terms", 2): 0.6,
-    ("hook", 1, "terms", "closing"): 0.6,
-    ("hook", 1, "hook", "terms"): 0.8,
-    ("hook", 2, "terms"): 1.5,
+    ("hook", 1, "hook", "terms"): 0.6,
     ("hook", 3): 0.8,
-    ("hook", 1, "hook", "repeat"): 2.5,
-    ("hook", 2): 3.5,
-    ("hook", 1): 4.5,
-    ("hook", 1, "hook", 1): 6.0,
-    ("hook", "terms", "hook", "repeat"): 2.5,
+    (1, "hook", "repeat", "hook"): 3.5,
+    ("hook", 1, "hook", "repeat"): 3.5,
+    ("hook", "terms", "hook", "repeat"): 3.5,
     ("hook", "terms"): 4.0,
-    ("hook", 4, "closing"): 10.0,
-    ("hook", "closing"): 14.0,
+    ("hook", 2): 4.5,
+    ("hook", 1): 5.5,
+    ("hook", 4, "hook"): 12.0,
+    ("hook", "hook"): 16.0,
 }
 # The topic is named once, like a heading, and never chanted.
-RESTRAINED_PATTERN_COSTS: PatternCosts = {
+RESTRAINED_PATTERN_COSTS: dict[Pattern, float] = {
     ("hook", 3): 0.0,
-    ("hook", 2): 0.0,
-    ("hook", 1): 1.5,
+    ("hook", 1, 2): 0.0,
+    ("hook", 2, 1): 0.0,
+    ("hook", 2): 2.5,
+    ("hook", 1): 4.0,
     ("hook", 4): 6.0,
-    ("hook", "closing"): 14.0,
+    ("hook", "hook"): 16.0,
 }
-SHORTLIST_LENGTH = 12
+SHORTLIST_LENGTH = 10
 MAX_FACT_LINE_COUNT = 4
 FACT_VALUE = 1.0
 PRIORITY_WEIGHT = 9.0
-TOPIC_BONUS = 2.0
-TOPIC_SUBJECT_BONUS = 3.0
+TOPIC_MENTION_BONUS = 3.0
+WHOLE_TOPIC_BONUS = 2.0
+TOPIC_SUBJECT_BONUS = 2.0
 DEPENDENT_FACT_COST = 4.5
+STUTTER_COST = 3.0  # The hook, then a line that starts with the same words.
 RHYME_WEIGHT_RATIO = 0.8  # Which fact is repeated matters more here than in a verse.
-TAG_RHYME_RATIO = 0.25  # A rhyme on a tag is worth less than a rhyme on the notes' own words.
-TAG_BONUS = 0.2
 
 
 class ChorusSearch:
     def __init__(self, statements: Sequence[Statement], hook: Hook, style: LyricStyle) -> None:
         self._hook = hook
         self._style = style
-        hook_phrasing = Phrasing((hook.line,), 0.0)
-        tagged_phrasings = [Phrasing((line,), -TAG_BONUS) for line in hook.tagged_lines]
-        metre = style.metres[SectionKind.CHORUS]
-        self._parts: dict[str | int, list[Phrasing]] = {
-            "hook": [hook_phrasing],
-            "closing": [hook_phrasing, *tagged_phrasings],
-            "terms": [] if style.is_restrained else list_term_lines(statements, hook.topic, metre),
-        }
-        for phrasing in self._list_fact_phrasings(statements):
-            self._parts.setdefault(len(phrasing.lines), []).append(phrasing)
+        self._metre = style.metres[SectionKind.CHORUS]
+        max_count = MAX_FACT_LINE_COUNT * self._metre.max_syllable_count
+        eligible = [
+            item for item in statements if _can_be_chorus(item) and item.syllable_count <= max_count
+        ]
+        self._values = {item.fact_index: _compute_value(item, hook.topic) for item in eligible}
+        shortlist = heapq.nlargest(
+            SHORTLIST_LENGTH, eligible, key=lambda item: self._values[item.fact_index]
+        )
+        self._choruses = list(self._list_choruses(self._collect_parts(statements, shortlist)))
 
     def write_chorus(self, line_cost: float) -> tuple[LyricLine, ...]:
         """A higher `line_cost` gives a shorter chorus."""
-        max_count = self._style.metres[SectionKind.CHORUS].max_syllable_count
+        max_count = self._metre.max_syllable_count
 
-        def score_chorus(chorus: Phrasing) -> float:
+        def compute_cost(chorus: Phrasing) -> float:
             size = sum(1 + (len(line.syllables) > max_count) for line in chorus.lines)
-            return self._score_rhymes(chorus.lines) - chorus.cost - line_cost * size
+            return chorus.cost + line_cost * size
 
-        return max(self._list_choruses(), key=score_chorus).lines
+        return min(self._choruses, key=compute_cost).lines
 
-    def _list_choruses(self) -> Iterator[Phrasing]:
+    def _collect_parts(
+        self, statements: Sequence[Statement], shortlist: Sequence[Statement]
+    ) -> dict[str | int, list[Phrasing]]:
+        parts: dict[str | int, list[Phrasing]] = {
+            "hook": [Phrasing((self._hook.line,), 0.0)],
+            "terms": list_term_lines(statements, self._hook.topic, self._metre),
+        }
+        for statement in shortlist:
+            for phrasing in list_chorus_phrasings(statement, self._style):
+                parts.setdefault(len(phrasing.lines), []).append(phrasing)
+        return parts
+
+    def _list_choruses(self, choices: dict[str | int, list[Phrasing]]) -> Iterator[Phrasing]:
         pattern_costs = RESTRAINED_PATTERN_COSTS if self._style.is_restrained else PATTERN_COSTS
         for pattern, pattern_cost in pattern_costs.items():
-            choices = [self._parts.get(part, []) for part in pattern if part != "repeat"]
-            for parts in product(*choices):
+            for parts in product(*(choices.get(name, []) for name in pattern if name != "repeat")):
                 indexes = [i for part in parts if (i := part.lines[0].fact_index) is not None]
-                if indexes != sorted(set(indexes)):
+                lines = _join_parts(pattern, parts)
+                if indexes != sorted(set(indexes)) or not self._opens_with_topic(lines[0]):
                     continue
-                lines = tuple(line for part in parts for line in part.lines)
-                repeated_lines = parts[1].lines if "repeat" in pattern else ()
+                value = fmean([self._values[index] for index in indexes] or [0.0])
                 cost = pattern_cost + sum(part.cost for part in parts)
-                yield Phrasing(lines + repeated_lines, cost)
+                cost += STUTTER_COST * self._has_stutter(lines)
+                yield Phrasing(lines, cost - value - self._score_rhymes(lines))
+
+    def _opens_with_topic(self, line: LyricLine) -> bool:
+        topic = self._hook.topic
+        opening = " ".join(word.text for word in line.words[: len(topic) + 1]).lower()
+        return line is self._hook.line or (bool(topic) and all(t.stem in opening for t in topic))
+
+    def _has_stutter(self, lines: Sequence[LyricLine]) -> bool:
+        return any(
+            self._opens_with_topic(second)
+            for first, second in pairwise(lines)
+            if first is self._hook.line and second.fact_index is not None
+        )
 
     def _score_rhymes(self, lines: Sequence[LyricLine]) -> float:
-        return (
-            RHYME_WEIGHT_RATIO
-            * self._style.rhyme_weight
-            * sum(
-                score_couplets(couplet)
-                * (TAG_RHYME_RATIO if couplet[1] in self._hook.tagged_lines else 1.0)
-                for couplet in dict.fromkeys(list_couplets(lines))
-            )
-        )
+        """A second rhyme adds less than the first, so that two cannot displace the main fact."""
+        return RHYME_WEIGHT_RATIO * self._style.rhyme_weight * math.sqrt(score_couplets(lines))
 
-    def _list_fact_phrasings(self, statements: Sequence[Statement]) -> Iterator[Phrasing]:
-        max_count = MAX_FACT_LINE_COUNT * self._style.metres[SectionKind.CHORUS].max_syllable_count
-        values = {
-            statement: self._compute_value(statement)
-            for statement in statements
-            if _can_be_chorus(statement) and statement.syllable_count <= max_count
-        }
-        for statement in heapq.nlargest(SHORTLIST_LENGTH, values, key=values.__getitem__):
-            for phrasing in list_chorus_phrasings(statement, self._style):
-                yield Phrasing(phrasing.lines, phrasing.cost - values[statement])
 
-    def _compute_value(self, statement: Statement) -> float:
-        label, body = split_label(statement.phrase)
-        topic_stems = collect_stems(self._hook.topic)
-        shared_stems = topic_stems & collect_stems(statement.phrase)
-        has_context_label = not all(token.is_key_term for token in label)
-        return (
-            FACT_VALUE
-            + PRIORITY_WEIGHT * statement.priority
-            + TOPIC_BONUS * len(shared_stems) / max(len(topic_stems), 1)
-            + TOPIC_SUBJECT_BONUS * bool(topic_stems & collect_stems(statement.phrase[:2]))
-            - DEPENDENT_FACT_COST * (has_context_label or body[0].is_in("pronouns"))
-        )
+def _compute_value(statement: Statement, topic: Phrase) -> float:
+    label, body = split_label(statement.phrase)
+    topic_stems = collect_stems(topic)
+    shared_stems = topic_stems & collect_stems(statement.phrase)
+    has_context_label = not all(token.is_key_term for token in label)
+    return (
+        FACT_VALUE
+        + PRIORITY_WEIGHT * statement.priority
+        + TOPIC_MENTION_BONUS * bool(shared_stems)
+        + WHOLE_TOPIC_BONUS * (shared_stems == topic_stems)
+        + TOPIC_SUBJECT_BONUS * bool(topic_stems & collect_stems(statement.phrase[:2]))
+        - DEPENDENT_FACT_COST * (has_context_label or body[0].is_in("pronouns"))
+    )
+
+
+def _join_parts(pattern: Pattern, parts: Sequence[Phrasing]) -> tuple[LyricLine, ...]:
+    ordered_parts = list(parts)
+    if "repeat" in pattern:
+        index = pattern.index("repeat")
+        ordered_parts.insert(index, parts[index - 2])
+    return tuple(line for part in ordered_parts for line in part.lines)
 
 
 def _can_be_chorus(statement: Statement) -> bool:

@@ -1,5 +1,6 @@
 """Short repetitions of what a fact is about."""
 
+import re
 from itertools import takewhile
 
 from earmark.engine.lyrics.rearrangements import split_definition
@@ -14,6 +15,7 @@ from earmark.engine.lyrics.syntax import (
     has_word_in,
     is_noun_phrase,
     is_plain_word,
+    is_proper_name,
     is_year,
     split_label,
     split_subject,
@@ -53,14 +55,18 @@ def list_calls(statement: Statement, metre: Metre) -> list[Phrase]:
 def double_short_phrase(phrase: Phrase, metre: Metre) -> Phrase:
     """Return "Osmosis, osmosis" when that fits a line, and otherwise `phrase` once."""
     max_count = min(MAX_DOUBLED_SYLLABLE_COUNT, metre.max_syllable_count)
-    # "6, 6" and "x, x" would read as a list of values.
-    is_wording = all(len(token.core) > 1 or token.tag == "DT" for token in phrase) and (
-        phrase[-1].core.replace("-", "").isalpha()
-    )
-    is_wording = is_wording and not has_word_in(phrase, "unchanted_terms")
-    if is_wording and 2 * count_syllables(phrase) <= max_count:
+    can_double = _is_wording(phrase) and not has_word_in(phrase, "unchanted_terms")
+    if can_double and 2 * count_syllables(phrase) <= max_count:
         phrase = join_phrases(phrase, ",", phrase)
     return capitalize_phrase(phrase)
+
+
+def _is_wording(phrase: Phrase) -> bool:
+    """Whether `phrase` has no values or symbols, which would read as a list when repeated."""
+    return all(
+        is_plain_word(token) or token.tag == "DT" or re.fullmatch("[A-Z]{3,}s?", token.core)
+        for token in phrase
+    )
 
 
 def _has_several_clauses(statement: Statement) -> bool:
@@ -69,7 +75,10 @@ def _has_several_clauses(statement: Statement) -> bool:
 
 
 def _build_distinct_lines(terms: list[Phrase], metre: Metre) -> list[Phrase]:
-    distinct_terms = {term[-1].key: term for term in terms if term}
+    """A surname alone is left out, because repeating it sounds like calling to the person."""
+    distinct_terms = {
+        term[-1].key: term for term in terms if term and (len(term) > 1 or not is_proper_name(term))
+    }
     return [double_short_phrase(term, metre) for term in distinct_terms.values()]
 
 
@@ -110,11 +119,9 @@ def _is_chantable(term: Phrase) -> bool:
     if not term or count_syllables(term) > MAX_TERM_SYLLABLE_COUNT:
         return False
     has_excluded_word = any(
-        has_word_in(term, name) for name in ("unchanted_terms", "pronouns", "quantifiers")
+        has_word_in(term, name)
+        for name in ("unchanted_terms", "pronouns", "quantifiers", "vague_nouns")
     )
-    if has_excluded_word or term[-1].is_in("vague_nouns"):
+    if has_excluded_word or any(token.key == "of" and not term[-1].is_name for token in term):
         return False
-    is_wording = all(
-        is_plain_word(token) or token.core.isupper() or token.tag == "DT" for token in term
-    )
-    return is_year(term[-1]) or (is_noun_phrase(term) and is_wording and len(term[-1].core) > 2)
+    return is_year(term[-1]) or (is_noun_phrase(term) and _is_wording(term))

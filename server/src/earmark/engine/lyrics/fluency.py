@@ -3,7 +3,7 @@
 import json
 import math
 from collections.abc import Sequence
-from functools import cache
+from functools import cache, lru_cache
 from pathlib import Path
 
 from earmark.engine.lyrics.tokens import PAUSE_MARKS, Phrase, Token
@@ -43,12 +43,13 @@ def score_pause(phrase: Phrase, index: int) -> float:
 
 def _sum_log_probabilities(symbols: Sequence[str]) -> float:
     return sum(
-        math.log(_estimate_probability(symbols[max(0, index - 2) : index + 1]))
+        math.log(_estimate_probability(tuple(symbols[max(0, index - 2) : index + 1])))
         for index in range(1, len(symbols))
     )
 
 
-def _estimate_probability(ngram: Sequence[str]) -> float:
+@lru_cache(maxsize=16384)
+def _estimate_probability(ngram: tuple[str, ...]) -> float:
     counts = _load_counts()
     count = counts.get(" ".join(ngram))
     if count is None and len(ngram) > 1:

@@ -25,7 +25,7 @@ class Form:
 
 FORMS = {
     LengthOption.SHORT: Form(chorus_count=2, max_verse_count=2, max_bridge_line_count=3),
-    LengthOption.STANDARD: Form(chorus_count=3, max_verse_count=2, max_bridge_line_count=4),
+    LengthOption.STANDARD: Form(chorus_count=3, max_verse_count=3, max_bridge_line_count=4),
     LengthOption.LONG: Form(chorus_count=3, max_verse_count=4, max_bridge_line_count=6),
 }
 
@@ -40,8 +40,6 @@ def arrange_sections(
     """Alternate verses and choruses, with the bridge before the last chorus."""
     chorus = LyricSection(SectionKind.CHORUS, chorus_lines)
     bridge = [LyricSection(SectionKind.BRIDGE, bridge_lines)] if bridge_lines else []
-    if len(verses) == 1 and len(verses[0]) < TYPICAL_VERSE_LINE_COUNT:
-        verses = [*verses, *verses]  # Very short notes make a song by repetition.
     sections = [
         section for lines in verses for section in (LyricSection(SectionKind.VERSE, lines), chorus)
     ]
@@ -63,12 +61,15 @@ def split_verses(sung_facts: Sequence[SungFact], max_verse_count: int) -> list[S
     line_count = len(join_lines(sung_facts))
     preferred_count = max(2, round(line_count / TYPICAL_VERSE_LINE_COUNT))
     verse_count = min(preferred_count, max_verse_count, line_count // MIN_VERSE_LINE_COUNT)
-    groups = []
+    groups: list[Sequence[SungFact]] = []
     remaining = sung_facts
     while len(groups) < verse_count - 1 and len(remaining) > 1:
         index = _find_verse_end(remaining, verse_count - len(groups))
         groups.append(remaining[:index])
         remaining = remaining[index:]
+    is_repeatable = all(fact.statement.fact.is_repeatable for fact in sung_facts)
+    if not groups and is_repeatable and line_count < TYPICAL_VERSE_LINE_COUNT:
+        return [sung_facts, sung_facts]  # Very short notes make a song by repetition.
     return [*groups, remaining]
 
 

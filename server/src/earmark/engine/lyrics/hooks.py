@@ -11,7 +11,7 @@ from earmark.engine.lyrics.line_breaking import compute_length_cost
 from earmark.engine.lyrics.phrasings import Phrasing
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle, Metre
-from earmark.engine.lyrics.syntax import collect_stems, is_noun
+from earmark.engine.lyrics.syntax import collect_stems, is_noun, is_proper_name
 from earmark.engine.lyrics.tokens import (
     Phrase,
     capitalize_phrase,
@@ -25,6 +25,7 @@ from earmark.engine.notes.types import Span
 
 FALLBACK_HOOK = "Here is what to know"
 MAX_LISTED_TERM_COUNT = 7
+MAX_TERM_LINE_COUNT = 10
 TERM_PAIR_COST = 0.6
 HEADING_COST = 0.5  # Terms under one heading belong together.
 
@@ -33,24 +34,17 @@ HEADING_COST = 0.5  # Terms under one heading belong together.
 class Hook:
     topic: Phrase
     line: LyricLine
-    tagged_lines: tuple[LyricLine, ...]  # The topic followed by each of the genre's tags.
 
 
 def build_hook(topic: Phrase, notes: str, style: LyricStyle) -> Hook:
     if not topic:
-        return Hook((), _build_hook_line(create_phrase(FALLBACK_HOOK), ()), ())
-    metre = style.metres[SectionKind.CHORUS]
-    source_spans = _find_topic_spans(topic, notes)
-    phrase = topic if style.is_restrained else double_short_phrase(topic, metre)
-    if count_syllables(topic) == 1 and not style.is_restrained:
-        phrase = join_phrases(phrase, ",", topic)  # Two syllables are too few for a tune.
-    tagged_phrases = [join_phrases(topic, ",", create_phrase(tag)) for tag in style.hook_tags]
-    tagged_lines = tuple(
-        _build_hook_line(tagged_phrase, source_spans)
-        for tagged_phrase in tagged_phrases
-        if count_syllables(tagged_phrase) <= metre.max_syllable_count
-    )
-    return Hook(topic, _build_hook_line(phrase, source_spans), tagged_lines)
+        return Hook((), _build_hook_line(create_phrase(FALLBACK_HOOK), ()))
+    phrase = topic
+    if not style.is_restrained:
+        phrase = double_short_phrase(topic, style.metres[SectionKind.CHORUS])
+        if count_syllables(topic) == 1:
+            phrase = join_phrases(phrase, ",", topic)  # Two syllables are too few for a tune.
+    return Hook(topic, _build_hook_line(phrase, _find_topic_spans(topic, notes)))
 
 
 def list_term_lines(statements: Sequence[Statement], topic: Phrase, metre: Metre) -> list[Phrasing]:
@@ -60,14 +54,15 @@ def list_term_lines(statements: Sequence[Statement], topic: Phrase, metre: Metre
     for group in (*combinations(terms, 3), *combinations(terms, 2)):
         heading_count = len({statement.fact.passage.heading_spans for statement in group})
         phrase = _join_terms([terms[item] for item in group])
-        if count_syllables(phrase) <= metre.max_syllable_count:
+        are_alike = len({is_proper_name(terms[item]) for item in group}) == 1
+        if are_alike and count_syllables(phrase) <= metre.max_syllable_count:
             spans = {span for item in group for span in item.fact.passage.source_spans}
             cost = compute_length_cost(count_syllables(phrase), metre) + HEADING_COST * (
                 heading_count - 1
             )
             line = _build_hook_line(phrase, tuple(sorted(spans)))
             phrasings.append(Phrasing((line,), cost + TERM_PAIR_COST * (len(group) == 2)))
-    return phrasings
+    return sorted(phrasings, key=lambda phrasing: phrasing.cost)[:MAX_TERM_LINE_COUNT]
 
 
 def _join_terms(terms: Sequence[Phrase]) -> Phrase:

@@ -1,6 +1,5 @@
 """Finds the best ways to divide a phrase into lines."""
 
-import heapq
 from collections.abc import Sequence
 from dataclasses import replace
 from itertools import accumulate, pairwise
@@ -17,8 +16,8 @@ from earmark.engine.lyrics.tokens import VERSE_LINE_MARK, Phrase
 
 DIVISION_COUNT = 10
 # These bound how much sense, and how much sense and metre together, a rhyme can cost.
-MAX_SENSE_COST_ABOVE_BEST = 2.2
-MAX_COST_ABOVE_BEST = 3.6
+MAX_SENSE_COST_ABOVE_BEST = 1.9
+MAX_COST_ABOVE_BEST = 3.3
 MAX_OVERFLOW_SYLLABLE_COUNT = 10
 LENGTH_DEVIATION_WEIGHT = 5.0
 OVERFLOW_COST_PER_SYLLABLE = 1.0
@@ -49,8 +48,7 @@ def divide_phrase(phrase: Phrase, metre: Metre) -> list[Division]:
             tuple(_cut_line(phrase, start, end) for start, end in pairwise(path.break_indexes)),
         )
         for path in paths
-        if path.cost <= paths[0].cost + MAX_COST_ABOVE_BEST
-        and path.sense_cost <= paths[0].sense_cost + MAX_SENSE_COST_ABOVE_BEST
+        if path.sense_cost <= paths[0].sense_cost + MAX_SENSE_COST_ABOVE_BEST
     ]
 
 
@@ -71,7 +69,7 @@ def _find_cheapest_paths(phrase: Phrase, metre: Metre) -> list[_Path]:
     answer_indexes = [index + 1 for index, token in enumerate(phrase) if "?" in token.suffix]
     paths_by_end = [[_Path(0.0, 0.0, (0,))]]
     for end in range(1, len(phrase) + 1):
-        paths = []
+        line_costs = {}
         for start in reversed(range(end)):
             overflow_count = offsets[end] - offsets[start] - metre.max_syllable_count
             if overflow_count > MAX_OVERFLOW_SYLLABLE_COUNT and start < end - 1:
@@ -81,12 +79,24 @@ def _find_cheapest_paths(phrase: Phrase, metre: Metre) -> list[_Path]:
             cost = sense_cost
             if start not in answer_indexes or end < len(phrase) or overflow_count > 0:
                 cost += compute_length_cost(offsets[end] - offsets[start], metre)
-            paths += [
-                _Path(path.cost + cost, path.sense_cost + sense_cost, (*path.break_indexes, end))
-                for path in paths_by_end[start]
-            ]
-        paths_by_end.append(heapq.nsmallest(DIVISION_COUNT, paths))
+            line_costs[start] = (cost, sense_cost)
+        paths_by_end.append(_extend_paths(paths_by_end, line_costs))
     return paths_by_end[-1]
+
+
+def _extend_paths(
+    paths_by_end: Sequence[list[_Path]], line_costs: dict[int, tuple[float, float]]
+) -> list[_Path]:
+    """`line_costs` maps the start of each possible next line to its total cost and sense cost."""
+    end = len(paths_by_end)
+    best_cost = min(paths_by_end[start][0].cost + cost for start, (cost, _) in line_costs.items())
+    paths = [
+        _Path(path.cost + cost, path.sense_cost + sense_cost, (*path.break_indexes, end))
+        for start, (cost, sense_cost) in line_costs.items()
+        for path in paths_by_end[start]
+        if path.cost + cost <= best_cost + MAX_COST_ABOVE_BEST
+    ]
+    return sorted(paths)[:DIVISION_COUNT]
 
 
 def _compute_straddle_cost(break_costs: Sequence[float]) -> float:

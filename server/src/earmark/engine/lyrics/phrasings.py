@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator
 from dataclasses import dataclass
-from itertools import product
 from typing import NamedTuple
 
 from earmark.engine.lyrics.echoes import double_short_phrase, list_calls, list_echoes
@@ -10,7 +9,7 @@ from earmark.engine.lyrics.fluency import score_fluency
 from earmark.engine.lyrics.line_breaking import divide_phrase
 from earmark.engine.lyrics.questions import IN_PLACE_QUESTION_COST, list_exchanges
 from earmark.engine.lyrics.rearrangements import list_rearrangements
-from earmark.engine.lyrics.rhyme import UNSTRESSED_RHYME_SCORE, score_couplets
+from earmark.engine.lyrics.rhyme import UNSTRESSED_RHYME_SCORE, get_line_ending, score_couplets
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle, Metre
 from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, set_final_mark
@@ -52,18 +51,23 @@ def list_verse_phrasings(statement: Statement, style: LyricStyle) -> list[Phrasi
 def _add_echoes(
     statement: Statement, phrasings: list[Phrasing], style: LyricStyle
 ) -> Iterator[Phrasing]:
-    """A term may follow the fact, or come first where it rhymes with the fact's first line."""
+    """A term may follow the fact, or come before a first line that holds it and rhymes with it."""
     metre = style.metres[SectionKind.VERSE]
-    for phrase, phrasing in product(list_echoes(statement, metre), phrasings):
+    for phrase in list_echoes(statement, metre):
         line = statement.build_line(phrase, LineRole.ECHO)
-        if len(phrasing.lines[-1].words) > len(phrase) + 1 or score_couplets(
-            (phrasing.lines[-1], line)
-        ):
-            yield Phrasing((*phrasing.lines, line), phrasing.cost + style.echo_cost)
-    for phrase, phrasing in product(list_calls(statement, metre), phrasings):
+        for phrasing in phrasings:
+            last_line = phrasing.lines[-1]
+            is_same_line = len(last_line.words) <= len(phrase) + 1 and (
+                get_line_ending(last_line) == get_line_ending(line)
+            )
+            if not is_same_line:
+                yield Phrasing((*phrasing.lines, line), phrasing.cost + style.echo_cost)
+    for phrase in list_calls(statement, metre):
         line = statement.build_line(set_final_mark(phrase, "…"), LineRole.ECHO)
-        if score_couplets((line, phrasing.lines[0])) > UNSTRESSED_RHYME_SCORE:
-            yield Phrasing((line, *phrasing.lines), phrasing.cost + style.echo_cost)
+        for phrasing in phrasings:
+            is_rhymed = score_couplets((line, phrasing.lines[0])) > UNSTRESSED_RHYME_SCORE
+            if is_rhymed and phrase[-1].key in phrasing.lines[0].text.lower():
+                yield Phrasing((line, *phrasing.lines), phrasing.cost + style.echo_cost)
 
 
 def _list_declarative_wordings(statement: Statement, style: LyricStyle) -> list[_Wording]:

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import pairwise
 
 from earmark.engine.composition.duration import estimate_duration_seconds
 from earmark.engine.composition.layout import Pacing
@@ -23,8 +24,8 @@ from earmark.engine.options import MAX_DURATION_SECONDS, SongOptions
 
 MAX_SYLLABLES_PER_SECOND = 3.5  # No song sings its distinct facts faster than this.
 SHORT_NOTES_WORDS_PER_SECOND = 1.0  # About 800 characters for a Standard song.
-SHORTLIST_SYLLABLES_PER_SECOND = 4.5
-MIN_VERSE_SYLLABLE_COUNT = 70  # With fewer, the verses also sing the facts of the chorus.
+SHORTLIST_SYLLABLES_PER_SECOND = 4.0
+MIN_VERSE_SYLLABLE_COUNT = 45  # With fewer, the verses also sing the facts of the chorus.
 MAX_LINE_COST = 24.0
 BISECTION_STEP_COUNT = 8
 MAX_FILL_ATTEMPT_COUNT = 6
@@ -142,6 +143,18 @@ class SongPlanner:
             verse_statements = list(self._statements)
         return _Outline(density, chorus_lines, chorus_statements, verse_statements)
 
+    def _group_into_verses(self, facts: Sequence[SungFact]) -> Sequence[Sequence[SungFact]]:
+        groups = split_verses(facts, self._form.max_verse_count)
+        verses = list(map(join_lines, groups))
+        if not any(len(a) % 2 or b[0].context_words for a, b in pairwise(verses)):
+            return groups
+        # The split shifted the couplets or parted a fact from its label.
+        line_cost = DENSEST.verse_line_cost
+        return [
+            self._verse_search.phrase_all([fact.statement for fact in group], line_cost)
+            for group in groups
+        ]
+
     def _write_bridge(self, outline: _Outline, facts: Sequence[SungFact]) -> Lines:
         """Prefer facts that no verse has already asked about."""
         max_line_count = min(
@@ -160,19 +173,13 @@ class SongPlanner:
     ) -> Sections | None:
         if not facts:
             return None
-        groups = split_verses(facts, self._form.max_verse_count)
-        if any(len(join_lines(group)) % 2 for group in groups[:-1]):
-            # A verse that ends inside a couplet shifts every later couplet.
-            groups = [
-                self._verse_search.phrase_all(
-                    [fact.statement for fact in group], DENSEST.verse_line_cost
-                )
-                for group in groups
-            ]
+        groups = self._group_into_verses(facts)
         verses = [join_lines(group) for group in groups]
         bridge_lines = self._write_bridge(outline, [fact for group in groups for fact in group])
+        is_chorus_in_verse = any(fact.statement in outline.chorus_statements for fact in facts)
+        opens_with_chorus = self._style.opens_with_chorus and not is_chorus_in_verse
         sections = arrange_sections(
-            verses, outline.chorus_lines, bridge_lines, self._form, self._style.opens_with_chorus
+            verses, outline.chorus_lines, bridge_lines, self._form, opens_with_chorus
         )
         seconds = estimate_duration_seconds(sections, self._genre, outline.density.pacing)
         return sections if seconds <= self._max_seconds else None

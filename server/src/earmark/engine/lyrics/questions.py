@@ -1,6 +1,7 @@
 """Turns a fact into a question and its answer, using only its own words and a question word."""
 
 from collections.abc import Iterator
+from itertools import pairwise
 from typing import NamedTuple
 
 from earmark.engine.lyrics.rearrangements import split_definition
@@ -12,6 +13,7 @@ from earmark.engine.lyrics.syntax import (
     has_inner_punctuation,
     has_negation,
     has_word_in,
+    is_noun,
     is_noun_phrase,
     is_simple_clause,
     is_year,
@@ -22,10 +24,12 @@ from earmark.engine.lyrics.tokens import (
     RELATION_TAG,
     Phrase,
     Token,
+    count_syllables,
     create_phrase,
     decapitalize_phrase,
     set_final_mark,
 )
+from earmark.engine.notes.english.lexicon import get_verb_tags, get_word_classes, is_usually_verb
 from earmark.engine.notes.types import FactKind
 
 LONGER_WORDING_COST = 0.6
@@ -34,6 +38,7 @@ IN_PLACE_QUESTION_COST = 0.8
 COMPLEX_QUESTION_COST = 10.0
 LABEL_QUESTION_COST = 9.0
 LABELLED_QUESTION_COST = 1.5
+MAX_IN_PLACE_SYLLABLE_COUNT = 24  # Any longer, and the question word comes as a surprise.
 TERM_SUFFIXES = ("sis", "ion", "ism", "ase", "ity", "ogy", "ium", "ide", "ane", "ene", "ote")
 
 
@@ -49,7 +54,7 @@ def list_exchanges(statement: Statement) -> list[Exchange]:
     if statement.fact.kind is FactKind.QUESTION_AND_ANSWER:
         return list(_split_written_question(statement.phrase))
     label, body = split_label(statement.phrase)
-    if has_word_in(label, "reporting_words") or has_negation(label):
+    if has_word_in(statement.phrase, "reporting_words") or has_negation(label):
         return []
     exchanges = [
         Exchange(label + question, answer, cost + LABELLED_QUESTION_COST * bool(label))
@@ -71,7 +76,7 @@ def _split_written_question(phrase: Phrase) -> Iterator[Exchange]:
 def _ask_for_subject(body: Phrase) -> Iterator[Exchange]:
     """Ask "What controls the cell?" of "The nucleus controls the cell"."""
     subject, predicate = split_subject(body)
-    if not _is_specific(subject) or subject[-1].suffix or len(predicate) < 2:
+    if not _is_specific(subject) or subject[-1].suffix or not _has_certain_verb(body):
         return
     relative_count = sum(token.key in ("that", "which", "where", "when") for token in predicate)
     if count_finite_verbs(predicate) > 1 + relative_count or has_inner_punctuation(predicate):
@@ -83,24 +88,33 @@ def _ask_for_subject(body: Phrase) -> Iterator[Exchange]:
         yield Exchange(create_phrase(question_word) + predicate, subject)
 
 
+def _has_certain_verb(clause: Phrase) -> bool:
+    """In clipped notes, such as "heart pumps blood round body", the tagger picks the wrong verb."""
+    subject, predicate = split_subject(clause)
+    if not subject or len(predicate) < 2:
+        return False
+    if predicate[0].tag == "MD" or "NOUN" not in get_word_classes(predicate[0].key):
+        return True
+    has_rival_verb = any(is_noun(a) and "VBZ" in get_verb_tags(b.key) for a, b in pairwise(subject))
+    return not has_rival_verb and (is_usually_verb(predicate[0].key) or predicate[1].tag == "DT")
+
+
 def _choose_subject_word(subject: Phrase, verb: Token) -> str | None:
     """Return None where neither the verb nor the subject tells a person from a thing."""
     if _may_be_person(subject):
         return "who" if verb.is_in("personal_verbs") else None
     is_plural_agent = verb.tag in ("VBD", "MD") and subject[-1].tag == "NNS"
-    if is_plural_agent or verb.is_in("personal_verbs") or verb.is_in("reporting_words"):
+    if is_plural_agent or verb.is_in("personal_verbs"):
         return None
     return "which ones" if verb.tag == "VBP" and verb.key != "are" else "what"
 
 
 def _ask_for_final_phrase(body: Phrase) -> Iterator[Exchange]:
     """Ask "Alpha is stopped by what?" or "The war ended when?"."""
-    if (
-        len(body) < 3
-        or body[-1].suffix
-        or has_negation(body)
-        or has_word_in(body, "reporting_words")
-    ):
+    if len(body) < 3 or body[-1].suffix or has_negation(body):
+        return
+    is_too_long = count_syllables(body) > MAX_IN_PLACE_SYLLABLE_COUNT
+    if is_too_long or not _has_certain_verb(body):
         return
     cost = IN_PLACE_QUESTION_COST if is_simple_clause(body) else COMPLEX_QUESTION_COST
     if body[-2].key == "in" and is_year(body[-1]):
@@ -128,12 +142,12 @@ def _ask_for_right_side(body: Phrase) -> Iterator[Exchange]:
 
 def _ask_for_meaning(statement: Statement, label: Phrase, body: Phrase) -> Iterator[Exchange]:
     """Ask "What is an enzyme?" or "What does osmosis mean?", or else "What about alpha?"."""
-    term, meaning = (label, body) if label else split_definition(statement) or ((), ())
-    if not is_noun_phrase(term):
+    definition = split_definition(statement)
+    term, meaning = definition or (label or split_subject(body)[0], body)
+    if not is_noun_phrase(term) or has_word_in(term, "pronouns"):
         return
     term = decapitalize_phrase(set_final_mark(term, ""))
-    is_definition = statement.fact.kind is FactKind.DEFINITION and term[-1].is_key_term
-    if not is_definition or _may_be_person(term):
+    if definition is None or _may_be_person(term):
         yield Exchange(create_phrase("what about") + term, meaning, LABEL_QUESTION_COST)
         return
     if not label:

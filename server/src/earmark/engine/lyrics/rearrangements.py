@@ -133,6 +133,7 @@ def _is_single_description(meaning: Phrase) -> bool:
         and not has_inner_punctuation(meaning)
         and not has_mathematics(meaning)
         and not meaning[0].is_in("pronouns")
+        and not meaning[0].core[1:].isupper()
         and not (count_finite_verbs(meaning) > relative_count and _has_conjunction(meaning))
     )
 

@@ -21,13 +21,12 @@ class Metre:
 
 @dataclass(frozen=True)
 class LyricStyle:
-    """A restrained style has no echoes, doubled words or hook tags."""
+    """A restrained style has no echoes, doubled words or rearrangements."""
 
     metres: dict[SectionKind, Metre]
     echo_cost: float
     rhyme_weight: float
     opens_with_chorus: bool
-    hook_tags: tuple[str, ...]
     is_restrained: bool
 
 
@@ -43,6 +42,5 @@ def load_lyric_style(genre: Genre, is_restrained: bool) -> LyricStyle:
         echo_cost=settings["echo_cost"],
         rhyme_weight=RESTRAINED_RHYME_WEIGHT if is_restrained else settings["rhyme_weight"],
         opens_with_chorus=settings["opens_with_chorus"] and not is_restrained,
-        hook_tags=() if is_restrained else tuple(settings["hook_tags"]),
         is_restrained=is_restrained,
     )

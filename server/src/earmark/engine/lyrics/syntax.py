@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import replace
-from itertools import dropwhile, takewhile
+from itertools import dropwhile, groupby, takewhile
 
 from earmark.engine.lyrics.tokens import (
     OPERATOR_TAG,
@@ -10,6 +10,7 @@ from earmark.engine.lyrics.tokens import (
     Phrase,
     Token,
     count_open_brackets,
+    decapitalize_phrase,
     format_phrase,
     set_final_mark,
 )
@@ -62,7 +63,9 @@ def collect_stems(phrase: Phrase) -> set[str]:
 
 
 def count_finite_verbs(phrase: Phrase) -> int:
-    return sum(token.tag in FINITE_VERB_TAGS for token in phrase)
+    """A group such as "do not have" counts once."""
+    are_finite = (token.tag in FINITE_VERB_TAGS for token in phrase if token.tag != "RB")
+    return sum(is_finite for is_finite, _ in groupby(are_finite))
 
 
 def is_simple_clause(phrase: Phrase) -> bool:
@@ -89,6 +92,10 @@ def is_noun_phrase(phrase: Phrase) -> bool:
             for token in phrase
         )
     )
+
+
+def is_proper_name(phrase: Phrase) -> bool:
+    return decapitalize_phrase(phrase)[0].core.istitle()
 
 
 def split_label(phrase: Phrase) -> tuple[Phrase, Phrase]:

@@ -73,6 +73,7 @@ def tag_tokens(spoken_tokens: Sequence[SpokenToken], key_term_spans: Sequence[Sp
     depth = 0
     for word, (prefix, core, suffix), tag in zip(words, parts, _tag_cores(parts), strict=True):
         depth = max(0, depth + count_open_brackets(word.text))
+        tag = "CC" if [spoken.text for spoken in word.spoken_words] == ["and"] else tag
         tokens.append(Token(prefix, core, suffix, word.spoken_words, tag, depth, word.is_key_term))
     return tuple(tokens)
 
@@ -102,7 +103,7 @@ def set_final_mark(phrase: Phrase, mark: str) -> Phrase:
 
 def capitalize_phrase(phrase: Phrase) -> Phrase:
     """A unit or a product of variables keeps its case, which carries meaning."""
-    is_read_as_written = phrase[0].core.startswith(phrase[0].spoken_words[0].text)
+    is_read_as_written = phrase[0].key.startswith(phrase[0].spoken_words[0].text.lower())
     is_spelled = len(phrase[0].spoken_words) == len(phrase[0].core) > 1
     return _recase(phrase, capitalize_initial) if is_read_as_written and not is_spelled else phrase
 
@@ -152,7 +153,9 @@ def _correct_tag(word: str, tag: str) -> str:
     if word.lower().endswith("n't") or word == "cannot":
         return "MD"
     if re.fullmatch(r"(?i)(it|he|she|that|there|what|who)'s|\w+'(re|ve|ll|m)", word):
-        return "PRP"
+        return "EX"  # Like "there", a contracted subject and verb belong to what follows.
+    if tag == "JJ" and word in WORD_CLASSES["personal_verbs"]:
+        return "VBD"
     if word.endswith("'s"):
         return "POS"
     return "CD" if re.fullmatch(r"[-−+~£$€]?\d[\d.,–-]*%?", word) else tag

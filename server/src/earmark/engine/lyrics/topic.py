@@ -56,16 +56,22 @@ def _split_title(title: str) -> list[Phrase]:
 
 def _strip_generic_words(segment: str) -> str:
     """Reduce "GCSE Biology paper 1 osmosis notes" to "osmosis"."""
-    words = segment.split()
+    words = re.sub(r"(?i)\ba level\b", "", segment).split()
     keys = [word.lower().strip(",.:") for word in words]
-    generic_words = WORD_CLASSES["generic_title_words"]
+    generic_words = WORD_CLASSES["generic_title_words"] | CONNECTIVES
+    weak_words = WORD_CLASSES["weak_title_words"]
     topic_indexes: list[int] = []
     for index, key in enumerate(keys):
         follows_topic = index - 1 in topic_indexes  # As in "World War 2" and "cell biology".
         is_context = key in WORD_CLASSES["subject_names"] or NUMBERING_PATTERN.fullmatch(key)
-        if key not in generic_words | CONNECTIVES and (follows_topic or not is_context):
+        is_numbered = key in weak_words and NUMBERING_PATTERN.fullmatch(
+            "".join(keys[index + 1 :][:1])
+        )
+        if key not in generic_words and not is_numbered and (follows_topic or not is_context):
             topic_indexes.append(index)
-    return " ".join(words[topic_indexes[0] : topic_indexes[-1] + 1]) if topic_indexes else ""
+    if all(keys[index] in weak_words | WORD_CLASSES["vague_nouns"] for index in topic_indexes):
+        return ""
+    return " ".join(words[topic_indexes[0] : topic_indexes[-1] + 1])
 
 
 def _is_singable(segment: Phrase, word_counts: Counter[str]) -> bool:

@@ -35,12 +35,16 @@ class LyricWord:
 
 @dataclass(frozen=True)
 class LyricLine:
-    """Consecutive STATEMENT lines with the same `fact_index` state that fact once, in full."""
+    """Consecutive STATEMENT lines with the same `fact_index` state that fact once, in full.
+
+    `context_words` are the fact's label, left unsung because the previous fact has sung it.
+    """
 
     words: tuple[LyricWord, ...]
     role: LineRole
     fact_index: int | None
     source_spans: tuple[Span, ...]
+    context_words: tuple[LyricWord, ...] = ()
 
     @property
     def text(self) -> str:

@@ -6,6 +6,7 @@ from typing import NamedTuple
 
 from earmark.engine.lyrics.phrasings import Phrasing, list_verse_phrasings
 from earmark.engine.lyrics.rhyme import LineEnding, get_line_ending, score_rhyme
+from earmark.engine.lyrics.shared_labels import find_shared_label, list_continuations
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle
 from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
@@ -56,7 +57,7 @@ class VerseSearch:
 
     def __init__(self, style: LyricStyle) -> None:
         self._style = style
-        self._candidates: dict[Statement, list[_Candidate]] = {}
+        self._candidates: dict[tuple[Statement, int], list[_Candidate]] = {}
 
     def phrase_all(self, statements: Sequence[Statement], line_cost: float) -> tuple[SungFact, ...]:
         """Sing every statement. A higher `line_cost` gives fewer, fuller lines."""
@@ -83,33 +84,36 @@ class VerseSearch:
     def _extend_paths(
         self, paths: Sequence[_Path], statement: Statement, value: float, line_cost: float
     ) -> Iterator[_Path]:
-        for candidate in self._list_candidates(statement):
-            line_count = len(candidate.sung_fact.lines)
-            allowance_change = line_count - MIN_LINES_PER_ECHO * candidate.has_echo
-            has_call = candidate.sung_fact.lines[0].role is LineRole.ECHO
-            gain = value - line_cost * candidate.size
-            for path in paths:
+        for path in paths:
+            previous = path.sung_facts[-1].statement if path.sung_facts else None
+            parity = int(path.open_line is not None)
+            for candidate in self._list_candidates(previous, statement):
+                lines = candidate.sung_fact.lines
+                allowance = (
+                    path.echo_allowance + len(lines) - MIN_LINES_PER_ECHO * candidate.has_echo
+                )
                 # A call that closed a couplet would sound like an echo of the previous fact.
-                if path.echo_allowance + allowance_change < 0 or (has_call and path.open_line):
+                if allowance < 0 or (parity and lines[0].role is LineRole.ECHO):
                     continue
-                parity = int(path.open_line is not None)
-                score = path.score + gain + candidate.scores[parity]
+                score = path.score + value - line_cost * candidate.size + candidate.scores[parity]
                 if path.open_line is not None:
                     score += self._score_couplet(path.open_line, candidate.first_line)
-                yield _Path(
-                    score,
-                    (*path.sung_facts, candidate.sung_fact),
-                    candidate.last_line if (parity + line_count) % 2 else None,
-                    path.echo_allowance + allowance_change,
-                )
+                open_line = candidate.last_line if (parity + len(lines)) % 2 else None
+                yield _Path(score, (*path.sung_facts, candidate.sung_fact), open_line, allowance)
 
-    def _list_candidates(self, statement: Statement) -> list[_Candidate]:
-        if statement not in self._candidates:
-            self._candidates[statement] = [
-                self._build_candidate(statement, phrasing)
-                for phrasing in list_verse_phrasings(statement, self._style)
-            ]
-        return self._candidates[statement]
+    def _list_candidates(
+        self, previous: Statement | None, statement: Statement
+    ) -> list[_Candidate]:
+        label = find_shared_label(previous, statement) if previous else ()
+        key = (statement, len(label))
+        if key not in self._candidates:
+            phrasings = (
+                list_continuations(statement, label, self._style.metres[SectionKind.VERSE])
+                if label
+                else list_verse_phrasings(statement, self._style)
+            )
+            self._candidates[key] = [self._build_candidate(statement, item) for item in phrasings]
+        return self._candidates[key]
 
     def _build_candidate(self, statement: Statement, phrasing: Phrasing) -> _Candidate:
         shapes = [_LineShape(get_line_ending(line), len(line.syllables)) for line in phrasing.lines]

@@ -1,7 +1,6 @@
 """Writes a song's lyrics from notes."""
 
 import re
-from dataclasses import replace
 
 from earmark.engine.lyrics.hooks import build_hook
 from earmark.engine.lyrics.planner import Sections, SongPlanner
@@ -15,9 +14,6 @@ from earmark.engine.notes.parser import parse_notes
 from earmark.engine.notes.sensitivity import is_sensitive_text
 from earmark.engine.notes.types import ParsedNotes, UnusableNotesError, UnusableNotesReason
 from earmark.engine.options import SongOptions
-
-# In a shorter song, a tag in every chorus would be more than 5% of the syllables.
-MIN_SYLLABLE_COUNT_FOR_HOOK_TAG = 170
 
 
 class SongLyricWriter:
@@ -33,8 +29,6 @@ def write_parsed_lyrics(parsed: ParsedNotes, notes: str, options: SongOptions) -
     is_sensitive = parsed.is_sensitive or is_sensitive_text(options.title)
     is_restrained = is_sensitive or has_word_in(topic, "unchanted_terms")
     style = load_lyric_style(options.genre, is_restrained)
-    if sum(item.syllable_count for item in statements) < MIN_SYLLABLE_COUNT_FOR_HOOK_TAG:
-        style = replace(style, hook_tags=())
     statements = prioritize_statements(statements, topic)
     word_count = len(re.findall("[A-Za-z]{2,}", notes))
     hook = build_hook(topic, notes, style)

@@ -112,11 +112,18 @@ def read_variables(match: re.Match[str], context: Context) -> str | None:
         is_word = is_dictionary_word(letters) or letters.lower() in CUES["quantities"]
         is_product = not is_word or not (letters.islower() or letters.istitle())
         return spell_characters(letters) if is_product and not _is_acronym(letters) else None
-    is_prose = letters in CUES["function_words"] and (
-        (context.is_after(f"[{RELATIONS}] ") and context.is_before(" [A-Za-z0-9]"))
-        or context.is_before(rf" [-+−±{RELATIONS}][^ ]")
+    return None if not is_attached and _is_prose(letters, context) else spell_characters(letters)
+
+
+def _is_prose(letters: str, context: Context) -> bool:
+    """Whether a short word only stands next to an expression, as in "if < 1" and "is −3"."""
+    if context.is_after(f"[{RELATIONS}] "):
+        return letters in CUES["function_words"] and context.is_before(" [A-Za-z0-9]")
+    return (
+        letters.lower() in CUES["function_words"]
+        and not context.is_after("[-+−×÷*/] ?")
+        and context.is_before(r" (?:[<>≤≥]|[-+−±]\S)")
     )
-    return None if is_prose else spell_characters(letters)
 
 
 def _is_acronym(letters: str) -> bool:
@@ -163,6 +170,8 @@ RULES = (
     ),
     Rule(build_alternation(ROOT_NAMES), read_root),
     Rule(rf"{LIMITED_OPERATOR}(?=[_{SUBSCRIPTS}])", read_limited_operator),
+    Rule("% ?[Δ∆]", lambda *_: "percentage change in"),
+    Rule(r"(?<![0-9])(?<![0-9] )%(?= ?[a-z])", lambda *_: "percentage"),
     Rule(r"Σ(?=[A-Za-z(])", lambda *_: "the sum of"),
     Rule(r"(?<=[HSGE])(?:\^θ|ᶿ|°)", lambda *_: "standard"),
     Rule(rf"[{SUPERSCRIPTS}]+", read_superscript),

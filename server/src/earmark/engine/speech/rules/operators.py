@@ -160,6 +160,11 @@ def read_multiplication(match: re.Match[str], context: Context) -> str | None:
     return "times" if is_numeric or is_product else None
 
 
+def read_plus_between_words(_: re.Match[str], context: Context) -> str | None:
+    is_sum = context.document.has_equation or context.document.has_reaction
+    return None if is_sum or context.expression.is_algebraic else "and"
+
+
 def read_symbol(match: re.Match[str], _: Context) -> str:
     return load_table("symbols")[match[0]]
 
@@ -173,6 +178,7 @@ def read_unlisted_symbol(match: re.Match[str], _: Context) -> str | None:
 
 RULES = (
     Rule(r"(?:[-–—]{1,8}|={1,2})>|[→⟶⇒⟹➔➜➡⇨]", read_arrow),
+    Rule(r"(?<=[a-z]{3} )\+(?= [A-Za-z][a-z]{2})", read_plus_between_words),
     Rule(r"<(?=-[0-9])|=/=", read_comparison),
     Rule(r"(?<=\w)-(?=ve)|-(?=ve\w)", lambda *_: ""),
     Rule(build_alternation(load_table("symbols")) + r"(?!(?<=ve)[a-z])", read_symbol),

@@ -1,0 +1,52 @@
+import pytest
+
+from earmark.engine.lyrics.questions import list_exchanges
+from earmark.engine.lyrics.tokens import format_phrase
+from earmark.engine.notes.types import FactKind
+from tests.engine.lyrics.builders import build_statement
+
+
+def list_texts(marked_text, **fields):
+    exchanges = list_exchanges(build_statement(marked_text, **fields))
+    return [format_phrase(exchange.question + exchange.answer) for exchange in exchanges]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("The {pancreas} makes insulin", "what makes insulin? The pancreas"),
+        ("{Fleming} discovered penicillin", "who discovered penicillin? Fleming"),
+        ("Energy is measured in {joules}", "Energy is measured in what? joules"),
+        ("The war ended in {1945}", "The war ended when? in 1945"),
+        ("Circumference = {2πr}", "Circumference = what? 2πr"),
+        ("An {ion} is an atom with a charge", "what is an ion? an atom with a charge"),
+    ],
+)
+def test_fact_becomes_a_question_and_its_answer(text, expected):
+    assert expected in list_texts(text)
+
+
+def test_written_question_is_kept():
+    text = "What forms at the cathode? {Lead}"
+
+    assert list_texts(text, kind=FactKind.QUESTION_AND_ANSWER) == [
+        "What forms at the cathode? Lead"
+    ]
+
+
+def test_question_keeps_the_label_of_its_fact():
+    texts = list_texts("Series circuits: the {current} is the same everywhere")
+
+    assert "Series circuits: what is the same everywhere? the current" in texts
+
+
+def test_myth_is_not_asked_about():
+    assert list_texts("Myth: the {Sun} orbits the Earth") == []
+
+
+def test_unrepeatable_fact_is_not_asked_about():
+    assert list_texts("The {pancreas} makes insulin", is_repeatable=False) == []
+
+
+def test_uncertain_verb_gives_no_subject_question():
+    assert not any("which ones" in text for text in list_texts("Heart pumps blood round body"))

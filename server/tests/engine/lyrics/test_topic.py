@@ -1,0 +1,48 @@
+import pytest
+
+from earmark.engine.lyrics.tokens import format_phrase
+from earmark.engine.lyrics.topic import find_topic
+from tests.engine.lyrics.builders import build_statement
+
+
+def find_topic_text(*titles):
+    statements = [
+        build_statement("Osmosis moves water across a membrane"),
+        build_statement("Roots absorb water by osmosis"),
+    ]
+    return format_phrase(find_topic(titles, statements))
+
+
+@pytest.mark.parametrize(
+    ("title", "expected"),
+    [
+        ("GCSE Biology paper 1: cell transport notes", "cell transport"),
+        ("B1 cell biology 🧬 (2)", "cell biology"),
+        ("World War 2", "World War 2"),
+        ("New Deal", "New Deal"),
+        ("Flame tests", "Flame tests"),
+        ("Sea level", "Sea level"),
+        ("Ozymandias by Percy Shelley", "Ozymandias"),
+        ("fucking diffusion", "diffusion"),
+    ],
+)
+def test_topic_is_taken_from_the_title(title, expected):
+    assert find_topic_text(title) == expected
+
+
+@pytest.mark.parametrize("title", ["", "My song", "Bio test 3", "asdfgh", "🔥🔥", "boring shit"])
+def test_title_without_a_singable_topic_gives_way_to_the_central_term(title):
+    assert find_topic_text(title) == "Osmosis"
+
+
+def test_heading_is_used_when_the_title_is_generic():
+    assert find_topic_text("Untitled", "Cell transport") == "Cell transport"
+
+
+def test_title_that_repeats_a_reported_claim_is_not_the_topic():
+    statements = [
+        build_statement("The plague reached England in 1348"),
+        build_statement("Mobs claimed that “foreigners poisoned the wells”", is_repeatable=False),
+    ]
+
+    assert format_phrase(find_topic(["Foreigners Poisoned The Wells"], statements)) == "plague"

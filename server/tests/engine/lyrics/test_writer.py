@@ -1,0 +1,255 @@
+from itertools import product
+
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from earmark.engine.composition.duration import estimate_duration_seconds
+from earmark.engine.composition.layout import Pacing
+from earmark.engine.lyrics.rhyme import score_couplets
+from earmark.engine.lyrics.types import LineRole, SectionKind
+from earmark.engine.lyrics.writer import SongLyricWriter
+from earmark.engine.notes.types import FactKind, UnusableNotesError, UnusableNotesReason
+from earmark.engine.options import MAX_DURATION_SECONDS, Genre, LengthOption, SongOptions
+from tests.engine.lyrics.builders import build_fact, list_lines, write_song
+
+FACTS = [
+    build_fact("A {hormone} is a chemical messenger in the blood", FactKind.DEFINITION),
+    build_fact("The pancreas makes {insulin}"),
+    build_fact("{Insulin} lowers the level of glucose in the blood"),
+    build_fact("{Adrenaline} prepares the body for fight or flight"),
+    build_fact("The thyroid gland produces {thyroxine}"),
+    build_fact("The {pituitary} gland controls many other glands"),
+    build_fact("Body temperature is kept at {37°C}"),
+    build_fact("{Glucagon} turns glycogen into glucose when the level is too low"),
+]
+MANY_FACTS = [
+    build_fact(f"Sample {number} contains a small amount of {{{metal}}} in the water")
+    for number, metal in product(range(1, 16), ["copper", "zinc", "silver", "iron", "tin"])
+]
+LABELLED_FACTS = [
+    build_fact(f"Advantages of wind power: {advantage}")
+    for advantage in (
+        "the supply is {renewable} and will last",
+        "the turbines are {cheap} to run",
+        "the land around them can be {farmed}",
+        "the air stays free of {smoke}",
+        "remote islands can make their own {electricity}",
+    )
+]
+NOTES_LINES = [fact.text for fact in FACTS]
+OPTIONS = SongOptions("Hormones", Genre.POP, LengthOption.STANDARD, seed=0)
+
+
+def list_choruses(lyrics):
+    return [section for section in lyrics.sections if section.kind is SectionKind.CHORUS]
+
+
+def list_texts(lyrics):
+    return [line.text for line in list_lines(lyrics)]
+
+
+def list_verse_fact_indexes(lyrics):
+    return list(dict.fromkeys(line.fact_index for line in list_lines(lyrics, SectionKind.VERSE)))
+
+
+@pytest.mark.parametrize("facts", [FACTS[:1], FACTS, MANY_FACTS])
+@pytest.mark.parametrize(("length", "min_count"), list(zip(LengthOption, [2, 3, 3], strict=True)))
+def test_one_chorus_is_repeated(facts, length, min_count):
+    choruses = list_choruses(write_song(facts, length=length))
+
+    assert choruses.count(choruses[0]) == len(choruses) >= min_count
+
+
+def test_hook_is_built_on_the_title():
+    lines = list_choruses(write_song(FACTS, title="Hormones"))[0].lines
+
+    assert ("Hormones, hormones", LineRole.HOOK) in [(line.text, line.role) for line in lines]
+
+
+def test_chorus_states_the_definition_of_the_topic():
+    chorus = list_choruses(write_song(FACTS, title="Hormones"))[0]
+
+    assert 0 in {line.fact_index for line in chorus.lines}
+
+
+@pytest.mark.parametrize("genre", Genre)
+def test_short_notes_are_covered_in_full(genre):
+    assert write_song(FACTS, genre=genre).covered_fact_count == len(FACTS)
+
+
+@pytest.mark.parametrize(
+    ("genre", "length"), list(product([Genre.DRILL, Genre.ACOUSTIC], LengthOption))
+)
+def test_long_notes_fill_the_length_without_exceeding_it(genre, length):
+    lyrics = write_song(MANY_FACTS, genre=genre, length=length)
+
+    seconds = estimate_duration_seconds(lyrics.sections, genre, Pacing.REGULAR)
+
+    assert 0.85 * MAX_DURATION_SECONDS[length] <= seconds <= MAX_DURATION_SECONDS[length]
+
+
+def test_facts_that_do_not_fit_are_counted_as_omitted():
+    lyrics = write_song(MANY_FACTS)
+
+    assert 0 < lyrics.covered_fact_count < lyrics.fact_count == len(MANY_FACTS)
+
+
+def test_important_fact_is_selected_from_the_end_of_long_notes():
+    facts = [*MANY_FACTS, build_fact("Pure water boils at {100°C}", importance=1.0)]
+
+    assert len(MANY_FACTS) in {line.fact_index for line in list_lines(write_song(facts))}
+
+
+def test_verses_follow_the_order_of_the_notes():
+    indexes = list_verse_fact_indexes(write_song(MANY_FACTS))
+
+    assert indexes == sorted(indexes)
+
+
+def test_no_step_is_sung_without_the_steps_before_it():
+    steps = [
+        build_fact(fact.text, FactKind.STEP, importance=index % 2, sequence_index=0)
+        for index, fact in enumerate(MANY_FACTS)
+    ]
+
+    indexes = list_verse_fact_indexes(write_song(steps))
+
+    assert indexes == list(range(max(len(indexes), 5)))
+
+
+def test_equally_important_facts_are_chosen_for_rhyme():
+    colours = ["red", "green", "white", "yellow", "cream", "lime"] * 12
+    facts = [
+        build_fact(f"The liquid in bottle {n} is {colour}") for n, colour in enumerate(colours)
+    ]
+
+    lines = list_lines(write_song(facts), SectionKind.VERSE)
+
+    assert score_couplets(lines) >= 0.35 * len(lines) / 2
+
+
+def test_shared_label_is_sung_once_in_each_verse():
+    verses = [s for s in write_song(LABELLED_FACTS).sections if s.kind is SectionKind.VERSE]
+
+    label_indexes = [
+        [index for index, line in enumerate(verse.lines) if "Advantages" in line.text]
+        for verse in verses
+    ]
+
+    assert label_indexes == [[0], [0]]
+
+
+def test_line_that_continues_a_label_records_it_as_context():
+    line = next(line for line in list_lines(write_song(LABELLED_FACTS)) if "also" in line.text)
+
+    assert " ".join(word.text for word in line.context_words) == "Advantages of wind power:"
+
+
+@pytest.mark.parametrize("genre", Genre)
+def test_at_most_a_quarter_of_verse_lines_are_echoes(genre):
+    roles = [line.role for line in list_lines(write_song(FACTS, genre=genre), SectionKind.VERSE)]
+
+    assert roles.count(LineRole.ECHO) <= len(roles) / 4
+
+
+def test_rap_has_longer_lines_than_trap():
+    rap, trap = (
+        [len(line.syllables) for line in list_lines(write_song(FACTS, genre=genre))]
+        for genre in (Genre.RAP, Genre.TRAP)
+    )
+
+    assert sum(rap) / len(rap) > sum(trap) / len(trap)
+
+
+def test_bridge_asks_and_then_answers():
+    lines = list_lines(write_song(FACTS), SectionKind.BRIDGE)
+
+    assert (lines[0].role, lines[-1].role) == (LineRole.QUESTION, LineRole.ANSWER)
+
+
+def test_bridge_asks_only_about_facts_already_sung():
+    *earlier_sections, bridge, _ = write_song(MANY_FACTS).sections
+
+    sung_indexes = {line.fact_index for section in earlier_sections for line in section.lines}
+
+    assert {line.fact_index for line in bridge.lines} <= sung_indexes
+
+
+def test_every_occurrence_of_the_key_term_is_marked():
+    lyrics = write_song([build_fact("{Energy} is never lost, so energy is conserved")])
+
+    words = [word for line in list_lines(lyrics, SectionKind.VERSE) for word in line.words]
+
+    assert {word.text for word in words if word.is_key_term} == {"Energy", "energy"}
+
+
+@pytest.mark.parametrize(
+    ("title", "is_sensitive"), [("Famine", True), ("Genocide", False), ("Hitler", False)]
+)
+def test_grave_topic_has_no_echoes_or_chants(title, is_sensitive):
+    lyrics = write_song(FACTS + MANY_FACTS, title, Genre.TRAP, is_sensitive=is_sensitive)
+
+    added_lines = [
+        line for line in list_lines(lyrics) if line.role in (LineRole.HOOK, LineRole.ECHO)
+    ]
+
+    assert {line.text for line in added_lines} == {title}
+
+
+def test_reported_hateful_claim_is_sung_once_and_only_in_a_verse():
+    claim = build_fact("Posters called the refugees “{vermin}”", importance=1, is_repeatable=False)
+    lyrics = write_song([claim, build_fact("The posters appeared in 1938")], is_sensitive=True)
+
+    kinds = [s.kind for s in lyrics.sections for line in s.lines if "vermin" in line.text.lower()]
+
+    assert kinds == [SectionKind.VERSE]
+
+
+def test_fact_that_depends_on_a_swear_word_is_omitted():
+    fact = build_fact("Wood is a shit conductor")
+
+    assert write_song([*FACTS, fact]).omitted_passages == (fact.passage,)
+
+
+def test_notes_whose_facts_cannot_be_sung_are_refused():
+    with pytest.raises(UnusableNotesError, match=UnusableNotesReason.NO_FACTS):
+        write_song([build_fact("Wood is a shit conductor")])
+
+
+def test_seed_does_not_change_the_lyrics():
+    notes = "\n".join(fact.text for fact in MANY_FACTS)
+    first, second = (SongOptions("Metals", Genre.POP, LengthOption.SHORT, seed) for seed in (1, 2))
+
+    writer = SongLyricWriter()
+
+    assert writer.write_lyrics(notes, first) == writer.write_lyrics(notes, second)
+
+
+@settings(derandomize=True, deadline=None, max_examples=15)
+@given(
+    st.sampled_from(["\n", "\r\n", "\n\n", "  \n"]),
+    st.sampled_from(["", "- ", "* ", "• "]),
+    st.sampled_from([" ", "  ", "\u00a0"]),
+)
+def test_line_endings_bullets_and_spacing_do_not_change_the_lyrics(line_ending, bullet, space):
+    notes = line_ending.join(bullet + line.replace(" ", space) for line in NOTES_LINES)
+    expected = SongLyricWriter().write_lyrics("\n".join(NOTES_LINES), OPTIONS)
+
+    assert list_texts(SongLyricWriter().write_lyrics(notes, OPTIONS)) == list_texts(expected)
+
+
+@settings(derandomize=True, deadline=None, max_examples=60)
+@given(
+    st.lists(st.sampled_from([*NOTES_LINES, *"\n:=?(“ "]) | st.text(max_size=8), max_size=10),
+    st.text(max_size=20),
+)
+def test_any_text_gives_verses_and_a_chorus_or_a_named_refusal(parts, title):
+    options = SongOptions(title, Genre.ROCK, LengthOption.SHORT, seed=0)
+
+    try:
+        lyrics = SongLyricWriter().write_lyrics("".join(parts), options)
+    except UnusableNotesError as error:
+        assert error.reason in UnusableNotesReason
+    else:
+        assert {s.kind for s in lyrics.sections} >= {SectionKind.VERSE, SectionKind.CHORUS}
