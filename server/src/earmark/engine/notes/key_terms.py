@@ -36,9 +36,9 @@ NAMING_PATTERN = regex.compile(r"(?r)\b(?:called|known as|termed|named) (?:the |
 TERM_WORD_PATTERN = regex.compile(r"\p{L}{2}|\p{Lu}")
 EXAMPLE_PATTERN = regex.compile(r"(?:such as|for example|like|including),? [^.:]*$")
 NUMBER_PATTERN = regex.compile(
-    r"(?<![^\s(<>])[£$€+−-]?\d(?:[\d,.:/]*\d)?(?:s|st|nd|rd|th)?(?:[-–]\d(?:[\d,.]*\d)?)?"
-    r"(?: [×x] 10[⁻⁰¹²³⁴-⁹]+)?(?: ?(?:%|°[CF]?)| (?:thousand|[mb]illion|trillion|percent|BCE?|AD)\b|[gmVJNW])?"
-    r"(?![^\s,.;:)])"
+    r"(?<![^\s(<>])[£$€+−-]?\d(?:[\d,.:/]*\d)?(?:[-–]\d(?:[\d,.]*\d)?)?(?: [×x] 10[⁻⁰¹²³⁴-⁹]+)?"
+    r"(?: ?(?:%|°[CF]?)| (?:thousand|[mb]illion|trillion|percent|BCE?|AD)\b"
+    r"|s|st|nd|rd|th|[kcm]?[gmVJNW]|mph|Hz)?(?![^\s,.;:)]|[.,]\d)"
 )
 NAME_SUFFIX_PATTERN = regex.compile(r" [IVX]+\b|'s(?: (?:law|number|constant|theorem|solution))?|")
 
@@ -91,7 +91,7 @@ def _find_layout_candidates(
         if result := regex.search(
             r"(?<=[=≈→⇌∝] )[^=≈→⇌∝]+?(?=$|[,.] | (?:where|on|for) | \(\p{L}{3})", text
         ):
-            yield Candidate(*result.span(), ANSWER_SCORE)
+            yield Candidate(result.start(), result.end(), ANSWER_SCORE)
     elif count_words(text) - count_words(statement.tested_term) > 2:
         yield from _locate_term(
             text, regex.sub(r" \(.*\)$", "", statement.tested_term), DEFINED_TERM_SCORE
@@ -106,7 +106,7 @@ def _locate_term(text: str, term: str, score: float) -> Iterator[Candidate]:
     bare_term = regex.sub(r"(?i)^(?:in |at )?(?:the|an?) (?!and|or)", "", term.strip(" .,:;!?“”"))
     match = regex.search(rf"(?ir)(?<!\w){regex.escape(bare_term)}(?![\w'])", text)
     if match and 0 < count_words(bare_term) <= MAX_TERM_WORD_COUNT:
-        yield Candidate(*match.span(), score + match.start() / len(text) / 10)
+        yield Candidate(match.start(), match.end(), score + match.start() / len(text) / 10)
 
 
 def _find_number_candidates(text: str) -> Iterator[Candidate]:
@@ -115,11 +115,13 @@ def _find_number_candidates(text: str) -> Iterator[Candidate]:
             not regex.match(r"[\w,.]?\d|\w", text[date.end() :])
             and not text[: date.start()][-1:].isalnum()
         ):
-            yield Candidate(*date.span(), NUMBER_SCORE)
+            yield Candidate(date.start(), date.end(), NUMBER_SCORE)
     for number in NUMBER_PATTERN.finditer(text):
         previous_word = "".join(text[: number.start()].split()[-1:])
         if previous_word not in SCOPE_NOUNS and not regex.fullmatch(r"\d+:\d{2}", number[0]):
-            yield Candidate(*number.span(), NUMBER_SCORE / (2 if len(number[0]) == 1 else 1))
+            yield Candidate(
+                number.start(), number.end(), NUMBER_SCORE / (2 if len(number[0]) == 1 else 1)
+            )
 
 
 def _find_word_candidates(text: str) -> Iterator[Candidate]:

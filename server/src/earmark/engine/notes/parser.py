@@ -8,13 +8,16 @@ from earmark.engine.notes.english.casing import capitalize_initial
 from earmark.engine.notes.english.language import is_other_language
 from earmark.engine.notes.english.lexicon import get_content_lemmas
 from earmark.engine.notes.key_terms import choose_key_term
-from earmark.engine.notes.layout.lines import split_lines
+from earmark.engine.notes.layout.lines import Line, split_lines
 from earmark.engine.notes.layout.markup import LINK_OR_IMAGE_PATTERN
 from earmark.engine.notes.layout.outline import build_outline
+from earmark.engine.notes.layout.plain_titles import is_compared_topic
 from earmark.engine.notes.ranking import EmphasisIndex, count_lemmas, rate_importance
 from earmark.engine.notes.sensitivity import is_repeatable_statement, is_sensitive_text
+from earmark.engine.notes.statements.context import Context, enter_heading
 from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.outline_reader import read_outline
+from earmark.engine.notes.statements.sentence_reader import clean_sentence
 from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.statements.verbatim import read_verbatim
 from earmark.engine.notes.types import Fact, ParsedNotes, UnusableNotesError, UnusableNotesReason
@@ -31,7 +34,8 @@ def parse_notes(notes: str) -> ParsedNotes:
     text = "\n".join(line.text for line in lines)
     if is_other_language(text):
         raise UnusableNotesError(UnusableNotesReason.NOT_ENGLISH)
-    statements = read_outline(build_outline(lines))
+    blocks = build_outline(lines)
+    statements = read_outline(blocks)
     if all(statement.defect for statement in statements):
         if len(text) < MAX_CAPTION_LENGTH and LINK_OR_IMAGE_PATTERN.search(notes):
             raise UnusableNotesError(UnusableNotesReason.ONLY_LINKS_OR_IMAGES)
@@ -40,7 +44,7 @@ def parse_notes(notes: str) -> ParsedNotes:
     readable = [statement for statement in statements if not statement.defect]
     if not readable:
         raise UnusableNotesError(UnusableNotesReason.NO_FACTS)
-    topic = _find_topic(readable)
+    topic = _find_topic(readable) or _find_title(blocks[0].line)
     is_sensitive = is_sensitive_text(text)
     return ParsedNotes(
         facts=_build_facts(_merge_duplicates(readable), notes, topic, is_sensitive=is_sensitive),
@@ -65,6 +69,13 @@ def _find_topic(statements: Sequence[Statement]) -> str | None:
     minimum_count = MIN_TOPIC_COVERAGE * len(statements)
     topics = [text for text, count in counts.items() if count >= minimum_count]
     return capitalize_initial(topics[0]) if topics else None
+
+
+def _find_title(first_line: Line) -> str | None:
+    if not first_line.is_guessed_heading or is_compared_topic(first_line.text):
+        return None
+    labels = enter_heading(Context(), clean_sentence(first_line.text), is_contrasted=False).labels
+    return capitalize_initial(labels[0].text) if labels else None
 
 
 def _merge_duplicates(statements: Sequence[Statement]) -> list[Statement]:

@@ -6,7 +6,7 @@ from collections.abc import Sequence
 
 import regex
 
-from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas, get_zipf_frequency
+from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas, is_technical_word
 from earmark.engine.notes.english.phrases import Shape
 from earmark.engine.notes.statements.statement import Statement
 from earmark.engine.notes.types import FactKind, Span
@@ -20,14 +20,14 @@ KIND_WEIGHTS = {
     FactKind.STATEMENT: 0.35,
 }
 MAX_COMFORTABLE_WORD_COUNT = 14
-MAX_TECHNICAL_ZIPF = 4.0
 MAX_BARE_WORD_COUNT = 4
 MIN_MAIN_TERM_COUNT = 3
 MIN_IMPORTANCE = 0.05
 
 EMPHASIS_PATTERN = regex.compile(
     r"(\*\*|__|==)(?P<term>[^\s*_=][^\n]{0,200}?)\1|<(b|u|strong|mark)>(?P<term>[^<\n]{1,200})<"
-    r"|(?P<term>\b\p{Lu}{6,}\b)|(?P<term>)(?:!!|[⭐❗‼🔥★]|(?i:\b(?:important|nb|key point|remember)[:!]))"
+    r"|(?P<term>\b\p{Lu}{6,}\b)"
+    r"|(?P<term>)(?:!!|[⭐❗‼🔥★]|(?i:\b(?:important|nb|key point|remember)[:!]))"
 )
 CONVERSATIONAL_PATTERN = regex.compile(
     r"(?i)\b(?:we|you|your|our|(?-i:us)|just|really|stuff|loads)\b"
@@ -63,11 +63,7 @@ def rate_importance(
 ) -> float:
     """Return a value between MIN_IMPORTANCE and 1."""
     text = statement.text
-    technical_lemmas = [
-        lemma
-        for lemma in get_content_lemmas(text)
-        if get_zipf_frequency(lemma) < MAX_TECHNICAL_ZIPF
-    ]
+    technical_lemmas = [lemma for lemma in get_content_lemmas(text) if is_technical_word(lemma)]
     is_conversational = statement.kind is FactKind.STATEMENT and CONVERSATIONAL_PATTERN.search(text)
     is_fragment = (
         statement.kind is FactKind.STATEMENT and statement.phrase.shape is Shape.NOUN_PHRASE

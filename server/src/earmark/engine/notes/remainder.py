@@ -6,9 +6,9 @@ from contextlib import suppress
 from dataclasses import dataclass
 from itertools import chain, takewhile
 
-from earmark.engine.notes.layout.headings import InferredLevel
-from earmark.engine.notes.layout.lines import MarkerStyle, Table, split_lines
-from earmark.engine.notes.layout.outline import Block, build_outline
+from earmark.engine.notes.layout.headings import is_section_heading
+from earmark.engine.notes.layout.lines import Block, MarkerStyle, Table, split_lines
+from earmark.engine.notes.layout.outline import build_outline
 from earmark.engine.notes.layout.source_text import ELISION_MARK, SourceText
 from earmark.engine.notes.parser import parse_notes
 from earmark.engine.notes.statements.context import HEADING_SEPARATOR_PATTERN
@@ -76,7 +76,9 @@ class RemainderWriter:
 
     def write_outline(self, blocks: Sequence[Block]) -> str:
         # A Markdown heading would capture any later block that is not itself a heading.
-        section_count = len(list(takewhile(_is_section, reversed(blocks))))
+        section_count = len(
+            list(takewhile(is_section_heading, (block.line for block in reversed(blocks))))
+        )
         first_section_index = len(blocks) - section_count
         lines = self._write_blocks(blocks[:first_section_index])
         for section in blocks[first_section_index:]:
@@ -107,7 +109,9 @@ class RemainderWriter:
         if not (children or self._find_omissions(line.content)):
             return []
         # Without its "#", a heading with a subtitle would be read as a term and its definition.
-        prefix = "# " if _is_section(block) and HEADING_SEPARATOR_PATTERN.search(line.text) else ""
+        prefix = (
+            "# " if is_section_heading(line) and HEADING_SEPARATOR_PATTERN.search(line.text) else ""
+        )
         return [
             f"{marker} {prefix}{line.text}",
             *(textwrap.indent(child, "  ") for child in children),
@@ -145,7 +149,3 @@ class RemainderWriter:
                 self._written.add(omission)
                 text = omission.fact_text or f"{ELISION_MARK} {omission.source_text}"
                 yield f"{marker} {text}"
-
-
-def _is_section(block: Block) -> bool:
-    return block.line.heading_level not in {None, InferredLevel.LEAD_IN}

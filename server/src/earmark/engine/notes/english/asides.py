@@ -9,14 +9,20 @@ SCHOOL_WORDS = WordList("school_words")
 REMOVABLE_OPENERS = WordList("removable_openers")
 
 QUOTED_PATTERN = regex.compile(r"“[^“”]*”")
-PERSONAL_PATTERN = regex.compile(
-    r"(?<!\p{Lu}\p{Ll}+ (?<!^(?:What|But|So|And|Now|Here) ))\b[Ii](?:'m|'ll|'ve|'d|m\b| (?:am|think|need"
-    r"|aim|found|don't|do|will|have|must|should|keep|can't|can|always|never|hate|love|forgot|got"
-    r"|want|guess|hope|mean|missed|still|really))\b"
-    r"|(?i:\b(?:test|exam|quiz|mock|due|essay)\b.{0,20}\b(?:(?:mon|tues|wednes|thurs|fri)day"
-    r"|tomorrow|tmrw?)\b)"
-    r"|(?i:^(?:\w+ ){0,3}(?:pages?|pp?g?)\.? ?\d+(?: ?[-–] ?\d+)?$|\bon (?:page|pg?\.?) ?\d)"
+# The lookbehind excludes the numeral in "Charles I".
+FIRST_PERSON = (
+    r"(?<!\p{Lu}\p{Ll}+ (?<!^(?:What|But|So|And|Now|Here) ))\b[Ii](?:'m|'ll|'ve|'d|m| (?:am|think"
+    r"|need|aim|found|don't|do|will|have|must|should|keep|can't|can|always|never|hate|love|forgot"
+    r"|got|want|guess|hope|mean|missed|still|really))\b"
 )
+DEADLINE = (
+    r"(?i:\b(?:test|exam|quiz|mock|due|essay)\b.{0,20}"
+    r"\b(?:(?:mon|tues|wednes|thurs|fri)day|mon|tues|weds?|thurs|fri|tomorrow|tmrw?)\b)"
+)
+PAGE_REFERENCE = (
+    r"(?i:^(?:\w+ ){0,3}(?:pages?|pp?g?)\.? ?\d+(?: ?[-–] ?\d+)?$|\bon (?:page|pg?\.?) ?\d)"
+)
+PERSONAL_PATTERN = regex.compile(f"{FIRST_PERSON}|{DEADLINE}|{PAGE_REFERENCE}")
 SIDE_NOTE_PATTERN = regex.compile(
     r"(?| ?\(([^()]{1,120})\)|(?: [-–—←]| <-+) ([^,()–—-]{1,80})$|, ((?:\w+ ){0,3}\w+)$)"
 )

@@ -14,5 +14,7 @@ DATE_PATTERN = regex.compile(rf"(?i)(?:c\. ?)?(?:(?:{DAY} )?{MONTH} (?:{DAY},? )
 def is_numbered_part(name: str) -> bool:
     """Return whether `name` is a date or a label such as "Stage 2" or "Act III"."""
     first_word, _, rest = name.partition(" ")
-    is_numbered = first_word in SCOPE_NOUNS and regex.match(r"\d|[IVX]+\b", rest)
+    is_numbered = first_word in SCOPE_NOUNS and regex.match(
+        r"(?:\d+|[IVX]+)(?:$|,? (?i:scene) | \()", rest
+    )
     return bool(is_numbered or DATE_PATTERN.fullmatch(name))

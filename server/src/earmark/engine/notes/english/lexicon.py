@@ -10,12 +10,13 @@ import wordfreq
 from earmark.engine.notes.english.word_lists import WordList
 
 DICTIONARY_PATH = Path(__file__).with_name("dictionary.tsv.gz")
+MAX_TECHNICAL_ZIPF = 3.7
 WORD_CLASSES = {"NOUN", "VERB", "ADJ", "ADV", "AUX"}
 FUNCTION_WORDS = WordList("function_words", "prepositions", "auxiliaries", "subordinators")
 IRREGULAR_PLURALS = WordList("irregular_plurals")
 SINGULAR_NOUNS = WordList("singular_nouns")
 AMBIGUOUS_NAMES = WordList("ambiguous_names", "male_titles", "female_titles", "belief_holders")
-TECHNICAL_WORD_PATTERN = regex.compile(
+SCIENTIFIC_WORD_PATTERN = regex.compile(
     r"(?i)\p{L}{3,}(?:ide|ase|(?<!belg)ium|ity|tion|sis|oid|ance|plast|some|cyte|ene|ane)s?|alpha|beta|gamma"
 )
 WORD_PATTERN = regex.compile(r"[\p{L}\p{N}]+(?:'\p{L}+)?")
@@ -24,6 +25,10 @@ WORD_PATTERN = regex.compile(r"[\p{L}\p{N}]+(?:'\p{L}+)?")
 def get_zipf_frequency(word: str) -> float:
     """Return log10 of the occurrences in a billion words: 3 is rare, 6 is very common."""
     return wordfreq.zipf_frequency(word, "en")
+
+
+def is_technical_word(word: str) -> bool:
+    return get_zipf_frequency(word) < MAX_TECHNICAL_ZIPF
 
 
 def get_word_classes(word: str) -> set[str]:
@@ -36,6 +41,10 @@ def get_verb_tags(word: str) -> set[str]:
     return {field for field in _get_entry(word) if field.startswith("VB")}
 
 
+def is_only_verb(word: str) -> bool:
+    return get_word_classes(word) == {"VERB"}
+
+
 def is_usually_verb(word: str) -> bool:
     return "USUALLY_VERB" in _get_entry(word)
 
@@ -46,7 +55,7 @@ def is_dictionary_word(word: str) -> bool:
 
 def is_common_word(word: str) -> bool:
     """Return whether `word` is written in lower case in the middle of a sentence."""
-    is_known = is_dictionary_word(word) or TECHNICAL_WORD_PATTERN.fullmatch(word) is not None
+    is_known = is_dictionary_word(word) or SCIENTIFIC_WORD_PATTERN.fullmatch(word) is not None
     return is_known and word not in AMBIGUOUS_NAMES
 
 

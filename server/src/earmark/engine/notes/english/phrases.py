@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
+from itertools import dropwhile
 
 import regex
 
@@ -10,6 +11,7 @@ from earmark.engine.notes.english.lexicon import (
     FUNCTION_WORDS,
     get_verb_tags,
     get_word_classes,
+    is_only_verb,
     is_plural_noun,
     is_usually_verb,
 )
@@ -22,6 +24,9 @@ PREPOSITIONS = WordList("prepositions")
 INSTRUCTION_VERBS = WordList("instruction_verbs")
 STATIVE_VERBS = WordList("stative_verbs")
 CHANGE_NOUNS = WordList("change_nouns")
+CLAUSE_TAKING_VERBS = WordList("clause_taking_verbs")
+NOTE_VERBS = WordList("note_verbs")
+DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
 LEADING_ADVERBS = WordList("leading_adverbs")
 RELATION_PATTERN = regex.compile(r" = |[≈≠≤≥∝≡⇌]| [<>] |\+.{1,80}→|→.{1,80}\+")
 OPERATOR_PATTERN = regex.compile(r"[+−×÷/^√²³½π∝⇌]| [x-] ")
@@ -118,35 +123,38 @@ def _continues_verb(previous_token: Token) -> bool:
 
 def _find_leading_verb(tokens: Sequence[Token], main_verb_index: int | None) -> Token | None:
     """Return the verb of a phrase that has no subject."""
-    index = next((i for i, token in enumerate(tokens) if token.text not in LEADING_ADVERBS), None)
-    if index is None:
+    words = list(dropwhile(lambda token: token.text in LEADING_ADVERBS, tokens))
+    if not words:
         return None
-    token = tokens[index]
-    next_token = tokens[index + 1] if index + 1 < len(tokens) else None
-    if token.text in AUXILIARIES:
+    if len(words) == 1:
         return (
-            token if next_token and not (token.text == "May" and next_token.tag == "CD") else None
+            words[0] if is_only_verb(words[0].text) and not words[0].text.endswith("ing") else None
         )
-    verb_tags = get_verb_tags(token.text) - {"VBG"}
-    if not verb_tags or token.text in FUNCTION_WORDS:
-        return None
-    is_only_verb = get_word_classes(token.text) == {"VERB"}
-    if next_token is None:
-        return token if is_only_verb else None
-    if next_token.tag in {"DT", "PRP$", "PRP"} and (
-        is_usually_verb(token.text) or not main_verb_index
-    ):
-        return token
-    if main_verb_index is not None and main_verb_index > index:
-        return token if "VBZ" in verb_tags and is_only_verb else None
-    if next_token.text in {",", ":", "–", "=", "→", "+"}:
-        return None
-    if next_token.text == "in" and token.text in CHANGE_NOUNS:
-        return None
+    has_later_verb = main_verb_index is not None and tokens[main_verb_index].start > words[0].start
+    return words[0] if _is_leading_verb(words[0], words[1], has_later_verb=has_later_verb) else None
+
+
+def _is_leading_verb(token: Token, next_token: Token, *, has_later_verb: bool) -> bool:
+    word = token.text
+    if word in AUXILIARIES:
+        return not (word == "May" and next_token.tag == "CD")
+    verb_tags = get_verb_tags(word) - {"VBG"}
+    if not verb_tags or word in FUNCTION_WORDS or word in DESCRIPTIVE_ADJECTIVES:
+        return False
+    if next_token.tag in {"DT", "PRP$", "PRP"} and (is_usually_verb(word) or not has_later_verb):
+        return True
+    if has_later_verb:
+        return word in CLAUSE_TAKING_VERBS or ("VBZ" in verb_tags and is_only_verb(word))
+    if next_token.text in ",:–=→+" or (next_token.text == "in" and word in CHANGE_NOUNS):
+        return False
     if next_token.text == "of":
-        return token if is_only_verb or verb_tags >= {"VBN"} and "VB" not in verb_tags else None
-    is_verb = is_only_verb or is_usually_verb(token.text) or token.tag.startswith("VB")
-    return token if is_verb else None
+        return is_only_verb(word) or ("VBN" in verb_tags and "VB" not in verb_tags)
+    return (
+        is_only_verb(word)
+        or is_usually_verb(word)
+        or token.tag.startswith("VB")
+        or word in NOTE_VERBS
+    )
 
 
 def _extract_subject(text: str, tokens: Sequence[Token]) -> str:

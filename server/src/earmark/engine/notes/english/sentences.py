@@ -23,14 +23,19 @@ GOVERNING_WORDS = WordList("reporting_words", "condition_words")
 NAMED_EQUATION_PATTERN = regex.compile(r"\p{L}{4}[\p{L} ]{0,30} = ")
 CLAUSE_START_PATTERN = regex.compile(r"(?:so|but|he|she|it|they|there|this|these|the) (?!that)")
 
-EXTRA_BOUNDARY_PATTERN = regex.compile(
-    r"(?<=\S )(?=(?:Q\d*|Ans|Answer|Fact|Myth|Reality):)|(?<=^Q\d*[:.].{1,300} )(?=A:)"
-    r"|(?<=^[^“\"(]{1,300}\w\?)(?=[ \p{L}])"
-    r"|(?<=\d ?°?[A-Z]\. |\b(?:[Ww]ar|[Vv]itamin|[A-Z][a-z]+) [A-DIVX]\. )(?=(?:The|It|This|He|They) )"
-    r"|(?<=\p{Ll}{3}\.)(?=\p{Lu}\p{Ll}+ )"
-    r"|(?<=(?:\S+ ){2}\S+(?: [-–—→]| ->|:) )(?=(?i:true|false)\b(?! or| \p{Ll})|[TF]$)"
-    r"|(?<=(?:\S+ ){3})(?=\((?i:true|false|t|f)\)|(?<!(?:is|=|or|returns) )(?:TRUE|FALSE)\b|[✓✗]$)"
+EXTRA_BOUNDARIES = (
+    # A question, answer, myth or fact on the same line as the one before it.
+    r"(?<=\S )(?=(?:Q\d*|Ans|Answer|Fact|Myth|Reality):)|(?=A:)(?<=^Q\d*[:.].{1,300} )",
+    r"(?<=^[^“\"(]{1,300}\w\?)(?=[ \p{L}])",
+    # A full stop after a unit or numeral, which sentencex takes for an initial: "37°C. The".
+    r"(?<=\d ?°?[A-Z]\. |\b(?:vitamin|[A-Z][a-z]+) [A-DIVX]\. )(?=(?:The|It|This|He|They) )",
+    # A full stop with no space after it.
+    r"(?<=\p{Ll}{3}\.)(?=\p{Lu}\p{Ll}+ )",
+    # A verdict on the claim before it.
+    r"(?=(?i:true|false)\b(?! \p{Ll})|[TF]$)(?<=(?:\S+ ){2}\S+(?: [-–—→]| ->|:) )",
+    r"(?=\((?i:true|false|t|f)\)|(?<!(?:is|=|or|returns) )(?:TRUE|FALSE)\b|[✓✗]$)(?<=(?:\S+ ){3})",
 )
+EXTRA_BOUNDARY_PATTERN = regex.compile("|".join(EXTRA_BOUNDARIES))
 CLAUSE_BOUNDARY_PATTERN = regex.compile(
     r"(?:\([^()]{0,300}\)|“[^“”]{0,600}”|\"[^\"]{0,600}\")(*SKIP)(*FAIL)"
     r"|[;:] |, (?:and|whereas|while) |, | and "

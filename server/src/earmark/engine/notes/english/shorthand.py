@@ -7,6 +7,7 @@ from pathlib import Path
 import regex
 
 from earmark.engine.notes.english.lexicon import is_common_word
+from earmark.engine.notes.english.trend_arrows import expand_trend_arrows
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.latex import format_script
 
@@ -27,6 +28,9 @@ SYMBOL_REPLACEMENTS = tuple(
         (r">=", "≥"),
         (r" != |=/=", " ≠ "),
         (r"\+/-", "±"),
+        (r"\^(-?1/\w)\b", r"^(\1)"),
+        (r"(?<=\b(?:makes|helps|gives|tells|lets|if|when|so) )u(?= (?!is |and )\p{Ll}{2})", "you"),
+        (r"(?<=\p{L}{3} )(?<!(?:width|weight|and|where) )w(?= (?!is |and )\w\S)", "with"),
         (r"\b1/2 ?(?=[a-z]{2}[²^]|(?:bh|ab|ke|mv|at)\b(?! \w))", "½"),
         (r"\bsqrt ?(?=\()", "√"),
         (r"(?<=[\w)]) ?\*\* ?(?=\d)", "^"),
@@ -41,14 +45,10 @@ SYMBOL_REPLACEMENTS = tuple(
         (r"(?i)\bconc\.?(?= (?:\w+ic )?(?:acid|solution|HCl|H[2₂]SO[4₄]))", "concentrated"),
         (r"(?<=\b(?:more|less|most|very|is|are) )conc\b", "concentrated"),
         (r"(?<=\b(?:is|are|was|were) )v\.?(?= \p{Ll}{3})", "very"),
-        (r"(?<=^|[,:=→] |\b(?:and|so|with|to|causes?|means) )↑+ ?(?=\p{L})", "higher "),
-        (r"(?<=^|[,:=→] |\b(?:and|so|with|to|causes?|means) )↓+ ?(?=\p{L})", "lower "),
         (
             r"(?<=\b[Ii]t)s(?= (?:an?|the|not|against|in|called|because|when|too|just|made|used)\b)",
             "'s",
         ),
-        (r" ?↑+", " up"),
-        (r" ?↓+", " down"),
         (r"\( ?\)|(?<=\() | (?=[),.;](?:\s|$))|(?<=[!?])[!?]+", ""),
     )
 )
@@ -62,6 +62,7 @@ ARROW_BETWEEN_WORDS_PATTERN = regex.compile(r"(\bfrom (?:\S+ ){0,3})?\b(\w+) →
 
 def expand_shorthand(text: str) -> str:
     """Words inside quotation marks are left as written."""
+    text = expand_trend_arrows(text)
     for pattern, replacement in SYMBOL_REPLACEMENTS:
         text = pattern.sub(replacement, text)
     text = CARET_PATTERN.sub(lambda match: format_script("^", match[match.lastindex or 0]), text)
@@ -99,8 +100,7 @@ def _expand_word(match: regex.Match[str]) -> str:
     word = match[1]
     before, after = match.string[: match.start()], match.string[match.end() :]
     is_variable = len(word) <= 3 and (
-        regex.search(r"(?r)[+−×/-] $", before)
-        and "=" in match.string
+        (regex.search(r"(?r)[+−×/-] $", before) and "=" in match.string)
         or regex.match(" [=+−×]", after)
     )
     is_era = word.lower() == "bc" and regex.search(r"(?r)\b(?:\d{1,3}|\d+00|century) $", before)

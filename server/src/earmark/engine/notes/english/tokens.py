@@ -11,6 +11,7 @@ from earmark.engine.notes.english.lexicon import (
     get_verb_tags,
     get_word_classes,
     is_common_word,
+    is_only_verb,
     is_plural_noun,
     is_usually_verb,
 )
@@ -80,7 +81,7 @@ def _correct_tag(words: list[str], tags: list[str], index: int) -> str:
     word_classes = get_word_classes(word)
     if tag == "VBZ" and "NOUN" in word_classes and _precedes_plural_verb(words, index):
         return "NNS"
-    if word_classes == {"VERB"} and tag[0] in "NJ" and get_verb_tags(word) & {"VB", "VBZ"}:
+    if is_only_verb(word) and tag[0] in "NJ" and get_verb_tags(word) & {"VB", "VBZ"}:
         return "VBZ" if "VBZ" in get_verb_tags(word) else "VB"
     is_false_verb = tag.startswith("VB") and word_classes and "VERB" not in word_classes
     if is_false_verb or tag.startswith("NNP") or word_classes == {"NOUN"}:
@@ -92,8 +93,9 @@ def _precedes_plural_verb(words: list[str], index: int) -> bool:
     next_word = "".join(words[index + 1 : index + 2])
     if next_word in FUNCTION_WORDS or "VB" not in get_verb_tags(next_word):
         return next_word in AUXILIARIES
-    is_only_verb = get_word_classes(next_word) == {"VERB"}
-    return is_only_verb or (is_usually_verb(next_word) and not is_usually_verb(words[index]))
+    return is_only_verb(next_word) or (
+        is_usually_verb(next_word) and not is_usually_verb(words[index])
+    )
 
 
 def _is_mistagged_verb(words: list[str], tags: list[str], index: int) -> bool:
@@ -104,7 +106,7 @@ def _is_mistagged_verb(words: list[str], tags: list[str], index: int) -> bool:
         return False
     if ("VB" if is_plural_noun(words[subject_index]) else "VBZ") not in get_verb_tags(word):
         return False
-    if get_word_classes(word) == {"VERB"}:
+    if is_only_verb(word):
         return True
     next_word = words[index + 1] if index + 1 < len(words) else ""
     if next_word == "of" or not FINITE_VERB_TAGS.isdisjoint(tags[max(0, index - 8) : index + 8]):

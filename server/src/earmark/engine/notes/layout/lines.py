@@ -1,7 +1,7 @@
 """Physical lines, with their indentation, bullet and heading level separated from their text."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, field, replace
 from enum import Enum, auto
 from itertools import groupby, pairwise
 
@@ -40,6 +40,7 @@ class Line:
     marker: str = ""
     marker_style: MarkerStyle = MarkerStyle.NONE
     heading_level: int | None = None
+    is_guessed_heading: bool = False  # Only its wording suggests that it is a heading.
     follows_blank_line: bool = False
     is_verse: bool = False
     table: Table | None = None
@@ -51,6 +52,12 @@ class Line:
     @property
     def is_plain(self) -> bool:
         return not (self.marker or self.heading_level or self.table or self.is_verse)
+
+
+@dataclass(frozen=True)
+class Block:
+    line: Line
+    children: list["Block"] = field(default_factory=list)
 
 
 # Word pastes its three bullet levels as Symbol, Courier and Wingdings characters, unindented.
@@ -77,6 +84,10 @@ PAGE_FURNITURE_PATTERN = regex.compile(
     r"|(?:tags|teacher|created|last edited|aliases):.*"
 )
 COLUMN_GAP_PATTERN = regex.compile(r"(?<=[\w%)?])  ++(?=\S)")
+UNMARKED_QUESTION_PATTERN = regex.compile(
+    r"(?i)(?:(?:wh(?:at|o|y|en|ere|ich)|how) (?:is|are|was|were|can|do|does|did)|how (?:many|much)"
+    r"|(?:what|which) \w+ (?:do|does|did)) [\w ',]{2,120}?(?=(?<!\d)$| [-–=] |: )"
+)
 SPACE_RUN_PATTERN = regex.compile(r" {2,}")
 
 
@@ -153,7 +164,16 @@ def _parse_line(raw_line: SourceText) -> Line | None:
     elif not line.marker and BOLD_LINE_PATTERN.fullmatch(content.text):
         line = replace(line, heading_level=BOLD_HEADING_LEVEL)
     content = remove_line_markup(content).replace_matches(SPACE_RUN_PATTERN, " ").strip_characters()
-    return replace(line, content=content) if content else None
+    return replace(line, content=_restore_question_mark(content)) if content else None
+
+
+def _restore_question_mark(content: SourceText) -> SourceText:
+    question = UNMARKED_QUESTION_PATTERN.match(content.text)
+    if not question:
+        return content
+    return SourceText.from_parts(
+        [content[: question.end()].append_text("?"), content[question.end() :]]
+    )
 
 
 def _remove_decoration(lines: Sequence[Line], index: int) -> Line:

@@ -1,13 +1,15 @@
 """The notes as a tree of headings, list items, paragraphs and tables."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
 
 import regex
 
+from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.word_lists import WordList
-from earmark.engine.notes.layout.headings import InferredLevel, infer_headings, is_title_like
-from earmark.engine.notes.layout.lines import Line, MarkerStyle
+from earmark.engine.notes.layout.guessed_sections import trim_guessed_sections
+from earmark.engine.notes.layout.headings import InferredLevel, infer_headings, is_section_heading
+from earmark.engine.notes.layout.lines import Block, Line, MarkerStyle
+from earmark.engine.notes.layout.plain_titles import SEPARATOR_PATTERN, is_title_like
 from earmark.engine.notes.layout.source_text import ELISION_MARK
 from earmark.engine.notes.layout.tables import group_tables
 from earmark.engine.notes.layout.wrapping import join_wrapped_lines
@@ -19,12 +21,6 @@ ANSWER_PATTERN = regex.compile(r"(?i)(?:a|ans|answer)\d*[:.] ")
 NESTED_BULLET_STYLES = {MarkerStyle.SECOND_BULLET, MarkerStyle.THIRD_BULLET, MarkerStyle.ARROW}
 
 
-@dataclass(frozen=True)
-class Block:
-    line: Line
-    children: list["Block"] = field(default_factory=list)
-
-
 def build_outline(lines: Sequence[Line]) -> list[Block]:
     roots: list[Block] = []
     ancestors: list[Block] = []
@@ -34,7 +30,7 @@ def build_outline(lines: Sequence[Line]) -> list[Block]:
         block = Block(line)
         (ancestors[-1].children if ancestors else roots).append(block)
         ancestors.append(block)
-    return roots
+    return list(trim_guessed_sections(roots))
 
 
 def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
@@ -61,7 +57,7 @@ def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
         )
         is_closed = is_closed or (resumes_list and not parent.heading_level)
         return not is_closed or REPORTING_WORDS.occurs_in(parent.text[-80:])
-    return _outranks(parent, line) and (bool(line.heading_level) or _is_open(ancestors[-1], line))
+    return _outranks(parent, line) and (is_section_heading(line) or _is_open(ancestors[-1], line))
 
 
 def _is_marked_heading(line: Line) -> bool:
@@ -83,10 +79,16 @@ def _can_item_contain(ancestors: Sequence[Block], line: Line) -> bool:
     if ANSWER_PATTERN.match(line.text):
         return parent.text.endswith("?")
     if not line.marker:
-        is_numbered_title = parent.marker_style is MarkerStyle.NUMBER and is_title_like(parent.text)
+        siblings = ancestors[-2].children if len(ancestors) > 1 else []
+        follows_leaf = len(siblings) > 1 and siblings[-2].line.marker and not siblings[-2].children
+        is_numbered_title = (
+            parent.marker_style is MarkerStyle.NUMBER
+            and is_title_like(parent.text)
+            and not SEPARATOR_PATTERN.search(parent.text)
+            and not follows_leaf
+        )
         is_heading = parent.heading_level or is_numbered_title or parent.text.endswith((":", "?"))
-        starts_section = (line.heading_level or InferredLevel.LEAD_IN) < InferredLevel.LEAD_IN
-        return bool(is_heading) and not starts_section and not line.follows_blank_line
+        return bool(is_heading) and not is_section_heading(line) and not line.follows_blank_line
     if parent.marker_style in NESTED_BULLET_STYLES and line.marker_style is MarkerStyle.BULLET:
         return False
     return line.marker_style not in {
@@ -105,6 +107,10 @@ def _is_open(heading: Block, line: Line) -> bool:
         return False  # The paragraph introduced an image or a link, which has been removed.
     if not heading.children or heading.line.heading_level == InferredLevel.TITLE:
         return True
+    if heading.line.text.endswith("?") and regex.match(
+        r"(?i)(?:correct )?ans(?:wer)?\b|[B-E] ", line.text
+    ):
+        return True
     first_line, last_text = heading.children[0].line, heading.children[-1].line.text
     is_listed = not first_line.heading_level and not first_line.is_plain
     if is_listed or first_line.indent > line.indent + INDENT_TOLERANCE:
@@ -115,10 +121,14 @@ def _is_open(heading: Block, line: Line) -> bool:
     if heading.line.text.endswith(":") and has_short_items and not is_title_like(line.text):
         return REPORTING_WORDS.occurs_in(heading.line.text)
     if heading.line.heading_level == InferredLevel.LEAD_IN:
+        if has_short_items and count_words(line.text) > count_words(last_text) + 1:
+            return False
         is_parallel = last_text.endswith(".") == line.text.endswith(".") and ("=" in last_text) == (
             "=" in line.text
         )
-        is_answered = heading.line.text.endswith("?") and not is_title_like(line.text)
+        is_answered = ANSWER_PATTERN.match(last_text) or (
+            heading.line.text.endswith("?") and not is_title_like(line.text)
+        )
         if is_answered or is_new_paragraph or not is_parallel:
             return False
     return first_line.follows_blank_line or not line.follows_blank_line

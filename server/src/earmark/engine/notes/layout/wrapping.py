@@ -19,12 +19,15 @@ MIN_STANZA_LINE_COUNT = 3
 VERSE_WORD_COUNTS = range(3, 16)
 
 NON_FINAL_WORDS = WordList("non_final_words")
-PREPOSITIONS = WordList("prepositions")
+RARELY_FINAL_WORDS = WordList("prepositions", "auxiliaries", "subordinators")
 SENTENCE_OPENERS = WordList("function_words")
 VERSE_OPENERS = WordList("verse_openers")
 SENTENCE_END_PATTERN = regex.compile(r"[.!?:][\"”’')]*$")
+PROSE_PATTERN = regex.compile(r"[\w)”%]{2}[.?](?: \p{Lu}|$)")
 ENCLOSED_PATTERN = regex.compile(r'\([^()]{0,400}\)|“[^“”]{0,400}”|(?<!\S)"[^"]{0,400}(?<=\S)"')
-ENTRY_START_PATTERN = regex.compile(r"(?:[QA]\d*[:.]|[\p{Lu}\d][^.:=–]{0,30}(?::| [=–-])) ")
+ENTRY_START_PATTERN = regex.compile(
+    r"(?:[QA]\d*[:.]|[\p{Lu}\d][^.:=–]{0,30}:|\w[^.:=–]{0,30} [=–-]) "
+)
 
 
 def join_wrapped_lines(lines: Sequence[Line]) -> list[Line]:
@@ -72,7 +75,8 @@ def _measure_wrap_width(lines: Sequence[Line]) -> int | None:
     is_wrapped = (
         width >= MIN_WRAP_WIDTH and broken_count > 0 and broken_count * 3 >= len(full_pairs)
     )
-    return width if is_wrapped else None
+    has_sentences = any(regex.search(r"[.?](?: |$)", line.text) for line in lines)
+    return width if is_wrapped and has_sentences else None
 
 
 def _can_continue(line: Line, next_line: Line) -> bool:
@@ -96,17 +100,24 @@ def _is_broken_sentence(line: Line, next_line: Line) -> bool:
         return False
     text, next_text = line.text, next_line.text
     last_word = text.split()[-1]
-    if regex.search(r"\p{Ll}{2}-$", text):
-        return True
     is_long = len(text) >= MIN_WRAP_WIDTH
+    if regex.search(r"\p{Ll}{2}-$", last_word):
+        return True
     if last_word.islower() and last_word in NON_FINAL_WORDS and "=" not in text:
         return is_long or next_text[0].islower()
+    # Unpunctuated notes can end a line with a preposition: "energy is passed on".
+    is_prose = PROSE_PATTERN.search(f"{text} {next_text}") is not None
+    is_unfinished = text.endswith(",") or (last_word.islower() and last_word in RARELY_FINAL_WORDS)
     if not regex.match(r"\p{Ll}+\b(?! ?[=:])", next_text):
-        return False
-    is_punctuated_prose = regex.search(r"[\w)”%]{2}[.?](?: \p{Lu}|$)", next_text) is not None
-    is_hanging = bool(line.marker) and 0 < next_line.indent - line.indent <= len(line.marker) + 1
-    is_unfinished = text.endswith(",") or last_word in PREPOSITIONS
-    return is_long and (is_unfinished or is_punctuated_prose or is_hanging)
+        return is_long and is_prose and is_unfinished
+    is_hanging = bool(line.marker) and next_line.indent - line.indent <= len(line.marker) + 1
+    continues_capital = text[0].isupper() and is_unfinished and len(next_text.split()) > 2
+    return is_long and (
+        is_hanging
+        or continues_capital
+        or bool(PROSE_PATTERN.search(next_text))
+        or (is_prose and is_unfinished)
+    )
 
 
 def _count_enclosed_lines(lines: Sequence[Line]) -> int:

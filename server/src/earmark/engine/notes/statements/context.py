@@ -41,6 +41,8 @@ class Context:
     is_reported: bool = False  # The passage is someone's belief or claim.
     is_doubtful: bool = False  # The passage may be false.
     is_sole_item: bool = False  # Nothing else is under the heading, so it may define it.
+    is_equated: bool = False  # The passage follows its label and an equals sign.
+    is_flat: bool = False  # No bullet or indent shows where the heading's section ends.
     is_later_step: bool = False  # The first step of its sequence has the labels.
 
     @property
@@ -64,7 +66,7 @@ class Context:
 def enter_heading(context: Context, heading: str, *, is_contrasted: bool) -> Context:
     outer_label_count = len(context.labels)
     for part in HEADING_SEPARATOR_PATTERN.split(NUMBERING_PATTERN.sub("", heading), maxsplit=2):
-        context = _enter_name(context, part, is_contrasted=is_contrasted, is_required=False)
+        context = _enter_name(context, part, is_contrasted=is_contrasted, is_inline=False)
     if [label.role for label in context.labels[outer_label_count:]] != [Role.TOPIC, Role.TOPIC]:
         return context
     subtitle = replace(context.labels[-1], is_fragment=True)
@@ -82,9 +84,10 @@ def release_scopes(context: Context) -> Context:
     return replace(context, labels=tuple(labels))
 
 
-def enter_inline_label(context: Context, name: str) -> Context:
-    """Enter the `name` of a "name: description" line."""
-    return _enter_name(context, name, is_contrasted=True, is_required=True)
+def enter_inline_label(context: Context, name: str, *, is_equated: bool = False) -> Context:
+    """Enter the `name` of a "name: description" or "name = description" line."""
+    context = _enter_name(context, name, is_contrasted=True, is_inline=True)
+    return replace(context, is_equated=is_equated)
 
 
 def relax_labels(context: Context, outer_context: Context) -> Context:
@@ -95,15 +98,15 @@ def relax_labels(context: Context, outer_context: Context) -> Context:
         else replace(label, is_required=_changes_meaning(label.text))
         for label in context.labels
     )
-    return replace(context, labels=labels)
+    return replace(context, labels=labels, is_equated=False)
 
 
-def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_required: bool) -> Context:
-    name = name.strip(" :-–—.")
+def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_inline: bool) -> Context:
+    name = name.strip(" :-–—.!")
     if name in FALSE_LABELS or DOUBTFUL_HEADINGS.occurs_in(name):
         return replace(context, is_doubtful=True)
-    name = _remove_generic_words(name if is_required else SYNONYM_PATTERN.sub("", name))
-    if not name or name in DESCRIPTIVE_ASPECTS or (name in SCHOOL_SUBJECTS and not is_required):
+    name = _remove_generic_words(name if is_inline else SYNONYM_PATTERN.sub("", name))
+    if not name or name in DESCRIPTIVE_ASPECTS or (name in SCHOOL_SUBJECTS and not is_inline):
         return context
     aspect, _, topic = name.partition(" of ")
     if topic and aspect in DESCRIPTIVE_ASPECTS:
@@ -112,11 +115,11 @@ def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_required
     if role is Role.ASPECT:
         name = name[0] + name[1:].lower() if name.istitle() else name
         is_contrasted = CLASSIFYING_ASPECTS.occurs_in(name)
-    is_required = is_required or role is Role.SCOPE or _changes_meaning(name)
+    is_required = is_inline or role is Role.SCOPE or _changes_meaning(name)
     label = Label(name, role, is_required, is_contrasted)
     if role is not Role.TOPIC:
         return context.add_label(label, context.subject)
-    if name in BELIEF_HOLDERS and context.labels:
+    if name in BELIEF_HOLDERS and (context.labels or not is_inline):
         return replace(context, is_reported=True).add_label(replace(label, is_fragment=True), name)
     return context.add_label(label, name if _can_be_subject(name) else "")
 
@@ -125,7 +128,9 @@ def _remove_generic_words(name: str) -> str:
     remainder = GENERIC_HEADINGS.remove_occurrences(name)
     if remainder != name and not get_content_lemmas(remainder):
         return ""
-    suffixless_name = regex.sub(r"(?i)(?: (?:revision|notes|summary|overview|recap))+$", "", name)
+    suffixless_name = regex.sub(
+        r"(?i)(?: (?:revision|notes|summary|overview|recap|(?:paper|unit|topic) \d+))+$", "", name
+    )
     return regex.sub(r"^(?:I?GCSE|AQA|OCR|Edexcel|Key) ", "", suffixless_name)
 
 
@@ -138,10 +143,14 @@ def _changes_meaning(name: str) -> bool:
 def _classify_name(name: str) -> Role:
     if name in ASPECT_MODIFIERS:
         return Role.MODIFIER
-    parts = regex.split(r", | and | \+ |/", ASPECT_MODIFIERS.remove_occurrences(name))
+    parts = regex.split(
+        r", | and | \+ |/", ASPECT_MODIFIERS.remove_occurrences(name.partition(" (")[0])
+    )
     if name.lower() in {"for", "against"} or all(part in ASPECTS for part in parts):
         return Role.ASPECT
-    is_adverbial = " " in name and analyze_phrase(name).shape is Shape.ADVERBIAL
+    is_adverbial = (
+        regex.match(r"(?i)(?!of |to )\w+ ", name) and analyze_phrase(name).shape is Shape.ADVERBIAL
+    )
     return Role.SCOPE if is_adverbial or is_numbered_part(name) else Role.TOPIC
 
 

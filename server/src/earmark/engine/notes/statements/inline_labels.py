@@ -3,7 +3,8 @@
 import regex
 
 from earmark.engine.notes.english.dates import DATE_PATTERN
-from earmark.engine.notes.english.lexicon import count_words, get_word_classes, get_zipf_frequency
+from earmark.engine.notes.english.lead_ins import ends_mid_sentence
+from earmark.engine.notes.english.lexicon import count_words, get_word_classes, is_technical_word
 from earmark.engine.notes.english.phrases import OPERATOR_PATTERN, Shape, analyze_phrase
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.statements.context import Context, enter_inline_label
@@ -12,15 +13,8 @@ from earmark.engine.notes.statements.labels import Role
 MAX_LABEL_WORD_COUNT = 8
 MAX_TERM_WORD_COUNT = 2  # "Work done" and "Heat capacity" look like verb phrases but are terms.
 CONNECTIVES = WordList("example_openers", "continuation_openers", "consequence_openers")
-MAX_TECHNICAL_ZIPF = 3.7
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
 QUANTITY_NOUNS = WordList("quantity_nouns")
-STANCES = WordList("stances")
-LEAD_IN_END_PATTERN = regex.compile(
-    r"(?i)(?<=\S )(?:that|to|by|of|from|with|in|into|on|as|for|because|if|when|is|are|was|were|has"
-    r"|have|had|can|cannot|must|should|would|will|could|be|not|never|\w+n't)$"
-    r"|\b(?<!(?:is|are|be|was|were) )(?:includ(?:es?|ed|ing)|believe[sd]?|argue[sd]?|claimed|thinks?|contains?)$"
-)
 SEPARATOR_PATTERN = regex.compile(
     r"(?:\([^()]*\)|“[^“”]*”|\d [-–] \d{1,4}\b(?![,.]\d| ?%| \p{Ll}))(*SKIP)(*FAIL)"
     r"| ?:[:-]? |(?<=\p{L})::?(?=\p{L})| [-–]+ | ?— ?|(?<=[\p{L}\d)]{2})[-–] (?!and |or )| = "
@@ -46,7 +40,7 @@ def split_inline_label(text: str, context: Context) -> tuple[str, Context]:
     name, body = text[: separator.start()], text[separator.end() :]
     if not _is_label(name, separator[0].strip(), body):
         return text, context
-    inner_context = enter_inline_label(context, name)
+    inner_context = enter_inline_label(context, name, is_equated=separator[0] == " = ")
     is_prefix = inner_context.labels == context.labels or inner_context.role is Role.SCOPE
     if is_prefix and ":" in separator[0]:
         return split_inline_label(body, inner_context)
@@ -54,7 +48,7 @@ def split_inline_label(text: str, context: Context) -> tuple[str, Context]:
 
 
 def _is_technical_noun(word: str) -> bool:
-    return get_word_classes(word) == {"NOUN"} and get_zipf_frequency(word) < MAX_TECHNICAL_ZIPF
+    return get_word_classes(word) == {"NOUN"} and is_technical_word(word)
 
 
 def _is_label(name: str, separator: str, body: str) -> bool:
@@ -81,8 +75,3 @@ def _is_operator(left: str, separator: str, right: str) -> bool:
         return bool(equals_sign) or not regex.search(r"\p{L}{3}", operand)
     is_subtraction = QUANTITY_NOUNS.occurs_in(left) and QUANTITY_NOUNS.occurs_in(operand)
     return bool(equals_sign) and is_subtraction and not OPERATOR_PATTERN.search(result)
-
-
-def ends_mid_sentence(text: str) -> bool:
-    """Return whether the items below `text` complete it: "Quakers believe that"."""
-    return LEAD_IN_END_PATTERN.search(text) is not None and text not in STANCES

@@ -7,6 +7,7 @@ from enum import Enum, auto
 import regex
 
 from earmark.engine.notes.english.casing import capitalize_initial, lowercase_initial
+from earmark.engine.notes.english.dates import DATE_PATTERN
 from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas, is_common_word
 from earmark.engine.notes.english.references import has_personal_title, is_name
 from earmark.engine.notes.english.word_lists import WordList
@@ -89,7 +90,11 @@ def _select_labels(body: str, labels: Sequence[Label], dependence: Dependence) -
 def _is_helpful(label: Label, dependence: Dependence, *, is_first: bool) -> bool:
     word_count = count_words(label.text)
     if dependence is Dependence.FRAGMENT:
-        return is_first or word_count <= MAX_OUTER_LABEL_WORD_COUNT
+        return is_first or word_count <= (
+            MAX_OUTER_LABEL_WORD_COUNT
+            if label.is_contrasted or label.role is not Role.TOPIC
+            else MAX_OPTIONAL_LABEL_WORD_COUNT
+        )
     is_short = word_count <= MAX_OPTIONAL_LABEL_WORD_COUNT
     return dependence is Dependence.GENERIC and label.is_contrasted and is_short
 
@@ -97,6 +102,8 @@ def _is_helpful(label: Label, dependence: Dependence, *, is_first: bool) -> bool
 def _reduce_dependence(dependence: Dependence, label: Label, text: str) -> Dependence:
     if regex.search(r"(?i)\b(?:for|against)$", label.text) and label.role is Role.ASPECT:
         return Dependence.FRAGMENT
+    if dependence is Dependence.FRAGMENT and DATE_PATTERN.fullmatch(label.text):
+        return Dependence.GENERIC
     if label.role in {Role.ASPECT, Role.MODIFIER, Role.SCOPE} or dependence is Dependence.NONE:
         return dependence
     if label.is_fragment and dependence is Dependence.FRAGMENT:
@@ -162,6 +169,8 @@ def _combine_labels(outer: Label, inner: Label) -> Label | None:
         or is_common_word(outer.text)
     ):
         return Label(f"{inner.text} {outer.text[0].lower()}{outer.text[1:]}", Role.ASPECT)
+    if outer.text.isdigit() and outer.role is Role.SCOPE:
+        return Label(f"In {outer.text}, {_lowercase_name(inner.text)}", Role.SCOPE)
     if inner.role is Role.ASPECT and outer.role is Role.MODIFIER:
         return Label(f"{outer.text} {lowercase_initial(inner.text)}", Role.ASPECT)
     if inner.role is not Role.ASPECT or outer.role is not Role.TOPIC or outer.is_fragment:

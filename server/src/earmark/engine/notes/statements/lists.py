@@ -13,11 +13,10 @@ from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase
 from earmark.engine.notes.english.shorthand import expand_shorthand
 from earmark.engine.notes.english.word_lists import WordList
-from earmark.engine.notes.layout.lines import MarkerStyle
-from earmark.engine.notes.layout.outline import Block
+from earmark.engine.notes.layout.lines import Block, MarkerStyle
 from earmark.engine.notes.layout.source_text import SourceText
 from earmark.engine.notes.statements.context import Context, enter_inline_label
-from earmark.engine.notes.statements.labels import Role
+from earmark.engine.notes.statements.dependence import is_telegraphic_statement
 from earmark.engine.notes.statements.phrasing import agrees_with_subject
 
 MAX_SHORT_ITEM_WORD_COUNT = 4
@@ -62,8 +61,7 @@ def has_sign_markers(blocks: Sequence[Block]) -> bool:
 def enter_marker(context: Context, block: Block, *, is_signed: bool) -> Context:
     if is_signed and block.line.marker in SIGN_LABELS:
         return enter_inline_label(context, SIGN_LABELS[block.line.marker])
-    is_option = block.line.marker_style is MarkerStyle.LETTER and context.role is Role.QUESTION
-    return replace(context, is_doubtful=True) if is_option else context
+    return context
 
 
 def _is_short_item(block: Block, context: Context) -> bool:
@@ -81,6 +79,8 @@ def _is_short_item(block: Block, context: Context) -> bool:
     if regex.match(r"(?i)(?:no|not|never|without|\w+n't)\b", text):
         return False
     phrase = analyze_phrase(text)
+    if line.is_plain and is_telegraphic_statement(phrase):
+        return False
     return phrase.shape is not Shape.CLAUSE and not agrees_with_subject(phrase, context.subject)
 
 

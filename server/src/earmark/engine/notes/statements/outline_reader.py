@@ -5,17 +5,20 @@ from dataclasses import replace
 
 import regex
 
+from earmark.engine.notes.english.lead_ins import ends_mid_sentence
 from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase
 from earmark.engine.notes.english.sentences import split_sentences
 from earmark.engine.notes.english.word_lists import WordList
-from earmark.engine.notes.layout.headings import InferredLevel, is_title_like
-from earmark.engine.notes.layout.outline import Block
+from earmark.engine.notes.layout.headings import is_section_heading
+from earmark.engine.notes.layout.lines import Block
+from earmark.engine.notes.layout.plain_titles import is_title_like
 from earmark.engine.notes.layout.source_text import ELISION_MARK
 from earmark.engine.notes.statements.context import (
     REPORTING_WORDS,
     Context,
     enter_heading,
+    enter_inline_label,
     release_scopes,
 )
 from earmark.engine.notes.statements.defects import (
@@ -23,7 +26,6 @@ from earmark.engine.notes.statements.defects import (
     is_too_long,
     mark_final_defects,
 )
-from earmark.engine.notes.statements.inline_labels import ends_mid_sentence
 from earmark.engine.notes.statements.labels import Label, Role
 from earmark.engine.notes.statements.lists import (
     enter_marker,
@@ -31,6 +33,7 @@ from earmark.engine.notes.statements.lists import (
     is_ordered_list,
     merge_short_items,
 )
+from earmark.engine.notes.statements.options import find_correct_option, has_options
 from earmark.engine.notes.statements.phrasing import (
     agrees_with_subject,
     mark_heading_definition,
@@ -63,7 +66,13 @@ def _read_blocks(reader: SentenceReader, blocks: Sequence[Block], context: Conte
     is_signed = has_sign_markers(blocks)
     is_ordered = is_ordered_list(blocks, context)
     for index, block in enumerate(merge_short_items(blocks, context)):
-        step_context = replace(context, is_later_step=is_ordered and index > 0)
+        step_context = replace(
+            context,
+            is_later_step=is_ordered and index > 0,
+            is_flat=block.line.is_plain
+            and not block.line.indent
+            and not block.line.text.endswith("."),
+        )
         block_context = enter_marker(step_context, block, is_signed=is_signed)
         if block.line.table:
             read_table(reader, block.line.table, block_context)
@@ -87,12 +96,14 @@ def _read_blocks(reader: SentenceReader, blocks: Sequence[Block], context: Conte
 
 def _is_heading(block: Block, context: Context) -> bool:
     line = block.line
-    is_marked = line.heading_level not in {None, InferredLevel.LEAD_IN}
+    is_marked = is_section_heading(line)
     if not (is_marked or block.children) or len(line.text) > MAX_LENGTH:
         return False
     text = clean_sentence(line.text)
     if text.endswith("?") or is_prompt(text) or ends_mid_sentence(text):
         return False
+    if context.role is Role.QUESTION and not context.labels[-1].text.endswith("?"):
+        return text[0:1].islower()  # One part of "Describe:".
     phrase = analyze_phrase(text)
     if is_marked:
         is_statement = phrase.shape in {Shape.CLAUSE, Shape.EQUATION} and not is_title_like(text)
@@ -113,7 +124,13 @@ def _read_section(
     context = context.add_heading_span(block.line.content.span)
     start = len(reader.statements)
     reader.start_section()
-    context = enter_heading(context, heading, is_contrasted=is_contrasted)
+    # A guessed heading may be a fact itself, so it is kept unless it is the title.
+    is_kept = block.line.is_guessed_heading and start > 0 and count_words(heading) > 2
+    context = (
+        enter_inline_label(context, heading)
+        if is_kept
+        else enter_heading(context, heading, is_contrasted=is_contrasted)
+    )
     _read_blocks(
         reader,
         block.children,
@@ -142,24 +159,30 @@ def _read_paragraph(reader: SentenceReader, block: Block, context: Context) -> N
         context = release_scopes(context)
     inner_context = reader.read_sentences(sentences, context)
     last_text = clean_sentence(sentences[-1].text)
+    is_question = last_text.endswith("?") or is_prompt(last_text)
+    defines_term = inner_context.subject not in {"", context.subject}
     if not block.children:
-        if last_text.endswith("?") or is_prompt(last_text):
+        if is_question:
             reader.leave_out(last_text, sentences[-1].spans, context, Defect.ASIDE)
-    elif last_text.endswith("?") or is_prompt(last_text):
-        is_section = len(block.children) > 1 and not inner_context.is_reported
-        _read_blocks(
-            reader,
-            block.children,
-            release_questions(inner_context) if is_section else inner_context,
-        )
-    elif inner_context.subject not in {"", context.subject} and not _introduces_list(
-        block, last_text
-    ):
-        # The children of "term: description" are about the term.
+    elif is_question:
+        _read_answers(reader, block.children, inner_context)
+    elif defines_term and not _introduces_list(block, last_text):
         _read_blocks(reader, block.children, inner_context.add_heading_span(sentences[0].span))
         reader.start_section()
     else:
         _read_details(reader, block, inner_context, last_text)
+
+
+def _read_answers(reader: SentenceReader, blocks: Sequence[Block], context: Context) -> None:
+    if has_options(blocks):
+        option = find_correct_option(blocks)
+        blocks, context = (
+            ([option], context) if option else (blocks, replace(context, is_doubtful=True))
+        )
+    elif len(blocks) > 1 and not context.is_reported:
+        context = release_questions(context)
+    _read_blocks(reader, blocks, context)
+    reader.start_section()
 
 
 def _introduces_list(block: Block, last_text: str) -> bool:

@@ -1,6 +1,5 @@
 """Completion of a phrase with the subject and labels of its context."""
 
-from collections.abc import Sequence
 from dataclasses import replace
 
 import regex
@@ -11,9 +10,9 @@ from earmark.engine.notes.english.lexicon import (
     count_words,
     get_verb_tags,
     get_word_classes,
-    get_zipf_frequency,
 )
 from earmark.engine.notes.english.phrases import (
+    DESCRIPTIVE_ADJECTIVES,
     PREPOSITIONS,
     QUOTATION_PATTERN,
     Phrase,
@@ -21,17 +20,15 @@ from earmark.engine.notes.english.phrases import (
     is_plural_phrase,
 )
 from earmark.engine.notes.english.references import has_personal_title, is_name
-from earmark.engine.notes.english.tokens import AUXILIARIES, PASSIVE_PARTICIPLES, Token
+from earmark.engine.notes.english.tokens import AUXILIARIES, PASSIVE_PARTICIPLES
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.statements.context import Context
+from earmark.engine.notes.statements.dependence import assess_dependence, is_defining_clause
 from earmark.engine.notes.statements.labels import Dependence, Role, add_labels
 from earmark.engine.notes.statements.statement import Statement
 from earmark.engine.notes.types import FactKind
 
-MAX_GENERIC_WORD_COUNT = 8
-MAX_COMMON_SUBJECT_WORD_COUNT = 14
-MAX_BARE_SUBJECT_WORD_COUNT = 20
-MAX_TECHNICAL_ZIPF = 3.7
+MAX_SHORT_SENTENCE_WORD_COUNT = 4
 ACTIVE_PAST_VERBS = WordList("active_past_verbs")
 # These may be passive even before a noun: "elected President".
 NAMING_PARTICIPLES = WordList("naming_participles", "passive_participles")
@@ -39,11 +36,6 @@ QUANTITY_NOUNS = WordList("quantity_nouns")
 SINGULAR_AUXILIARIES = {"is", "was", "has", "does"}
 PLURAL_AUXILIARIES = {"are", "were", "have", "do"}
 
-DEFINING_VERB_PATTERN = regex.compile(
-    r"(?:is|are|was|were) (?:an?|the(?! same)|all the|when|where|how|defined as)\b"
-    r"|means?\b|refers? to\b|is \w+ing \w+ed by\b"
-    r"|are (?:\S+ ){1,3}(?:that|which|in which|who)\b"
-)
 # These nouns need no article, so "term: a ..." can become "term is a ...".
 MASS_NOUN_PATTERN = regex.compile(r"(?:ion|ism|sis|ity|ing|nce|ncy|acy|ogy|ment|ure)$")
 
@@ -51,25 +43,25 @@ MASS_NOUN_PATTERN = regex.compile(r"(?:ion|ism|sis|ity|ing|nce|ncy|acy|ogy|ment|
 def phrase_statement(phrase: Phrase, context: Context, *, needs_label: bool = False) -> Statement:
     is_inline = context.role is Role.TOPIC and context.labels[-1].is_required
     term = context.subject if is_inline and not context.is_reported else ""
-    dependence = Dependence.FRAGMENT if needs_label else _get_dependence(phrase, context)
+    dependence = Dependence.FRAGMENT if needs_label else assess_dependence(phrase, context)
     labels = context.labels[:-1]
     if sentence := _join_to_subject(phrase, context, is_inline=bool(term)):
-        is_short = count_words(sentence) <= MAX_GENERIC_WORD_COUNT // 2
+        is_short = count_words(sentence) <= MAX_SHORT_SENTENCE_WORD_COUNT
         dependence = Dependence.GENERIC if is_short and term else Dependence.NONE
     elif not (sentence := _join_to_date(phrase, context)):
         sentence, labels = _format_body(phrase), context.labels
         if term and phrase.shape is Shape.ADJECTIVE:
             labels, term = (*labels[:-1], replace(labels[-1], is_fragment=True)), ""
-    is_defining_clause = _is_definition(phrase) and not term
+    defines_subject = is_defining_clause(phrase) and not term
     text = add_labels(sentence, labels, dependence)
     return Statement(
         text,
         capitalize_initial(sentence),
         phrase,
         context,
-        kind=_choose_kind(phrase, context, text, is_definition=bool(term) or is_defining_clause),
+        kind=_choose_kind(phrase, context, text, is_definition=bool(term) or defines_subject),
         subject=term or (phrase.subject if phrase.shape is Shape.CLAUSE else context.subject),
-        tested_term=phrase.subject if is_defining_clause else term,
+        tested_term=phrase.subject if defines_subject else term,
     )
 
 
@@ -101,8 +93,10 @@ def agrees_with_subject(phrase: Phrase, subject: str) -> bool:
         )
     verb_tags = get_verb_tags(verb)
     if "VBD" in verb_tags:
-        return "VB" not in verb_tags and (
-            "VBN" not in verb_tags or _is_active_past(verb, phrase.complement)
+        return (
+            "VB" not in verb_tags
+            and ("NOUN" not in get_word_classes(verb) or "VBN" in verb_tags)
+            and ("VBN" not in verb_tags or _is_active_past(verb, phrase.complement))
         )
     if is_plural:
         return "VB" in verb_tags and "ADJ" not in get_word_classes(verb)
@@ -130,24 +124,38 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
         return f"{context.labels[-2].text} was {body}" if has_personal_title(subject) else None
     if agrees_with_subject(phrase, subject):
         return f"{subject} {body[0].lower()}{body[1:]}"
+    if (
+        context.is_equated
+        and (phrase.shape is Shape.CLAUSE or DESCRIPTIVE_ADJECTIVES.starts_text(subject))
+        and not is_plural_phrase(subject)
+    ):
+        return f"{subject} means {body}"
     # The tense of a copula is unknown for a person or an event.
-    if has_personal_title(subject) or regex.search(r"\d{4}", subject + body):
+    is_dated = has_personal_title(subject) or regex.search(r"\d{4}", subject + body)
+    if is_dated or not _is_complement(phrase, context, is_inline=is_inline):
         return None
-    if phrase.verb and phrase.shape is Shape.PREDICATE:
-        is_passive = phrase.verb.text in PASSIVE_PARTICIPLES and PREPOSITIONS.starts_text(
-            phrase.complement
+    return f"{subject} {choose_copula(subject)} {body}"
+
+
+def _is_complement(phrase: Phrase, context: Context, *, is_inline: bool) -> bool:
+    subject, body = context.subject, lowercase_initial(phrase.text)
+    if phrase.shape is Shape.PREDICATE and phrase.verb:
+        is_participle = phrase.verb.text in PASSIVE_PARTICIPLES
+        is_timeless = body.startswith(("made of", "found in", "measured in")) or not is_name(
+            subject
         )
-        is_timeless = regex.match(r"(?:made of|found in|measured in)\b", body)
-        is_complement = is_passive and (bool(is_timeless) or not is_name(subject))
-    elif phrase.shape is Shape.ADJECTIVE:
-        is_complement = not is_name(subject) and (not is_inline or " of " in body)
-    else:
-        opener = r"(?:the|an?) " if MASS_NOUN_PATTERN.search(subject) else "the "
-        is_definition = regex.match(
-            rf"{opener}(?:[\p{{Ll}},-]+ ){{1,4}}(?:of|that|which|by which) ", body
+        return is_participle and is_timeless and PREPOSITIONS.starts_text(phrase.complement)
+    if phrase.shape is Shape.ADJECTIVE:
+        # A lone adjective may name a kind of the subject instead: "Waves", "transverse".
+        is_description = " of " in body or (not is_inline and " " in body and "," not in body)
+        return (context.is_equated and not DESCRIPTIVE_ADJECTIVES.starts_text(subject)) or (
+            is_description and not is_name(subject)
         )
-        is_complement = is_inline and bool(is_definition) and phrase.shape is Shape.NOUN_PHRASE
-    return f"{subject} {choose_copula(subject)} {body}" if is_complement else None
+    article = r"(?:the|an?) " if MASS_NOUN_PATTERN.search(subject) else "the "
+    is_definition = regex.match(
+        rf"{article}(?:[\p{{Ll}},-]+ ){{1,4}}(?:of|that|(?:by )?which) ", body
+    )
+    return is_inline and phrase.shape is Shape.NOUN_PHRASE and bool(is_definition)
 
 
 def _join_to_date(phrase: Phrase, context: Context) -> str | None:
@@ -171,51 +179,6 @@ def _format_body(phrase: Phrase) -> str:
     return regex.sub(
         r"(?<=[\w)½²³%](?<!\b(?:sin|cos|tan|log|ln|of|for|and))) x (?=[\w(])", " × ", text
     )
-
-
-def _get_dependence(phrase: Phrase, context: Context) -> Dependence:
-    if context.is_later_step:
-        return Dependence.NONE
-    if phrase.shape is Shape.EQUATION and regex.match(r"[^=→]*\p{L}{4}", phrase.text):
-        return Dependence.GENERIC
-    if phrase.shape is not Shape.CLAUSE or not phrase.verb:
-        return Dependence.FRAGMENT
-    if (
-        context.is_sole_item
-        and regex.match(r"(?i)(?:the|an?) ", phrase.text)
-        and not _is_definition(phrase)
-    ):
-        return Dependence.FRAGMENT
-    if not phrase.subject and regex.match(r"an? [^,]+, ", phrase.text):
-        return Dependence.FRAGMENT
-    nouns = [token for token in phrase.tokens if token.end <= phrase.verb.start and token.is_noun]
-    # Under "Lamarck" or "Plum pudding model", a general statement is that source's own.
-    has_source = is_name(context.subject) or regex.search(
-        r"(?i)\b(?:theory|model|approach)$", context.subject
-    )
-    is_attributed = has_source and not any(token.is_name for token in phrase.tokens)
-    return Dependence.GENERIC if is_attributed or _is_generic(phrase, nouns) else Dependence.NONE
-
-
-def _is_generic(phrase: Phrase, subject_nouns: Sequence[Token]) -> bool:
-    """The shorter a clause and the commoner its subject, the more headings it could be under."""
-    is_technical = any(get_zipf_frequency(noun.text) < MAX_TECHNICAL_ZIPF for noun in subject_nouns)
-    is_definite = phrase.subject.lower().startswith("the ")
-    if _is_definition(phrase) and (is_technical or not is_definite):
-        return False
-    word_count = count_words(phrase.text)
-    if word_count <= MAX_GENERIC_WORD_COUNT:
-        return not is_name(phrase.subject) or is_plural_phrase(phrase.subject)
-    if is_technical or any(noun.is_name for noun in subject_nouns):
-        return False
-    is_bare = is_definite and len(subject_nouns) == 1
-    return word_count <= (MAX_BARE_SUBJECT_WORD_COUNT if is_bare else MAX_COMMON_SUBJECT_WORD_COUNT)
-
-
-def _is_definition(phrase: Phrase) -> bool:
-    if not phrase.subject or not phrase.verb:
-        return False
-    return DEFINING_VERB_PATTERN.match(phrase.text, phrase.verb.start) is not None
 
 
 def _choose_kind(phrase: Phrase, context: Context, text: str, *, is_definition: bool) -> FactKind:

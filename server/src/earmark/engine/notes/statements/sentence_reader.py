@@ -5,7 +5,8 @@ from dataclasses import replace
 import regex
 
 from earmark.engine.notes.english.asides import remove_opener, remove_side_notes
-from earmark.engine.notes.english.phrases import analyze_phrase
+from earmark.engine.notes.english.phrases import Shape, analyze_phrase
+from earmark.engine.notes.english.sentences import NAMED_EQUATION_PATTERN
 from earmark.engine.notes.english.shorthand import expand_shorthand
 from earmark.engine.notes.layout.source_text import SourceText
 from earmark.engine.notes.statements.context import (
@@ -70,6 +71,8 @@ class SentenceReader:
                     sentence.span
                 )
                 continue
+            if _starts_new_entry(text[:MAX_LENGTH], block_context, context):
+                block_context = context
             inner_context = self._read_text(text, sentence.spans, block_context, index > 0)
             if index == 0 or inner_context.role is not Role.ASPECT:
                 block_context = _carry_label(inner_context, block_context, context)
@@ -130,6 +133,22 @@ class SentenceReader:
         if verdict.remainder and not verdict.introduces_claim:
             context = replace(claim.context, is_doubtful=False)
             self._append_reading(verdict.remainder, spans, Position(context, claim, True))
+
+
+def _starts_new_entry(text: str, context: Context, outer_context: Context) -> bool:
+    """In "live = brown, neutral = blue", the first label does not cover the second part."""
+    if context.labels == outer_context.labels or context.role is Role.QUESTION:
+        return False
+    labelled_context = split_inline_label(text, outer_context)[1]
+    if labelled_context.labels != outer_context.labels:
+        return labelled_context.role in {Role.TOPIC, Role.SCOPE}
+    phrase = analyze_phrase(text)
+    has_subject = phrase.subject and not phrase.subject.lower().startswith("the ")
+    is_named_equation = phrase.shape is Shape.EQUATION and NAMED_EQUATION_PATTERN.match(text)
+    is_independent = (has_subject or is_named_equation) and not regex.search(
+        r"\b(?:it|them|here|there|this)\b", text
+    )
+    return bool(is_independent) and not context.labels[-1].is_required
 
 
 def _carry_label(inner_context: Context, block_context: Context, outer_context: Context) -> Context:
