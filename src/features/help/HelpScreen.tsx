@@ -7,21 +7,14 @@ import {
   useCreateHelpRequestMutation,
   useGetCatalogQuery,
 } from '../../api/generated';
-import {
-  Header,
-  OfflineBanner,
-  Screen,
-  ScreenTitle,
-  ScrollContent,
-  Text,
-} from '../../components';
+import { Header, OfflineBanner, Screen, Text } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../theme';
 import { DiscardDialog } from './DiscardDialog';
 import { Helplines } from './Helplines';
 import { HelpTopicFields } from './HelpTopicFields';
-import { countExcessCharacters, MessageField } from './MessageField';
+import { countExcessCharacters, MessageForm } from './MessageForm';
 import { SentConfirmation } from './SentConfirmation';
 import { SubmitFooter } from './SubmitFooter';
 
@@ -30,6 +23,18 @@ const MESSAGE_PLACEHOLDERS: Record<HelpCategory, string> = {
   bug: 'What went wrong, and what were you doing?',
   song_review: 'Why should we take another look?',
 };
+
+function UrgentHelp() {
+  return (
+    <>
+      <Text variant="caption" color="textMuted" style={styles.helplinesNote}>
+        We can’t reply straight away. If you need to talk to someone now, these
+        are free.
+      </Text>
+      <Helplines />
+    </>
+  );
+}
 
 export function HelpScreen({ route }: ScreenProps<'Help'>) {
   const email = useAppSelector(state => selectAccount(state)?.email);
@@ -53,31 +58,22 @@ export function HelpScreen({ route }: ScreenProps<'Help'>) {
         />
       ) : (
         <>
-          <ScrollContent>
-            <ScreenTitle title="Help" style={styles.title} />
+          <MessageForm
+            title="Help"
+            label="Message"
+            placeholder={MESSAGE_PLACEHOLDERS[category]}
+            value={message}
+            maxCharacterCount={maxMessageLength}
+            onChangeText={setMessage}
+            footnote={<UrgentHelp />}
+          >
             <HelpTopicFields
               category={category}
               songId={songId}
               onCategoryChange={setCategory}
               onSongChange={setSongId}
             />
-            <MessageField
-              label="Message"
-              placeholder={MESSAGE_PLACEHOLDERS[category]}
-              value={message}
-              maxCharacterCount={maxMessageLength}
-              onChangeText={setMessage}
-            />
-            <Text
-              variant="caption"
-              color="textMuted"
-              style={styles.helplinesNote}
-            >
-              We can’t reply straight away. If you need to talk to someone now,
-              these are free.
-            </Text>
-            <Helplines />
-          </ScrollContent>
+          </MessageForm>
           <SubmitFooter
             label="Send"
             isValid={
@@ -99,6 +95,5 @@ export function HelpScreen({ route }: ScreenProps<'Help'>) {
 }
 
 const styles = StyleSheet.create({
-  title: { marginBottom: SPACING.sm },
   helplinesNote: { marginTop: 'auto', paddingVertical: SPACING.sm },
 });

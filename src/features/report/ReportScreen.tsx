@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { type ReportReason, useGetCatalogQuery } from '../../api/generated';
 import {
@@ -7,16 +6,13 @@ import {
   Header,
   OfflineBanner,
   Screen,
-  ScreenTitle,
-  ScrollContent,
   Text,
   ValueRow,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { SPACING } from '../../theme';
 import { DiscardDialog } from '../help/DiscardDialog';
 import { Helplines } from '../help/Helplines';
-import { countExcessCharacters, MessageField } from '../help/MessageField';
+import { countExcessCharacters, MessageForm } from '../help/MessageForm';
 import { SentConfirmation } from '../help/SentConfirmation';
 import { SubmitFooter } from '../help/SubmitFooter';
 import { ReasonField } from './ReasonField';
@@ -54,8 +50,14 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
         <ReportConfirmation reason={reason} />
       ) : (
         <>
-          <ScrollContent>
-            <ScreenTitle title="What’s wrong?" style={styles.title} />
+          <MessageForm
+            title="What’s wrong?"
+            label="Comment"
+            placeholder="Tell us more, if you like."
+            value={comment}
+            maxCharacterCount={maxCommentLength}
+            onChangeText={setComment}
+          >
             {title !== undefined && (
               <FieldGroup>
                 <ValueRow
@@ -70,14 +72,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
               </FieldGroup>
             )}
             <ReasonField reason={reason} onChange={setReason} />
-            <MessageField
-              label="Comment"
-              placeholder="Tell us more, if you like."
-              value={comment}
-              maxCharacterCount={maxCommentLength}
-              onChangeText={setComment}
-            />
-          </ScrollContent>
+          </MessageForm>
           <SubmitFooter
             label="Send report"
             isValid={
@@ -97,7 +92,3 @@ export function ReportScreen({ route }: ScreenProps<'Report'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { marginBottom: SPACING.sm },
-});

@@ -3,8 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '../../api/errors';
 import { useDeleteAccountMutation } from '../../api/generated';
-import { FieldMessage, Text, TextButton, ValueRow } from '../../components';
-import { Dialog } from '../../components/Dialog';
+import {
+  Dialog,
+  FieldMessage,
+  Text,
+  TextButton,
+  ValueRow,
+} from '../../components';
 import { useAppDispatch, useIsOffline, useShowToast } from '../../store/hooks';
 import { signOutLocally } from '../../store/sessionThunks';
 import { useSubscriptionManagement } from '../plans/useSubscriptionManagement';

@@ -1,4 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorCode } from '../../api/errors';
 import {
@@ -11,6 +12,7 @@ import {
   ScrollContent,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
+import { SPACING } from '../../theme';
 import { SharedSongPlayer } from '../player/SharedSongPlayer';
 import { SaveCopyFooter } from './SaveCopyFooter';
 import { useGetSharedSongQuery } from './sharingApi';
@@ -40,7 +42,9 @@ export function SharedSongScreen({
       <OfflineBanner />
       {song ? (
         <>
-          <SharedSongPlayer shareToken={token} song={song} />
+          <View style={styles.player}>
+            <SharedSongPlayer shareToken={token} song={song} />
+          </View>
           <SaveCopyFooter
             token={token}
             isSaved={song.savedSongId !== null}
@@ -63,3 +67,7 @@ export function SharedSongScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  player: { flex: 1, paddingBottom: SPACING.sm },
+});

@@ -75,10 +75,10 @@ export function StemRow({
   onSave,
 }: StemRowProps) {
   const styles = useStyles();
-  const { isNarrow } = useSizeClass();
+  const { isNarrow, isShort } = useSizeClass();
   const { label, icon } = STEM_APPEARANCES[kind];
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isShort && styles.compactRow]}>
       <View style={styles.name}>
         {!isNarrow && <Icon icon={icon} size={22} />}
         <Text variant="heading">{label}</Text>
@@ -105,10 +105,11 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
-    paddingVertical: 12,
+    paddingVertical: SPACING.md,
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
+  compactRow: { paddingVertical: SPACING.sm },
   name: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   files: { flexDirection: 'row', gap: SPACING.sm },
   fileButton: {
