@@ -5,12 +5,12 @@ from statistics import median_high
 
 from earmark.engine.composition.layout import (
     DELIVERY_TIMINGS,
-    TICKS_PER_BAR,
     TICKS_PER_PHRASE,
     Pacing,
     get_tick_seconds,
     lay_out_section,
 )
+from earmark.engine.composition.score import BEATS_PER_BAR
 from earmark.engine.composition.styles import GenreStyle, load_genre_style
 from earmark.engine.lyrics.types import LyricSection, SectionKind
 from earmark.engine.options import Genre
@@ -32,7 +32,7 @@ def compute_duration_seconds(
     bar_count = INTRO_BAR_COUNT + OUTRO_BAR_COUNT
     for section in sections:
         bar_count += lay_out_section(section, style, tempo_bpm, pacing).bar_count
-    return bar_count * TICKS_PER_BAR * get_tick_seconds(tempo_bpm)
+    return bar_count * BEATS_PER_BAR * 60 / tempo_bpm
 
 
 def estimate_duration_seconds(

@@ -4,13 +4,16 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from earmark.engine.composition.duration import INTRO_BAR_COUNT, OUTRO_BAR_COUNT
-from earmark.engine.composition.harmony import SEMITONES_PER_OCTAVE, Key
+from earmark.engine.composition.harmony import SEMITONES_PER_OCTAVE
+from earmark.engine.composition.layout import TICKS_PER_BAR
 from earmark.engine.composition.phrasing import SectionTopline
-from earmark.engine.composition.progressions import truncate_chords
+from earmark.engine.composition.progressions import HALF_BAR_BEATS, add_cadence, truncate_chords
 from earmark.engine.composition.score import BEATS_PER_BAR, Chord, FormPart, Note, ScoreSection
+from earmark.engine.composition.song_plan import SongPlan
 
 HOOK_BAR_COUNT = 2
-MAX_INTRO_SECONDS = 8.5
+MIN_HOOK_NOTE_COUNT = 4
+MAX_INTRO_SECONDS = 8.3
 
 
 def move_notes(notes: Sequence[Note], beats: float, semitones: int) -> tuple[Note, ...]:
@@ -40,48 +43,49 @@ def move_section(section: ScoreSection, beats: int, semitones: int) -> ScoreSect
     )
 
 
-def quote_hook(part: FormPart, chorus: SectionTopline, key: Key, bar_count: int) -> ScoreSection:
-    """Return the first `bar_count` bars of the chorus, repeated if it is shorter."""
-    beat_count = bar_count * BEATS_PER_BAR
-    repeat_beats = range(0, beat_count, chorus.bar_count * BEATS_PER_BAR)
+def find_hook_beat(chorus: SectionTopline) -> int:
+    """Return the start of the first chorus line with enough notes to be a tune."""
+    phrase = max(chorus.phrases, key=lambda phrase: min(len(phrase.notes), MIN_HOOK_NOTE_COUNT))
+    return phrase.slot.start_tick // TICKS_PER_BAR * BEATS_PER_BAR
+
+
+def quote_hook(
+    chorus: SectionTopline, beat_count: int, rest_beats: int
+) -> tuple[list[Chord], list[Note]]:
+    """Return `beat_count` beats of the chorus; the melody rests for the last `rest_beats`."""
+    hook_beat = find_hook_beat(chorus)
     chords = [
-        replace(chord, start_beat=repeat_beat + chord.start_beat)
-        for repeat_beat in repeat_beats
+        replace(chord, start_beat=chord.start_beat + shift_beats)
+        for shift_beats in range(-hook_beat, beat_count, chorus.bar_count * BEATS_PER_BAR)
         for chord in chorus.chords
+        if chord.start_beat + shift_beats >= 0
     ]
-    # The last beat is left free for the singer's pickup.
-    melody = tuple(
-        replace(note, duration_beats=min(note.duration_beats, beat_count - note.start_beat))
+    end_beat = beat_count - rest_beats
+    melody = [
+        replace(note, duration_beats=min(note.end_beat, end_beat) - note.start_beat)
         for phrase in chorus.phrases
-        for note in phrase.notes
-        if 0 <= note.start_beat < beat_count - 1
-    )
-    return ScoreSection(
-        part, 0, bar_count, key.scale, tuple(truncate_chords(chords, beat_count)), melody
-    )
+        for note in move_notes(phrase.notes, -hook_beat, 0)
+        if 0 <= note.start_beat < end_beat
+    ]
+    return truncate_chords(chords, beat_count), melody
 
 
-def build_intro(
-    chorus: SectionTopline, key: Key, spare_bar_count: int, bar_seconds: float
-) -> ScoreSection:
-    long_bar_count = INTRO_BAR_COUNT + HOOK_BAR_COUNT
-    is_long = (
-        spare_bar_count >= HOOK_BAR_COUNT and long_bar_count * bar_seconds <= MAX_INTRO_SECONDS
-    )
-    return quote_hook(FormPart.INTRO, chorus, key, long_bar_count if is_long else INTRO_BAR_COUNT)
+def build_intro(chorus: SectionTopline, plan: SongPlan, spare_bar_count: int) -> ScoreSection:
+    bar_count = INTRO_BAR_COUNT + HOOK_BAR_COUNT
+    if spare_bar_count < HOOK_BAR_COUNT or bar_count * plan.bar_seconds > MAX_INTRO_SECONDS:
+        bar_count = INTRO_BAR_COUNT
+    chords, melody = quote_hook(chorus, bar_count * BEATS_PER_BAR, rest_beats=1)
+    return ScoreSection(FormPart.INTRO, 0, bar_count, plan.key.scale, tuple(chords), tuple(melody))
 
 
-def build_outro(chorus: SectionTopline, key: Key, spare_bar_count: int) -> ScoreSection:
-    """Return the final tonic chord, after the hook if there is time for it."""
+def build_outro(chorus: SectionTopline, plan: SongPlan, spare_bar_count: int) -> ScoreSection:
+    """Return the final tonic chord, after the hook and a cadence if there is time for them."""
     hook_bar_count = HOOK_BAR_COUNT if spare_bar_count >= HOOK_BAR_COUNT else 0
-    hook = quote_hook(FormPart.OUTRO, chorus, key, hook_bar_count)
-    final_beat = hook_bar_count * BEATS_PER_BAR
-    return replace(
-        hook,
-        bar_count=hook_bar_count + OUTRO_BAR_COUNT,
-        chords=(*hook.chords, key.build_chord("I", final_beat, OUTRO_BAR_COUNT * BEATS_PER_BAR)),
-        instrumental_melody=(
-            *hook.instrumental_melody,
-            Note(final_beat, BEATS_PER_BAR, key.tonic_pitch),
-        ),
+    bar_count = hook_bar_count + OUTRO_BAR_COUNT
+    final_note = Note(hook_bar_count * BEATS_PER_BAR, BEATS_PER_BAR, plan.key.tonic_pitch)
+    rest_beats = OUTRO_BAR_COUNT * BEATS_PER_BAR + HALF_BAR_BEATS
+    chords, melody = quote_hook(chorus, bar_count * BEATS_PER_BAR, rest_beats)
+    chords = add_cadence(chords, final_note.start_beat, plan)
+    return ScoreSection(
+        FormPart.OUTRO, 0, bar_count, plan.key.scale, tuple(chords), (*melody, final_note)
     )

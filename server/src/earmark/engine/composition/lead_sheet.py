@@ -75,12 +75,11 @@ def build_intro_and_outro(
     lyrics: Lyrics, toplines: Sequence[SectionTopline], plan: SongPlan, max_duration_seconds: int
 ) -> tuple[ScoreSection, ScoreSection]:
     """Bars left within `max_duration_seconds` lengthen the outro first, then the intro."""
-    bar_seconds = BEATS_PER_BAR * 60 / plan.tempo_bpm
     sung_bar_count = sum(topline.bar_count for topline in toplines)
-    free_bar_count = int(max_duration_seconds / bar_seconds) - sung_bar_count - INTRO_BAR_COUNT
+    free_bar_count = int(max_duration_seconds / plan.bar_seconds) - sung_bar_count - INTRO_BAR_COUNT
     chorus = toplines[min(list_chorus_indices(lyrics), default=0)]
-    outro = build_outro(chorus, plan.key, free_bar_count - OUTRO_BAR_COUNT)
-    return build_intro(chorus, plan.key, free_bar_count - outro.bar_count, bar_seconds), outro
+    outro = build_outro(chorus, plan, free_bar_count - OUTRO_BAR_COUNT)
+    return build_intro(chorus, plan, free_bar_count - outro.bar_count), outro
 
 
 def compose_score(lyrics: Lyrics, options: SongOptions) -> Score:

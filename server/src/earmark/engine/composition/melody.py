@@ -20,8 +20,16 @@ Pitches = NDArray[np.int64]
 
 RANGE_BELOW_CENTRE_SEMITONES = 7
 RANGE_ABOVE_CENTRE_SEMITONES = 5
-CANDIDATE_COUNT = 10
+CANDIDATE_COUNT = 16
 NOISE_SCALE = 0.55
+
+# The preferred shape of one line.
+MIN_PITCH_COUNT = 4
+MIN_RANGE_SEMITONES = 5
+MAX_RANGE_SEMITONES = 9
+MAX_REPEAT_SHARE = 0.4
+MAX_SKIP_SEMITONES = 4  # A larger interval is a leap.
+MAX_LEAP_COUNT = 1
 
 NON_CHORD_COST_BY_STRENGTH = (0.1, 0.2, 1.0, 4.0, 4.0)
 NON_CHORD_COST_PER_BEAT = 0.8
@@ -40,6 +48,7 @@ CADENCE_LEAP_COST_PER_STEP = 3.0
 UNRESOLVED_DISSONANCE_COST = 1.5
 TRITONE_COST = 6.0
 RISE_TO_WEAK_SYLLABLE_COST = 0.25
+SHAPE_FAULT_COST = 1.8
 
 
 @dataclass(frozen=True)
@@ -135,35 +144,42 @@ def build_model_costs(pitch_count: int) -> Costs:
     return costs
 
 
-def decode_pitch_indices(note_costs: Costs, step_costs: Costs, model_costs: Costs) -> list[int]:
-    """Run second-order Viterbi; the first note is treated as following its own pitch."""
-    totals = np.where(np.eye(note_costs.shape[1], dtype=bool), note_costs[0], np.inf)
+def decode_pitch_indices(note_costs: Costs, step_costs: Costs, model_costs: Costs) -> Pitches:
+    """Run second-order Viterbi on `note_costs` by [note, candidate, pitch].
+
+    Return pitch indices by [candidate, note]. The first note is treated as following its own pitch.
+    """
+    _, candidate_count, pitch_count = note_costs.shape
+    totals = np.where(np.eye(pitch_count, dtype=bool), note_costs[0, :, None], np.inf)
     backpointers = []
     for next_note_costs, costs in zip(note_costs[1:], step_costs, strict=True):
-        arrivals = totals[:, :, None] + model_costs
-        backpointers.append(arrivals.argmin(axis=0))
-        totals = arrivals.min(axis=0) + costs + next_note_costs
-    previous_index, last_index = divmod(int(totals.argmin()), len(totals))
-    path = [last_index, previous_index]
-    for earlier_indices in reversed(backpointers):
-        path.append(int(earlier_indices[path[-1], path[-2]]))
-    return path[-2::-1]
-
-
-def compute_shape_cost(melody: Pitches) -> float:
-    """Return the cost of whole-line faults that a note-by-note search cannot see."""
-    intervals = np.diff(melody)
-    span_semitones = int(np.ptp(melody))
-    missing_pitch_count = max(min(4, (len(melody) + 3) // 2) - len(set(melody.tolist())), 0)
-    excess_repeat_count = max(np.sum(intervals == 0) - 0.4 * len(intervals), 0)
-    excess_leap_count = max(np.sum(np.abs(intervals) > 4) - 1, 0)
-    return float(
-        2.5 * missing_pitch_count
-        + 1.5 * excess_repeat_count
-        + 2.0 * excess_leap_count
-        + 1.5 * max(min(len(melody) + 1, 5) - span_semitones, 0)
-        + max(span_semitones - 9, 0)
+        arrivals = totals[..., None] + model_costs
+        backpointers.append(arrivals.argmin(axis=1))
+        totals = arrivals.min(axis=1) + costs + next_note_costs[:, None]
+    previous_indices, last_indices = divmod(
+        totals.reshape(candidate_count, -1).argmin(axis=1), pitch_count
     )
+    columns = [last_indices, previous_indices]
+    for earlier_indices in reversed(backpointers):
+        columns.append(earlier_indices[range(candidate_count), columns[-1], columns[-2]])
+    return np.column_stack(columns[-2::-1])
+
+
+def compute_shape_costs(melodies: Pitches) -> Costs:
+    """Return each candidate's cost for whole-line faults that note-by-note search cannot see."""
+    note_count = melodies.shape[1]
+    intervals = np.abs(np.diff(melodies))
+    ranges = np.ptp(melodies, axis=1)
+    pitch_counts = 1 + np.count_nonzero(np.diff(np.sort(melodies)), axis=1)
+    fault_sizes = [
+        min(MIN_PITCH_COUNT, (note_count + 3) // 2) - pitch_counts,
+        min(MIN_RANGE_SEMITONES, note_count + 1) - ranges,
+        ranges - MAX_RANGE_SEMITONES,
+        np.sum(intervals == 0, axis=1) - MAX_REPEAT_SHARE * (note_count - 1),
+        np.sum(intervals > MAX_SKIP_SEMITONES, axis=1) - MAX_LEAP_COUNT,
+    ]
+    costs: Costs = SHAPE_FAULT_COST * np.maximum(fault_sizes, 0).sum(axis=0)
+    return costs
 
 
 def search_pitches(request: MelodyRequest, generator: np.random.Generator) -> tuple[int, ...]:
@@ -177,16 +193,13 @@ def search_pitches(request: MelodyRequest, generator: np.random.Generator) -> tu
     note_costs = compute_note_costs(request, pitches)
     step_costs = compute_step_costs(request, pitches)
     model_costs = build_model_costs(len(pitches))
+    noises = generator.gumbel(0, NOISE_SCALE, (len(note_costs), CANDIDATE_COUNT, len(pitches)))
+    paths = decode_pitch_indices(note_costs[:, None] - noises, step_costs, model_costs)
     note_indices = np.arange(len(note_costs))
-
-    def compute_total_cost(path: list[int]) -> float:
-        return float(
-            note_costs[note_indices, path].sum()
-            + step_costs[note_indices[:-1], path[:-1], path[1:]].sum()
-            + model_costs[path[:-2], path[1:-1], path[2:]].sum()
-            + compute_shape_cost(pitches[path])
-        )
-
-    noises = generator.gumbel(scale=NOISE_SCALE, size=(CANDIDATE_COUNT, *note_costs.shape))
-    paths = [decode_pitch_indices(note_costs - noise, step_costs, model_costs) for noise in noises]
-    return tuple(pitches[min(paths, key=compute_total_cost)].tolist())
+    total_costs = (
+        note_costs[note_indices, paths].sum(axis=1)
+        + step_costs[note_indices[:-1], paths[:, :-1], paths[:, 1:]].sum(axis=1)
+        + model_costs[paths[:, :-2], paths[:, 1:-1], paths[:, 2:]].sum(axis=1)
+        + compute_shape_costs(pitches[paths])
+    )
+    return tuple(pitches[paths[total_costs.argmin()]].tolist())

@@ -7,11 +7,11 @@ from statistics import fmean
 
 import numpy as np
 
+from earmark.engine.composition.melody import MAX_SKIP_SEMITONES
 from earmark.engine.composition.phrasing import Phrase
 from earmark.engine.composition.score import Note
 
 MAX_STEP_SEMITONES = 2
-MAX_SKIP_SEMITONES = 4
 PREFERRED_STEP_SHARE = 0.55
 MAX_LEAP_SHARE = 0.12
 MIN_RANGE_SEMITONES = 7

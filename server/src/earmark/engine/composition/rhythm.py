@@ -28,7 +28,7 @@ Costs = NDArray[np.float64]
 METRIC_PERIODS_BEATS = (0.5, 1, 2, 4)
 SYNCOPATION_STRENGTH = 3
 STEP_COUNTS = np.arange(1, MAX_INTERVAL_TICKS + 1)
-MIN_CLEAR_STRETCH_RATIO = 0.8  # Faster syllables lose their consonants.
+MIN_CLEAR_STRETCH_RATIO = 0.85  # Faster syllables lose their consonants.
 FINAL_LENGTHENING_RATIO = 1.5
 HOOK_HOLD_RATIO = 1.5
 SPEECH_CONTRAST_EXPONENT = 0.7  # Singing evens out the syllable lengths of speech.
@@ -38,7 +38,7 @@ COMPRESSION_WEIGHT = 60.0
 MODEL_WEIGHT = 0.3
 MAX_ON_PATTERN_MODEL_COST = 1.0
 ACCENT_WEIGHT = 0.3
-MISPLACED_STRESS_COST = 2.0
+MISPLACED_STRESS_COST = 2.8
 OFF_PATTERN_COST = 1.0
 OFF_MOTIF_COST = 0.3
 MOTIF_ONSET_BONUS = 0.7
@@ -86,9 +86,7 @@ def compute_duration_costs(request: RhythmRequest, available_seconds: float) -> 
     body_seconds = min(spoken_seconds.sum() * timing.preferred_stretch_ratio, available_seconds)
     shares = spoken_seconds**SPEECH_CONTRAST_EXPONENT
     preferred_seconds = shares / shares.sum() * body_seconds
-    min_seconds = np.maximum(
-        spoken_seconds * MIN_CLEAR_STRETCH_RATIO, 0.8 * timing.min_interval_seconds
-    )
+    min_seconds = MIN_CLEAR_STRETCH_RATIO * spoken_seconds.clip(min=timing.min_interval_seconds)
     seconds = STEP_COUNTS * request.step_seconds
     costs: Costs = (
         DURATION_WEIGHT * np.log(seconds / preferred_seconds) ** 2

@@ -7,7 +7,7 @@ from random import Random
 from earmark.engine.composition.duration import compute_duration_seconds, list_tempos_bpm
 from earmark.engine.composition.harmony import Key
 from earmark.engine.composition.layout import Pacing
-from earmark.engine.composition.score import Voice
+from earmark.engine.composition.score import BEATS_PER_BAR, Voice
 from earmark.engine.composition.styles import GenreStyle, load_genre_style
 from earmark.engine.lyrics.types import Lyrics, SectionKind
 from earmark.engine.options import MAX_DURATION_SECONDS, SongOptions
@@ -26,6 +26,10 @@ class SongPlan:
     key: Key
     lead_voice: Voice
     progressions: Mapping[str, Sequence[str]]  # Chord symbols by section kind, and "cadence".
+
+    @property
+    def bar_seconds(self) -> float:
+        return BEATS_PER_BAR * 60 / self.tempo_bpm
 
     @property
     def second_voice(self) -> Voice:

@@ -36,8 +36,8 @@ class Track(ctypes.Structure):
     )
 
     def copy_frames(self) -> NDArray[np.float32]:
-        row_size = self.num_channels * ctypes.sizeof(c_float)
-        rows = b"".join(ctypes.string_at(row, row_size) for row in self.frames[: self.num_frames])
+        row_type = c_float * self.num_channels
+        rows = b"".join(map(row_type.from_address, self.frames[: self.num_frames]))
         return np.frombuffer(rows, dtype=np.float32).reshape(self.num_frames, self.num_channels)
 
 

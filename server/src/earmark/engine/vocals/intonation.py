@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 import numpy as np
-from numpy.typing import NDArray
+from numpy.typing import ArrayLike, NDArray
 
 from earmark.engine.vocals.smoothing import smooth_curve
 from earmark.engine.vocals.speech_model import Speech
@@ -11,10 +11,10 @@ from earmark.engine.vocals.time_warp import Seconds, TimeWarp
 
 PitchCurve = NDArray[np.float64]
 
-NOTE_ANTICIPATION_SECONDS = 0.03  # The pitch changes during the consonant before the vowel.
-GLIDE_SECONDS = 0.06
+MAX_ANTICIPATION_SECONDS = 0.04
+GLIDE_SECONDS = 0.05
 SCOOP_SEMITONES = 1.2
-SCOOP_SPAN_SECONDS = (-0.08, 0.035)
+SCOOP_SPAN_SECONDS = (-0.09, 0.005)
 VIBRATO_RATE_RANGE_HZ = (5.2, 5.9)
 VIBRATO_DEPTH_SEMITONES = 0.3
 VIBRATO_RAMP_SECONDS = (0.2, 0.5)
@@ -33,26 +33,24 @@ def create_drift(
     )
 
 
-def build_stepped_curve(
-    frame_times: Seconds, note_starts: Seconds, values: Sequence[float]
-) -> PitchCurve:
-    """Return each frame's entry of `values`, with no glide between notes."""
-    note_indices = note_starts[1:].searchsorted(frame_times + NOTE_ANTICIPATION_SECONDS)
-    return np.array(values, dtype=np.float64)[note_indices]
+def build_stepped_curve(warp: TimeWarp, values: ArrayLike) -> PitchCurve:
+    """Return each frame's entry of `values`, changing in the consonant before each vowel."""
+    vowel_starts, vowel_ends = warp.vowel_spans
+    change_times = np.maximum(
+        vowel_starts[1:] - MAX_ANTICIPATION_SECONDS, (vowel_ends[:-1] + vowel_starts[1:]) / 2
+    )
+    return np.array(values, dtype=np.float64)[change_times.searchsorted(warp.frame_times)]
 
 
 def build_sung_curve(
-    frame_times: Seconds,
-    note_starts: Seconds,
-    pitches: Sequence[int],
-    generator: np.random.Generator,
+    warp: TimeWarp, pitches: Sequence[int], generator: np.random.Generator
 ) -> PitchCurve:
     """Scoop into the first note, glide between notes, and add vibrato to long ones."""
-    curve = smooth_curve(build_stepped_curve(frame_times, note_starts, pitches), GLIDE_SECONDS)
-    curve -= SCOOP_SEMITONES * np.interp(frame_times, SCOOP_SPAN_SECONDS, (1, 0))
-    note_ages = frame_times - build_stepped_curve(frame_times, note_starts, note_starts.tolist())
+    curve = smooth_curve(build_stepped_curve(warp, pitches), GLIDE_SECONDS)
+    curve -= SCOOP_SEMITONES * np.interp(warp.frame_times, SCOOP_SPAN_SECONDS, (1, 0))
+    note_ages = warp.frame_times - build_stepped_curve(warp, warp.vowel_spans[0])
     depths = np.interp(note_ages, VIBRATO_RAMP_SECONDS, (0, VIBRATO_DEPTH_SEMITONES))
-    phases = 2 * np.pi * generator.uniform(*VIBRATO_RATE_RANGE_HZ) * frame_times
+    phases = 2 * np.pi * generator.uniform(*VIBRATO_RATE_RANGE_HZ) * warp.frame_times
     return curve + smooth_curve(depths, GLIDE_SECONDS) * np.sin(phases)
 
 

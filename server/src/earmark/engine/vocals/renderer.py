@@ -11,24 +11,20 @@ from random import Random
 import numpy as np
 
 from earmark.engine.composition.score import Score, VocalLine
+from earmark.engine.dsp.signals import Audio, Curve, add_clip, count_samples
 from earmark.engine.lyrics.types import SectionKind
 from earmark.engine.output import TimedLine, TimedWord
-from earmark.engine.vocals.line_renderer import LineRenderer, Performance, count_samples
-from earmark.engine.vocals.speech_model import predict_speech
-from earmark.engine.vocals.vocoder import Samples
+from earmark.engine.vocals.line_renderer import LineRenderer, Performance
 
 THREAD_COUNT = 2
-SPEECH_STRETCH_RATIO = 1.25
-DOUBLE_GAIN = 10 ** (-11 / 20)
-HARMONY_GAIN = 10 ** (-10 / 20)
 
 
 @dataclass(frozen=True)
 class RenderedVocals:
     """Dry layers that last the whole song. Lead vowels are near -20 dBFS RMS."""
 
-    lead: Samples  # Shape (sample count,).
-    backing: Samples  # Shape (2, sample count), at its level relative to `lead`.
+    lead: Curve  # Shape (sample count,).
+    backing: Audio  # Shape (2, sample count), at its level relative to `lead`.
     lines: tuple[TimedLine, ...]
 
 
@@ -69,34 +65,27 @@ def render_repeats(
     score: Score,
     performance: Performance,
     repeats: Sequence[VocalLine],
-    lead: Samples,
-    backing: Samples,
+    lead: Curve,
+    backing: Audio,
 ) -> list[TimedLine]:
     """Synthesise each layer once and write it at every repeat.
 
     Lines never overlap, so concurrent calls write to disjoint parts of `lead` and `backing`.
     """
-    line = performance.line
-    speech = predict_speech(
-        [spoken for word in line.words for spoken in word.spoken_words], SPEECH_STRETCH_RATIO
-    )
-    generator = np.random.default_rng(Random(f"{score.seed}:{line.text}").getrandbits(64))
-    renderer = LineRenderer(performance, speech, generator)
+    seed = Random(f"{score.seed}:{performance.line.text}").getrandbits(64)
+    renderer = LineRenderer(performance, np.random.default_rng(seed))
     lead_take = renderer.render_lead()
-    render_backing = cache(renderer.render_backing)
+    render_doubles, render_harmony = cache(renderer.render_doubles), cache(renderer.render_harmony)
     timed_lines = []
     for vocal_line in repeats:
         onset_seconds = score.convert_beat_to_seconds(vocal_line.notes[0].start_beat)
         word_boundaries = [onset_seconds + seconds for seconds in renderer.word_boundaries]
-        start_sample = count_samples(word_boundaries[0])
-        span = slice(start_sample, start_sample + len(lead_take))
-        lead[span] = lead_take
+        start_index = count_samples(word_boundaries[0])
+        add_clip(lead[np.newaxis], lead_take, start_index)
         if vocal_line.first_doubled_word_index is not None:
-            backing[:, span] += DOUBLE_GAIN * render_backing(
-                performance.pitches, vocal_line.first_doubled_word_index
-            )
+            add_clip(backing, render_doubles(vocal_line.first_doubled_word_index), start_index)
         if vocal_line.harmony_pitches:
-            backing[:, span] += HARMONY_GAIN * render_backing(vocal_line.harmony_pitches, 0)
+            add_clip(backing, render_harmony(vocal_line.harmony_pitches), start_index)
         timed_lines.append(build_timed_line(vocal_line, word_boundaries))
     return timed_lines
 

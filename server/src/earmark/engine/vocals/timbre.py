@@ -13,24 +13,21 @@ from earmark.engine.vocals.time_warp import TimeWarp
 
 Frames = NDArray[np.float32]
 
-SYNTHESIS_RATE_HZ = 32_000
-FFT_SIZE = 1024
-FREQUENCIES_HZ = np.fft.rfftfreq(FFT_SIZE, 1 / SYNTHESIS_RATE_HZ)
+SPEECH_RATE_HZ = 16_000
+FFT_SIZE = 512
+FREQUENCIES_HZ = np.fft.rfftfreq(FFT_SIZE, 1 / SPEECH_RATE_HZ)
 LOG_POWER_PER_DB = np.log(10) / 10
 
 # Properties of the rms voice.
-SPEECH_NYQUIST_HZ = 8000
 MEL_WARP_ALPHA = 0.42
 CEPSTRUM_SIZE = 25
+TOP_BAND_HZ = (5500, 7000)  # Its level replaces the model's constant resonance above it.
 
 FORMANT_EMPHASIS_RATIO = 1.4  # Restores the peaks that the statistical model averages away.
-EXTENSION_BAND_HZ = (5500, 7000)  # Its mean level is continued above the speech bandwidth.
-EXTENSION_SLOPE_DB_PER_KHZ = -2.0
-SONORANT_EXTRA_SLOPE_DB_PER_KHZ = -1.0
 SONORITY_SMOOTHING_SECONDS = 0.015
 VOICING_THRESHOLDS = (0.72, 0.86)  # Low-band voicing of unvoiced and of fully voiced frames.
 # Frequencies in hertz, then aperiodicity in decibels.
-SONORANT_APERIODICITY = ((0, 2000, 4000, 7000, 11000), (-50, -32, -20, -8, 0))
+SONORANT_APERIODICITY = ((0, 2000, 4000, 8000), (-50, -32, -20, -4))
 OBSTRUENT_APERIODICITY = ((0, 1000, 3000), (-30, -10, 0))
 
 
@@ -40,44 +37,29 @@ class Timbre:
 
     envelope: Frames
     aperiodicity: Frames
+    sonority: NDArray[np.float64]  # From 0 in obstruents to 1 in sonorants.
     is_vowel: NDArray[np.bool_]
-
-
-def build_cosine_basis(frequencies_hz: NDArray[np.floating]) -> NDArray[np.float64]:
-    angles = np.pi * frequencies_hz / SPEECH_NYQUIST_HZ
-    mel_angles = angles + 2 * np.arctan2(
-        MEL_WARP_ALPHA * np.sin(angles), 1 - MEL_WARP_ALPHA * np.cos(angles)
-    )
-    basis: NDArray[np.float64] = np.cos(np.outer(np.arange(CEPSTRUM_SIZE), mel_angles))
-    return basis
 
 
 @cache
 def build_envelope_basis(formant_ratio: float) -> Frames:
-    """Return the matrix from (mel cepstrum, 1, sonority) to a log power spectrum."""
+    """Return the matrix from a mel cepstrum to a log power spectrum with scaled formants."""
     source_hz = FREQUENCIES_HZ / formant_ratio
-    band_mean = build_cosine_basis(np.linspace(*EXTENSION_BAND_HZ)).mean(axis=1, keepdims=True)
-    extension_weights = np.interp(
-        source_hz, (EXTENSION_BAND_HZ[1] - 500, EXTENSION_BAND_HZ[1]), (0, 1)
-    )
-    basis = 2 * (
-        build_cosine_basis(source_hz) * (1 - extension_weights) + band_mean * extension_weights
-    )
-    extension_khz = (source_hz - EXTENSION_BAND_HZ[1]).clip(min=0) / 1000
-    slopes = np.outer((EXTENSION_SLOPE_DB_PER_KHZ, SONORANT_EXTRA_SLOPE_DB_PER_KHZ), extension_khz)
-    return np.vstack([basis, LOG_POWER_PER_DB * slopes]).astype(np.float32)
+    angles = 2 * np.pi * source_hz / SPEECH_RATE_HZ
+    warps = np.arctan2(MEL_WARP_ALPHA * np.sin(angles), 1 - MEL_WARP_ALPHA * np.cos(angles))
+    basis: Frames = 2 * np.cos(np.outer(range(CEPSTRUM_SIZE), angles + 2 * warps), dtype=np.float32)
+    top_band_mean = basis[:, slice(*source_hz.searchsorted(TOP_BAND_HZ))].mean(axis=1)
+    basis += (top_band_mean[:, None] - basis) * np.interp(source_hz, TOP_BAND_HZ, (0, 1))
+    return basis
 
 
-def build_envelope(
-    mel_cepstra: Frames, sonority: NDArray[np.float64], formant_ratio: float
-) -> Frames:
-    """Emphasise the formants while keeping each frame's power."""
+def build_envelope(mel_cepstra: Frames, formant_ratio: float) -> Frames:
+    """Emphasise the formants while keeping each frame's power and spectral tilt."""
     basis = build_envelope_basis(formant_ratio)
-    features = np.column_stack([mel_cepstra, np.ones_like(sonority), sonority]).astype(np.float32)
-    powers = np.exp(features @ basis).sum(axis=1, keepdims=True)
-    features[:, 2:CEPSTRUM_SIZE] *= FORMANT_EMPHASIS_RATIO
-    envelope: Frames = np.exp(features @ basis)
-    envelope *= powers / envelope.sum(axis=1, keepdims=True)
+    emphasized_cepstra = mel_cepstra.copy()
+    emphasized_cepstra[:, 2:] *= FORMANT_EMPHASIS_RATIO
+    envelope: Frames = np.exp(emphasized_cepstra @ basis)
+    envelope *= (np.exp(mel_cepstra @ basis).sum(axis=1) / envelope.sum(axis=1))[:, None]
     return envelope
 
 
@@ -96,10 +78,10 @@ def build_aperiodicity(band_voicing: Frames, sonority: NDArray[np.float64]) -> F
 
 
 def build_timbre(speech: Speech, warp: TimeWarp, formant_ratio: float) -> Timbre:
-    frame_phones = warp.frame_phones
-    sonority = smooth_curve(np.isin(frame_phones, SONORANTS), SONORITY_SMOOTHING_SECONDS)
+    sonority = smooth_curve(np.isin(warp.frame_phones, SONORANTS), SONORITY_SMOOTHING_SECONDS)
     return Timbre(
-        envelope=build_envelope(warp.warp_frames(speech.mel_cepstra), sonority, formant_ratio),
+        envelope=build_envelope(warp.warp_frames(speech.mel_cepstra), formant_ratio),
         aperiodicity=build_aperiodicity(warp.warp_frames(speech.band_voicing), sonority),
-        is_vowel=np.isin(frame_phones, VOWELS),
+        sonority=sonority,
+        is_vowel=np.isin(warp.frame_phones, VOWELS),
     )

@@ -35,6 +35,12 @@ class TimeWarp:
             self.phone_boundaries[1:-1].searchsorted(self.frame_times, "right")
         ]
 
+    @property
+    def vowel_spans(self) -> tuple[Seconds, Seconds]:
+        """The start times of the vowels, and their end times."""
+        indices = np.flatnonzero(np.isin(self.phones, VOWELS))
+        return self.phone_boundaries[indices], self.phone_boundaries[indices + 1]
+
     def warp_frames(self, frames: NDArray[np.float32]) -> NDArray[np.float32]:
         """Interpolate the rows of the two-dimensional `frames` at the sung frame times."""
         fractions, indices = np.modf(self.spoken_frames.clip(0, len(frames) - 2))
