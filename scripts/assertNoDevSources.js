@@ -1,17 +1,19 @@
 // Usage: node scripts/assertNoDevSources.js SOURCE_MAP_PATH
 const assert = require('node:assert/strict');
 const { readFileSync } = require('node:fs');
+const path = require('node:path');
 
+const ROOT_DIRECTORY = path.dirname(__dirname);
 const DEV_SOURCE_PATTERN =
   /^(dev|src\/testing|node_modules\/react-native-web)\//;
 
 const sourceMapPath = process.argv[2];
-const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-
-assert(
-  sources.includes('index.js'),
-  `${sourceMapPath} has no relative path index.js`,
+const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+const sources = sourceMap.sources.map(source =>
+  path.relative(ROOT_DIRECTORY, source),
 );
+
+assert(sources.includes('index.js'), `${sourceMapPath} does not list index.js`);
 assert.deepEqual(
   sources.filter(source => DEV_SOURCE_PATTERN.test(source)),
   [],

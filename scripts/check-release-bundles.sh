@@ -12,7 +12,7 @@ for platform in ios android; do
   bundle_path="$OUTPUT_DIRECTORY/$platform.jsbundle"
   npx react-native bundle --platform "$platform" --dev false --minify false \
     --entry-file index.js --bundle-output "$bundle_path" \
-    --sourcemap-output "$bundle_path.map" --sourcemap-sources-root "$PWD"
+    --sourcemap-output "$bundle_path.map"
   "$HERMESC" -O -w -emit-binary -out "$bundle_path.hbc" "$bundle_path"
   node scripts/assertNoDevSources.js "$bundle_path.map"
 done
