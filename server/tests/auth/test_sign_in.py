@@ -107,6 +107,16 @@ async def test_code_requests_are_limited_per_address(request_code):
     assert int(responses[-1].headers["Retry-After"]) > 0
 
 
+async def test_code_requests_are_limited_per_address_per_day(request_code, resources):
+    status_codes = []
+    for _ in range(16):
+        status_codes.append((await request_code()).status_code)
+        hourly_keys = await resources.redis.keys(resources.build_redis_key("rate", "hourly-*"))
+        await resources.redis.delete(*hourly_keys)
+
+    assert status_codes == [204] * 15 + [429]
+
+
 async def test_code_requests_are_limited_per_client(request_code, replace_settings):
     replace_settings(hourly_codes_per_client=2)
 

@@ -1,10 +1,15 @@
 import asyncio
 import json
 from collections import Counter
+from unittest.mock import patch
 
 import pytest
 
 from earmark.engine.lyrics.writer import SongLyricWriter
+from earmark.generation import submission
+from earmark.generation.submission import submit_song
+from earmark.notes.validation import require_usable_notes
+from earmark.songs.schemas import SongRequest
 from earmark.users.tiers import Tier
 from tests.support.clients import get_error
 from tests.support.songs import (
@@ -152,6 +157,28 @@ async def test_twenty_simultaneous_submissions_accept_exactly_three(client):
     responses = await asyncio.gather(*(post_song(client) for _ in range(20)))
 
     assert Counter(response.status_code for response in responses) == {202: 3, 429: 17}
+
+
+async def test_quota_holds_across_api_processes(app, client, resources):
+    async def submit_without_route_lock():
+        async with resources.create_session() as session:
+            request = SongRequest(**build_song_request())
+            await submit_song(session, resources, app.state.services, client.user_id, request)
+
+    await generate_test_song(client, resources)
+
+    await asyncio.gather(*(submit_without_route_lock() for _ in range(10)), return_exceptions=True)
+
+    assert len(await list_song_ids(client)) == 3
+
+
+async def test_burst_of_one_user_parses_only_accepted_notes(sign_in):
+    client = await sign_in(Tier.PRO)
+
+    with patch.object(submission, "require_usable_notes", wraps=require_usable_notes) as check:
+        await asyncio.gather(*(post_song(client) for _ in range(15)))
+
+    assert check.call_count == 3
 
 
 async def test_fourth_unfinished_song_is_refused_without_counting_quota(sign_in):

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from uuid import uuid4
 
 import pytest
@@ -27,6 +28,15 @@ def test_card_spans_every_line_of_its_fact():
 
     assert format_prompt(card) == "The army was cut to ___"
     assert (card.line_index, card.start_ms, card.end_ms) == (0, 0, 1200)
+
+
+def test_card_starts_with_the_label_that_its_line_does_not_repeat():
+    label = build_lyric_line("Against:", key_index=None)
+    line = replace(build_lyric_line("hospices relieve pain"), context_words=label.words)
+
+    [card] = build_section_cards([line])
+
+    assert format_prompt(card) == "Against: hospices relieve ___"
 
 
 def test_repeated_chorus_gives_one_card():

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, status
 
+from earmark.auth.concurrency import ONE_REQUEST_PER_USER
 from earmark.auth.dependencies import CurrentUser
 from earmark.dependencies import AppResources, AppServices, AppSettings, DatabaseSession
 from earmark.errors import ErrorCode, document_errors
@@ -21,7 +22,10 @@ router = APIRouter(prefix="/songs", tags=["songs"])
 
 
 @router.post(
-    "", status_code=status.HTTP_202_ACCEPTED, responses=document_errors(*SUBMISSION_ERRORS)
+    "",
+    dependencies=[ONE_REQUEST_PER_USER],
+    status_code=status.HTTP_202_ACCEPTED,
+    responses=document_errors(*SUBMISSION_ERRORS),
 )
 async def create_song(
     body: SongRequest,
@@ -31,12 +35,13 @@ async def create_song(
     services: AppServices,
 ) -> SongSummary:
     """Count one generation and queue the job. A refused request counts nothing."""
-    song = await submission.submit_song(session, resources, services, user, body)
+    song = await submission.submit_song(session, resources, services, user.id, body)
     return SongSummary.model_validate(song)
 
 
 @router.post(
     "/{song_id}/retry",
+    dependencies=[ONE_REQUEST_PER_USER],
     status_code=status.HTTP_202_ACCEPTED,
     responses=document_errors(
         *SUBMISSION_ERRORS, ErrorCode.SONG_NOT_FAILED, ErrorCode.NOTES_PURGED
@@ -50,7 +55,7 @@ async def retry_song(
     services: AppServices,
 ) -> SongSummary:
     """Replace a failed song with a new one, which has a new id. Repeating the call is safe."""
-    song = await submission.resubmit_song(session, resources, services, user, song_id)
+    song = await submission.resubmit_song(session, resources, services, user.id, song_id)
     return SongSummary.model_validate(song)
 
 

@@ -39,24 +39,25 @@ async def submit_song(
     session: AsyncSession,
     resources: Resources,
     services: ApiServices,
-    user: User,
+    user_id: UUID,
     request: SongRequest,
     purge_after: datetime | None = None,
 ) -> Song:
     """Check admission before the slow analysis, to refuse at once, and again after it."""
-    if accepted_song := await check_admission(session, resources, user.id, request):
+    if accepted_song := await check_admission(session, resources, user_id, request):
         return accepted_song
     await session.close()
 
-    song = build_song(user.id, request)
-    await enforce_rate_limit(resources, ANALYSIS_LIMIT, user.id)
+    song = build_song(user_id, request)
+    await enforce_rate_limit(resources, ANALYSIS_LIMIT, user_id)
     await require_usable_notes(services, request.notes, song.options)
 
-    if accepted_song := await check_admission(session, resources, user.id, request):
+    if accepted_song := await check_admission(session, resources, user_id, request):
         return accepted_song
+    user = await session.get_one(User, user_id)
     song.charged_date = await charge_generation(session, user, get_current_time())
     await insert_song(session, song, request.notes, purge_after)
-    replaced_song_ids = await delete_replaced_song(session, user.id, request.replaces_song_id)
+    replaced_song_ids = await delete_replaced_song(session, user_id, request.replaces_song_id)
     await commit_and_delete_media(session, resources.media_storage, replaced_song_ids)
     # The song is accepted even if this fails: workers queue any song whose entry is missing.
     with suppress(RedisError):
@@ -65,13 +66,13 @@ async def submit_song(
 
 
 async def resubmit_song(
-    session: AsyncSession, resources: Resources, services: ApiServices, user: User, song_id: UUID
+    session: AsyncSession, resources: Resources, services: ApiServices, user_id: UUID, song_id: UUID
 ) -> Song:
     idempotency_key = f"retry-{song_id}"
-    await lock_user(session, user.id)
-    if accepted_song := await find_accepted_song(session, user.id, idempotency_key):
+    await lock_user(session, user_id)
+    if accepted_song := await find_accepted_song(session, user_id, idempotency_key):
         return accepted_song
-    song = await get_owned_song(session, user.id, song_id)
+    song = await get_owned_song(session, user_id, song_id)
     if song.status is not SongStatus.FAILED:
         raise ApiError(ErrorCode.SONG_NOT_FAILED, f"song status must be failed, got {song.status}")
     notes = await find_notes(session, song_id)
@@ -87,7 +88,7 @@ async def resubmit_song(
         notes=notes.text,
         replaces_song_id=song_id,
     )
-    return await submit_song(session, resources, services, user, request, notes.purge_after)
+    return await submit_song(session, resources, services, user_id, request, notes.purge_after)
 
 
 async def find_accepted_song(

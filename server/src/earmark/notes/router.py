@@ -1,5 +1,6 @@
 from fastapi import APIRouter
 
+from earmark.auth.concurrency import ONE_REQUEST_PER_USER
 from earmark.auth.dependencies import DetachedUser
 from earmark.dependencies import AppResources, AppServices, DatabaseSession
 from earmark.errors import ErrorCode, document_errors
@@ -10,13 +11,17 @@ from earmark.songs.dependencies import OwnedSong
 router = APIRouter(tags=["notes"])
 
 
-@router.get("/songs/{song_id}/notes")
+@router.get("/songs/{song_id}/notes", dependencies=[ONE_REQUEST_PER_USER])
 async def get_song_notes(song: OwnedSong, session: DatabaseSession) -> SongNotes:
     """Return the notes of a song in any status, with the source of each sung line."""
     return await service.describe_notes(session, song)
 
 
-@router.post("/notes/preview", responses=document_errors(*NOTES_ERRORS, ErrorCode.RATE_LIMITED))
+@router.post(
+    "/notes/preview",
+    dependencies=[ONE_REQUEST_PER_USER],
+    responses=document_errors(*NOTES_ERRORS, ErrorCode.RATE_LIMITED),
+)
 async def preview_notes(
     body: NotesPreviewRequest, user: DetachedUser, resources: AppResources, services: AppServices
 ) -> NotesPreview:

@@ -6,8 +6,8 @@ from uuid import UUID
 
 import regex
 
-from earmark.engine.lyrics.types import LineRole
-from earmark.engine.output import TimedLine, TimedWord
+from earmark.engine.lyrics.types import LineRole, LyricWord
+from earmark.engine.output import TimedLine
 from earmark.quiz.models import Card
 from earmark.quiz.schemas import QuizCardWord
 from earmark.songs.search import normalize_search_text
@@ -36,7 +36,7 @@ def split_into_stems(text: str) -> list[str]:
     return [PLURAL_SUFFIX_PATTERN.sub("", token) for token in tokens]
 
 
-def mark_every_occurrence(words: Sequence[TimedWord]) -> list[QuizCardWord]:
+def mark_every_occurrence(words: Sequence[LyricWord]) -> list[QuizCardWord]:
     """Also mark repetitions of the key term, which would give the answer away."""
     indexed_stems = [
         (index, stem) for index, word in enumerate(words) for stem in split_into_stems(word.text)
@@ -61,7 +61,9 @@ def mark_every_occurrence(words: Sequence[TimedWord]) -> list[QuizCardWord]:
 def build_cards(song_id: UUID, lines: Sequence[TimedLine]) -> list[Card]:
     cards = []
     for indexes in find_statements(lines):
-        words = mark_every_occurrence([word for index in indexes for word in lines[index].words])
+        first_line = lines[indexes[0]]
+        sung_words = [word for index in indexes for word in lines[index].line.words]
+        words = mark_every_occurrence([*first_line.line.context_words, *sung_words])
         blank_count = sum(word.is_key_term for word in words)
         if 0 < blank_count < len(words):
             cards.append(
@@ -69,7 +71,7 @@ def build_cards(song_id: UUID, lines: Sequence[TimedLine]) -> list[Card]:
                     song_id=song_id,
                     line_index=indexes[0],
                     words=[word.model_dump() for word in words],
-                    start_ms=lines[indexes[0]].start_ms,
+                    start_ms=first_line.start_ms,
                     end_ms=lines[indexes[-1]].end_ms,
                 )
             )

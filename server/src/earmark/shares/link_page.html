@@ -18,6 +18,7 @@
         padding: 24px;
         font: 16px/23px Georgia, serif;
         text-align: center;
+        text-wrap: balance;
       }
       main {
         margin: auto 0;
@@ -28,7 +29,7 @@
       }
       a {
         display: block;
-        padding: 14px;
+        padding: 14px 0;
         color: inherit;
       }
       footer {

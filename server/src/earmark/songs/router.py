@@ -3,6 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, status
 
+from earmark.auth.concurrency import ONE_REQUEST_PER_USER
 from earmark.auth.dependencies import CurrentUser
 from earmark.dependencies import AppResources, AppServices, DatabaseSession
 from earmark.errors import ErrorCode, document_errors
@@ -32,7 +33,9 @@ async def get_song(song: OwnedSong, session: DatabaseSession) -> SongDetail:
 
 
 @router.patch(
-    "/{song_id}", responses=document_errors(ErrorCode.TITLE_BLOCKED, ErrorCode.RATE_LIMITED)
+    "/{song_id}",
+    dependencies=[ONE_REQUEST_PER_USER],
+    responses=document_errors(ErrorCode.TITLE_BLOCKED, ErrorCode.RATE_LIMITED),
 )
 async def rename_song(
     body: SongUpdate,
