@@ -48,7 +48,7 @@ class DocumentFormatter:
     def format_blocks(self) -> Iterator[str]:
         for element in self._document.element.body.xpath(BLOCKS_XPATH):
             if isinstance(element, CT_Tbl):
-                yield format_table(_read_table_rows(element))
+                yield _format_table(_read_table_rows(element))
             else:
                 yield from map(self._format_paragraph, [element, *element.xpath(TEXT_BOX_XPATH)])
 
@@ -87,6 +87,12 @@ class DocumentFormatter:
 def _read_list_property(elements: list[Any], name: str) -> int:
     path = f"./w:pPr/w:numPr/w:{name}/@w:val"
     return next((int(value) for element in elements for value in element.xpath(path)), 0)
+
+
+def _format_table(rows: list[list[str]]) -> str:
+    header = [cell for row in rows[:1] for cell in row if cell]
+    is_bold = bool(header) and all(re.fullmatch(r"\*\*[^*]+\*\*", cell) for cell in header)
+    return format_table(rows, has_bold_header=is_bold)
 
 
 def _read_table_rows(table: CT_Tbl) -> list[list[str]]:

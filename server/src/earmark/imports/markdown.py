@@ -11,7 +11,9 @@ def format_list_item(text: str, depth: int, marker: str = "-") -> str:
     return f"{'  ' * depth}{marker} {text}"
 
 
-def format_table(rows: Sequence[Sequence[str]]) -> str:
-    """No alignment row is written: the notes parser decides whether the first row is a header."""
-    escaped_rows = ([" ".join(cell.split()).replace("|", r"\|") for cell in row] for row in rows)
+def format_table(rows: Sequence[Sequence[str]], *, has_bold_header: bool) -> str:
+    """Without an alignment row, the notes parser decides whether the first row is a header."""
+    escaped_rows = [[" ".join(cell.split()).replace("|", r"\|") for cell in row] for row in rows]
+    if has_bold_header:
+        escaped_rows.insert(1, ["---"] * len(rows[0]))
     return "".join(f"\n| {' | '.join(row)} |" for row in escaped_rows if any(row)) + "\n"

@@ -7,7 +7,7 @@ from itertools import groupby, pairwise
 from statistics import median
 from typing import Any
 
-from pdfplumber.utils import cluster_objects
+from pdfplumber.utils.clustering import cluster_objects
 
 from earmark.engine.notes.layout.latex import format_script
 from earmark.engine.notes.layout.source_text import UNREADABLE_MARK
@@ -20,6 +20,7 @@ CELL_GAP = 1.6
 SCRIPT_OFFSET = 0.08
 MAX_SCRIPT_SIZE = 0.9
 LINE_TOLERANCE = 0.55
+TYPICAL_DESCENT = 0.22
 
 GUTTER_POSITIONS = (0.5, 0.48, 0.52, 0.46, 0.54)  # Fractions of the text width.
 MIN_COLUMN_LINE_COUNT = 4
@@ -34,6 +35,7 @@ class PdfLine:
     right: float
     top: float
     font_size: float
+    last_cell_left: float | None = None  # Set on a row of a borderless table.
 
 
 def split_columns(glyphs: Sequence[Glyph]) -> list[list[Glyph]]:
@@ -71,7 +73,8 @@ def _group_rows(glyphs: Sequence[Glyph]) -> list[list[Glyph]]:
 
 
 def _get_baseline(glyph: Glyph) -> float:
-    return float(glyph["matrix"][5])
+    """The text matrix omits a superscript's rise, so this is estimated from the glyph's box."""
+    return float(glyph["y0"] + TYPICAL_DESCENT * glyph["size"])
 
 
 def _crosses(row: Sequence[Glyph], x: float) -> bool:
@@ -95,7 +98,15 @@ def _build_line(row: Sequence[Glyph]) -> PdfLine:
         text += format_script(operator, run_text) if operator else run_text
     # pdfminer writes a glyph that has no Unicode mapping as "(cid:N)".
     text = re.sub(r"\(cid:\d+\)|\x00", UNREADABLE_MARK, text)
-    return PdfLine(text, row[0]["x0"], row[-1]["x1"], reference["top"], font_size)
+    cell_lefts = (glyph["x0"] for glyph, gap in zip(row, gaps, strict=True) if gap > CELL_GAP)
+    return PdfLine(
+        text,
+        row[0]["x0"],
+        row[-1]["x1"],
+        reference["top"],
+        font_size,
+        max(cell_lefts, default=None),
+    )
 
 
 def _format_gap(gap: float) -> str:

@@ -73,7 +73,14 @@ def _read_table(table: Table, glyphs: Sequence[Glyph]) -> PdfLine:
         return next((cell_texts[cell] for cell in cells), "")
 
     lefts, tops = (sorted({cell[axis] for cell in table.cells}) for axis in (0, 1))
-    text = format_table([[get_text_at(x, y) for x in lefts] for y in tops])
+    header_box = table.rows[0].bbox
+    header_fonts = {
+        glyph["fontname"]
+        for glyph in glyphs
+        if _is_inside(glyph, header_box) and glyph["text"].strip()
+    }
+    is_bold = bool(header_fonts) and all("Bold" in font for font in header_fonts)
+    text = format_table([[get_text_at(x, y) for x in lefts] for y in tops], has_bold_header=is_bold)
     return PdfLine(text, table.bbox[0], table.bbox[2], table.bbox[1], font_size=0)
 
 

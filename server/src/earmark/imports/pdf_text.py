@@ -19,7 +19,9 @@ from earmark.imports.pdf_pages import Column, read_page
 MIN_HEADING_SIZE_RATIO = 1.12
 MAX_LINE_SPACING = 1.9  # In units of the font size.
 INDENT_TOLERANCE_POINTS = 8
-MARKER_PATTERN = re.compile(r"(?:[•◦○●▪■‣·\ue000-\uf8ff]|[-–o](?=\s)|(\d{1,2}[.)]|[a-h]\))\s)\s*")
+MARKER_PATTERN = re.compile(
+    r"(?:[•◦○●▪■‣·\ue000-\uf8ff]|[-–o\ufffd](?=\s)|(\d{1,2}[.)]|[a-h]\))\s)\s*"
+)
 PAGE_NUMBER_SUFFIX_PATTERN = re.compile(r"(?i)(?:^|\t|\bpage )\d{1,3}(?: ?(?:of|/) ?\d+)?$")
 
 
@@ -94,8 +96,10 @@ def _is_wrapped(previous: PdfLine, line: PdfLine, right_margin: float) -> bool:
     """A line wrapped when the next word did not fit. The notes parser rejoins hyphenated words."""
     if MARKER_PATTERN.match(line.text) or round(line.font_size) != round(previous.font_size):
         return False
-    if previous.text.endswith("-") or "\t" in MARKER_PATTERN.sub("", previous.text, 1) + line.text:
+    if previous.text.endswith("-") or line.last_cell_left:
         return False
+    if previous.last_cell_left:
+        return abs(line.left - previous.last_cell_left) < INDENT_TOLERANCE_POINTS
     word_width = (line.right - line.left) * (len(line.text.split()[0]) + 2) / len(line.text)
     return previous.right + word_width > right_margin
 

@@ -15,7 +15,7 @@ from earmark.engine.notes.english.lexicon import (
     is_plural_noun,
     is_usually_verb,
 )
-from earmark.engine.notes.english.tokens import AUXILIARIES, Token, tag_text
+from earmark.engine.notes.english.tokens import AUXILIARIES, NOTE_VERBS, Token, tag_text
 from earmark.engine.notes.english.word_lists import WordList
 
 MAX_SUBJECT_TOKEN_COUNT = 7
@@ -25,7 +25,6 @@ INSTRUCTION_VERBS = WordList("instruction_verbs")
 STATIVE_VERBS = WordList("stative_verbs")
 CHANGE_NOUNS = WordList("change_nouns")
 CLAUSE_TAKING_VERBS = WordList("clause_taking_verbs")
-NOTE_VERBS = WordList("note_verbs")
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
 LEADING_ADVERBS = WordList("leading_adverbs")
 RELATION_PATTERN = regex.compile(r" = |[≈≠≤≥∝≡⇌]| [<>] |\+.{1,80}→|→.{1,80}\+")

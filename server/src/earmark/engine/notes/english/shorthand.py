@@ -46,7 +46,7 @@ SYMBOL_REPLACEMENTS = tuple(
         (r"(?<=\b(?:more|less|most|very|is|are) )conc\b", "concentrated"),
         (r"(?<=\b(?:is|are|was|were) )v\.?(?= \p{Ll}{3})", "very"),
         (
-            r"(?<=\b[Ii]t)s(?= (?:an?|the|not|against|in|called|because|when|too|just|made|used)\b)",
+            r"(?<=\b[Ii]t)s(?= (?:an?|the|not|against|in|called|because|when|too|made|used)\b)",
             "'s",
         ),
         (r"\( ?\)|(?<=\() | (?=[),.;](?:\s|$))|(?<=[!?])[!?]+", ""),

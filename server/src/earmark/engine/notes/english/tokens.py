@@ -20,6 +20,7 @@ from earmark.engine.notes.tagger import tag_words
 
 FINITE_VERB_TAGS = frozenset({"VBZ", "VBP", "VBD", "MD"})
 MIN_SENTENCE_WORD_COUNT = 9
+NOTE_VERBS = WordList("note_verbs")
 AUXILIARIES = WordList("auxiliaries")
 PASSIVE_PARTICIPLES = WordList("passive_participles")
 TOKEN_PATTERN = regex.compile(
@@ -90,12 +91,12 @@ def _correct_tag(words: list[str], tags: list[str], index: int) -> str:
 
 
 def _precedes_plural_verb(words: list[str], index: int) -> bool:
-    next_word = "".join(words[index + 1 : index + 2])
+    word, next_word = words[index], "".join(words[index + 1 : index + 2])
     if next_word in FUNCTION_WORDS or "VB" not in get_verb_tags(next_word):
         return next_word in AUXILIARIES
-    return is_only_verb(next_word) or (
-        is_usually_verb(next_word) and not is_usually_verb(words[index])
-    )
+    if is_usually_verb(word) or word in NOTE_VERBS:
+        return is_only_verb(next_word)
+    return index == 0 or is_usually_verb(next_word)
 
 
 def _is_mistagged_verb(words: list[str], tags: list[str], index: int) -> bool:
@@ -111,7 +112,16 @@ def _is_mistagged_verb(words: list[str], tags: list[str], index: int) -> bool:
     next_word = words[index + 1] if index + 1 < len(words) else ""
     if next_word == "of" or not FINITE_VERB_TAGS.isdisjoint(tags[max(0, index - 8) : index + 8]):
         return False
-    return is_usually_verb(word) or next_word in {"the", "a", "an"}
+    # A plural noun seldom modifies another noun, so "plants store glucose" has a verb.
+    follows_plural = (
+        bool(next_word) and is_plural_noun(words[subject_index]) and tags[subject_index] == "NNS"
+    )
+    return (
+        follows_plural
+        or is_usually_verb(word)
+        or word in NOTE_VERBS
+        or next_word in {"the", "a", "an"}
+    )
 
 
 def _correct_past_tag(words: list[str], tags: list[str], index: int) -> str:

@@ -61,16 +61,22 @@ class Block:
 
 
 # Word pastes its three bullet levels as Symbol, Courier and Wingdings characters, unindented.
-MARKER_PATTERN = regex.compile(
-    r"(?:(?P<SECOND_BULLET>o(?=\s+[^\s=+])|[◦○])|(?P<THIRD_BULLET>[▪■\uf0a7]|§(?=\s+\D))"
-    r"|(?P<ARROW>→|[-=]{1,2}>|[⇒↳])"
-    r"|(?P<BULLET>[-*+–—](?=\s|$)|-(?!ve\b)(?=\p{L}{3}|\p{L}{1,2} +\p{L}{2}|[\"“])"
-    r"|[•·●‣⁃∙►▸➢➤❖◆◇□☐✓\p{Co}]|\p{Extended_Pictographic}+)"
-    r"|(?P<NUMBER>\(?\d{1,2}[.)](?=\s++(?![−+×÷=] )|$|\p{L}{2})|\d{1,2}(?:\.\d{1,2}){2,3}\.?(?=\s|$))"
-    r"|(?P<ROMAN>\(?(?:i{1,3}|iv|vi{1,3})[.)](?=\s))"
-    r"|(?P<LETTER>\(?[a-hA-H]\)(?=\s)|[a-h]\.(?=\s+\D)|[A-D]\.(?=\s+\p{Lu}\p{Ll})))"
-    r"\s*(?:\[[ xX]\]\s*)?"
-)
+MARKERS = {
+    MarkerStyle.SECOND_BULLET: r"o(?=\s+[^\s=+])|[◦○]",
+    MarkerStyle.THIRD_BULLET: r"[▪■\uf0a7]|§(?=\s+\D)",
+    MarkerStyle.ARROW: r"→|[-=]{1,2}>|[⇒↳]",
+    MarkerStyle.BULLET: (
+        r"[-*+–—](?=\s|$)|-(?!ve\b)(?=\p{L}{3}|\p{L}{1,2} +\p{L}{2}|[\"“])"
+        r"|[•·●‣⁃∙►▸➢➤❖◆◇□☐✓\p{Co}]|\p{Extended_Pictographic}+"
+    ),
+    MarkerStyle.NUMBER: (
+        r"\(?\d{1,2}[.)](?=\s++(?![−+×÷=] )|$|\p{L}{2})|\d{1,2}(?:\.\d{1,2}){2,3}\.?(?=\s|$)"
+    ),
+    MarkerStyle.ROMAN: r"\(?(?:i{1,3}|iv|vi{1,3})[.)](?=\s)",
+    MarkerStyle.LETTER: r"\(?[a-hA-H]\)(?=\s)|[a-h]\.(?=\s+\D)|[A-D]\.(?=\s+\p{Lu}\p{Ll})",
+}
+NAMED_MARKERS = "|".join(f"(?P<{style.name}>{marker})" for style, marker in MARKERS.items())
+MARKER_PATTERN = regex.compile(rf"(?:{NAMED_MARKERS})\s*(?:\[[ xX]\]\s*)?")
 INDENT_PATTERN = regex.compile(r"(?P<indent>[ \t]*)(?:>(?![ \t]*[\d=])[ \t]*|\\(?: |$))*")
 BARE_NUMBER_PATTERN = regex.compile(r"(?m)(?<=^[ \t]{0,16})\d(?= +(?:\p{Lu}\p{Ll}|A |\|))")
 HEADING_PATTERN = regex.compile(r"(?P<hashes>#{1,6})(?![\d#])\s*")
@@ -85,7 +91,7 @@ PAGE_FURNITURE_PATTERN = regex.compile(
 )
 COLUMN_GAP_PATTERN = regex.compile(r"(?<=[\w%)?])  ++(?=\S)")
 UNMARKED_QUESTION_PATTERN = regex.compile(
-    r"(?i)(?:(?:wh(?:at|o|y|en|ere|ich)|how) (?:is|are|was|were|can|do|does|did)|how (?:many|much)"
+    r"(?i)(?:(?:wh(?:at|o|y|en|ere)|how) (?:is|are|was|were|can|do|does|did)|how (?:many|much)"
     r"|(?:what|which) \w+ (?:do|does|did)) [\w ',]{2,120}?(?=(?<!\d)$| [-–=] |: )"
 )
 SPACE_RUN_PATTERN = regex.compile(r" {2,}")

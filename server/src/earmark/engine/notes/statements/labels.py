@@ -8,7 +8,11 @@ import regex
 
 from earmark.engine.notes.english.casing import capitalize_initial, lowercase_initial
 from earmark.engine.notes.english.dates import DATE_PATTERN
-from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas, is_common_word
+from earmark.engine.notes.english.lexicon import (
+    count_words,
+    get_content_lemmas,
+    get_word_classes,
+)
 from earmark.engine.notes.english.references import has_personal_title, is_name
 from earmark.engine.notes.english.word_lists import WordList
 
@@ -29,6 +33,7 @@ ASPECT_PREPOSITIONS = {
     "treatment": "for",
 }
 APPOSED_ASPECTS = WordList("apposed_aspects")
+STANCES = WordList("stances")
 BELIEF_HOLDERS = WordList("belief_holders")
 PRONOUN_PATTERN = regex.compile(r"(?i)\b(?:it|its|they|them|their|he|his|she|her|this|these)\b")
 
@@ -100,7 +105,8 @@ def _is_helpful(label: Label, dependence: Dependence, *, is_first: bool) -> bool
 
 
 def _reduce_dependence(dependence: Dependence, label: Label, text: str) -> Dependence:
-    if regex.search(r"(?i)\b(?:for|against)$", label.text) and label.role is Role.ASPECT:
+    is_stance = label.text in STANCES or label.text.lower() in {"for", "against"}
+    if is_stance and label.role is Role.ASPECT:
         return Dependence.FRAGMENT
     if dependence is Dependence.FRAGMENT and DATE_PATTERN.fullmatch(label.text):
         return Dependence.GENERIC
@@ -166,7 +172,7 @@ def _combine_labels(outer: Label, inner: Label) -> Label | None:
     if inner.role is Role.MODIFIER and (
         outer.role is Role.ASPECT
         or ASPECTS_OF_TOPIC.starts_text(outer.text)
-        or is_common_word(outer.text)
+        or get_word_classes(outer.text) == {"NOUN"}
     ):
         return Label(f"{inner.text} {outer.text[0].lower()}{outer.text[1:]}", Role.ASPECT)
     if outer.text.isdigit() and outer.role is Role.SCOPE:

@@ -17,7 +17,8 @@ PROMPT_PATTERN = regex.compile(
     r"|^(?:state|name|list|give) (?:the|an?|one|two|three|four|\d)\b"
 )
 QUESTION_SUBJECT_PATTERN = regex.compile(
-    r"(?i)(?:who|what) (?:is|are|was|were) ((?:the |an? )?(?!(?:it|its|he|his|she|her|they|their|this)\b)[\w-]+(?: [\w-]+)?)\?"
+    r"(?i)(?:who|what) (?:is|are|was|were) (?!(?:it|its|he|his|she|her|they|their|this)\b)"
+    r"((?:the |an? )?[\w-]+(?: [\w-]+)?)\?"
 )
 RHETORICAL_PATTERN = regex.compile(r"(?i)^(?:but|or|and)\b.*\?$|\bright\?$")
 

@@ -170,28 +170,33 @@ def _move_unit(attribute: str, value: str) -> tuple[str, str]:
 
 def _describe_attribute(entity: str, attribute: str, value: str) -> str:
     words = attribute.split()
-    if entity.startswith("“") and regex.match(r"character|speaker|who", attribute):
+    if entity.startswith("“") and not value[:1].isdigit():
         return f"{capitalize_initial(value)}: {entity}"
+    if attribute.endswith("?"):
+        return f"{entity}: {attribute} {capitalize_initial(value)}"
     if DATE_PATTERN.fullmatch(entity) and len(words) <= 2:
         return f"{attribute} in {entity}: {value}"
     if len(words) == 2 and words[0] in PASSIVE_PARTICIPLES and words[1] in PREPOSITIONS:
         return f"{entity} {choose_copula(entity)} {attribute} {value}"
-    is_simple_attribute = (
-        attribute.islower() and len(words) <= 3 and not regex.search(r"[?(/]", attribute)
-    )
-    is_simple_value = count_words(value) <= 3 and value.lower() not in {"yes", "no", "none"}
     if (
-        is_simple_attribute
-        and is_simple_value
-        and regex.fullmatch(r"[\p{L} ()-]{2,30}", entity)
-        and not PREPOSITIONS.occurs_in(attribute)
-        and not regex.search(r"\d{4}|^(?:present|absent)$", value)
-        and analyze_phrase(f"the {attribute}").tokens[-1].tag == "NN"
-        and analyze_phrase(value).shape in {Shape.NOUN_PHRASE, Shape.ADJECTIVE}
+        regex.fullmatch(r"[\p{L} ()-]{2,30}", entity)
+        and _is_property(attribute)
+        and _is_value(value)
     ):
         return f"The {attribute} of {lowercase_initial(entity)} is {value}"
-    return (
-        f"{entity}: {attribute} {capitalize_initial(value)}"
-        if attribute.endswith("?")
-        else f"{entity}, {attribute}: {value}"
-    )
+    return f"{entity}, {attribute}: {value}"
+
+
+def _is_property(attribute: str) -> bool:
+    if not regex.fullmatch(r"(?:[\p{Ll}-]+ ?){1,3}+", attribute) or PREPOSITIONS.occurs_in(
+        attribute
+    ):
+        return False
+    return analyze_phrase(f"the {attribute}").tokens[-1].tag == "NN"
+
+
+def _is_value(text: str) -> bool:
+    """Return whether `text` can follow "is". A year would need the past tense."""
+    if count_words(text) > 3 or regex.search(r"\d{4}|^(?:yes|no|none|present|absent)$", text):
+        return False
+    return len(text) <= 2 or analyze_phrase(text).shape in {Shape.NOUN_PHRASE, Shape.ADJECTIVE}

@@ -1,0 +1,83 @@
+import pytest
+
+from earmark.engine.notes.layout.latex import convert_latex
+from earmark.engine.notes.layout.source_text import UNREADABLE_MARK
+from tests.support.facts import read_facts
+
+FACT = "Plants store glucose as starch"
+
+
+@pytest.mark.parametrize(
+    "notes",
+    [
+        "Plants store **glucose** as _starch_",
+        "Plants store [glucose](https://example.com/a_(b)) as [[Starch|starch]]",
+        "Plants store glucose as ~~glycogen~~ starch",
+        "Plants store glucose as f\u0336a\u0336t\u0336 starch",
+        "Plants store <b>glucose</b>&nbsp;as starch[^1]\n\n[^1]: In leaves and roots",
+        "🌱 Plants store glucose as starch 😭",
+        "Plants store glucose as starch (see page 12)",
+        "![A leaf](leaf.png)\nPlants store glucose as starch\nPage 1 of 2",
+        "---\ntags: biology\n---\nPlants store glucose as starch",
+        "Plants store glucose as {{c1::starch}}",
+        "Plants \ufb06ore glu\u00adcose as starch",
+        "Plants store glucose as starch\nask miss about the practical\ntest on friday!!",
+        "Plants store glucose as starch\n\nHomework\n- Questions about leaves",
+    ],
+)
+def test_markup_and_asides_are_dropped(notes):
+    assert read_facts(notes) == [FACT]
+
+
+@pytest.mark.parametrize(
+    ("latex", "expected"),
+    [
+        (r"a = \frac{v-u}{t}", "a = (v − u)/t"),
+        (r"x = \frac{-b \pm \sqrt{b^2-4ac}}{2a}", "x = (−b ± √(b² − 4ac))/(2a)"),
+        (r"E_k = \frac{1}{2}mv^2", "E_k = ½mv²"),
+        (r"V = \frac{4}{3}\pi r^3", "V = (4/3)πr³"),
+        (r"6.02 \times 10^{23}", "6.02 × 10²³"),
+        (r"a^{m+n}", "a^(m + n)"),
+        (r"H_2O", "H₂O"),
+        (r"\ce{SO4^2-}", "SO₄²⁻"),
+        (r"\SI{9.8}{\metre\per\second\squared}", "9.8 m/s²"),
+    ],
+)
+def test_latex_keeps_its_grouping(latex, expected):
+    assert convert_latex(latex) == expected
+
+
+@pytest.mark.parametrize(
+    "latex",
+    [r"\sum_{i=1}^{n} x_i", r"^{14}_{6}C", r"\bar{x}", r"\unknown{x}", "{" * 100, r"\frac{a"],
+)
+def test_latex_without_a_plain_form_is_unreadable(latex):
+    assert convert_latex(latex) == UNREADABLE_MARK
+
+
+def test_prices_are_not_latex():
+    assert read_facts("Wages rose from $5 to $20") == ["Wages rose from $5 to $20"]
+
+
+def test_escaped_brackets_are_not_latex():
+    assert read_facts(r"Rome fell in 476 \(the west only\)") == ["Rome fell in 476 (the west only)"]
+
+
+@pytest.mark.parametrize(
+    ("notes", "expected"),
+    [
+        ("ppl moved bc the govt didnt help", "People moved because the government didn't help"),
+        ("Caesar died in 44 bc", "Caesar died in 44 BC"),
+        ("active transport DOES need energy", "Active transport does need energy"),
+        ("heat flows from hot -> cold", "Heat flows from hot to cold"),
+        ("temp ↑ resistance ↓", "Temperature goes up, resistance goes down"),
+        ("exercise ↑ heart rate", "Exercise increases heart rate"),
+        ("↑ taxes -> ↓ spending", "Higher taxes → lower spending"),
+        ("KE = 1/2mv^2", "KE = ½mv²"),
+        ("x^1/2 is the square root of x", "x^(1/2) is the square root of x"),
+        ("profit = total revenue - total costs", "Profit = total revenue − total costs"),
+        ("weight = mass x field strength", "Weight = mass × field strength"),
+    ],
+)
+def test_shorthand_is_expanded(notes, expected):
+    assert read_facts(notes) == [expected]

@@ -1,0 +1,63 @@
+from earmark.engine.notes.parser import parse_notes
+from tests.support.facts import read_facts
+
+
+def test_pronoun_with_one_candidate_is_replaced():
+    assert read_facts("Mitosis makes 2 cells. It is used for growth.")[1] == (
+        "Mitosis is used for growth"
+    )
+
+
+def test_pronoun_under_a_heading_takes_the_heading():
+    assert read_facts("Enzymes", "- They are proteins") == ["Enzymes are proteins"]
+
+
+def test_pronoun_with_two_candidates_stays_with_its_sentence():
+    assert read_facts("The heart sends blood to the lungs. It picks up oxygen.") == [
+        "The heart sends blood to the lungs. It picks up oxygen"
+    ]
+
+
+def test_he_is_not_guessed_between_two_people():
+    assert read_facts("Macbeth kills Duncan. He was the king.") == [
+        "Macbeth kills Duncan. He was the king"
+    ]
+
+
+def test_he_is_not_replaced_by_the_title_of_a_work():
+    assert read_facts("Ozymandias", "- He uses the sonnet form") == [
+        "Ozymandias: he uses the sonnet form"
+    ]
+
+
+def test_pronoun_without_a_referent_is_counted_as_unreadable():
+    parsed = parse_notes("It turns cloudy.\nIron is a metal.")
+
+    assert [passage.source_spans for passage in parsed.unreadable_passages] == [((0, 16),)]
+
+
+def test_consequence_stays_with_its_condition():
+    assert read_facts("If the water boils, enzymes denature. So the reaction stops.") == [
+        "If the water boils, enzymes denature, so the reaction stops"
+    ]
+
+
+def test_elliptical_clause_stays_with_its_sentence():
+    assert read_facts("Metals conduct heat. Gases don't.") == ["Metals conduct heat. Gases don't"]
+
+
+def test_independent_clauses_are_split():
+    assert read_facts(
+        "Arteries carry blood away from the heart; veins have valves to stop backflow"
+    ) == [
+        "Arteries carry blood away from the heart",
+        "Veins have valves to stop backflow",
+    ]
+
+
+def test_clauses_of_one_belief_are_not_split():
+    notes = (
+        "Ptolemy believed that the Earth was at the centre, and the planets moved around the Earth"
+    )
+
+    assert read_facts(notes) == [notes]

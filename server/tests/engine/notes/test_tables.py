@@ -1,0 +1,56 @@
+import pytest
+
+from tests.support.facts import read_facts
+
+
+@pytest.mark.parametrize(
+    "notes",
+    [
+        "| Metal | Symbol |\n|---|---|\n| Iron | Fe |\n| Arsenic | As |",
+        "Metal | Symbol\nIron | Fe\nArsenic | As",
+        "Metal\tSymbol\nIron\tFe\nArsenic\tAs",
+        "Metal\t\tSymbol\nIron\t\tFe\nArsenic\tAs",
+        "Metal,Symbol\nIron,Fe\nArsenic,As",
+        '"Metal";"Symbol"\n"Iron";"Fe"\n"Arsenic";"As"',
+        "Metal     Symbol\nIron      Fe\nArsenic   As",
+    ],
+)
+def test_cell_keeps_its_row_and_column(notes):
+    assert read_facts(notes) == ["The symbol of iron is Fe", "The symbol of arsenic is As"]
+
+
+def test_header_unit_moves_to_the_value():
+    assert read_facts("Metal\tMass (g)", "Iron\t56") == ["The mass of iron is 56 g"]
+
+
+@pytest.mark.parametrize("corner", ["\t", ""])
+def test_comparison_table_describes_its_columns(corner):
+    facts = read_facts(f"{corner}Mitosis\tMeiosis", "Daughter cells\t2\t4", "Divisions\t1\t2")
+
+    assert facts[:2] == ["Mitosis, daughter cells: 2", "Meiosis, daughter cells: 4"]
+
+
+def test_side_by_side_lists_do_not_describe_each_other():
+    assert read_facts("Advantages\tDisadvantages", "Cheap to run\tNoisy at night") == [
+        "Advantages: cheap to run",
+        "Disadvantages: noisy at night",
+    ]
+
+
+def test_flashcards_have_no_header():
+    assert read_facts("allele\ta version of a gene", "What is a gamete?\ta sex cell") == [
+        "Allele: a version of a gene",
+        "What is a gamete? A sex cell",
+    ]
+
+
+def test_cross_in_a_cell_means_no():
+    facts = read_facts("| Cell | Nucleus |", "|-|-|", "| Yeast | ✅ |", "| Bacteria | ❌ |")
+
+    assert facts == ["Yeast, nucleus: yes", "Bacteria, nucleus: no"]
+
+
+def test_empty_cell_does_not_shift_its_row():
+    facts = read_facts("Particle\tCharge\tMass", "Proton\t+1\t1", "Neutron\t\t1")
+
+    assert facts[-1] == "The mass of neutron is 1"
