@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
+    marginTop: SPACING.sm,
     // Aligns the outer icons, rather than their touch targets, with the margin.
     marginHorizontal: -PAGE_MARGIN / 2,
   },

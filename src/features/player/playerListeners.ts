@@ -1,6 +1,7 @@
 import { selectSongs, selectSongsById } from '../../api/songsApi';
 import { endSession } from '../../store/sessionSlice';
 import {
+  clearAccountData,
   enterBackground,
   restoreConnection,
 } from '../../store/lifecycleActions';
@@ -134,5 +135,10 @@ export function registerPlayerListeners(
       audioPlayer.pausePlayback();
       audioPlayer.unloadSource();
     },
+  });
+
+  startListening({
+    actionCreator: clearAccountData,
+    effect: (_action, { extra }) => extra.fileStore.deletePath('cache'),
   });
 }

@@ -26,7 +26,7 @@ export function useAutoScroll(lineCount: number, currentIndex: number) {
   const [lineHeights, setLineHeights] = useState<number[]>(() =>
     Array(lineCount).fill(0),
   );
-  const hasScrolled = useRef(false);
+  const lastLayout = useRef({ lineHeights, viewportHeight });
   const actualY = useSharedValue(0);
   const animatedY = useSharedValue(0);
   const targetY = useSharedValue(0);
@@ -39,16 +39,26 @@ export function useAutoScroll(lineCount: number, currentIndex: number) {
 
   useEffect(() => {
     if (isFollowing && isMeasured) {
+      const hasLayoutChanged =
+        lastLayout.current.lineHeights !== lineHeights ||
+        lastLayout.current.viewportHeight !== viewportHeight;
+      lastLayout.current = { lineHeights, viewportHeight };
       targetY.set(anchoredY);
       animatedY.set(actualY.get());
       animatedY.set(
-        hasScrolled.current
-          ? withTiming(anchoredY, SCROLL_ANIMATION)
-          : anchoredY,
+        hasLayoutChanged ? anchoredY : withTiming(anchoredY, SCROLL_ANIMATION),
       );
-      hasScrolled.current = true;
     }
-  }, [actualY, anchoredY, animatedY, isFollowing, isMeasured, targetY]);
+  }, [
+    actualY,
+    anchoredY,
+    animatedY,
+    isFollowing,
+    isMeasured,
+    lineHeights,
+    targetY,
+    viewportHeight,
+  ]);
 
   useAnimatedReaction(
     () => animatedY.get(),

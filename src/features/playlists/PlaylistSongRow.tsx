@@ -46,7 +46,7 @@ export function PlaylistSongRow({
       return describeProgress(progress);
     }
     return song.status === 'ready' && !isAvailable
-      ? joinDetails('Not downloaded', song.subject)
+      ? joinDetails(song.subject, 'Not downloaded')
       : undefined;
   }
 
@@ -64,7 +64,11 @@ export function PlaylistSongRow({
       onLongPress={onOpenMenu}
       action={
         <View style={styles.trailing}>
-          {statusIcon && <Icon icon={statusIcon} size={16} />}
+          {statusIcon && (
+            <View style={styles.status}>
+              <Icon icon={statusIcon} size={16} />
+            </View>
+          )}
           <IconButton
             icon={Ellipsis}
             size={20}
@@ -78,10 +82,10 @@ export function PlaylistSongRow({
 }
 
 const styles = StyleSheet.create({
+  status: { marginLeft: SPACING.xs, marginRight: -SPACING.sm },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginLeft: SPACING.xs,
     marginRight: -PAGE_MARGIN / 2,
   },
 });

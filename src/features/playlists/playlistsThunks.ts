@@ -23,12 +23,7 @@ function sendEdit(dispatch: AppDispatch, edit: PlaylistEdit) {
     case 'addSong':
       return dispatch(endpoints.addPlaylistSong.initiate(edit, UNTRACKED));
     case 'removeSong':
-      return dispatch(
-        endpoints.removePlaylistSong.initiate(
-          { ...edit, playlistMove: { toIndex: edit.toIndex } },
-          UNTRACKED,
-        ),
-      );
+      return dispatch(endpoints.removePlaylistSong.initiate(edit, UNTRACKED));
     case 'moveSong':
       return dispatch(
         endpoints.movePlaylistSong.initiate(

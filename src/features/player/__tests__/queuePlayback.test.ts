@@ -153,6 +153,14 @@ it('stops and clears the lock screen at sign-out', async () => {
   expect(app.audioPlayer).toMatchObject({ loadedUri: null, nowPlaying: null });
 });
 
+it('deletes cached files at sign-out', async () => {
+  const app = await startPlaying();
+
+  await app.dispatchAndSettle(signOutLocally());
+
+  expect(app.fileStore.files.size).toBe(0);
+});
+
 it('restores the queue, paused at its position, after a shared song', async () => {
   const app = await startPlaying();
   await app.advancePlayback(2000);
