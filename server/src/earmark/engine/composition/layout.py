@@ -7,17 +7,22 @@ from enum import StrEnum
 from earmark.engine.composition.prosody import compute_accents, estimate_spoken_intervals
 from earmark.engine.composition.score import BEATS_PER_BAR
 from earmark.engine.composition.styles import Delivery, GenreStyle
-from earmark.engine.lyrics.types import LyricLine, LyricSection
+from earmark.engine.lyrics.types import LineRole, LyricLine, LyricSection
 
 TICKS_PER_BEAT = 4
 TICKS_PER_BAR = TICKS_PER_BEAT * BEATS_PER_BAR
 TICKS_PER_PHRASE = 2 * TICKS_PER_BAR
 PICKUP_TICKS = 2
+MIN_HOOK_SYLLABLE_TICKS = 2
+MAX_ALIGNMENT_REST_TICKS = 20  # A longer rest sounds like a missing line.
 
 
 class Pacing(StrEnum):
+    """How closely lines are packed, from the most regular phrasing to the shortest song."""
+
     REGULAR = "regular"  # Sung lines keep to two-bar phrases.
-    COMPACT = "compact"  # Verse and bridge lines follow each other after one breath.
+    MODERATE = "moderate"  # Verse and bridge lines start on any half bar.
+    COMPACT = "compact"  # They start on any beat, and a section may have an odd bar count.
 
 
 @dataclass(frozen=True)
@@ -35,9 +40,30 @@ class DeliveryTiming:
 
 
 DELIVERY_TIMINGS = {
-    Delivery.RAPPED: DeliveryTiming(0.92, 1.05, 0.16, 0.28, 0.2, 0.2),
-    Delivery.SUNG: DeliveryTiming(1.0, 1.3, 0.15, 0.36, 0.33, 0.22),
-    Delivery.SUSTAINED: DeliveryTiming(1.1, 1.4, 0.23, 0.7, 0.58, 0.22),
+    Delivery.RAPPED: DeliveryTiming(
+        min_stretch_ratio=0.92,
+        preferred_stretch_ratio=1.05,
+        min_interval_seconds=0.16,
+        min_last_note_seconds=0.28,
+        last_vowel_seconds=0.2,
+        rest_seconds=0.2,
+    ),
+    Delivery.SUNG: DeliveryTiming(
+        min_stretch_ratio=1.0,
+        preferred_stretch_ratio=1.3,
+        min_interval_seconds=0.15,
+        min_last_note_seconds=0.36,
+        last_vowel_seconds=0.33,
+        rest_seconds=0.22,
+    ),
+    Delivery.SUSTAINED: DeliveryTiming(
+        min_stretch_ratio=1.1,
+        preferred_stretch_ratio=1.4,
+        min_interval_seconds=0.23,
+        min_last_note_seconds=0.75,
+        last_vowel_seconds=0.58,
+        rest_seconds=0.22,
+    ),
 }
 
 
@@ -68,34 +94,27 @@ def round_up(value: float, multiple: int) -> int:
 def count_required_ticks(line: LyricLine, delivery: Delivery, tempo_bpm: float) -> int:
     timing = DELIVERY_TIMINGS[delivery]
     tick_seconds = get_tick_seconds(tempo_bpm)
+    min_ticks = MIN_HOOK_SYLLABLE_TICKS if line.role is LineRole.HOOK else 1
+    min_seconds = max(timing.min_interval_seconds, min_ticks * tick_seconds)
     body_seconds = sum(
-        max(interval * timing.min_stretch_ratio, timing.min_interval_seconds, tick_seconds)
+        max(interval * timing.min_stretch_ratio, min_seconds)
         for interval in estimate_spoken_intervals(line)[:-1]
     )
     return math.ceil((body_seconds + timing.min_tail_seconds) / tick_seconds)
 
 
-def align_to_phrase(start_tick: int, tick_count: int) -> int:
-    """Delay `start_tick` to the next phrase if the line would cross an avoidable boundary."""
-    phrase_offset = start_tick % TICKS_PER_PHRASE
-    if phrase_offset + tick_count <= round_up(tick_count, TICKS_PER_PHRASE):
-        return start_tick
-    return round_up(start_tick, TICKS_PER_PHRASE)
-
-
 def get_line_start_tick(free_tick: int, tick_count: int, delivery: Delivery, pacing: Pacing) -> int:
-    if delivery is Delivery.SUSTAINED:
-        start_tick = round_up(free_tick, TICKS_PER_BAR)
-    elif pacing is Pacing.COMPACT:
-        start_tick = round_up(free_tick, TICKS_PER_BEAT)
-    else:
-        start_tick = round_up(free_tick, TICKS_PER_BAR // 2)
-    if pacing is Pacing.COMPACT or delivery is Delivery.RAPPED:
+    is_chorus = delivery is Delivery.SUSTAINED
+    if pacing is Pacing.COMPACT:
+        return round_up(free_tick, TICKS_PER_BAR if is_chorus else TICKS_PER_BEAT)
+    start_tick = round_up(free_tick, TICKS_PER_BAR if is_chorus else TICKS_PER_BAR // 2)
+    is_phrased = is_chorus or (pacing is Pacing.REGULAR and delivery is Delivery.SUNG)
+    end_offset = start_tick % TICKS_PER_PHRASE + tick_count
+    if not is_phrased or end_offset <= round_up(tick_count, TICKS_PER_PHRASE):
         return start_tick
-    # A rest of more than a bar sounds like a missing line, so the next bar line is used instead.
-    aligned_tick = align_to_phrase(start_tick, tick_count)
-    is_rest_too_long = aligned_tick - free_tick > TICKS_PER_BAR + TICKS_PER_BEAT
-    return round_up(free_tick, TICKS_PER_BAR) if is_rest_too_long else aligned_tick
+    next_phrase_tick = round_up(free_tick, TICKS_PER_PHRASE)
+    is_rest_too_long = next_phrase_tick - free_tick > MAX_ALIGNMENT_REST_TICKS
+    return round_up(free_tick, TICKS_PER_BAR) if is_rest_too_long else next_phrase_tick
 
 
 def lay_out_section(

@@ -31,7 +31,7 @@ MAX_REPEAT_SHARE = 0.4
 MAX_SKIP_SEMITONES = 4  # A larger interval is a leap.
 MAX_LEAP_COUNT = 1
 
-NON_CHORD_COST_BY_STRENGTH = (0.1, 0.2, 1.0, 4.0, 4.0)
+NON_CHORD_COST_BY_STRENGTH = (0.1, 0.2, 1.0, 8.0, 8.0)
 NON_CHORD_COST_PER_BEAT = 0.8
 HELD_NON_CHORD_COST = 8.0
 NON_PENTATONIC_COST = 0.6
@@ -138,7 +138,8 @@ def build_model_costs(pitch_count: int) -> Costs:
     """Return the trained model's costs by three consecutive pitch indices."""
     indices = np.arange(pitch_count)
     step_indices = (indices - indices[:, None]).clip(-MAX_STEP, MAX_STEP) + MAX_STEP
-    costs = MODEL_WEIGHT * load_melody_model().step_costs[step_indices[:, :, None], step_indices]
+    step_costs = load_melody_model().step_costs
+    costs: Costs = MODEL_WEIGHT * step_costs[step_indices[:, :, None], step_indices]
     # The most probable melody under the model alone stays on one pitch.
     costs[indices, indices, indices] += THIRD_REPEAT_COST
     return costs

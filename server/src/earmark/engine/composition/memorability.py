@@ -1,5 +1,6 @@
 """A score for how easy a whole chorus is to remember and hum."""
 
+import math
 from collections import Counter
 from collections.abc import Hashable, Sequence
 from itertools import pairwise
@@ -46,7 +47,7 @@ def compute_refrain_share(phrases: Sequence[Phrase]) -> float:
 
 
 def is_syncopated(note: Note) -> bool:
-    return note.start_beat % 1 > 0 and note.start_beat % 1 + note.duration_beats > 1
+    return note.start_beat < math.ceil(note.start_beat) < note.end_beat
 
 
 def score_hook(hook: Phrase, highest_pitch: int) -> float:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from earmark.engine.composition.layout import TICKS_PER_BEAT
+from earmark.engine.composition.layout import TICKS_PER_BAR, TICKS_PER_BEAT
 from earmark.engine.composition.phrasing import Phrase
 from earmark.engine.lyrics.types import LineRole
 
@@ -19,6 +19,7 @@ class Motif:
     onset_beats: tuple[float, ...] = ()
     pitches: tuple[int, ...] = ()
     is_transposable: bool = True  # Its steps are imitated, and not its pitches.
+    has_same_words: bool = False
 
     def align_pitches(self, onset_beats: Sequence[float]) -> list[int | None]:
         """Return the pitch of the motif note that starts with each onset, or None."""
@@ -35,7 +36,7 @@ class Motif:
 
 
 def select_motif(phrase: Phrase, earlier_phrases: Sequence[Phrase]) -> Motif:
-    """Imitate the first line with the same words, else the same context, else the same role.
+    """Imitate the first line with the same words, else context, else metre, else role.
 
     An echo imitates the last notes of the line before it.
     """
@@ -51,6 +52,7 @@ def select_motif(phrase: Phrase, earlier_phrases: Sequence[Phrase]) -> Motif:
             earlier.slot.line.role is not LineRole.ECHO,
             earlier.slot.line.spoken_text == line.spoken_text,
             earlier.has_same_context(phrase),
+            (phrase.slot.start_tick - earlier.slot.start_tick) % (TICKS_PER_BAR // 2) == 0,
             earlier.role is phrase.role,
         ),
     )
@@ -59,4 +61,5 @@ def select_motif(phrase: Phrase, earlier_phrases: Sequence[Phrase]) -> Motif:
         onset_beats=tuple(note.start_beat + shift_beats for note in source.notes),
         pitches=tuple(note.pitch for note in source.notes),
         is_transposable=not source.has_same_context(phrase),
+        has_same_words=source.slot.line.spoken_text == line.spoken_text,
     )

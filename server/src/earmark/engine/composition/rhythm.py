@@ -13,6 +13,7 @@ from earmark.engine.composition.melody_model import (
     METRE_PERIOD_TICKS,
     load_melody_model,
 )
+from earmark.engine.composition.motif import Motif
 from earmark.engine.composition.prosody import (
     compute_accents,
     estimate_spoken_intervals,
@@ -21,7 +22,6 @@ from earmark.engine.composition.prosody import (
 )
 from earmark.engine.composition.score import BEATS_PER_BAR
 from earmark.engine.composition.styles import Delivery
-from earmark.engine.lyrics.types import LineRole
 
 Costs = NDArray[np.float64]
 
@@ -30,7 +30,7 @@ SYNCOPATION_STRENGTH = 3
 STEP_COUNTS = np.arange(1, MAX_INTERVAL_TICKS + 1)
 MIN_CLEAR_STRETCH_RATIO = 0.85  # Faster syllables lose their consonants.
 FINAL_LENGTHENING_RATIO = 1.5
-HOOK_HOLD_RATIO = 1.5
+LONG_ENDING_RATIO = 1.5
 SPEECH_CONTRAST_EXPONENT = 0.7  # Singing evens out the syllable lengths of speech.
 
 DURATION_WEIGHT = 5.0
@@ -38,10 +38,12 @@ COMPRESSION_WEIGHT = 60.0
 MODEL_WEIGHT = 0.3
 MAX_ON_PATTERN_MODEL_COST = 1.0
 ACCENT_WEIGHT = 0.3
-MISPLACED_STRESS_COST = 2.8
+MISPLACED_STRESS_COST = 3.2
 OFF_PATTERN_COST = 1.0
+OFF_FLOW_COST = 1.6
 OFF_MOTIF_COST = 0.3
 MOTIF_ONSET_BONUS = 0.7
+REFRAIN_ONSET_BONUS = 20.0
 MOTIF_ENDING_BONUS = 1.5
 WEAK_ENDING_COST = 0.5
 LATE_ENTRY_COST_PER_BEAT = 0.8
@@ -54,7 +56,8 @@ class RhythmRequest:
     delivery: Delivery
     tempo_bpm: float
     pattern: str  # One bar of grid steps, with "x" at preferred onsets.
-    motif_beats: tuple[float, ...] = ()  # Onsets of an earlier line to imitate, in this slot.
+    motif: Motif
+    has_long_ending: bool = False
 
     @property
     def steps_per_beat(self) -> int:
@@ -99,13 +102,19 @@ def mark_pattern_onsets(pattern: str, steps: NDArray[np.int64]) -> NDArray[np.bo
     return np.array([symbol == "x" for symbol in pattern]).take(steps, mode="wrap")
 
 
+def mark_motif_onsets(request: RhythmRequest, steps: NDArray[np.int64]) -> NDArray[np.bool_]:
+    return np.isin(steps, np.rint(np.array(request.motif.onset_beats) * request.steps_per_beat))
+
+
 def compute_pattern_costs(request: RhythmRequest, steps: NDArray[np.int64]) -> Costs:
-    """Return the cost of an onset at each step: the motif applies where it reaches."""
-    costs: Costs = OFF_PATTERN_COST * ~mark_pattern_onsets(request.pattern, steps)
-    if request.motif_beats:
-        motif_steps = np.rint(np.array(request.motif_beats) * request.steps_per_beat)
-        costs[steps <= motif_steps[-1]] += OFF_MOTIF_COST
-        costs[np.isin(steps, motif_steps)] = -MOTIF_ONSET_BONUS
+    """Return the cost of an onset at each step: the motif overrides the pattern."""
+    motif = request.motif
+    off_pattern_cost = OFF_FLOW_COST if request.delivery is Delivery.RAPPED else OFF_PATTERN_COST
+    costs: Costs = np.where(mark_pattern_onsets(request.pattern, steps), 0, off_pattern_cost)
+    if motif.onset_beats:
+        costs[steps <= motif.onset_beats[-1] * request.steps_per_beat] += OFF_MOTIF_COST
+        bonus = REFRAIN_ONSET_BONUS if motif.has_same_words else MOTIF_ONSET_BONUS
+        costs[mark_motif_onsets(request, steps)] = -bonus
     return costs
 
 
@@ -127,8 +136,10 @@ def compute_accent_costs(
 def compute_model_costs(request: RhythmRequest, steps: NDArray[np.int64]) -> Costs:
     """Return costs by [step, length]; the corpus has none of the pattern's syncopations."""
     costs = load_melody_model().interval_costs[steps % METRE_PERIOD_TICKS]
-    starts_on_pattern = mark_pattern_onsets(request.pattern, steps[:, None])
-    ends_on_pattern = mark_pattern_onsets(request.pattern, steps[:, None] + STEP_COUNTS)
+    starts_on_pattern, ends_on_pattern = (
+        mark_pattern_onsets(request.pattern, onsets) | mark_motif_onsets(request, onsets)
+        for onsets in (steps[:, None], steps[:, None] + STEP_COUNTS)
+    )
     max_costs = np.where(starts_on_pattern & ends_on_pattern, MAX_ON_PATTERN_MODEL_COST, np.inf)
     weighted_costs: Costs = MODEL_WEIGHT * np.minimum(costs, max_costs)
     return weighted_costs
@@ -138,8 +149,8 @@ def get_last_note_seconds(request: RhythmRequest) -> float:
     """Return the preferred length of the last vowel and the consonants after it."""
     line = request.slot.line
     vowel_seconds = DELIVERY_TIMINGS[request.delivery].last_vowel_seconds
-    if line.role is LineRole.HOOK:
-        vowel_seconds *= HOOK_HOLD_RATIO
+    if request.has_long_ending:
+        vowel_seconds *= LONG_ENDING_RATIO
     return vowel_seconds + FINAL_LENGTHENING_RATIO * sum_phone_seconds(line.syllables[-1].coda)
 
 
@@ -149,8 +160,8 @@ def compute_ending_costs(request: RhythmRequest, beats: NDArray[np.float64]) -> 
     missing_seconds = get_last_note_seconds(request) + timing.rest_seconds - tail_seconds
     costs: Costs = SHORT_ENDING_COST_PER_SECOND * missing_seconds.clip(min=0)
     costs += WEAK_ENDING_COST * (beats % METRIC_PERIODS_BEATS[0] != 0)
-    if request.motif_beats:
-        costs -= MOTIF_ENDING_BONUS * np.isclose(beats, request.motif_beats[-1])
+    if request.motif.onset_beats:
+        costs -= MOTIF_ENDING_BONUS * np.isclose(beats, request.motif.onset_beats[-1])
     return costs
 
 

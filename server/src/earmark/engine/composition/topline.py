@@ -1,5 +1,6 @@
 """The vocal melody of each section, built by repeating and varying earlier lines."""
 
+from collections import deque
 from dataclasses import replace
 from itertools import cycle
 from random import Random
@@ -37,7 +38,8 @@ class ToplineWriter:
         self._plan = plan
         self._random = random
         self._generator = np.random.default_rng(random.getrandbits(64))
-        verse_rhythms = random.sample(plan.style.verse_rhythms, len(plan.style.verse_rhythms))
+        verse_rhythms = deque(plan.style.verse_rhythms)
+        verse_rhythms.rotate(random.randrange(len(verse_rhythms)))
         bridge_rhythm, *self._chorus_rhythms = random.sample(
             plan.style.chorus_rhythms, CHORUS_RHYTHM_COUNT + 1
         )
@@ -91,7 +93,9 @@ class ToplineWriter:
         for slot, role in zip(layout.slots, assign_phrase_roles(kind, layout), strict=True):
             phrase = Phrase(slot, kind, role, self._choose_voice(slot, kind, role))
             motif = select_motif(phrase, self._sung_phrases[kind] + phrases)
-            request = RhythmRequest(slot, delivery, plan.tempo_bpm, pattern, motif.onset_beats)
+            ends_chorus = kind is SectionKind.CHORUS and slot is layout.slots[-1]
+            has_long_ending = ends_chorus or slot.line.role is LineRole.HOOK
+            request = RhythmRequest(slot, delivery, plan.tempo_bpm, pattern, motif, has_long_ending)
             notes = tuple(
                 Note(start_beat, end_beat - start_beat, SPEAKING_PITCHES[phrase.voice])
                 for start_beat, end_beat in search_note_spans(request)
