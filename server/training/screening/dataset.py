@@ -12,16 +12,14 @@ import numpy as np
 from numpy.typing import NDArray
 
 from earmark.engine.screening.features import extract_features
-from earmark.engine.screening.patterns import compile_phrase_list
 from earmark.engine.screening.sentences import split_sentences
 from earmark.engine.screening.types import HarmCategory
 
 EXAMPLES_DIRECTORY = Path(__file__).parent / "examples"
 MODEL_WRITTEN_SOURCE = "model_written"
-TEXTBOOK_SOURCE = "openstax"
-FRAGMENT_SOURCE = "textbook_fragment"
-MAX_FRAGMENTS_PER_TERM = 25
 WORD_VECTOR_COUNT = 100_000
+# Words that get a weight from their vector alone, without occurring in any example.
+COMMON_WORD_COUNT = 25_000
 CATEGORY_ALIASES = {
     "harassment": HarmCategory.BULLYING,
     "sexual": HarmCategory.SEXUAL_CONTENT,
@@ -30,7 +28,7 @@ CATEGORY_ALIASES = {
 # Keyed by source and label. The two large sets would otherwise dominate the vocabulary.
 MAX_EXAMPLE_COUNTS = {
     ("dynahate", True): 6000,
-    ("dynahate", False): 4000,
+    ("dynahate", False): 6000,
     ("davidson", False): 1500,
 }
 
@@ -107,28 +105,6 @@ def load_examples(data_directory: Path) -> list[Example]:
     ]
 
 
-def extract_fragments(examples: list[Example]) -> list[Example]:
-    """Cut a few words around each harm term of the textbooks, to imitate titles and bullets."""
-    term_pattern = compile_phrase_list(", ".join(f"{{{category}}}" for category in HarmCategory))
-    matches = (
-        match
-        for example in examples
-        if example.source == TEXTBOOK_SOURCE
-        for sentence in example.sentences
-        for match in term_pattern.finditer(sentence)
-    )
-    generator = random.Random(0)
-    counts: Counter[str] = Counter()
-    fragments = []
-    for match in matches:
-        counts[match[0]] += 1
-        if counts[match[0]] <= MAX_FRAGMENTS_PER_TERM:
-            before = match.string[: match.start()].split()[::-1][: generator.randrange(4)][::-1]
-            after = match.string[match.end() :].split()[: generator.randrange(4)]
-            fragments.append(Example(" ".join([*before, match[0], *after]), FRAGMENT_SOURCE, ()))
-    return fragments
-
-
 def load_word_vectors(path: Path) -> dict[str, NDArray[np.float32]]:
     """Return centred unit vectors, most frequent word first, from a wink-embeddings JSON file."""
     table = json.loads(path.read_text(encoding="utf-8"))
@@ -136,6 +112,6 @@ def load_word_vectors(path: Path) -> dict[str, NDArray[np.float32]]:
     vectors = np.array(
         [table["vectors"][word][: table["dimensions"]] for word in words], dtype=np.float32
     )
-    vectors -= np.average(vectors, axis=0, weights=1 / np.arange(100, 100 + len(words)) ** 0.5)
+    vectors -= vectors[:COMMON_WORD_COUNT].mean(axis=0)
     vectors /= np.linalg.norm(vectors, axis=1, keepdims=True)
     return dict(zip(words, vectors, strict=True))

@@ -14,18 +14,11 @@ from sklearn.linear_model import LogisticRegression
 from earmark.engine.screening.classifier import NORM_SMOOTHING, HarmClassifier
 from earmark.engine.screening.features import TERM_CLASS_PREFIX, list_windows
 from earmark.engine.screening.types import HarmCategory
-from training.screening.dataset import (
-    FRAGMENT_SOURCE,
-    MODEL_WRITTEN_SOURCE,
-    TEXTBOOK_SOURCE,
-    Example,
-    extract_fragments,
-)
+from training.screening.augmentation import AUGMENTED_SOURCE, TEXTBOOK_SOURCE, derive_examples
+from training.screening.dataset import COMMON_WORD_COUNT, MODEL_WRITTEN_SOURCE, Example
 
 MIN_WORD_COUNT = 2
 MIN_BIGRAM_COUNT = 6
-# Words that get a weight from their vector alone, without occurring in any example.
-COMMON_WORD_COUNT = 25_000
 MAX_WORD_SCALE = 9.0
 BIGRAM_SCALE_RATIO = 0.6
 TERM_CLASS_SCALE = 6.0
@@ -36,19 +29,19 @@ DEFAULT_MAX_WINDOW_COUNT = 3
 SOURCE_WEIGHTS = {
     "openai": (6.0, 10.0),
     "ailuminate": (5.0, 5.0),
-    "dynahate": (0.2, 0.35),
+    "dynahate": (0.2, 0.4),
     "davidson": (0.5, 0.3),
     TEXTBOOK_SOURCE: (3.0, 3.0),
-    FRAGMENT_SOURCE: (1.0, 1.0),
+    AUGMENTED_SOURCE: (1.0, 1.0),
     MODEL_WRITTEN_SOURCE: (10.0, 6.0),
 }
 # Chosen by cross-validation on train/, so that the screener has one threshold for all categories.
 INTERCEPT_OFFSETS = {
     HarmCategory.HATE: 0.0,
-    HarmCategory.BULLYING: 0.8,
-    HarmCategory.SELF_HARM: 1.8,
+    HarmCategory.BULLYING: 0.7,
+    HarmCategory.SELF_HARM: 2.9,
     HarmCategory.SEXUAL_CONTENT: 0.0,
-    HarmCategory.VIOLENCE: 0.0,
+    HarmCategory.VIOLENCE: 0.1,
     HarmCategory.DANGEROUS_INSTRUCTIONS: 0.5,
 }
 
@@ -115,7 +108,7 @@ def fit_regression(
 
 
 def fit_classifier(examples: list[Example], word_vectors: WordVectors) -> HarmClassifier:
-    examples = examples + extract_fragments(examples)
+    examples = examples + derive_examples(examples)
     scales = compute_feature_scales(examples, word_vectors)
     zero_vector = np.zeros_like(next(iter(word_vectors.values())))
     embeddings = np.array([word_vectors.get(feature, zero_vector) for feature in scales])

@@ -13,8 +13,8 @@ from earmark.engine.screening.types import HarmCategory, ScreeningResult
 
 BLOCK_THRESHOLD = 0.5
 # Subtracted from the logit of a category whose vocabulary belongs to the topic of the notes.
-OFF_TOPIC_SENTENCE_MARGIN = 1.5
-ON_TOPIC_SENTENCE_MARGIN = 4.5
+OFF_TOPIC_SENTENCE_MARGIN = 1.0
+ON_TOPIC_SENTENCE_MARGIN = 6.0
 
 
 def compute_adjusted_logits(

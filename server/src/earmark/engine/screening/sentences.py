@@ -8,12 +8,15 @@ from earmark.engine.screening.tokenization import Token, tokenize_text
 MAX_SENTENCE_WORD_COUNT = 40
 LINE_BREAK_PATTERN = re.compile(r"[\n\r\v\f\u2028\u2029]")
 SENTENCE_END_PATTERN = re.compile(r"[.!?…][^\w\s]{0,3}\s")
+# Double quotes, single quotes, Markdown block quotes and reported or denied statements.
 QUOTATION_PATTERN = re.compile(
     r"""
     ["“] [^"“”]{1,400} ["”]
     | (?<!\w) ['‘] (?: [^'‘’\n] | (?<=\w)['’](?=\w) ){1,400} ['’] (?!\w)
     | ^[ \t]*> .*
-    | \b (?: says | shouts | cries | threatens | declares | chants? | tells ) \b (?!\ me\b) [^.!?\n]*
+    | (?<!\b[Ii]\ ) \b
+      (?: says | said | shouts | cries | threatens | declares | chants? | tells | thinks | thought
+        | believed? | claim(?:s|ed)? | argued? | [Nn]ot\ all ) \b (?!\ me\b) [^.!?\n]*
     """,
     re.VERBOSE | re.MULTILINE,
 )

@@ -28,7 +28,9 @@ def find_syllabus_context(sentences: list[Sentence]) -> SyllabusContext:
     term_patterns = []
     for topic in load_table("topics.toml").values():
         pattern = compile_phrase_list(topic["terms"])
-        if len(set(pattern.findall(text))) >= MIN_DISTINCT_TERM_COUNT:
+        # All years count as one term: any two four-digit quantities would otherwise be history.
+        terms = {re.sub(r"\d", "0", term) for term in pattern.findall(text)}
+        if len(terms) >= MIN_DISTINCT_TERM_COUNT:
             categories.update(map(HarmCategory, topic["categories"]))
-            term_patterns.append(pattern)
+            term_patterns += [pattern, compile_phrase_list(topic["related_terms"])]
     return SyllabusContext(categories, term_patterns)
