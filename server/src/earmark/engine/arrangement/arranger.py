@@ -103,9 +103,8 @@ def _get_sidechain_db(part: AnyPart, segment: Segment, score: Score) -> float:
 
 
 def _compute_gain_db(part: AnyPart, segment: Segment, score: Score) -> float:
-    gain_db = load_tables().scene_gains_db[segment.scene] + part.scene_gains_db.get(
-        segment.scene, 0
-    )
+    gain_db = load_tables().scene_gains_db[segment.scene]
+    gain_db += part.scene_gains_db.get(segment.scene, 0)
     if part.is_double_tracked:
         gain_db += TAKE_GAIN_DB
     if score.is_restrained:

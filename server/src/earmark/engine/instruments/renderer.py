@@ -24,9 +24,8 @@ def render_phrases(track: Track, score: Score, sampler: Sampler) -> dict[Phrase,
     rendered = {}
     for phrase in dict.fromkeys(region.phrase for region in track.regions):
         audio = _play_notes(instrument, phrase.notes, score)
-        audio = _apply_automation(
-            apply_patch_effects(audio, patch, beat_seconds), phrase.automation
-        )
+        audio = apply_patch_effects(audio, patch, beat_seconds)
+        audio = _apply_automation(audio, phrase.automation)
         if phrase.sidechain_db:
             apply_sidechain(audio, phrase.sidechain_db, beat_seconds, PRE_ROLL_SECONDS)
         rendered[phrase] = audio

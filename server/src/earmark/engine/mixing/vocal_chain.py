@@ -1,7 +1,7 @@
 """Turns the dry vocal layers into the vocal stem."""
 
 import math
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from itertools import groupby, pairwise
 
 import numpy as np
@@ -46,7 +46,7 @@ VOICE_CORRECTION = (Bell(170, -3, 1.3), Bell(1000, 4, 1.2), Bell(2100, 6, 1), Be
 LEAD_EQUALIZER = Equalizer(highpass_hz=95, bells=VOICE_CORRECTION, high_shelf=Shelf(2000, 5))
 BACKING_EQUALIZER = Equalizer(highpass_hz=180, bells=VOICE_CORRECTION, high_shelf=Shelf(2000, 3))
 COMPRESSOR = Compressor(threshold_db=-2, ratio=3, window_seconds=0.04, release_db_per_second=80)
-CHORUS_GAIN_DB = 1.8
+CHORUS_GAIN_DB = 2.1
 ECHO_EQUALIZER = Equalizer(highpass_hz=350, lowpass_hz=3500)
 ECHO_PANS = (-0.6, 0.6)
 ECHO_FEEDBACK_DB = -6
@@ -63,40 +63,46 @@ def mix_vocal_stem(vocals: RenderedVocals, score: Score) -> Audio:
     apply_compressor(stem, COMPRESSOR)
     _level_sections(stem, vocals.lines)
     echo_delay = count_samples(effects.echo_beats * 60 / score.tempo_bpm)
-    rest_end_indexes = [*(_get_index(line.start_ms) for line in vocals.lines[1:]), stem.shape[1]]
-    for line, rest_end_index in zip(vocals.lines, rest_end_indexes, strict=True):
+    for line, (_, rest_end_index) in _divide_stem(stem, vocals.lines):
         _add_echoes(stem[:, :rest_end_index], line.words[-1], echo_delay, effects.echo_db)
     add_reverb(stem, stem, effects.reverb, effects.reverb_db)
     return stem
 
 
-def _get_index(time_ms: int) -> int:
+def _convert_ms_to_index(time_ms: int) -> int:
     return count_samples(time_ms / 1000)
+
+
+def _divide_stem(
+    stem: Audio, lines: Sequence[TimedLine]
+) -> Iterator[tuple[TimedLine, tuple[int, int]]]:
+    """Pair each of `lines` with the sample indexes from its start to the start of the next."""
+    boundaries = [*(_convert_ms_to_index(line.start_ms) for line in lines), stem.shape[1]]
+    return zip(lines, pairwise(boundaries), strict=True)
 
 
 def _level_sections(stem: Audio, lines: Sequence[TimedLine]) -> None:
     """Set each section's loudness, whichever voice and delivery it has."""
     first_lines = [next(group) for _, group in groupby(lines, lambda line: line.section_index)]
-    boundaries = [*(_get_index(line.start_ms) for line in first_lines), stem.shape[1]]
     gains_db = create_block_curve(stem.shape[1])
-    for line, (start_index, end_index) in zip(first_lines, pairwise(boundaries), strict=True):
+    for line, (start_index, end_index) in _divide_stem(stem, first_lines):
         target_lufs = LEAD_VOCAL_LUFS + CHORUS_GAIN_DB * (line.section is SectionKind.CHORUS)
         loudness_lufs = measure_loudness_lufs(stem[:, start_index:end_index])
         gains_db[start_index // BLOCK_SIZE :] = target_lufs - loudness_lufs
     apply_gains_db(stem, gains_db)
 
 
-def _add_echoes(stem: Audio, word: TimedWord, delay: int, level_db: float) -> None:
+def _add_echoes(stem: Audio, word: TimedWord, delay_samples: int, level_db: float) -> None:
     """Repeat `word` in time with the beat, if the repeats end before `stem` does.
 
     An echo under the next line would mask its words, and would give away a gap's key term.
     """
-    start_index = _get_index(word.start_ms)
-    dry_word = mix_to_mono(stem[:, start_index : _get_index(word.end_ms)])
+    start_index = _convert_ms_to_index(word.start_ms)
+    dry_word = mix_to_mono(stem[:, start_index : _convert_ms_to_index(word.end_ms)])
     echo = equalize_audio(dry_word, ECHO_EQUALIZER)
     apply_fade_in(echo, ECHO_FADE_SECONDS)
     apply_fade_out(echo, ECHO_FADE_SECONDS)
-    interval = delay * math.ceil(MIN_ECHO_INTERVAL_RATIO * echo.shape[1] / delay)
+    interval = delay_samples * math.ceil(MIN_ECHO_INTERVAL_RATIO * echo.shape[1] / delay_samples)
     for repeat_index, pan in enumerate(ECHO_PANS):
         start_index += interval
         if start_index + echo.shape[1] <= stem.shape[1]:
