@@ -14,7 +14,7 @@ const GRADES = { again: Rating.Again, good: Rating.Good } as const;
 const scheduler = fsrs({ learning_steps: ['1m'], relearning_steps: ['1m'] });
 
 function replayReviews(reviews: QuizReview[]): Card {
-  return reviews.reduce(
+  return reviews.reduce<Card>(
     (card, { reviewedAt, rating }) =>
       scheduler.next(card, new Date(reviewedAt), GRADES[rating]).card,
     createEmptyCard(),
