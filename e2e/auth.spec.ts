@@ -8,7 +8,6 @@ import {
   submitBirthYear,
 } from './support/account';
 import { getSignInCode } from './support/devApi';
-import { getButton } from './support/locators';
 import { getField, openNewSong } from './support/newSong';
 
 const REFUSAL = 'You can’t use Earmark yet.';

@@ -41,3 +41,9 @@ test('sign-in', async ({ page }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'sign-in-code-error');
 });
+
+test('welcome from a share link', async ({ page }) => {
+  await page.goto('/s/example-token');
+  await getButton(page, 'Continue').click();
+  await captureScreen(page, 'welcome-share-link');
+});

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
+import { buildSong, buildSongDetail } from '../../src/testing/fixtures';
 import { signIn } from '../support/account';
-import { seedSong } from '../support/devApi';
 import { getButton } from '../support/locators';
 import {
   generateSong,
@@ -9,7 +9,7 @@ import {
 } from '../support/newSong';
 import { captureScreen } from '../support/screens';
 
-const SEEDED_STATES = [
+const SONG_STATES = [
   { name: 'generating', status: 'composing', title: 'Cell structure' },
   { name: 'generating-queued', status: 'queued', title: LONGEST_TITLE },
   { name: 'generating-failed', status: 'failed', title: 'Cell structure' },
@@ -26,18 +26,18 @@ const SEEDED_STATES = [
     blockReason: 'self_harm',
     title: 'Cell structure',
   },
-];
+] as const;
 
-for (const { name, ...song } of SEEDED_STATES) {
+for (const { name, ...song } of SONG_STATES) {
   test(name, async ({ page }) => {
-    await seedSong(await signIn(page), {
-      ...song,
-      subject: 'Biology',
-      genre: 'indie_pop',
-    });
-    // Freezes the status: the worker adopts a seeded song that is unfinished.
-    await page.routeWebSocket('**/songs/status', () => {});
-    await page.route('**/songs/*', () => {});
+    await signIn(page);
+    // Routed rather than seeded: the worker would move an unfinished song on.
+    await page.route('**/songs', route =>
+      route.fulfill({ json: [buildSong(song)] }),
+    );
+    await page.route('**/songs/*', route =>
+      route.fulfill({ json: buildSongDetail(song) }),
+    );
     await page.reload();
     await page.getByText(song.title).click();
     await captureScreen(page, name);

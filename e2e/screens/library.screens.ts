@@ -1,5 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 import { API_URL } from '../../dev/addresses';
+import { buildSong } from '../../src/testing/fixtures';
 import { completeSignIn, signIn } from '../support/account';
 import { seedSong } from '../support/devApi';
 import { getButton } from '../support/locators';
@@ -70,4 +71,15 @@ test('slow library', async ({ page }) => {
 
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'library-error');
+});
+
+test('rendering error', async ({ page }) => {
+  await signIn(page);
+  const malformedSong = { ...buildSong(), title: {} };
+  await page.route(`${API_URL}/songs`, route =>
+    route.fulfill({ json: [malformedSong] }),
+  );
+  await page.reload();
+  await expect(getButton(page, 'Back to Earmark')).toBeVisible();
+  await captureScreen(page, 'rendering-error');
 });

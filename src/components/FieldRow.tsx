@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
 import {
   type StyleProp,
-  useWindowDimensions,
   View,
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
 
-import { createThemedStyles, SPACING, TOUCH_TARGET_SIZE } from '../theme';
+import {
+  createThemedStyles,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+  useSizeClass,
+} from '../theme';
 import { Text } from './Text';
 
 const LABEL_COLUMN_WIDTH = 72;
 const TICK_WIDTH = 4;
-// Above this font scale a label no longer fits its column and moves over the value.
-const MAX_INLINE_LABEL_FONT_SCALE = 1.15;
 
-export interface FieldRowProps {
+interface FieldRowProps {
   /** Text of at most eight characters a line, or an icon. */
   label?: ReactNode;
   /** The height of the content's first line, on which the label is centred. */
@@ -32,8 +34,8 @@ export function FieldRow({
   style,
 }: FieldRowProps) {
   const styles = useStyles();
-  const isStacked =
-    useWindowDimensions().fontScale > MAX_INLINE_LABEL_FONT_SCALE;
+  // An enlarged label does not fit its column, so it moves above the content.
+  const isStacked = useSizeClass().hasLargeText;
   const labelElement =
     typeof label === 'string' ? (
       <Text
@@ -55,7 +57,9 @@ export function FieldRow({
         </View>
       )}
       <View style={[styles.content, style]}>
-        {isStacked && labelElement}
+        {isStacked && label ? (
+          <View style={styles.stackedLabel}>{labelElement}</View>
+        ) : null}
         {children}
       </View>
     </View>
@@ -78,6 +82,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'flex-end',
     gap: 6,
   },
+  stackedLabel: { paddingTop: SPACING.sm },
   tick: { width: TICK_WIDTH, height: 1, backgroundColor: colors.border },
   content: {
     flex: 1,

@@ -41,7 +41,7 @@ interface ErrorStateProps {
   onRetry: () => void;
 }
 
-export function ErrorState({ error, onRetry }: ErrorStateProps) {
+function ErrorState({ error, onRetry }: ErrorStateProps) {
   const { cause, nextStep } = getErrorText(error);
   return (
     <EmptyState

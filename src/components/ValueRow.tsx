@@ -33,7 +33,11 @@ export function ValueRow({
   onPress,
   disabled,
   trailing = onPress && (
-    <Icon icon={ChevronRight} size={16} color="textMuted" />
+    <Icon
+      icon={ChevronRight}
+      size={16}
+      color={disabled ? 'textDisabled' : 'textMuted'}
+    />
   ),
   accessibilityLabel = detail ? `${value}, ${detail}` : value,
 }: ValueRowProps) {

@@ -20,7 +20,7 @@ export { MenuItem } from './MenuItem';
 export { OfflineBanner } from './OfflineBanner';
 export { PickerRow } from './PickerRow';
 export { ProgressBar } from './ProgressBar';
-export { ErrorState, LoadingState, QueryFallback } from './QueryStates';
+export { LoadingState, QueryFallback } from './QueryStates';
 export { RenameDialog } from './RenameDialog';
 export { Screen, ScrollContent } from './Screen';
 export { ScreenTitle } from './ScreenTitle';

@@ -5,7 +5,6 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { PlayerHost } from '../features/player/PlayerHost';
 import { useAppSelector } from '../store/hooks';
 import { DARK_COLORS, LIGHT_COLORS, useIsDarkTheme } from '../theme';
 import { navigationRef } from './navigationRef';
@@ -41,7 +40,6 @@ export function NavigationRoot() {
       onStateChange={updateIsHomeMounted}
     >
       <RootNavigator />
-      <PlayerHost />
       {isHomeMounted && sessionStatus === 'signedIn' && <PendingLinkHandler />}
     </NavigationContainer>
   );

@@ -9,15 +9,24 @@ import { enterBackground, enterForeground } from './lifecycleActions';
 import { restoreSession } from './sessionThunks';
 import type { AppThunk } from './types';
 
+function restoreOrResume(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (getState().session.status === 'restoring') {
+      await dispatch(restoreCache());
+      await dispatch(restoreSession());
+    } else {
+      dispatch(enterForeground());
+    }
+  };
+}
+
 /**
  * Restores the cache and the session, and forwards system events to the store.
  * Returns a function that stops forwarding.
  */
 export function startApp(): AppThunk<() => void> {
   return (dispatch, _getState, { network, notifier }) => {
-    const restoration = dispatch(restoreCache()).then(() =>
-      dispatch(restoreSession()),
-    );
+    const restoration = dispatch(restoreOrResume());
 
     async function handleUrl(url: string | null | undefined) {
       const token = parseShareToken(url ?? '');

@@ -5,6 +5,7 @@ import { type Colors, DARK_COLORS, LIGHT_COLORS } from './tokens';
 
 const NARROW_WIDTH = 350;
 const SHORT_HEIGHT = 700;
+const LARGE_FONT_SCALE = 1.05;
 
 export function useColors(): Colors {
   return useIsDarkTheme() ? DARK_COLORS : LIGHT_COLORS;
@@ -22,10 +23,11 @@ export function createThemedStyles<
 }
 
 /** Sizes are divided by the font scale, so large text counts as a small window. */
-export function useSizeClass(): { isNarrow: boolean; isShort: boolean } {
+export function useSizeClass() {
   const { width, height, fontScale } = useWindowDimensions();
   return {
     isNarrow: width / fontScale < NARROW_WIDTH,
     isShort: height / fontScale < SHORT_HEIGHT,
+    hasLargeText: fontScale > LARGE_FONT_SCALE,
   };
 }

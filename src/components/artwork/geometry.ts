@@ -77,12 +77,14 @@ export function buildArtworkGeometry(
   size: number,
 ): ArtworkGeometry {
   const getRandomValue = createRandomGenerator(seed);
+  // The server may add a genre that this release does not know.
+  const pattern = GENRE_PATTERNS[genre] ?? GENRE_PATTERNS.pop;
   const ringCount = getRingCount(size);
   const ringSpacing = (OUTER_RADIUS - INNER_RADIUS) / (ringCount - 1);
   const arcs = Array.from({ length: ringCount }, (_, ringIndex) =>
     buildRingArcs(
       OUTER_RADIUS - ringIndex * ringSpacing,
-      GENRE_PATTERNS[genre],
+      pattern,
       getRandomValue,
     ),
   ).flat();

@@ -4,7 +4,7 @@ import { type ArtworkOptions, drawArtwork } from './drawArtwork';
 
 const MAX_CACHED_IMAGE_COUNT = 400;
 
-export interface RasterOptions extends ArtworkOptions {
+interface RasterOptions extends ArtworkOptions {
   pixelRatio: number;
   /** Defaults to transparent. */
   backgroundColor?: string;

@@ -14,10 +14,11 @@ interface SongHeadingProps {
 
 /** Artwork above the title, or beside it on a short screen. */
 export function SongHeading({ song, detail }: SongHeadingProps) {
-  const { isShort } = useSizeClass();
-  const align = isShort ? 'left' : 'center';
+  const { hasLargeText, isShort } = useSizeClass();
+  const isRow = isShort && !hasLargeText;
+  const align = isRow ? 'left' : 'center';
   return (
-    <View style={isShort ? styles.row : styles.column}>
+    <View style={isRow ? styles.row : styles.column}>
       <LiveArtwork
         genre={song.genre}
         seed={song.seed}
@@ -25,7 +26,7 @@ export function SongHeading({ song, detail }: SongHeadingProps) {
         accent={getSubjectAccent(song.subject)}
         isRotating={isUnfinished(song)}
       />
-      <View style={isShort ? styles.rowTexts : styles.columnTexts}>
+      <View style={isRow ? styles.rowTexts : styles.columnTexts}>
         <Text
           variant={
             isShort || song.title.length > MAX_LARGE_TITLE_LENGTH

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState, LoadingState, Text } from '../../components';
@@ -8,7 +9,7 @@ import { SongList } from './SongList';
 import { useSongSearch } from './useSongSearch';
 
 export function SearchResults({ searchText }: { searchText: string }) {
-  const query = searchText.trim();
+  const query = useDeferredValue(searchText.trim());
   const { matches, isSearching, isLocalOnly } = useSongSearch(query);
 
   function renderEmptyState() {
@@ -26,7 +27,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
         detail={
           isLocalOnly
             ? 'Right now we can only search titles and downloaded lyrics.'
-            : 'Check the spelling, or try fewer words.'
+            : 'Try another word or spelling.'
         }
       />
     );

@@ -1,17 +1,24 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Genre } from '../../api/generated';
 import { Artwork, FieldRow, Text, Touchable } from '../../components';
 import { GENRE_LABELS } from '../../formatting/labels';
 import { useServices } from '../../services';
 import { useAppDispatch } from '../../store/hooks';
-import { createThemedStyles, SPACING } from '../../theme';
+import { createThemedStyles, SPACING, useSizeClass } from '../../theme';
 import { editDraft } from './draftSlice';
 
 const GENRES = Object.keys(GENRE_LABELS) as Genre[];
-const ARTWORK_SEED = 2011;
-const LONGEST_WORD_WIDTH = 56;
+const ARTWORK_SEED = 7;
+
+function useColumnCount(): number {
+  const { hasLargeText, isNarrow } = useSizeClass();
+  if (hasLargeText) {
+    return 2;
+  }
+  return isNarrow ? 3 : 4;
+}
 
 interface GenreGridProps {
   selectedGenre: Genre;
@@ -25,8 +32,7 @@ export const GenreGrid = memo(function GenreGridContent({
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
-  const minWidth =
-    LONGEST_WORD_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const width = `${Math.floor(100 / useColumnCount())}%` as const;
 
   function selectGenre(genre: Genre) {
     haptics.playFeedback('selection');
@@ -46,7 +52,7 @@ export const GenreGrid = memo(function GenreGridContent({
               aria-label={GENRE_LABELS[genre]}
               aria-checked={isSelected}
               onPress={() => selectGenre(genre)}
-              style={[styles.cell, { minWidth }]}
+              style={[styles.cell, { width }]}
             >
               <Artwork
                 genre={genre}
@@ -86,7 +92,7 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: SPACING.xs,
     paddingBottom: 12,
   },
-  cell: { width: '25%', alignItems: 'center', gap: 2 },
+  cell: { alignItems: 'center', gap: 2 },
   underline: { borderBottomWidth: 1, borderColor: 'transparent' },
   selectedUnderline: { borderColor: colors.text },
   name: { fontSize: 13, lineHeight: 16 },

@@ -93,14 +93,14 @@ export function NotesField({
 }: NotesFieldProps) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { isNarrow, isShort } = useSizeClass();
+  const { hasLargeText, isNarrow, isShort } = useSizeClass();
   const offsetRef = useRef(0);
   const [editError, setEditError] = useState<EditError>(null);
 
   const isEmpty = characterCount === 0;
   // The example link takes its space from the input, so typing moves nothing.
   const inputHeight =
-    (isShort ? 5 : 7) * TYPOGRAPHY.body.lineHeight -
+    (isShort && !hasLargeText ? 5 : 7) * TYPOGRAPHY.body.lineHeight -
     (isEmpty ? TOUCH_TARGET_SIZE : 0);
   const lengthError = isEmpty
     ? null
@@ -119,7 +119,7 @@ export function NotesField({
       <FieldRow label="Notes">
         <Input
           aria-label="Notes"
-          placeholder="Type or paste the facts you need to remember."
+          placeholder="Type or paste your revision notes"
           value={notes}
           onChangeText={text => setEditError(dispatch(setNotes(text)))}
           multiline
@@ -165,7 +165,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   stackedToolbar: { alignItems: 'flex-start', paddingTop: SPACING.sm },
-  actions: { flexDirection: 'row', gap: SPACING.sm },
+  actions: { flexDirection: 'row', gap: 12 },
   lastAction: { alignItems: 'flex-end' },
   spinner: { width: TOUCH_TARGET_SIZE, justifyContent: 'center' },
   link: { alignSelf: 'flex-start' },

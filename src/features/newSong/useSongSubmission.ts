@@ -34,7 +34,9 @@ export function useSongSubmission(idempotencyKey: string) {
     }
   }
 
-  const error =
-    failure?.idempotencyKey === idempotencyKey ? failure.message : null;
-  return { submitSong, isSubmitting, error };
+  return {
+    submitSong,
+    isSubmitting,
+    error: failure?.idempotencyKey === idempotencyKey ? failure.message : null,
+  };
 }

@@ -5,8 +5,6 @@ import type { AppThunk, RootState } from '../types';
 import { restoreSliceField } from './actions';
 import type { CacheDefinition, Entries, EntryFormat } from './types';
 
-export type { CacheDefinition };
-
 interface SliceField<Slice, Field> {
   slice: Slice;
   field: Field;

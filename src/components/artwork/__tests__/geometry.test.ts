@@ -26,3 +26,9 @@ it.each(Object.keys(GENRE_LABELS) as Genre[])(
     expect(Math.min(...arcCounts)).toBeGreaterThanOrEqual(5);
   },
 );
+
+it('draws an unknown genre as pop', () => {
+  expect(buildArtworkGeometry('jazz' as Genre, 42, 48)).toEqual(
+    buildArtworkGeometry('pop', 42, 48),
+  );
+});

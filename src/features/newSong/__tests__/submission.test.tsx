@@ -19,9 +19,13 @@ function getGenerateButton() {
 
 async function chooseSubject(subject: string) {
   const isWheel = Platform.OS === 'ios';
-  await (isWheel && pressButton(/^Subject/));
+  if (isWheel) {
+    await pressButton(/^Subject/);
+  }
   fireEvent(screen.UNSAFE_getAllByType(Picker)[0], 'valueChange', subject);
-  await (isWheel && pressButton('Done'));
+  if (isWheel) {
+    await pressButton('Done');
+  }
 }
 
 function getIdempotencyKeys(api: FakeApi) {
