@@ -17,7 +17,7 @@ def build_fact(
 
 
 def build_statement(marked_text, **fields):
-    return prepare_statements([build_fact(marked_text, **fields)])[0]
+    return prepare_statements({0: build_fact(marked_text, **fields)})[0]
 
 
 def write_song(facts, title="", genre=Genre.POP, length=LengthOption.STANDARD, is_sensitive=False):

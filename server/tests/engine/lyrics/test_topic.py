@@ -46,3 +46,8 @@ def test_title_that_repeats_a_reported_claim_is_not_the_topic():
     ]
 
     assert format_phrase(find_topic(["Foreigners Poisoned The Wells"], statements)) == "plague"
+
+
+@pytest.mark.parametrize("title", ["Myth: plants eat soil", "Myth: Plants Eat Soil"])
+def test_myth_in_the_title_is_not_the_topic(title):
+    assert "soil" not in find_topic_text(title).lower()

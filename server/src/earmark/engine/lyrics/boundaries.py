@@ -51,8 +51,9 @@ def _compute_break_cost(phrase: Phrase, index: int) -> float:
     )
     if left.suffix.endswith(VERSE_LINE_MARK) or starts_verse_line:
         return SENTENCE_COST
-    if ABBREVIATION_PATTERN.fullmatch(left.core + left.suffix) and right.tag in ("NNP", "CD"):
-        return INSIDE_PHRASE_COST
+    is_abbreviation = ABBREVIATION_PATTERN.fullmatch(left.core + left.suffix) is not None
+    if is_abbreviation and (right.tag in ("NNP", "CD") or right.core.islower()):
+        return COMPLEMENT_COST if right.core.islower() else INSIDE_PHRASE_COST
     if _ends_main_clause(phrase, index):
         return SENTENCE_COST + bracket_cost
     if any(mark in left.suffix for mark in ":–—"):
@@ -120,7 +121,7 @@ def _compute_syntactic_cost(phrase: Phrase, index: int) -> float:
     if right.tag in PREPOSITION_TAGS:
         if not following or following[0].tag in PREPOSITION_TAGS:
             return INSIDE_PHRASE_COST  # A particle, as in "acted upon by".
-        return _compute_preposition_cost(left, right)
+        return _compute_preposition_cost(left, right, following[0])
     return _compute_content_word_cost(left, right, following)
 
 
@@ -137,11 +138,12 @@ def _compute_conjunction_cost(left: Token, following: Phrase) -> float:
     return CLAUSE_COST if any(map(is_verb, following)) else PHRASE_COST
 
 
-def _compute_preposition_cost(left: Token, preposition: Token) -> float:
+def _compute_preposition_cost(left: Token, preposition: Token, complement: Token) -> float:
     if left.is_in("quantifiers") or left.is_in("copulas"):
         return INSIDE_PHRASE_COST
     if preposition.key == "of":
-        return TIGHT_COST if is_noun(left) else INSIDE_PHRASE_COST
+        is_inside_name = left.is_name and complement.is_name
+        return TIGHT_COST if is_noun(left) and not is_inside_name else INSIDE_PHRASE_COST
     return PHRASE_COST if is_noun(left) else COMPLEMENT_COST
 
 

@@ -12,7 +12,7 @@ from earmark.engine.lyrics.rearrangements import list_rearrangements
 from earmark.engine.lyrics.rhyme import UNSTRESSED_RHYME_SCORE, get_line_ending, score_couplets
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle, Metre
-from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, set_final_mark
+from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, count_syllables, set_final_mark
 from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
 
 REARRANGEMENT_COST = 1.1  # The student's own order wins unless another reads or rhymes better.
@@ -86,6 +86,7 @@ def _list_call_and_response_wordings(statement: Statement, metre: Metre) -> list
         )
         for exchange in list_exchanges(statement)
         if exchange.cost <= IN_PLACE_QUESTION_COST
+        and count_syllables(exchange.question) <= 2 * metre.max_syllable_count
     ]
 
 

@@ -1,7 +1,7 @@
 """Fits the chorus, the verses and the bridge into a length option."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import pairwise
 
 from earmark.engine.composition.duration import estimate_duration_seconds
@@ -41,13 +41,14 @@ class Density:
     max_bridge_line_count: int
 
 
-RELAXED = Density(Pacing.REGULAR, 0.0, 0.3, 6)
-DENSEST = Density(Pacing.COMPACT, 3.0, 8.0, 2)
+RELAXED = Density(Pacing.REGULAR, verse_line_cost=0, chorus_line_cost=0.3, max_bridge_line_count=6)
+DENSEST = Density(Pacing.COMPACT, verse_line_cost=3, chorus_line_cost=8, max_bridge_line_count=2)
 DENSITIES = (
     RELAXED,
-    Density(Pacing.REGULAR, 2.0, 0.3, 6),
-    Density(Pacing.COMPACT, 0.5, 0.3, 6),
-    Density(Pacing.COMPACT, 2.0, 0.3, 3),
+    replace(RELAXED, verse_line_cost=3.0),
+    replace(RELAXED, pacing=Pacing.MODERATE, verse_line_cost=2.0),
+    replace(RELAXED, pacing=Pacing.MODERATE, verse_line_cost=8.0, max_bridge_line_count=3),
+    replace(RELAXED, pacing=Pacing.COMPACT, verse_line_cost=8.0, max_bridge_line_count=3),
 )
 
 
@@ -163,7 +164,7 @@ class SongPlanner:
         sung = list(
             dict.fromkeys([*outline.chorus_statements, *(fact.statement for fact in facts)])
         )
-        asked = {fact.statement for fact in facts if fact.has_question}
+        asked = {fact.statement for fact in facts if fact.is_call_and_response}
         unasked = [statement for statement in sung if statement not in asked]
         lines = self._bridge_search.write_bridge(unasked, max_line_count)
         return lines or self._bridge_search.write_bridge(sung, max_line_count)
@@ -177,7 +178,10 @@ class SongPlanner:
         verses = [join_lines(group) for group in groups]
         bridge_lines = self._write_bridge(outline, [fact for group in groups for fact in group])
         is_chorus_in_verse = any(fact.statement in outline.chorus_statements for fact in facts)
-        opens_with_chorus = self._style.opens_with_chorus and not is_chorus_in_verse
+        has_first_fact = self._statements[0] in outline.chorus_statements
+        opens_with_chorus = (
+            self._style.opens_with_chorus or has_first_fact
+        ) and not is_chorus_in_verse
         sections = arrange_sections(
             verses, outline.chorus_lines, bridge_lines, self._form, opens_with_chorus
         )

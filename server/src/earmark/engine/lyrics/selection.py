@@ -11,7 +11,11 @@ from earmark.engine.lyrics.syntax import (
     split_label,
 )
 from earmark.engine.lyrics.tokens import Phrase, count_syllables
-from earmark.engine.notes.types import FactKind
+from earmark.engine.notes.types import Fact, FactKind
+
+PRESELECTED_WORDS_PER_SECOND = 3.5
+OPENING_FACT_COUNT = 5
+MAX_COUNTED_FACT_WORD_COUNT = 40  # A fact too long to sing must not use up the allowance.
 
 TOPIC_DEFINITION_BONUS = 0.4
 TOPIC_MENTION_BONUS = 0.1
@@ -26,6 +30,19 @@ BASE_VALUE = 1.0
 PRIORITY_WEIGHT = 14.0
 TYPICAL_FACT_SYLLABLE_COUNT = 22
 LENGTH_EXPONENT = 0.7  # A fact of twice the length teaches less than twice as much.
+
+
+def preselect_facts(facts: Sequence[Fact], max_seconds: int) -> dict[int, Fact]:
+    """Map indexes to the facts worth analysing: about three songs' worth, and every step."""
+    indexes = {index for index, fact in enumerate(facts) if fact.sequence_index is not None}
+    word_count = 0
+    for index in sorted(
+        range(len(facts)), key=lambda index: (index >= OPENING_FACT_COUNT, -facts[index].importance)
+    ):
+        if word_count < PRESELECTED_WORDS_PER_SECOND * max_seconds:
+            indexes.add(index)
+            word_count += min(len(facts[index].text.split()), MAX_COUNTED_FACT_WORD_COUNT)
+    return {index: facts[index] for index in sorted(indexes)}
 
 
 def prioritize_statements(statements: Sequence[Statement], topic: Phrase) -> list[Statement]:

@@ -1,7 +1,7 @@
 """Facts prepared for singing: free of strong language, transcribed and tagged."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Mapping
 from dataclasses import dataclass
 from functools import cached_property
 
@@ -30,13 +30,13 @@ class Statement:
         return LyricLine(words, role, self.fact_index, self.fact.passage.source_spans)
 
 
-def prepare_statements(facts: Sequence[Fact]) -> list[Statement]:
-    """Return a statement for each fact that can be sung, in the order of `facts`."""
-    texts = [remove_strong_language(fact.text) or "" for fact in facts]
+def prepare_statements(facts: Mapping[int, Fact]) -> list[Statement]:
+    """Return a statement for each fact that can be sung. The keys of `facts` are fact indexes."""
+    texts = [remove_strong_language(fact.text) or "" for fact in facts.values()]
+    transcriptions = transcribe_texts(texts)
     statements = []
-    for index, spoken_tokens in enumerate(transcribe_texts(texts)):
-        fact = facts[index]
-        phrase = tag_tokens(spoken_tokens, _find_key_term_spans(fact, texts[index]))
+    for (index, fact), text, tokens in zip(facts.items(), texts, transcriptions, strict=True):
+        phrase = tag_tokens(tokens, _find_key_term_spans(fact, text))
         if 0 < count_syllables(phrase) <= MAX_FACT_SYLLABLE_COUNT:
             statements.append(Statement(index, fact, capitalize_phrase(phrase), fact.importance))
     return statements

@@ -4,6 +4,7 @@ import re
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import replace
+from itertools import pairwise
 
 import regex
 
@@ -17,6 +18,7 @@ from earmark.engine.lyrics.syntax import (
 )
 from earmark.engine.lyrics.tokens import Phrase, count_syllables, tag_tokens
 from earmark.engine.lyrics.word_classes import WORD_CLASSES
+from earmark.engine.notes.english.lexicon import is_usually_verb
 from earmark.engine.speech.pronunciation import look_up_word
 from earmark.engine.speech.transcription import transcribe_text
 
@@ -33,8 +35,10 @@ def find_topic(titles: Sequence[str], statements: Sequence[Statement]) -> Phrase
     word_counts = Counter(
         stem for statement in statements for stem in collect_stems(statement.phrase)
     )
-    has_reported_claim = not all(statement.fact.is_repeatable for statement in statements)
+    has_unrepeatable_fact = not all(statement.fact.is_repeatable for statement in statements)
     for title in titles:
+        title_words = set(re.findall("[a-z]+", title.lower()))
+        has_reported_claim = has_unrepeatable_fact or title_words & WORD_CLASSES["reporting_words"]
         segments = [
             segment
             for segment in _split_title(title)
@@ -61,12 +65,10 @@ def _strip_generic_words(segment: str) -> str:
     generic_words = WORD_CLASSES["generic_title_words"] | CONNECTIVES
     weak_words = WORD_CLASSES["weak_title_words"]
     topic_indexes: list[int] = []
-    for index, key in enumerate(keys):
+    for index, (key, next_key) in enumerate(pairwise([*keys, ""])):
         follows_topic = index - 1 in topic_indexes  # As in "World War 2" and "cell biology".
         is_context = key in WORD_CLASSES["subject_names"] or NUMBERING_PATTERN.fullmatch(key)
-        is_numbered = key in weak_words and NUMBERING_PATTERN.fullmatch(
-            "".join(keys[index + 1 :][:1])
-        )
+        is_numbered = key in weak_words and NUMBERING_PATTERN.fullmatch(next_key)
         if key not in generic_words and not is_numbered and (follows_topic or not is_context):
             topic_indexes.append(index)
     if all(keys[index] in weak_words | WORD_CLASSES["vague_nouns"] for index in topic_indexes):
@@ -93,7 +95,11 @@ def _may_be_claim(segment: Phrase, statements: Sequence[Statement]) -> bool:
         for token in statement.phrase
         if token.depth or "”" in token.suffix
     }
-    return any(map(is_verb, segment)) or collect_stems(segment) <= quoted_stems
+    # The tagger takes every word in Title Case for a name, so the dictionary is consulted too.
+    has_verb = any(map(is_verb, segment)) or any(
+        token.is_in("copulas") or is_usually_verb(token.key) for token in segment[1:-1]
+    )
+    return has_verb or collect_stems(segment) <= quoted_stems
 
 
 def _score_relevance(phrase: Phrase, word_counts: Counter[str]) -> float:

@@ -27,8 +27,10 @@ class SungFact(NamedTuple):
     lines: tuple[LyricLine, ...]
 
     @property
-    def has_question(self) -> bool:
-        return any(line.words[-1].text.endswith("?") for line in self.lines)
+    def is_call_and_response(self) -> bool:
+        return any(
+            line.words[-1].text.endswith("?") or "that’s" in line.text for line in self.lines
+        )
 
 
 class _LineShape(NamedTuple):

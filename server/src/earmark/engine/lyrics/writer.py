@@ -4,7 +4,7 @@ import re
 
 from earmark.engine.lyrics.hooks import build_hook
 from earmark.engine.lyrics.planner import Sections, SongPlanner
-from earmark.engine.lyrics.selection import prioritize_statements
+from earmark.engine.lyrics.selection import preselect_facts, prioritize_statements
 from earmark.engine.lyrics.statements import prepare_statements
 from earmark.engine.lyrics.styles import load_lyric_style
 from earmark.engine.lyrics.syntax import has_word_in
@@ -13,7 +13,7 @@ from earmark.engine.lyrics.types import LineRole, Lyrics
 from earmark.engine.notes.parser import parse_notes
 from earmark.engine.notes.sensitivity import is_sensitive_text
 from earmark.engine.notes.types import ParsedNotes, UnusableNotesError, UnusableNotesReason
-from earmark.engine.options import SongOptions
+from earmark.engine.options import MAX_DURATION_SECONDS, SongOptions
 
 
 class SongLyricWriter:
@@ -24,7 +24,8 @@ class SongLyricWriter:
 
 def write_parsed_lyrics(parsed: ParsedNotes, notes: str, options: SongOptions) -> Lyrics:
     """Each line's `fact_index` is an index into `parsed.facts`."""
-    statements = prepare_statements(parsed.facts)
+    facts = preselect_facts(parsed.facts, MAX_DURATION_SECONDS[options.length])
+    statements = prepare_statements(facts)
     topic = find_topic([options.title, parsed.topic or ""], statements)
     is_sensitive = parsed.is_sensitive or is_sensitive_text(options.title)
     is_restrained = is_sensitive or has_word_in(topic, "unchanted_terms")
