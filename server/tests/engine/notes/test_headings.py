@@ -120,3 +120,13 @@ def test_unpunctuated_lines_are_not_joined():
         "Only a tenth of the biomass is passed on",
         "Plants are producers",
     ]
+
+
+def test_equals_sign_after_a_name_and_a_symbol_is_kept():
+    assert read_facts("Hooke's law F=ke") == ["Hooke's law F = ke"]
+
+
+def test_comment_after_an_equation_is_not_given_to_the_heading():
+    assert read_facts("Forces", "- momentum = mass x velocity", "- always conserved") == [
+        "Momentum = mass × velocity. Always conserved"
+    ]

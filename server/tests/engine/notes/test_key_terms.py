@@ -37,3 +37,9 @@ def test_examinable_fact_outranks_a_plain_statement(notes):
     plain_fact, other_fact = parse_notes(f"Many people live beside rivers.\n{notes}").facts
 
     assert other_fact.importance > plain_fact.importance
+
+
+def test_label_of_several_facts_is_not_their_key_term():
+    facts = parse_notes("Liver: makes bile. Stores glycogen.").facts
+
+    assert [fact.text[slice(*fact.key_term_span)] for fact in facts] == ["bile", "glycogen"]

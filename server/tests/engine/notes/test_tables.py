@@ -10,6 +10,9 @@ from tests.support.facts import read_facts
         "Metal | Symbol\nIron | Fe\nArsenic | As",
         "Metal\tSymbol\nIron\tFe\nArsenic\tAs",
         "Metal\t\tSymbol\nIron\t\tFe\nArsenic\tAs",
+        "Metal\tSymbol\nIron\tFe\n\t\nArsenic\tAs",
+        "\tMetal\tSymbol\n\tIron\tFe\n\tArsenic\tAs",
+        '"Metal"\t"Symbol"\n"Iron"\t"Fe"\n"Arsenic"\t"As"',
         "Metal,Symbol\nIron,Fe\nArsenic,As",
         '"Metal";"Symbol"\n"Iron";"Fe"\n"Arsenic";"As"',
         "Metal     Symbol\nIron      Fe\nArsenic   As",
@@ -54,3 +57,7 @@ def test_empty_cell_does_not_shift_its_row():
     facts = read_facts("Particle\tCharge\tMass", "Proton\t+1\t1", "Neutron\t\t1")
 
     assert facts[-1] == "The mass of neutron is 1"
+
+
+def test_spreadsheet_cell_with_a_line_break_stays_one_cell():
+    assert read_facts("Metal\tUses", 'Iron\t"bridges\nships"') == ["Iron, uses: bridges, ships"]

@@ -1,7 +1,8 @@
 """The term of a fact that a teacher would test: the best-scoring of several kinds of candidate."""
 
+from collections import Counter
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import regex
 
@@ -15,7 +16,7 @@ from earmark.engine.notes.english.lexicon import (
     is_usually_verb,
 )
 from earmark.engine.notes.english.phrases import Shape
-from earmark.engine.notes.english.tokens import Token, tag_text
+from earmark.engine.notes.english.tokens import NOTE_VERBS, Token, tag_text
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.statements.statement import Statement
 from earmark.engine.notes.types import FactKind, Span
@@ -48,6 +49,17 @@ class Candidate:
     start: int
     end: int
     score: float
+
+
+def release_shared_terms(statements: Sequence[Statement]) -> list[Statement]:
+    """A label of several facts, such as a table's row name, would answer all of their cards."""
+    counts = Counter(statement.tested_term for statement in statements)
+    return [
+        replace(statement, tested_term="")
+        if counts[statement.tested_term] > 1 and statement.tested_term == statement.context.subject
+        else statement
+        for statement in statements
+    ]
 
 
 def choose_key_term(
@@ -153,7 +165,7 @@ def _is_modifier(token: Token, head: Token) -> bool:
         return token.is_name
     if token.tag == "JJ":
         return token.text not in DESCRIPTIVE_ADJECTIVES
-    is_verb = head.text.endswith("s") and is_usually_verb(head.text)
+    is_verb = head.text in NOTE_VERBS or (head.text.endswith("s") and is_usually_verb(head.text))
     return token.tag in {"NN", "NNP"} and head.is_noun and not is_verb
 
 

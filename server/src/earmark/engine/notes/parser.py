@@ -7,7 +7,7 @@ from dataclasses import replace
 from earmark.engine.notes.english.casing import capitalize_initial
 from earmark.engine.notes.english.language import is_other_language
 from earmark.engine.notes.english.lexicon import get_content_lemmas
-from earmark.engine.notes.key_terms import choose_key_term
+from earmark.engine.notes.key_terms import choose_key_term, release_shared_terms
 from earmark.engine.notes.layout.lines import Line, split_lines
 from earmark.engine.notes.layout.markup import LINK_OR_IMAGE_PATTERN
 from earmark.engine.notes.layout.outline import build_outline
@@ -47,7 +47,12 @@ def parse_notes(notes: str) -> ParsedNotes:
     topic = _find_topic(readable) or _find_title(blocks[0].line)
     is_sensitive = is_sensitive_text(text)
     return ParsedNotes(
-        facts=_build_facts(_merge_duplicates(readable), notes, topic, is_sensitive=is_sensitive),
+        facts=_build_facts(
+            release_shared_terms(_merge_duplicates(readable)),
+            notes,
+            topic,
+            is_sensitive=is_sensitive,
+        ),
         unreadable_passages=tuple(
             statement.passage
             for statement in statements

@@ -170,7 +170,7 @@ def _extract_subject(text: str, tokens: Sequence[Token]) -> str:
     is_noun_phrase = any(token.is_noun or token.tag == "VBG" for token in tokens) and all(
         regex.match(r"NN|JJ|DT|CD|IN|CC|POS|VB[GN]", token.tag)
         and token.text not in SUBORDINATORS
-        and token.text.lower() not in {"no", "this", "these", "neither"}
+        and token.text.lower() not in {"no", "this", "that", "these", "neither"}
         for token in tokens
     )
     return text[tokens[0].start : tokens[-1].end] if is_noun_phrase else ""

@@ -60,8 +60,8 @@ def _is_dangling(token: Token, earlier_tokens: Sequence[Token], phrase: Phrase) 
     is_opener = all(other.tag in {"RB", "CC", ","} for other in earlier_tokens)
     if word not in DEMONSTRATIVES and not (word == "that" and is_opener):
         return False
-    has_boundary = any(other.text in ",;:–”" or other.tag == "CC" for other in earlier_tokens)
-    return not (has_boundary and len(earlier_tokens) > 3)
+    # The first three tokens are too few to be a clause that the demonstrative refers to.
+    return not any(other.text in ",;:–”" or other.tag == "CC" for other in earlier_tokens[3:])
 
 
 def _has_local_referent(pronoun: Token, earlier_tokens: Sequence[Token], phrase: Phrase) -> bool:

@@ -24,7 +24,7 @@ NOTE_VERBS = WordList("note_verbs")
 AUXILIARIES = WordList("auxiliaries")
 PASSIVE_PARTICIPLES = WordList("passive_participles")
 TOKEN_PATTERN = regex.compile(
-    r"(?i)\p{L}+n't|(?<=\w)'(?:s|re|ve|ll|d|m)\b|[\p{L}\p{N}]+(?:(?:[-/_]|[.,](?=\d))[\p{L}\p{N}]+)*|\S"
+    r"(?i)\p{L}+n't|(?<=\w)'(?:s|re|ve|ll|d|m)\b|[\p{L}\p{N}]+(?:(?:[-/_&]|[.,](?=\d))[\p{L}\p{N}]+)*|\S"
 )
 
 

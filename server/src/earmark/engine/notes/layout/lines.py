@@ -106,10 +106,7 @@ def split_lines(notes: str) -> list[Line]:
         if not PAGE_FURNITURE_PATTERN.fullmatch(" ".join(raw_line.text.split()))
     ]
     lines = _mark_blank_lines([_parse_line(line) for line in _tabulate_aligned_columns(raw_lines)])
-    margin = min((line.indent for line in lines[1:]), default=0)
-    if len(lines) > 1 and lines[0].marker and lines[0].indent < margin < lines[1].indent:
-        # Trimming the notes removed the indent of the first line only.
-        lines[0] = replace(lines[0], indent=margin)
+    lines = _remove_margin(lines)
     return [_remove_decoration(lines, index) for index in range(len(lines))]
 
 
@@ -147,7 +144,9 @@ def _tabulate_aligned_columns(raw_lines: Sequence[SourceText]) -> Iterator[Sourc
         raw_lines, lambda line: [gap.end() for gap in COLUMN_GAP_PATTERN.finditer(line.text)]
     ):
         rows = list(group)
-        is_table = len(rows) >= MIN_ALIGNED_ROW_COUNT
+        is_table = len(rows) >= MIN_ALIGNED_ROW_COUNT and any(
+            "   " in row.text.strip() for row in rows
+        )
         yield from (
             row.replace_matches(COLUMN_GAP_PATTERN, "\t") if is_table else row for row in rows
         )
@@ -192,3 +191,11 @@ def _remove_decoration(lines: Sequence[Line], index: int) -> Line:
     if is_emoji and neighbor_markers.count(line.marker) == 1:
         return replace(line, marker="", marker_style=MarkerStyle.NONE)
     return line
+
+
+def _remove_margin(lines: Sequence[Line]) -> list[Line]:
+    indents = [line.indent for line in lines]
+    # Trimming the notes removes the indent of the first line only.
+    is_trimmed = len(lines) > 1 and lines[0].marker and min(indents[1:]) < indents[1]
+    margin = min(indents[1:] if is_trimmed else indents, default=0)
+    return [replace(line, indent=max(0, line.indent - margin)) for line in lines]

@@ -11,7 +11,18 @@ import regex
 from earmark.engine.notes.layout.latex import convert_latex, format_script
 from earmark.engine.notes.layout.source_text import UNREADABLE_MARK, SourceText
 
-READABLE_FENCE_LANGUAGES = {"", "text", "txt", "md", "markdown", "math", "latex", "tex"}
+READABLE_FENCE_LANGUAGES = {
+    "",
+    "csv",
+    "tsv",
+    "text",
+    "txt",
+    "md",
+    "markdown",
+    "math",
+    "latex",
+    "tex",
+}
 
 LINK_TARGET = r"\((?:[^()\n]|\([^()\n]{0,200}\)){0,1000}+\)"
 IMAGE = (
@@ -33,6 +44,8 @@ HIDDEN_PATTERN = regex.compile(
     r"|(?<=[.,;”\"])(?:\[\d{1,3}\])+|\[(?:citation needed|edit)\]|\[![a-z]{1,20}\][+-]?"
 )
 LINK_LINE_PATTERN = regex.compile(rf"(?m)^[ \t>*+•\d.)-]{{0,40}}{LINK}[ \t.]*$")
+# A spreadsheet quotes a cell that contains a line break.
+MULTILINE_CELL_PATTERN = regex.compile(r'(?<=\w\t)"([^"\t\n]{1,300}\n[^"\t]{1,600})"(?=\t|\n|$)')
 FENCE_PATTERN = regex.compile(r"(?s)(```|~~~)[ \t]*(?P<language>[\w+-]*)[ \t]*\n(.{0,4000}?)\1")
 # \G continues from the previous match, so each line of a maths fence is one match.
 MATH_FENCE_LINE_PATTERN = regex.compile(
@@ -79,6 +92,9 @@ def remove_document_markup(source: SourceText) -> SourceText:
     """Remove the markup that may span lines or contain table separators."""
     source = source.replace_matches(HIDDEN_PATTERN, "").replace_matches(LINK_LINE_PATTERN, "")
     source = source.replace_matches(FENCE_PATTERN, _mark_code_unreadable)
+    source = source.replace_matches(
+        MULTILINE_CELL_PATTERN, lambda cell: cell[1].replace("\n", "; ")
+    )
     source = _convert_formulae(source)
     for pattern in INLINE_WRAPPER_PATTERNS:
         source = source.unwrap_matches(pattern)

@@ -7,8 +7,8 @@ import regex
 
 from earmark.engine.notes.english.asides import is_aside
 from earmark.engine.notes.english.dates import DATE_PATTERN, is_numbered_part
-from earmark.engine.notes.english.lexicon import count_words, is_dictionary_word
-from earmark.engine.notes.english.phrases import Shape, analyze_phrase
+from earmark.engine.notes.english.lexicon import count_words, get_verb_tags, is_dictionary_word
+from earmark.engine.notes.english.phrases import Shape, analyze_phrase, is_plural_phrase
 from earmark.engine.notes.english.references import is_name
 from earmark.engine.notes.english.shorthand import expand_shorthand
 from earmark.engine.notes.english.word_lists import WordList
@@ -125,7 +125,7 @@ def _is_term(text: str) -> bool:
 
 def _is_described_next(lines: Sequence[Line], index: int, *, follows_heading: bool) -> bool:
     text, next_text = lines[index].text, lines[index + 1].text
-    if all(DATE_PATTERN.search(side) for side in (text, next_text)):
+    if is_compared_topic(next_text) or all(map(DATE_PATTERN.search, (text, next_text))):
         return False
     is_capitalized = regex.match(r"\p{Lu}\p{Ll}", text) is not None
     changes_case = next_text[0].islower() and lines[0].text[0].isupper()
@@ -133,8 +133,11 @@ def _is_described_next(lines: Sequence[Line], index: int, *, follows_heading: bo
         return True
     if follows_heading and index > 1:
         return is_name(text) and bool(DEPENDENT_START_PATTERN.match(next_text))
-    next_shape = analyze_phrase(expand_shorthand(next_text[:MAX_ANALYZED_LENGTH])).shape
-    if next_shape is Shape.PREDICATE or DEPENDENT_START_PATTERN.match(next_text):
+    next_phrase = analyze_phrase(expand_shorthand(next_text[:MAX_ANALYZED_LENGTH]))
+    next_shape = next_phrase.shape
+    if next_shape is Shape.PREDICATE and next_phrase.verb:
+        return get_verb_tags(next_phrase.verb.text) != {"VB"} or is_plural_phrase(text)
+    if DEPENDENT_START_PATTERN.match(next_text):
         return True
     if count_words(text) > 2:
         return False

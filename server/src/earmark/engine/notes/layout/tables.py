@@ -30,7 +30,7 @@ def group_tables(lines: Sequence[Line]) -> list[Line]:
     """Replace each run of table rows with one line that holds the table."""
     grouped_lines: list[Line] = []
     for separator, run in groupby(lines, _find_separator):
-        for row_lines in split_paragraphs(list(run)):
+        for row_lines in _split_tables(list(run), separator):
             table = _build_table(row_lines, separator) if separator else None
             if table:
                 indent = min(line.indent for line in row_lines)
@@ -39,6 +39,25 @@ def group_tables(lines: Sequence[Line]) -> list[Line]:
             else:
                 grouped_lines += [_replace_tabs(line) for line in row_lines]
     return grouped_lines
+
+
+def _split_tables(lines: Sequence[Line], separator: str | None) -> list[list[Line]]:
+    """A blank line is an empty row, unless a header or a different width follows it."""
+    groups: list[list[Line]] = []
+    for paragraph in split_paragraphs(lines):
+        if separator and groups and _continues_table(groups[-1][0], paragraph, separator):
+            groups[-1] += paragraph
+        else:
+            groups.append(paragraph)
+    return groups
+
+
+def _continues_table(first_line: Line, lines: Sequence[Line], separator: str) -> bool:
+    header, row = (_split_cells(line.content, separator) for line in (first_line, lines[0]))
+    has_value = len(lines) == 1 or any(regex.search(r"\d|^\p{Ll}", cell.text) for cell in row)
+    has_alignment_row = any(ALIGNMENT_ROW_PATTERN.fullmatch(line.text) for line in lines)
+    is_header = has_alignment_row or any(cell.text in COLUMN_NAMES for cell in row[:1])
+    return len(row) == len(header) and has_value and not is_header
 
 
 def _find_separator(line: Line) -> str | None:
@@ -66,6 +85,8 @@ def _build_table(lines: Sequence[Line], separator: str) -> Table | None:
         return None
     if separator == "\t":
         rows = _align_tabbed_rows(rows, row_lines)
+    if not any(row[:1] and row[0] for row in rows):
+        rows = [row[1:] for row in rows]
     if len(row_lines) < len(lines) or _is_header(rows[0], rows[1:]):
         return Table(rows[0] if any(rows[0]) else (), tuple(rows[1:]))
     return Table((), tuple(rows))
@@ -76,7 +97,8 @@ def _split_cells(content: SourceText, separator: str) -> Row:
     if separator == "|":
         start = 1 if content.text.startswith("|") else 0
         return tuple(cells[start : -1 if content.text.endswith("|") else None])
-    return tuple(cell.strip_characters('"') if separator in ";," else cell for cell in cells)
+    is_quoted = separator in ";," or all(cell.text.startswith('"') for cell in cells)
+    return tuple(cell.strip_characters('"') if is_quoted else cell for cell in cells)
 
 
 def _align_tabbed_rows(rows: Sequence[Row], lines: Sequence[Line]) -> list[Row]:

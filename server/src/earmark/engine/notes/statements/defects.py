@@ -24,9 +24,10 @@ WORKING_PATTERN = regex.compile(
     r"^[=≈→+×÷] | [=→+×÷]$"
     r"|^(?i:solve )?(?:[\d ()+−/-]*(?<!\d )[xy]){1,2}[\d ()+−/-]* = [\d ()+−./-]+$"
 )
-# One answer to several questions, or a comparison with nothing.
+# One answer to several questions, a comparison with nothing, or a reference to what is not there.
 INCOMPLETE_PATTERN = regex.compile(
     r"^[^“]*\? [^“]*\? |^(?:\w+ ){1,3}(?:is|are) (?:the same|opposite|different)$"
+    r"|\bthe following\b(?! (?:day|week|month|year))[^:?]*$"
 )
 WORDLESS_PATTERN = regex.compile(r"(?i)[\P{L}xy]*")
 

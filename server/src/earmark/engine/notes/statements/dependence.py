@@ -38,6 +38,14 @@ def assess_dependence(phrase: Phrase, context: Context) -> Dependence:
     # Under "Lamarck" or "Plum pudding model", a general statement is that source's own.
     has_source = is_name(context.subject) or SOURCE_PATTERN.search(context.subject)
     is_attributed = has_source and not any(token.is_name for token in phrase.tokens)
+    is_long = count_words(phrase.text) > MAX_GENERIC_WORD_COUNT
+    if (
+        is_long
+        and not is_attributed
+        and context.labels
+        and count_words(context.labels[-1].text) > 3
+    ):
+        return Dependence.NONE
     nouns = [token for token in phrase.tokens if token.end <= phrase.verb.start and token.is_noun]
     return Dependence.GENERIC if is_attributed or _is_generic(phrase, nouns) else Dependence.NONE
 
@@ -81,6 +89,6 @@ def _is_generic(phrase: Phrase, subject_nouns: Sequence[Token]) -> bool:
 
 
 def is_defining_clause(phrase: Phrase) -> bool:
-    if not phrase.subject or not phrase.verb:
+    if not phrase.verb or regex.search(r"(?i)^$|^one |other\b", phrase.subject):
         return False
     return DEFINING_VERB_PATTERN.match(phrase.text, phrase.verb.start) is not None

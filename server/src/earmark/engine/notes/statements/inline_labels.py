@@ -5,7 +5,12 @@ import regex
 from earmark.engine.notes.english.dates import DATE_PATTERN
 from earmark.engine.notes.english.lead_ins import ends_mid_sentence
 from earmark.engine.notes.english.lexicon import count_words, get_word_classes, is_technical_word
-from earmark.engine.notes.english.phrases import OPERATOR_PATTERN, Shape, analyze_phrase
+from earmark.engine.notes.english.phrases import (
+    OPERATOR_PATTERN,
+    SUBORDINATORS,
+    Shape,
+    analyze_phrase,
+)
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.statements.context import Context, enter_inline_label
 from earmark.engine.notes.statements.labels import Role
@@ -67,7 +72,8 @@ def _is_operator(left: str, separator: str, right: str) -> bool:
         is_comparison = regex.match(r"(?i)(?:more|less|fewer|\w+er) \w", left)
         return (
             bool(is_comparison)
-            or len(left) == 1
+            or len(left.split()[-1]) == 1
+            or SUBORDINATORS.occurs_in(left)
             or analyze_phrase(f"{left} = {right}").shape is Shape.EQUATION
         )
     operand, equals_sign, result = right.partition(" = ")

@@ -182,6 +182,8 @@ def _combine_labels(outer: Label, inner: Label) -> Label | None:
     if inner.role is not Role.ASPECT or outer.role is not Role.TOPIC or outer.is_fragment:
         return None
     last_word = inner.text.split()[-1].lower()
+    if last_word.removesuffix("s") == outer.text.split()[-1].lower().removesuffix("s"):
+        return outer
     if last_word in {"for", "against"}:
         return Label(f"{inner.text} {_lowercase_name(outer.text)}", Role.ASPECT)
     if ASPECTS_OF_TOPIC.starts_text(outer.text) or last_word in APPOSED_ASPECTS:

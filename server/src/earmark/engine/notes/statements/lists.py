@@ -79,7 +79,7 @@ def _is_short_item(block: Block, context: Context) -> bool:
     if regex.match(r"(?i)(?:no|not|never|without|\w+n't)\b", text):
         return False
     phrase = analyze_phrase(text)
-    if line.is_plain and is_telegraphic_statement(phrase):
+    if (line.is_plain or not context.labels) and is_telegraphic_statement(phrase):
         return False
     return phrase.shape is not Shape.CLAUSE and not agrees_with_subject(phrase, context.subject)
 

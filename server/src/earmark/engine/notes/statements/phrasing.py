@@ -29,6 +29,7 @@ from earmark.engine.notes.statements.statement import Statement
 from earmark.engine.notes.types import FactKind
 
 MAX_SHORT_SENTENCE_WORD_COUNT = 4
+MAX_EQUATED_WORD_COUNT = 2
 ACTIVE_PAST_VERBS = WordList("active_past_verbs")
 # These may be passive even before a noun: "elected President".
 NAMING_PARTICIPLES = WordList("naming_participles", "passive_participles")
@@ -133,7 +134,8 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
     # The tense of a copula is unknown for a person or an event.
     is_dated = has_personal_title(subject) or regex.search(r"\d{4}", subject + body)
     if is_dated or not _is_complement(phrase, context, is_inline=is_inline):
-        return None
+        is_equation = context.is_equated and count_words(body) <= MAX_EQUATED_WORD_COUNT
+        return f"{subject} = {phrase.text}" if is_equation else None
     return f"{subject} {choose_copula(subject)} {body}"
 
 

@@ -1,0 +1,110 @@
+"""Whole notes as they arrive from a phone, Word, OneNote and a PDF."""
+
+from tests.support.facts import read_facts
+
+
+def test_phone_shorthand_gives_complete_facts():
+    facts = read_facts(
+        (
+            "osmosis = water moves from dilute to concentrated solution thru partially "
+            "permeable membrane"
+        ),
+        "doesnt need energy!!",
+        "active transport DOES need energy bc its against the conc gradient 😭",
+        "eg root hair cells take in minerals",
+        "diffusion high -> low conc",
+        "faster w/ higher temp & bigger surface area",
+        "ask miss about req practical",
+    )
+
+    assert facts == [
+        (
+            "Osmosis means water moves from dilute to concentrated solution through "
+            "partially permeable membrane"
+        ),
+        "Osmosis doesn't need energy",
+        (
+            "Active transport does need energy because it's against the concentration "
+            "gradient. For example root hair cells take in minerals"
+        ),
+        (
+            "Diffusion: high to low concentration. Faster with higher temperature and bigger "
+            "surface area"
+        ),
+    ]
+
+
+def test_word_bullets_give_complete_facts():
+    facts = read_facts(
+        "An Inspector Calls – Mr Birling\r",
+        "\r",
+        "\uf0b7\tWritten in 1945 but set in 1912\r",
+        "\uf0b7\tCalls the Titanic “absolutely unsinkable”\r",
+        "o\tdramatic irony\xa0– audience knows he’s wrong\r",
+        "\uf0b7\tSacked Eva Smith for leading a strike\r",
+        "o\tthis starts the chain of events that ends in her suicide\r",
+        "\uf0b7\tBelieves that:\r",
+        "o\ta man should only look after himself and his family\r",
+        "o\tcommunity is nonsense\r",
+        "\r",
+        "\r",
+        "Page 1 of 2",
+    )
+
+    assert facts == [
+        "An Inspector Calls was written in 1945 but set in 1912",
+        (
+            "Mr Birling calls the Titanic “absolutely unsinkable”: dramatic irony – audience "
+            "knows he's wrong"
+        ),
+        (
+            "Mr Birling sacked Eva Smith for leading a strike. This starts the chain of "
+            "events that ends in her suicide"
+        ),
+        "Mr Birling believes that a man should only look after himself and his family",
+        "Mr Birling believes that community is nonsense",
+    ]
+
+
+def test_onenote_indents_give_complete_facts():
+    facts = read_facts(
+        "EUTHANASIA",
+        "Tuesday, 12 January 2027",
+        "14:05",
+        "",
+        "Voluntary euthanasia: a person asks for help to end their life",
+        "Arguments against",
+        "    Many Christians believe life is sacred (sanctity of life)",
+        '    "You shall not murder" Exodus 20:13',
+        "    Hospices offer palliative care instead",
+        "Arguments for",
+        "    Some say quality of life matters more",
+        "    Situation ethics - do the most loving thing",
+    )
+
+    assert facts == [
+        "Voluntary euthanasia: a person asks for help to end their life",
+        "Arguments against euthanasia: many Christians believe life is sacred (sanctity of life)",
+        "Arguments against euthanasia: “You shall not murder” Exodus 20:13",
+        "Arguments against euthanasia: hospices offer palliative care instead",
+        "Arguments for euthanasia: some say quality of life matters more",
+        "Arguments for euthanasia, situation ethics: do the most loving thing",
+    ]
+
+
+def test_hard_wrapped_pdf_lines_give_complete_facts():
+    facts = read_facts(
+        "Q: What is formed at the cathode in the elec-",
+        "trolysis of molten lead bromide? A: Lead.",
+        "Q: Why must the compound be molten or dis-",
+        "solved? A: So that the ions are free to ﬂow.",
+        "Cations are positive and anions are negative. OIL",
+        "RIG: oxidation is loss, reduction is gain (of e-).",
+    )
+
+    assert facts == [
+        "What is formed at the cathode in the electrolysis of molten lead bromide? Lead",
+        "Why must the compound be molten or dissolved? So that the ions are free to flow",
+        "Cations are positive and anions are negative",
+        "OIL RIG: oxidation is loss, reduction is gain (of e-)",
+    ]
