@@ -10,8 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from earmark.engine.composer import SongComposer
 from earmark.engine.lyrics.writer import SongLyricWriter
 from earmark.engine.options import Genre, LengthOption, SongOptions
-from earmark.generation.jobs import GeneratedSong
-from earmark.generation.transitions import store_composed_song
+from earmark.generation.results import GeneratedSong, write_lyrics_and_remainder
+from earmark.generation.transitions import store_generated_song
 from earmark.media.storage import COMPOSED_FILE_NAMES, MediaStorage
 from earmark.songs.models import Song
 from earmark.subprocesses import run_in_subprocess
@@ -24,10 +24,9 @@ def render_sample(output_directory: Path) -> GeneratedSong:
     # Writing over an earlier render would change the songs that are linked to its files.
     shutil.rmtree(output_directory, ignore_errors=True)
     output_directory.mkdir(parents=True)
-    lyrics = SongLyricWriter().write_lyrics(SAMPLE_NOTES, SAMPLE_OPTIONS)
-    return GeneratedSong(
-        lyrics, SongComposer().compose_song(lyrics, SAMPLE_OPTIONS, output_directory)
-    )
+    lyrics, remainder = write_lyrics_and_remainder(SongLyricWriter(), SAMPLE_NOTES, SAMPLE_OPTIONS)
+    composed_song = SongComposer().compose_song(lyrics, SAMPLE_OPTIONS, output_directory)
+    return GeneratedSong(lyrics, remainder, composed_song)
 
 
 @dataclass
@@ -45,4 +44,4 @@ class SampleSong:
         song_directory = await storage.create_song_directory(song.id)
         for file_name in COMPOSED_FILE_NAMES:
             (song_directory / file_name).hardlink_to(sample_directory / file_name)
-        await store_composed_song(session, song, sample.lyrics, sample.composed_song)
+        await store_generated_song(session, song, sample)

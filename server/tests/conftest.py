@@ -3,9 +3,11 @@
 from dataclasses import replace
 
 import pytest
+import structlog
 
 from dev.stand_ins import ConsoleMailer
 from earmark.generation.capacity import register_worker_slots
+from earmark.logs import replace_exception_info
 from earmark.main import create_app
 from earmark.resources import open_resources
 from earmark.services import ApiServices
@@ -31,11 +33,15 @@ def settings(database_url, tmp_path_factory):
 @pytest.fixture(scope="session")
 async def fork_server():
     # A subprocess imports the main module again, and here that module imports pytest.
-    await start_fork_server(["pytest", "earmark.main", "tests.support.fake_engine"])
+    await start_fork_server(
+        ["pytest", "earmark.main", "earmark.preload", "tests.support.fake_engine"]
+    )
 
 
 @pytest.fixture(scope="session")
 async def shared_resources(settings, fork_server):
+    # structlog's default renderer takes seconds to format one traceback.
+    structlog.configure(processors=[replace_exception_info, structlog.processors.JSONRenderer()])
     async with open_resources(settings) as resources:
         yield resources
 

@@ -37,7 +37,7 @@ async def migrated_settings(tmp_path_factory):
 
 
 @pytest.fixture(scope="module")
-async def client(migrated_settings, fork_server):
+async def client(migrated_settings):
     app = create_app(migrated_settings, services=None)
     async with open_resources(migrated_settings) as app.state.resources:
         [user] = await fetch_values(app.state.resources, select(User))
@@ -51,7 +51,7 @@ async def client(migrated_settings, fork_server):
         ("/me", '"remainingCount":2'),
         ("/songs?query=respire", '"title":"Cells"'),
         (f"/songs/{SONG_ID}", '{"text":"respire","startMs":900,"endMs":2000,"isKeyTerm":true}'),
-        (f"/songs/{SONG_ID}/notes", "- Xylem carries water"),
+        (f"/songs/{SONG_ID}/notes", '"remainingNotes":"- Xylem carries water"'),
         ("/playlists", f'"songIds":["{SONG_ID}"]'),
         ("/shares/abc123", '"title":"Cells"'),
         ("/quiz/cards", '{"text":"respire","isKeyTerm":true}'),

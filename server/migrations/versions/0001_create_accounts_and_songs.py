@@ -132,7 +132,7 @@ def upgrade() -> None:
         sa.Column("song_id", sa.Uuid(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("character_count", sa.Integer(), nullable=False),
-        sa.Column("omitted_passages", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("remaining_text", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("purge_after", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(

@@ -4,7 +4,7 @@ import os
 import re
 import sys
 import time
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from pathlib import Path
 
 import numpy as np
@@ -119,14 +119,17 @@ class PausableEngine:
         return int(path.read_text() or 0) if path.exists() else None
 
     def screen_text(self, text):
-        # Only the notes contain the fact that does not fit in the lyrics.
-        is_lyrics = len(text.splitlines()) == MAX_FACT_COUNT
+        # Lyrics are screened together with their notes, whose first line they repeat.
+        first_line, *other_lines = text.splitlines()
+        is_lyrics = first_line in other_lines
         self._wait_while_paused("screening_lyrics" if is_lyrics else "screening_notes")
         return FAKE_WORKER_SERVICES.screener.screen_text(text)
 
     def write_lyrics(self, notes, options):
         self._wait_while_paused("writing_lyrics")
-        return FAKE_WORKER_SERVICES.lyric_writer.write_lyrics(notes, options)
+        lyrics = FAKE_WORKER_SERVICES.lyric_writer.write_lyrics(notes, options)
+        # An omitted passage would make each job load the real parser's data.
+        return replace(lyrics, omitted_passages=())
 
     def compose_song(self, lyrics, options, output_directory):
         song = FAKE_WORKER_SERVICES.composer.compose_song(lyrics, options, output_directory)

@@ -10,9 +10,9 @@ INSERT INTO songs (id, owner_id, title, subject, level, genre, length_option, se
 SELECT 'ab000000-0000-4000-8000-000000000001', id, 'Cells', 'Biology', 'gcse', 'indie_pop', 'short', 7,
        'ready', 2000, 2, 1, 'cells', 'cells respire', now(), now() FROM users;
 
-INSERT INTO notes_inputs (id, song_id, text, character_count, omitted_passages, created_at, purge_after)
+INSERT INTO notes_inputs (id, song_id, text, character_count, remaining_text, created_at, purge_after)
 SELECT gen_random_uuid(), id, E'Cells respire\nXylem carries water', 33,
-       '[{"source_spans": [[14, 33]], "heading_spans": []}]', now(), now() + interval '1 day' FROM songs;
+       '- Xylem carries water', now(), now() + interval '1 day' FROM songs;
 
 INSERT INTO lyric_lines (song_id, index, text, start_ms, end_ms, section, section_index, words, source_spans)
 SELECT id, 0, 'Cells respire', 0, 2000, 'verse', 0,

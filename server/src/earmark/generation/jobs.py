@@ -3,7 +3,6 @@
 import asyncio
 import time
 from contextlib import suppress
-from dataclasses import dataclass
 from uuid import UUID
 
 import structlog
@@ -11,11 +10,10 @@ from redis.exceptions import RedisError
 from sqlalchemy import select, update
 
 from earmark.clock import get_current_time
-from earmark.engine.lyrics.types import Lyrics
-from earmark.engine.output import ComposedSong
 from earmark.engine.screening.types import HarmCategory
 from earmark.generation import transitions
 from earmark.generation.capacity import record_real_time_factor
+from earmark.generation.results import GeneratedSong, write_lyrics_and_remainder
 from earmark.moderation.screening import find_harm
 from earmark.notes.models import NotesInput
 from earmark.resources import INFRASTRUCTURE_ERRORS, Resources
@@ -33,12 +31,6 @@ class JobCancelledError(Exception):
     """The song was deleted, or failed by the sweep, while its job was running."""
 
 
-@dataclass(frozen=True)
-class GeneratedSong:
-    lyrics: Lyrics
-    composed_song: ComposedSong
-
-
 async def generate_song(resources: Resources, services: WorkerServices, song_id: UUID) -> None:
     song = await transitions.start_stage(resources, song_id, SongStatus.SCREENING_NOTES)
     if song is None:
@@ -48,9 +40,7 @@ async def generate_song(resources: Resources, services: WorkerServices, song_id:
         if isinstance(outcome, HarmCategory):
             await transitions.block_song(resources, song_id, outcome)
         else:
-            await transitions.release_song(
-                resources, song_id, outcome.lyrics, outcome.composed_song
-            )
+            await transitions.release_song(resources, song_id, outcome)
     except* JobCancelledError:
         logger.info("generation_cancelled", song_id=str(song_id))
         await resources.media_storage.delete_song_directory(song_id)
@@ -87,7 +77,9 @@ async def run_stages(
         return category
 
     await enter_stage(SongStatus.WRITING_LYRICS)
-    lyrics = await run_in_subprocess(services.lyric_writer.write_lyrics, notes, song.options)
+    lyrics, remaining_notes = await run_in_subprocess(
+        write_lyrics_and_remainder, services.lyric_writer, notes, song.options
+    )
 
     await enter_stage(SongStatus.COMPOSING)
     directory = await resources.media_storage.create_song_directory(song.id)
@@ -97,13 +89,14 @@ async def run_stages(
 
     await enter_stage(SongStatus.SCREENING_LYRICS)
     lyric_text = "\n".join(timed_line.line.text for timed_line in composed_song.lines)
-    if category := await find_harm(services.screener, lyric_text):
+    # The notes establish the syllabus topic, whose terms the lyrics may have dropped.
+    if category := await find_harm(services.screener, f"{notes}\n{lyric_text}"):
         return category
 
     elapsed_ms = (time.monotonic() - start_time) * 1000
     with suppress(RedisError):
         await record_real_time_factor(resources, elapsed_ms / composed_song.duration_ms)
-    return GeneratedSong(lyrics, composed_song)
+    return GeneratedSong(lyrics, remaining_notes, composed_song)
 
 
 async def load_notes_text(resources: Resources, song_id: UUID) -> str:

@@ -7,11 +7,11 @@ from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from earmark.clock import get_current_time
-from earmark.engine.lyrics.types import Lyrics
-from earmark.engine.output import ComposedSong, TimedLine
+from earmark.engine.output import TimedLine
 from earmark.engine.screening.types import HarmCategory
+from earmark.generation.results import GeneratedSong
 from earmark.media.deletion import commit_and_delete_media
-from earmark.notes.models import PASSAGES_ADAPTER, NotesInput
+from earmark.notes.models import NotesInput
 from earmark.playlists.service import add_to_subject_playlist
 from earmark.quiz.cards import build_cards
 from earmark.quota.service import refund_generation
@@ -77,20 +77,17 @@ async def block_song(resources: Resources, song_id: UUID, category: HarmCategory
     await announce_status(resources, song)
 
 
-async def release_song(
-    resources: Resources, song_id: UUID, lyrics: Lyrics, composed_song: ComposedSong
-) -> None:
+async def release_song(resources: Resources, song_id: UUID, result: GeneratedSong) -> None:
     async with resources.create_session.begin() as session:
         song = await lock_unfinished_song(session, song_id)
         if song is None:
             return
-        await store_composed_song(session, song, lyrics, composed_song)
+        await store_generated_song(session, song, result)
     await announce_status(resources, song)
 
 
-async def store_composed_song(
-    session: AsyncSession, song: Song, lyrics: Lyrics, composed_song: ComposedSong
-) -> None:
+async def store_generated_song(session: AsyncSession, song: Song, result: GeneratedSong) -> None:
+    lyrics, composed_song = result.lyrics, result.composed_song
     lines = [build_line(song.id, index, line) for index, line in enumerate(composed_song.lines)]
     song.status = SongStatus.READY
     song.duration_ms = composed_song.duration_ms
@@ -101,7 +98,7 @@ async def store_composed_song(
     await session.execute(
         update(NotesInput)
         .where(NotesInput.song_id == song.id)
-        .values(omitted_passages=PASSAGES_ADAPTER.dump_python(lyrics.omitted_passages, mode="json"))
+        .values(remaining_text=result.remaining_notes)
     )
     await add_to_subject_playlist(session, song)
 

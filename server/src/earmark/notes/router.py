@@ -11,7 +11,7 @@ from earmark.songs.dependencies import OwnedSong
 router = APIRouter(tags=["notes"])
 
 
-@router.get("/songs/{song_id}/notes", dependencies=[ONE_REQUEST_PER_USER])
+@router.get("/songs/{song_id}/notes")
 async def get_song_notes(song: OwnedSong, session: DatabaseSession) -> SongNotes:
     """Return the notes of a song in any status, with the source of each sung line."""
     return await service.describe_notes(session, song)

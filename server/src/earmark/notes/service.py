@@ -5,9 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from earmark.clock import get_current_time
 from earmark.engine.interfaces import LyricWriter
-from earmark.engine.notes.remainder import build_remaining_notes
 from earmark.engine.options import SongOptions
-from earmark.notes.models import PASSAGES_ADAPTER, NotesInput
+from earmark.notes.models import NotesInput
 from earmark.notes.schemas import (
     LineSource,
     NotesPreview,
@@ -40,24 +39,18 @@ def describe_line_source(line: LyricLine) -> LineSource:
     return LineSource(line_index=line.index, spans=spans)
 
 
-async def find_remaining_notes(notes: NotesInput) -> str | None:
-    passages = PASSAGES_ADAPTER.validate_python(notes.omitted_passages)
-    return await run_analysis(build_remaining_notes, notes.text, passages) if passages else None
-
-
 async def describe_notes(session: AsyncSession, song: Song) -> SongNotes:
     notes = await find_notes(session, song.id)
     if notes is None:
         state = NotesState.SAVED_COPY if song.source_song_id else NotesState.PURGED
         return SongNotes(state=state, text=None, purge_after=None, lines=[], remaining_notes=None)
     lines = await list_visible_lines(session, song)
-    await session.close()
     return SongNotes(
         state=NotesState.AVAILABLE,
         text=notes.text,
         purge_after=notes.purge_after,
         lines=[describe_line_source(line) for line in lines],
-        remaining_notes=await find_remaining_notes(notes),
+        remaining_notes=notes.remaining_text,
     )
 
 

@@ -20,7 +20,7 @@ class SilentMailer:
 
 
 def prepare_process(*module_names):
-    # Starting the fork server first keeps the real engine's data out of it, which saves seconds.
+    # Starting the fork server first keeps unused modules out of it, which saves seconds.
     asyncio.run(start_fork_server(["tests.support.fake_engine", *module_names]))
     configure_logging()
 
@@ -43,7 +43,7 @@ def run_api(port):
 
 @main.command()
 def run_worker():
-    prepare_process()
+    prepare_process("earmark.generation.results")
     settings = Settings()
     engine = LeakingEngine(control_directory=settings.media_directory.parent)
     asyncio.run(serve_jobs(settings, WorkerServices(engine, engine, engine)))
