@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { selectSong, selectSongs, songsApi } from '../../api/songsApi';
-import { startSession } from '../../store/sessionSlice';
+import { selectIsSignedIn, startSession } from '../../store/sessionSlice';
 import { showToast } from '../../store/toastSlice';
 import type { AppStartListening } from '../../store/types';
 import { getDirectoryPath } from './downloadFiles';
@@ -74,9 +74,11 @@ function registerHiddenAndDeletedSongs(
   startListening: AppStartListening,
 ): void {
   startListening({
+    // While signed out, the library has no subscriber and leaves the query cache.
     predicate: (action, state, previousState) =>
-      isLibrarySync(action) ||
-      selectSongs(state) !== selectSongs(previousState),
+      selectIsSignedIn(state) &&
+      (isLibrarySync(action) ||
+        selectSongs(state) !== selectSongs(previousState)),
     effect(action, { dispatch, getOriginalState, getState }) {
       const state = getState();
       const songIds = [

@@ -112,6 +112,15 @@ it('keeps downloads when the session expires', async () => {
   expect(getStoredDownloads(app).songIds).toEqual(['cells']);
 });
 
+it('keeps downloads when an expired session outlasts the query cache', async () => {
+  const app = await downloadSongs(['cells']);
+  await app.dispatchAndSettle(expireSession());
+
+  await advanceTime(120_000);
+
+  expect(getStoredDownloads(app).songIds).toEqual(['cells']);
+});
+
 it('deletes the files of a download that a restart interrupted', async () => {
   const app = await downloadSongs(['cells'], { stalledUrlPattern: /gaps/ });
 
