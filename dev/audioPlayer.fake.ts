@@ -1,7 +1,7 @@
 import type {
   AudioPlayer,
   AudioPlayerEvent,
-  NowPlayingInfo,
+  LockScreenInfo,
 } from '../src/services/audioPlayer/types';
 
 const POSITION_INTERVAL_MS = 250;
@@ -17,7 +17,7 @@ export class FakeAudioPlayer implements AudioPlayer {
   positionMs = 0;
   durationMs = 60_000;
   playbackRate = 1;
-  nowPlaying: NowPlayingInfo | null = null;
+  nowPlaying: LockScreenInfo | null = null;
 
   private readonly listeners = new Set<(event: AudioPlayerEvent) => void>();
   private loadId = 0;
@@ -59,7 +59,7 @@ export class FakeAudioPlayer implements AudioPlayer {
     this.playbackRate = playbackRate;
   }
 
-  async setNowPlaying(info: NowPlayingInfo | null) {
+  async setNowPlaying(info: LockScreenInfo | null) {
     this.nowPlaying = info;
   }
 

@@ -4,14 +4,17 @@ import {
   PlaybackNotificationManager,
 } from 'react-native-audio-api';
 
-import type { MediaSessionEvent, NowPlayingInfo } from './types';
+import type { LockScreenInfo, MediaSessionEvent } from './types';
 
 const LOCK_SCREEN_CONTROLS = [
-  'play',
-  'pause',
-  'previousTrack',
-  'nextTrack',
-  'seekTo',
+  ['play', true],
+  ['pause', true],
+  ['previousTrack', true],
+  ['nextTrack', true],
+  ['seekTo', true],
+  // The library enables these on iOS, where they replace Previous and Next.
+  ['skipBackward', false],
+  ['skipForward', false],
 ] as const;
 
 const REMOTE_COMMANDS = [
@@ -64,7 +67,8 @@ export async function activateAudioSession(): Promise<void> {
   await AudioManager.setAudioSessionActivity(true);
 }
 
-export async function showNowPlaying(info: NowPlayingInfo): Promise<void> {
+export async function showNowPlaying(info: LockScreenInfo): Promise<void> {
+  const wasShown = await PlaybackNotificationManager.isActive();
   await PlaybackNotificationManager.show({
     title: info.title,
     artist: info.subtitle,
@@ -77,9 +81,12 @@ export async function showNowPlaying(info: NowPlayingInfo): Promise<void> {
     speed: info.isPlaying ? info.playbackRate : 0,
     state: info.isPlaying ? 'playing' : 'paused',
   });
-  // `show` resets the enabled controls.
-  for (const control of LOCK_SCREEN_CONTROLS) {
-    await PlaybackNotificationManager.enableControl(control, true);
+  // Only `hide` resets the controls. Each call posts the notification again,
+  // and Android drops updates that exceed its rate limit.
+  if (!wasShown) {
+    for (const [control, isEnabled] of LOCK_SCREEN_CONTROLS) {
+      await PlaybackNotificationManager.enableControl(control, isEnabled);
+    }
   }
 }
 

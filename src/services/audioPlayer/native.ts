@@ -8,7 +8,7 @@ import {
   releaseMediaSession,
   showNowPlaying,
 } from './mediaSession';
-import type { AudioPlayer, AudioPlayerEvent, NowPlayingInfo } from './types';
+import type { AudioPlayer, AudioPlayerEvent, LockScreenInfo } from './types';
 
 /** A position further than this from a pending seek predates that seek. */
 const SEEK_TOLERANCE_MS = 1000;
@@ -92,7 +92,7 @@ class NativeAudioPlayer implements AudioPlayer {
     }
   }
 
-  setNowPlaying(info: NowPlayingInfo | null) {
+  setNowPlaying(info: LockScreenInfo | null) {
     return this.runSessionTask(() =>
       info ? showNowPlaying(info) : releaseMediaSession(),
     );

@@ -21,7 +21,7 @@ export type MediaSessionEvent =
 
 export type AudioPlayerEvent = PlaybackEvent | MediaSessionEvent;
 
-export interface NowPlayingInfo {
+export interface LockScreenInfo {
   title: string;
   subtitle: string;
   artworkUri: string | null;
@@ -46,7 +46,7 @@ export interface AudioPlayer {
   /** Preserves pitch, and also applies to later sources. */
   setPlaybackRate(playbackRate: number): void;
   /** Sets the lock-screen controls; `null` removes them. */
-  setNowPlaying(info: NowPlayingInfo | null): Promise<void>;
+  setNowPlaying(info: LockScreenInfo | null): Promise<void>;
   /** Returns a function that removes `listener`. */
   addListener(listener: (event: AudioPlayerEvent) => void): () => void;
 }

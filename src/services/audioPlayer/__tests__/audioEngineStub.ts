@@ -14,6 +14,7 @@ export const nativeModule = {
   setAudioSessionOptions: jest.fn(),
   setAudioSessionActivity: jest.fn(),
   observeAudioInterruptions: jest.fn(),
+  isNotificationActive: jest.fn(async () => false),
   showNotification: jest.fn(async () => ({})),
   hideNotification: jest.fn(async () => ({})),
 };

@@ -238,13 +238,29 @@ describe('native audio player and the system', () => {
     );
   });
 
-  it('enables the lock-screen controls after each update', async () => {
+  it.each([
+    ['nextTrack', true],
+    ['seekTo', true],
+    ['skipForward', false],
+    ['skipBackward', false],
+  ])('sets the lock-screen control %s to %s', async (control, enabled) => {
+    nativeModule.showNotification.mockClear();
+
     await mountNativePlayer().player.setNowPlaying(NOW_PLAYING);
 
-    expect(nativeModule.showNotification).toHaveBeenLastCalledWith(
+    expect(nativeModule.showNotification).toHaveBeenCalledWith(
       'playback',
       'playback',
-      { control: 'seekTo', enabled: true },
+      { control, enabled },
     );
+  });
+
+  it('posts once to update a notification that is already shown', async () => {
+    nativeModule.isNotificationActive.mockResolvedValueOnce(true);
+    nativeModule.showNotification.mockClear();
+
+    await mountNativePlayer().player.setNowPlaying(NOW_PLAYING);
+
+    expect(nativeModule.showNotification).toHaveBeenCalledTimes(1);
   });
 });
