@@ -86,9 +86,11 @@ export function PlansScreen() {
       {accountQuery.data && catalogQuery.data ? (
         <PlansContent account={accountQuery.data} catalog={catalogQuery.data} />
       ) : (
-        <QueryFallback
-          query={accountQuery.data ? catalogQuery : accountQuery}
-        />
+        <ScrollContent>
+          <QueryFallback
+            query={accountQuery.data ? catalogQuery : accountQuery}
+          />
+        </ScrollContent>
       )}
     </Screen>
   );

@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'react-redux';
 
 import type { ReviewRating } from '../../api/generated';
-import { EmptyState, Header, ProgressBar } from '../../components';
+import {
+  EmptyState,
+  Header,
+  ProgressBar,
+  ScrollContent,
+} from '../../components';
 import { joinDetails } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services';
@@ -40,10 +45,12 @@ export function QuizRound({ songIds }: { songIds: string[] | undefined }) {
             onContinue={() => setRound(startRound())}
           />
         ) : (
-          <EmptyState
-            message="There are no facts to quiz here."
-            action={{ label: 'Go back', onPress: navigation.goBack }}
-          />
+          <ScrollContent>
+            <EmptyState
+              message="There are no facts to quiz here."
+              action={{ label: 'Go back', onPress: navigation.goBack }}
+            />
+          </ScrollContent>
         )}
       </>
     );

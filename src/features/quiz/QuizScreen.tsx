@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
-import { Header, QueryFallback, Screen } from '../../components';
+import { Header, QueryFallback, Screen, ScrollContent } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppDispatch } from '../../store/hooks';
 import { pausePlayback, restoreQueue } from '../player/playerThunks';
-import { selectPlaylists } from '../playlists/playlistsApi';
+import { usePlaylist } from '../playlists/playlistsApi';
 import { ALL_CARDS, quizApi } from './quizApi';
 import { QuizRound } from './QuizRound';
 
@@ -12,9 +12,7 @@ export function QuizScreen({ route }: ScreenProps<'Quiz'>) {
   const { songId, playlistId } = route.params ?? {};
   const dispatch = useAppDispatch();
   const query = quizApi.useListQuizCardsQuery(ALL_CARDS);
-  const playlist = useAppSelector(state =>
-    selectPlaylists(state)?.find(({ id }) => id === playlistId),
-  );
+  const playlist = usePlaylist(playlistId);
 
   useEffect(() => {
     // A song that kept playing would sing the answers.
@@ -29,7 +27,9 @@ export function QuizScreen({ route }: ScreenProps<'Quiz'>) {
       ) : (
         <>
           <Header title="Quiz" leading="close" />
-          <QueryFallback query={query} />
+          <ScrollContent>
+            <QueryFallback query={query} />
+          </ScrollContent>
         </>
       )}
     </Screen>

@@ -1,7 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { Artwork, Button, Footer, ScrollContent, Text } from '../../components';
-import { BRAND_FIGURE } from '../../components/artwork/geometry';
+import {
+  Artwork,
+  BRAND_FIGURE,
+  Button,
+  Footer,
+  ScrollContent,
+  Text,
+  useAnnouncement,
+} from '../../components';
 import { formatCount } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { DEFAULT_ACCENT, SPACING } from '../../theme';
@@ -19,6 +26,8 @@ export function RoundSummary({
   onContinue,
 }: RoundSummaryProps) {
   const navigation = useAppNavigation();
+  const score = `${round.firstAttemptCount} of ${round.completedCount} first time`;
+  useAnnouncement(score);
   return (
     <>
       <ScrollContent contentContainerStyle={styles.content}>
@@ -29,7 +38,7 @@ export function RoundSummary({
           align="center"
           style={styles.score}
         >
-          {round.firstAttemptCount} of {round.completedCount} first time
+          {score}
         </Text>
         <Text color="textMuted" align="center">
           We’ll ask you each one again just before you’d forget it.

@@ -1,13 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { SongNotes, SongSummary } from '../../api/generated';
-import { Button, Divider, Footer, ScrollContent, Text } from '../../components';
+import {
+  Button,
+  Divider,
+  FieldMessage,
+  Footer,
+  ScrollContent,
+  Text,
+} from '../../components';
 import { formatCount } from '../../formatting/text';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { getSubjectAccent, SPACING } from '../../theme';
 import { HighlightedNotes } from './HighlightedNotes';
 import { LyricSource } from './LyricSource';
 import { splitNotesIntoSegments } from './segments';
+
+/** The server writes this before a passage that it cannot sing as written. */
+const ELISION_MARK = '[…]';
 
 interface NotesCoverageProps {
   song: SongSummary;
@@ -55,6 +65,11 @@ export function NotesCoverage({ song, notes, lineIndex }: NotesCoverageProps) {
       </ScrollContent>
       {remainingNotes ? (
         <Footer>
+          {remainingNotes.includes(ELISION_MARK) && (
+            <FieldMessage
+              hint={`To hear a part marked ${ELISION_MARK}, reword it and delete the mark.`}
+            />
+          )}
           <Button
             label="Make a song from the rest"
             onPress={() =>

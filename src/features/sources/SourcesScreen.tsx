@@ -1,6 +1,12 @@
 import { useGetSongNotesQuery } from '../../api/generated';
 import { selectSong } from '../../api/songsApi';
-import { EmptyState, Header, QueryFallback, Screen } from '../../components';
+import {
+  EmptyState,
+  Header,
+  QueryFallback,
+  Screen,
+  ScrollContent,
+} from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
 import { NotesCoverage } from './NotesCoverage';
@@ -21,14 +27,20 @@ function SourcesContent({ navigation, route }: ScreenProps<'Sources'>) {
   const song = useAppSelector(state => selectSong(state, songId));
   const query = useGetSongNotesQuery({ songId });
   if (!query.data || !song) {
-    return <QueryFallback query={query} />;
+    return (
+      <ScrollContent>
+        <QueryFallback query={query} />
+      </ScrollContent>
+    );
   }
   if (query.data.state !== 'available') {
     return (
-      <EmptyState
-        {...UNAVAILABLE_TEXTS[query.data.state]}
-        action={{ label: 'Go back', onPress: navigation.goBack }}
-      />
+      <ScrollContent>
+        <EmptyState
+          {...UNAVAILABLE_TEXTS[query.data.state]}
+          action={{ label: 'Go back', onPress: navigation.goBack }}
+        />
+      </ScrollContent>
     );
   }
   return <NotesCoverage song={song} notes={query.data} lineIndex={lineIndex} />;

@@ -35,6 +35,18 @@ it('opens New song with the notes that were left out', async () => {
   expect(screen.getByDisplayValue('Anions are negative')).toBeVisible();
 });
 
+it('explains the mark on a passage that cannot be sung', async () => {
+  await renderSources({ remainingNotes: '[…] so it rises' });
+
+  expect(screen.getByText(/reword it and delete the mark/)).toBeVisible();
+});
+
+it('omits that explanation when no passage is marked', async () => {
+  await renderSources({ remainingNotes: 'Anions are negative' });
+
+  expect(screen.queryByText(/delete the mark/)).toBeNull();
+});
+
 it('says that purged notes have been removed', async () => {
   await renderSources({ state: 'purged', text: null });
 
