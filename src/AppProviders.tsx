@@ -8,7 +8,7 @@ import {
 import { Provider } from 'react-redux';
 
 import { ToastHost } from './components';
-import { PlayerHost } from './features/player/PlayerHost';
+import { PlaybackRoot } from './features/player/PlaybackRoot';
 import { type Services, ServicesContext } from './services';
 import type { AppStore } from './store/createStore';
 import { startApp } from './store/startApp';
@@ -28,7 +28,7 @@ function RootView({ children }: { children: ReactNode }) {
       <StatusBar barStyle={isDarkTheme ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         {children}
-        <PlayerHost />
+        <PlaybackRoot />
         <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -23,12 +23,15 @@ interface ApiRequest {
 type RequiredState = Parameters<typeof selectToken>[0] &
   Parameters<typeof selectIsOffline>[0];
 
-function classifyError(error: AxiosError): ApiErrorCode {
+function classifyError(error: AxiosError, elapsedMs: number): ApiErrorCode {
   if (error.code === AxiosError.ETIMEDOUT) {
     return 'timeout';
   }
   if (error.code === AxiosError.ERR_NETWORK) {
-    return 'offline';
+    // React Native on Android reports a timeout as a network error.
+    return elapsedMs >= (error.config?.timeout ?? Infinity)
+      ? 'timeout'
+      : 'offline';
   }
   const code = getErrorCode(error.response?.data);
   // A proxy answers without an error code when the API behind it is down.
@@ -46,6 +49,7 @@ export const sendApiRequest: BaseQueryFn<
 ) => {
   const readState = () => getState() as RequiredState;
   const token = selectToken(readState());
+  const startedAtMs = Date.now();
 
   function updateConnectivity(isOffline: boolean) {
     if (selectIsOffline(readState()) !== isOffline) {
@@ -72,7 +76,7 @@ export const sendApiRequest: BaseQueryFn<
     if (!isAxiosError(error)) {
       throw error;
     }
-    const code = classifyError(error);
+    const code = classifyError(error, Date.now() - startedAtMs);
     if (error.response || code === 'offline') {
       updateConnectivity(code === 'offline');
     }

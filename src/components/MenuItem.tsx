@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createThemedStyles, SPACING } from '../theme';
+import { createThemedStyles, SPACING, useSizeClass } from '../theme';
 import { useCloseSheet } from './BottomSheet';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -29,6 +29,7 @@ export function MenuItem({
   ...touchableProps
 }: MenuItemProps) {
   const styles = useStyles();
+  const { hasLargeText } = useSizeClass();
   const closeSheet = useCloseSheet();
   const color = touchableProps.disabled ? 'textDisabled' : 'text';
   return (
@@ -46,8 +47,9 @@ export function MenuItem({
             {detail}
           </Text>
         ) : null}
+        {hasLargeText && trailing}
       </View>
-      {trailing}
+      {!hasLargeText && trailing}
     </Touchable>
   );
 }

@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import type { SongSummary } from '../api/generated';
 import { GENRE_LABELS } from '../formatting/labels';
 import { formatDuration, joinDetails } from '../formatting/text';
-import { createThemedStyles, getSubjectAccent, SPACING } from '../theme';
+import {
+  createThemedStyles,
+  getSubjectAccent,
+  SPACING,
+  useSizeClass,
+} from '../theme';
 import { Artwork } from './artwork/Artwork';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -38,6 +43,7 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const height = useRowHeight();
+  const { hasLargeText } = useSizeClass();
   return (
     <View style={[styles.row, { height }]}>
       <Touchable
@@ -47,7 +53,7 @@ export function ListRow({
       >
         {leading}
         <View style={styles.texts}>
-          <View style={styles.titleLine}>
+          <View style={styles.line}>
             <Text
               variant="heading"
               color={isDimmed ? 'textMuted' : 'text'}
@@ -56,11 +62,19 @@ export function ListRow({
             >
               {title}
             </Text>
-            {trailing}
+            {!hasLargeText && trailing}
           </View>
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {detail}
-          </Text>
+          <View style={styles.line}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              style={styles.texts}
+            >
+              {detail}
+            </Text>
+            {hasLargeText && trailing}
+          </View>
         </View>
       </Touchable>
       {action}
@@ -140,5 +154,5 @@ const useStyles = createThemedStyles(colors => ({
     gap: SPACING.md,
   },
   texts: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 }));

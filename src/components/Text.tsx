@@ -17,7 +17,9 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.4,
   subtitle: 1.5,
+  lyric: 1.5,
   button: 1.5,
+  heading: 1.6,
   label: 1.4,
   compactLabel: 1.4,
 };

@@ -28,7 +28,7 @@ export { SkeletonRows } from './Skeleton';
 export { ListRow, ROW_ARTWORK_SIZE, SongRow } from './SongRow';
 export { Spinner } from './Spinner';
 export { StatusChip } from './StatusChip';
-export { Text } from './Text';
+export { getMaxFontScale, Text } from './Text';
 export { TextButton } from './TextButton';
 export { Input, TextField } from './TextField';
 export { ToastHost } from './ToastHost';

@@ -1,15 +1,21 @@
 import { useWindowDimensions } from 'react-native';
 
-import { TYPOGRAPHY } from '../theme';
+import { type TextVariant, TYPOGRAPHY } from '../theme';
 import { getMaxFontScale } from './Text';
 
 const VERTICAL_PADDING = 30;
-const TEXT_HEIGHT =
-  TYPOGRAPHY.heading.lineHeight + TYPOGRAPHY.caption.lineHeight;
+
+function getLineHeight(variant: TextVariant, fontScale: number): number {
+  return (
+    TYPOGRAPHY[variant].lineHeight *
+    Math.min(fontScale, getMaxFontScale(variant))
+  );
+}
 
 /** The height of a ListRow at the current font scale, for `getItemLayout`. */
 export function useRowHeight(): number {
   const { fontScale } = useWindowDimensions();
-  const textScale = Math.min(fontScale, getMaxFontScale('heading'));
-  return VERTICAL_PADDING + Math.ceil(TEXT_HEIGHT * textScale);
+  const textHeight =
+    getLineHeight('heading', fontScale) + getLineHeight('caption', fontScale);
+  return VERTICAL_PADDING + Math.ceil(textHeight);
 }

@@ -3,8 +3,13 @@ import {
   type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
+import { Platform } from 'react-native';
 
 import type { ErrorCode } from '../api/generated';
+
+// React Native on Android reports a timeout as a network error.
+const TIMEOUT_ERROR_CODE =
+  Platform.OS === 'android' ? AxiosError.ERR_NETWORK : AxiosError.ETIMEDOUT;
 
 export interface RecordedRequest {
   /** The method and path, such as `GET /songs`. */
@@ -92,7 +97,7 @@ export class FakeApi {
       (() => new ErrorReply(404, 'not_found'));
     return new Promise((resolve, reject) => {
       const timer = setTimeout(
-        () => reject(new AxiosError('Timeout', AxiosError.ETIMEDOUT, config)),
+        () => reject(new AxiosError('Timeout', TIMEOUT_ERROR_CODE, config)),
         config.timeout,
       );
       Promise.resolve(handler(request))

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import type { SongSummary } from '../../api/generated';
 import { Button, Footer, ScrollContent, Text } from '../../components';
 import { GENRE_LABELS } from '../../formatting/labels';
@@ -9,26 +11,25 @@ import {
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectAreNotificationsEnabled } from '../../store/preferencesSlice';
+import { SPACING } from '../../theme';
 import { playQueue } from '../player/playerThunks';
+import { BackToLibraryFooter } from './BackToLibraryFooter';
 import { SongHeading } from './SongHeading';
 import { Stepper } from './Stepper';
 
-function LeaveFooter() {
-  const navigation = useAppNavigation();
+function LeaveNotice() {
   const areNotificationsEnabled = useAppSelector(selectAreNotificationsEnabled);
   return (
-    <Footer hasRule={false}>
-      <Text variant="caption" color="textMuted" align="center">
-        {areNotificationsEnabled
-          ? 'You can leave. We’ll tell you when it’s ready.'
-          : 'You can leave. It will be in your library.'}
-      </Text>
-      <Button
-        label="Back to library"
-        variant="secondary"
-        onPress={() => navigation.popTo('Home', { tab: 'library' })}
-      />
-    </Footer>
+    <Text
+      variant="caption"
+      color="textMuted"
+      align="center"
+      style={styles.notice}
+    >
+      {areNotificationsEnabled
+        ? 'You can leave. We’ll tell you when it’s ready.'
+        : 'You can leave. It will be in your library.'}
+    </Text>
   );
 }
 
@@ -68,8 +69,13 @@ export function ProgressView({ song }: { song: SongSummary }) {
       <ScrollContent>
         <SongHeading song={song} detail={detail} />
         <Stepper song={song} />
+        {!isReady && <LeaveNotice />}
       </ScrollContent>
-      {isReady ? <PlayFooter song={song} /> : <LeaveFooter />}
+      {isReady ? <PlayFooter song={song} /> : <BackToLibraryFooter />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginTop: 'auto', paddingTop: SPACING.sm },
+});

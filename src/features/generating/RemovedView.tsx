@@ -1,11 +1,9 @@
 import type { SongSummary } from '../../api/generated';
-import { Button, Footer } from '../../components';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { BackToLibraryFooter } from './BackToLibraryFooter';
 import { OutcomeLayout } from './OutcomeLayout';
 import { ReviewRequestRow } from './ReviewRequestRow';
 
 export function RemovedView({ song }: { song: SongSummary }) {
-  const navigation = useAppNavigation();
   return (
     <>
       <OutcomeLayout
@@ -15,13 +13,7 @@ export function RemovedView({ song }: { song: SongSummary }) {
       >
         <ReviewRequestRow songId={song.id} />
       </OutcomeLayout>
-      <Footer hasRule={false}>
-        <Button
-          label="Back to library"
-          variant="secondary"
-          onPress={() => navigation.popTo('Home', { tab: 'library' })}
-        />
-      </Footer>
+      <BackToLibraryFooter />
     </>
   );
 }

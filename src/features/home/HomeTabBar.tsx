@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { IconButton, Text, Touchable } from '../../components';
 import type { HomeTab } from '../../navigation/types';
@@ -32,38 +32,37 @@ export function HomeTabBar({
 }: HomeTabBarProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { isNarrow } = useSizeClass();
+  const { hasLargeText, isNarrow } = useSizeClass();
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        alwaysBounceHorizontal={false}
-        showsHorizontalScrollIndicator={false}
+      <View
+        role="tablist"
+        style={[
+          styles.tabs,
+          !isNarrow && styles.spacedTabs,
+          hasLargeText && styles.wrappedTabs,
+        ]}
       >
-        <View
-          role="tablist"
-          style={[styles.tabs, !isNarrow && styles.spacedTabs]}
-        >
-          {TABS.map(({ tab, label }) => (
-            <Touchable
-              key={tab}
-              role="tab"
-              aria-label={label}
-              aria-selected={tab === activeTab}
-              onPress={() => onSelectTab(tab)}
-              style={styles.tab}
+        {TABS.map(({ tab, label }) => (
+          <Touchable
+            key={tab}
+            role="tab"
+            aria-label={label}
+            aria-selected={tab === activeTab}
+            onPress={() => onSelectTab(tab)}
+            style={styles.tab}
+          >
+            <Text
+              variant={isNarrow ? 'compactLabel' : 'label'}
+              color={tab === activeTab ? 'text' : 'textMuted'}
             >
-              <Text
-                variant={isNarrow ? 'compactLabel' : 'label'}
-                color={tab === activeTab ? 'text' : 'textMuted'}
-              >
-                {label}
-              </Text>
-              {tab === activeTab && <View style={styles.underline} />}
-            </Touchable>
-          ))}
-        </View>
-      </ScrollView>
+              {label}
+            </Text>
+            {tab === activeTab && <View style={styles.underline} />}
+          </Touchable>
+        ))}
+      </View>
+
       <IconButton icon={Search} label="Search" onPress={onSearch} />
       <IconButton
         icon={Settings}
@@ -76,7 +75,12 @@ export function HomeTabBar({
 
 const useStyles = createThemedStyles(colors => ({
   bar: { flexDirection: 'row', paddingRight: PAGE_MARGIN / 2 },
-  tabs: { flexDirection: 'row', paddingLeft: PAGE_MARGIN - SPACING.sm },
+  tabs: {
+    flex: 1,
+    flexDirection: 'row',
+    paddingLeft: PAGE_MARGIN - SPACING.sm,
+  },
+  wrappedTabs: { flexWrap: 'wrap' },
   spacedTabs: { gap: SPACING.xs },
   tab: {
     minWidth: TOUCH_TARGET_SIZE,

@@ -20,6 +20,7 @@ import { useServices } from '../../services';
 import { useAppDispatch } from '../../store/hooks';
 import { PAGE_MARGIN, SPACING, useColors } from '../../theme';
 import { playQueue } from '../player/playerThunks';
+import { getReadySongIds } from '../playlists/playlistSongs';
 import { SongMenu } from '../songMenu/SongMenu';
 import { LibraryRow } from './LibraryRow';
 import { refreshLibrary } from './refreshLibrary';
@@ -39,9 +40,7 @@ function useOpenSong(songs: SongSummary[]) {
         navigation.navigate('Generating', { songId: song.id });
         return;
       }
-      const songIds = songsRef.current
-        .filter(({ status }) => status === 'ready')
-        .map(({ id }) => id);
+      const songIds = getReadySongIds(songsRef.current);
       dispatch(playQueue({ songIds, startIndex: songIds.indexOf(song.id) }));
       navigation.navigate('Player');
     },
