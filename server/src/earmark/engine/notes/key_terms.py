@@ -6,111 +6,130 @@ from dataclasses import dataclass, replace
 
 import regex
 
-from earmark.engine.notes.english.dates import DATE_PATTERN, SCOPE_NOUNS
+from earmark.engine.notes.english.dates import DATE_PATTERN
 from earmark.engine.notes.english.lexicon import (
-    FUNCTION_WORDS,
     count_words,
     get_content_lemmas,
-    get_word_classes,
-    get_zipf_frequency,
-    is_usually_verb,
+    is_technical_word,
 )
-from earmark.engine.notes.english.phrases import Shape
-from earmark.engine.notes.english.tokens import NOTE_VERBS, Token, tag_text
-from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.english.phrases import Shape, analyze_phrase
+from earmark.engine.notes.english.references import is_name
+from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.statement import Statement
+from earmark.engine.notes.term_candidates import (
+    VAGUE_NOUNS,
+    Candidate,
+    find_number_candidates,
+    find_word_candidates,
+)
 from earmark.engine.notes.types import FactKind, Span
 
 MAX_TERM_WORD_COUNT = 5
-MAX_CHUNK_WORD_COUNT = 3
-# A word scores its rarity, from 0 at COMMON_ZIPF to 3 at RAREST_ZIPF.
-COMMON_ZIPF, RAREST_ZIPF = 5.5, 2.5
+MIN_DEFINITION_WORD_COUNT = 4
 ANSWER_SCORE = 9.0
 DEFINED_TERM_SCORE = 6.0
-NUMBER_SCORE = 5.0
 MARKED_TERM_SCORE = 4.0
 
-VAGUE_NOUNS = WordList("vague_nouns", "aspects", "stances")
-DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
-CONTRAST_WORDS = WordList("contrast_words")
-NAMING_PATTERN = regex.compile(r"(?r)\b(?:called|known as|termed|named) (?:the |an? )?“?$")
-TERM_WORD_PATTERN = regex.compile(r"\p{L}{2}|\p{Lu}")
-EXAMPLE_PATTERN = regex.compile(r"(?:such as|for example|like|including),? [^.:]*$")
-NUMBER_PATTERN = regex.compile(
-    r"(?<![^\s(<>])[£$€+−-]?\d(?:[\d,.:/]*\d)?(?:[-–]\d(?:[\d,.]*\d)?)?(?: [×x] 10[⁻⁰¹²³⁴-⁹]+)?"
-    r"(?: ?(?:%|°[CF]?)| (?:thousand|[mb]illion|trillion|percent|BCE?|AD)\b"
-    r"|s|st|nd|rd|th|[kcm]?[gmVJNW]|mph|Hz)?(?![^\s,.;:)]|[.,]\d)"
+RESULT_PATTERN = regex.compile(
+    r"(?<=[=≈→⇌∝] )[^=≈→⇌∝]+?"
+    r"(?=$|[,.] | (?:where|on|for|since|when|if|that) |(?<![+−×÷/]) \(\p{L}{3})"
 )
-NAME_SUFFIX_PATTERN = regex.compile(r" [IVX]+\b|'s(?: (?:law|number|constant|theorem|solution))?|")
 
 
 @dataclass(frozen=True)
-class Candidate:
-    start: int
-    end: int
-    score: float
+class Vocabulary:
+    topic_lemmas: set[str]  # Too obvious to be worth testing.
+    terms: set[frozenset[str]]  # The lemmas of each heading and each defined or marked term.
 
 
 def release_shared_terms(statements: Sequence[Statement]) -> list[Statement]:
-    """A label of several facts, such as a table's row name, would answer all of their cards."""
+    """A label of several facts would answer all of their cards, so only a definition tests it."""
     counts = Counter(statement.tested_term for statement in statements)
     return [
         replace(statement, tested_term="")
-        if counts[statement.tested_term] > 1 and statement.tested_term == statement.context.subject
+        if counts[statement.tested_term] > 1
+        and statement.tested_term == statement.context.subject
+        and not _is_full_definition(statement)
         else statement
         for statement in statements
     ]
 
 
 def choose_key_term(
-    statement: Statement, emphasized_terms: Sequence[str], topic_lemmas: set[str]
+    statement: Statement, emphasized_terms: Sequence[str], vocabulary: Vocabulary
 ) -> Span | None:
-    """Return offsets into `statement.text`. `topic_lemmas` are too obvious to be worth testing."""
+    """Return offsets into `statement.text`."""
     text = statement.text
-    candidates = [
-        *_find_layout_candidates(statement, emphasized_terms),
-        *_find_number_candidates(text),
-        *_find_word_candidates(text),
+    tested_term = _get_tested_term(statement)
+    body_start = max(0, text.lower().rfind(statement.phrase.text.lower()))
+    body_start = body_start or max(0, text.lower().rfind(statement.sentence.lower()))
+    body_candidates = [
+        *find_number_candidates(text[body_start:]),
+        *find_word_candidates(text[body_start:]),
     ]
-    body_start = max(0, text.lower().rfind(statement.sentence.lower()))
-    if not statement.tested_term:
+    candidates = [
+        *_find_layout_candidates(statement, tested_term, emphasized_terms),
+        *(candidate.shift_by(body_start) for candidate in body_candidates),
+    ]
+    topic_lemmas = vocabulary.topic_lemmas
+    if not tested_term:
         topic_lemmas = topic_lemmas | get_content_lemmas(statement.context.subject)
 
     def adjust_score(candidate: Candidate) -> float:
         term = text[candidate.start : candidate.end]
         lemmas = get_content_lemmas(term) or {term}
         other_lemmas = get_content_lemmas(f"{text[: candidate.start]} {text[candidate.end :]}")
-        is_tested = term.lower() in statement.tested_term.lower() or DATE_PATTERN.fullmatch(term)
         return (
             candidate.score
             + 2 * any(term in emphasized_term for emphasized_term in emphasized_terms)
+            + 1 * (frozenset(lemmas) in vocabulary.terms)
             - 3 * (lemmas <= other_lemmas)
             - 2.5 * (lemmas <= topic_lemmas)
-            - 4 * (candidate.end <= body_start and not is_tested)
         )
 
     best = max(candidates, key=adjust_score, default=None)
     return (best.start, best.end) if best else None
 
 
+def _is_full_definition(statement: Statement) -> bool:
+    phrase = statement.phrase
+    is_long = count_words(phrase.text.partition(",")[0]) >= MIN_DEFINITION_WORD_COUNT
+    return is_long and phrase.shape in {Shape.NOUN_PHRASE, Shape.ADVERBIAL}
+
+
+def _get_tested_term(statement: Statement) -> str:
+    """A common word before a whole clause is a category and not a term: "Jobs: many were lost"."""
+    term = statement.tested_term
+    is_category = (
+        term == statement.context.subject
+        and statement.phrase.subject not in {"", term}
+        and not statement.context.is_equated
+        and not (" " in term or is_technical_word(term) or is_name(term))
+    )
+    return "" if is_category else regex.sub(r" ?\(.*\)$", "", term)
+
+
 def _find_layout_candidates(
-    statement: Statement, emphasized_terms: Sequence[str]
+    statement: Statement, tested_term: str, emphasized_terms: Sequence[str]
 ) -> Iterator[Candidate]:
     text = statement.text
-    if statement.kind is FactKind.QUESTION_AND_ANSWER:
+    if statement.kind is FactKind.QUESTION_AND_ANSWER and not statement.phrase.verb:
         yield from _locate_term(text, statement.sentence, ANSWER_SCORE)
     elif statement.phrase.shape is Shape.EQUATION:
-        if result := regex.search(
-            r"(?<=[=≈→⇌∝] )[^=≈→⇌∝]+?(?=$|[,.] | (?:where|on|for) | \(\p{L}{3})", text
-        ):
+        if result := RESULT_PATTERN.search(text):
             yield Candidate(result.start(), result.end(), ANSWER_SCORE)
-    elif count_words(text) - count_words(statement.tested_term) > 2:
-        yield from _locate_term(
-            text, regex.sub(r" \(.*\)$", "", statement.tested_term), DEFINED_TERM_SCORE
-        )
+    elif count_words(text) - count_words(tested_term) > 2:
+        yield from _locate_term(text, tested_term, DEFINED_TERM_SCORE)
+    if statement.context.role is Role.SCOPE:
+        for date in DATE_PATTERN.findall(statement.context.labels[-1].text):
+            yield from _locate_term(text, date, MARKED_TERM_SCORE)
     for term in (*emphasized_terms, *regex.findall(r"“([^“”]+)”", text)):
-        is_vague = term in FUNCTION_WORDS or term in VAGUE_NOUNS
-        if not is_vague and not any(token.is_finite_verb for token in tag_text(term)):
+        is_vague = term in VAGUE_NOUNS or not get_content_lemmas(term)
+        if (
+            not is_vague
+            and count_words(term) <= MAX_TERM_WORD_COUNT
+            and not (" " in term and analyze_phrase(term).verb)
+        ):
             yield from _locate_term(text, term, MARKED_TERM_SCORE)
 
 
@@ -119,85 +138,3 @@ def _locate_term(text: str, term: str, score: float) -> Iterator[Candidate]:
     match = regex.search(rf"(?ir)(?<!\w){regex.escape(bare_term)}(?![\w'])", text)
     if match and 0 < count_words(bare_term) <= MAX_TERM_WORD_COUNT:
         yield Candidate(match.start(), match.end(), score + match.start() / len(text) / 10)
-
-
-def _find_number_candidates(text: str) -> Iterator[Candidate]:
-    for date in DATE_PATTERN.finditer(text):
-        if (
-            not regex.match(r"[\w,.]?\d|\w", text[date.end() :])
-            and not text[: date.start()][-1:].isalnum()
-        ):
-            yield Candidate(date.start(), date.end(), NUMBER_SCORE)
-    for number in NUMBER_PATTERN.finditer(text):
-        previous_word = "".join(text[: number.start()].split()[-1:])
-        if previous_word not in SCOPE_NOUNS and not regex.fullmatch(r"\d+:\d{2}", number[0]):
-            yield Candidate(
-                number.start(), number.end(), NUMBER_SCORE / (2 if len(number[0]) == 1 else 1)
-            )
-
-
-def _find_word_candidates(text: str) -> Iterator[Candidate]:
-    tokens = tag_text(text)
-    for index, token in enumerate(tokens):
-        next_token = tokens[index + 1] if index + 1 < len(tokens) else None
-        modifies_noun = next_token is not None and (next_token.is_noun or next_token.tag == "JJ")
-        if token.text in CONTRAST_WORDS:
-            yield Candidate(token.start, token.end, 1.0 if modifies_noun else 2.4)
-        if token.text in FUNCTION_WORDS or not TERM_WORD_PATTERN.search(token.text):
-            continue
-        if token.is_noun and not (next_token and _is_modifier(token, next_token)):
-            yield _score_chunk(text, _extend_chunk(tokens, index))
-        elif token.tag.startswith(("JJ", "VB", "RB")):
-            is_complement = not modifies_noun and (token.tag[0] == "J" or next_token is None)
-            yield Candidate(
-                token.start, token.end, _measure_rarity(token) - (0.3 if is_complement else 1.5)
-            )
-
-
-def _is_modifier(token: Token, head: Token) -> bool:
-    if (
-        token.text in FUNCTION_WORDS
-        or token.text == "example"
-        or not (head.is_noun or head.tag == "JJ")
-    ):
-        return False
-    if head.is_name:
-        return token.is_name
-    if token.tag == "JJ":
-        return token.text not in DESCRIPTIVE_ADJECTIVES
-    is_verb = head.text in NOTE_VERBS or (head.text.endswith("s") and is_usually_verb(head.text))
-    return token.tag in {"NN", "NNP"} and head.is_noun and not is_verb
-
-
-def _extend_chunk(tokens: Sequence[Token], head_index: int) -> Sequence[Token]:
-    start = head_index
-    first_index = max(0, head_index - MAX_CHUNK_WORD_COUNT + 1)
-    while start > first_index and _is_modifier(tokens[start - 1], tokens[start]):
-        start -= 1
-    is_name_part = start > 1 and tokens[start].is_name and tokens[start - 2].text.istitle()
-    if is_name_part and tokens[start - 1].text == "of":
-        start -= 2
-    return tokens[start : head_index + 1]
-
-
-def _score_chunk(text: str, chunk: Sequence[Token]) -> Candidate:
-    start, end = chunk[0].start, chunk[-1].end
-    is_bracketed = text.count("(", 0, start) > text.count(")", 0, start)
-    score = (
-        max(map(_measure_rarity, chunk))
-        + 0.4 * (len(chunk) > 1)
-        + 0.3 * start / len(text)
-        + 1.0 * chunk[-1].is_name
-        + 4.0 * bool(NAMING_PATTERN.search(text[:start]))
-        - 1.5 * (chunk[-1].text in VAGUE_NOUNS and len(chunk) == 1)
-        - 1.0 * (is_bracketed or bool(EXAMPLE_PATTERN.search(text[:start])))
-    )
-    suffix = NAME_SUFFIX_PATTERN.match(text, end)
-    return Candidate(start, suffix.end() if suffix and chunk[-1].is_name else end, score)
-
-
-def _measure_rarity(token: Token) -> float:
-    """A word that the frequency list lacks is more often a misspelling than a term."""
-    frequency = get_zipf_frequency(token.text)
-    is_known = frequency > 0 or get_word_classes(token.text) or not token.text.isalpha()
-    return COMMON_ZIPF - max(RAREST_ZIPF, frequency) if is_known else 1.5

@@ -4,10 +4,10 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import replace
 
-from earmark.engine.notes.english.casing import capitalize_initial
+from earmark.engine.notes.english.casing import capitalize_initial, capitalize_names, find_names
 from earmark.engine.notes.english.language import is_other_language
 from earmark.engine.notes.english.lexicon import get_content_lemmas
-from earmark.engine.notes.key_terms import choose_key_term, release_shared_terms
+from earmark.engine.notes.key_terms import Vocabulary, choose_key_term, release_shared_terms
 from earmark.engine.notes.layout.lines import Line, split_lines
 from earmark.engine.notes.layout.markup import LINK_OR_IMAGE_PATTERN
 from earmark.engine.notes.layout.outline import build_outline
@@ -41,7 +41,12 @@ def parse_notes(notes: str) -> ParsedNotes:
             raise UnusableNotesError(UnusableNotesReason.ONLY_LINKS_OR_IMAGES)
         has_doubtful_passage = any(statement.defect is Defect.DOUBTFUL for statement in statements)
         statements = [] if has_doubtful_passage else read_verbatim(lines)
-    readable = [statement for statement in statements if not statement.defect]
+    names = find_names(text)
+    readable = [
+        replace(statement, text=capitalize_names(statement.text, names))
+        for statement in statements
+        if not statement.defect
+    ]
     if not readable:
         raise UnusableNotesError(UnusableNotesReason.NO_FACTS)
     topic = _find_topic(readable) or _find_title(blocks[0].line)
@@ -103,13 +108,20 @@ def _build_facts(
         lemma for lemma, count in lemma_counts.items() if count >= recurring_count
     }
 
+    terms = {
+        *emphasis_index.terms,
+        *(statement.tested_term for statement in statements),
+        *(statement.context.subject for statement in statements),
+    }
+    vocabulary = Vocabulary(topic_lemmas, {frozenset(get_content_lemmas(term)) for term in terms})
+
     def build_fact(statement: Statement) -> Fact:
         emphasized_terms = emphasis_index.get_terms(statement.source_spans)
         return Fact(
             text=statement.text,
             kind=statement.kind,
             passage=statement.passage,
-            key_term_span=choose_key_term(statement, emphasized_terms, topic_lemmas),
+            key_term_span=choose_key_term(statement, emphasized_terms, vocabulary),
             importance=rate_importance(
                 statement, lemma_counts, is_emphasized=bool(emphasized_terms)
             ),

@@ -6,8 +6,15 @@ from collections.abc import Sequence
 
 import regex
 
-from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas, is_technical_word
+from earmark.engine.notes.english.lexicon import (
+    count_words,
+    get_content_lemmas,
+    is_technical_word,
+    is_unknown_word,
+)
 from earmark.engine.notes.english.phrases import Shape
+from earmark.engine.notes.english.references import find_dangling_reference
+from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.statement import Statement
 from earmark.engine.notes.types import FactKind, Span
 
@@ -26,19 +33,25 @@ MIN_IMPORTANCE = 0.05
 
 EMPHASIS_PATTERN = regex.compile(
     r"(\*\*|__|==)(?P<term>[^\s*_=][^\n]{0,200}?)\1|<(b|u|strong|mark)>(?P<term>[^<\n]{1,200})<"
-    r"|(?P<term>\b\p{Lu}{6,}\b)"
+    r"|(?<![\w*])\*(?P<term>\p{L}[^*\n]{1,40})(?<! )\*(?!\w)|(?P<term>\b\p{Lu}{6,}\b)"
     r"|(?P<term>)(?:!!|[⭐❗‼🔥★]|(?i:\b(?:important|nb|key point|remember)[:!]))"
 )
-CONVERSATIONAL_PATTERN = regex.compile(
-    r"(?i)\b(?:we|you|your|our|(?-i:us)|just|really|stuff|loads)\b"
+WORKED_EXAMPLE_PATTERN = regex.compile(
+    r"(?i)^(?:example|exercise|problem) \d|^(?:worked examples?|derivation|proof|practice)\b"
 )
+VAGUE_SUBJECT_PATTERN = regex.compile(r"(?:[Tt]he|[Ee]ach|[Bb]oth|[Aa]nother) \p{Ll}+")
+CONVERSATIONAL_PATTERN = regex.compile(r"(?i)\b(?:we|you|your|our|(?-i:us)|really|stuff|loads)\b")
 
 
 class EmphasisIndex:
-    """The places where the student used bold, highlighting, capitals or an "important" mark."""
+    """The places where the student used bold, italics, capitals or an "important" mark."""
 
     def __init__(self, notes: str) -> None:
         self._matches = list(EMPHASIS_PATTERN.finditer(notes))
+
+    @property
+    def terms(self) -> list[str]:
+        return [match["term"] for match in self._matches]
 
     def get_terms(self, spans: Sequence[Span]) -> list[str]:
         """A mark that emphasises a whole sentence gives an empty term."""
@@ -64,10 +77,6 @@ def rate_importance(
     """Return a value between MIN_IMPORTANCE and 1."""
     text = statement.text
     technical_lemmas = [lemma for lemma in get_content_lemmas(text) if is_technical_word(lemma)]
-    is_conversational = statement.kind is FactKind.STATEMENT and CONVERSATIONAL_PATTERN.search(text)
-    is_fragment = (
-        statement.kind is FactKind.STATEMENT and statement.phrase.shape is Shape.NOUN_PHRASE
-    )
     term_lemmas = (
         get_content_lemmas(statement.tested_term)
         if statement.kind is FactKind.DEFINITION
@@ -77,16 +86,44 @@ def rate_importance(
         lemma_counts[lemma] >= MIN_MAIN_TERM_COUNT for lemma in term_lemmas
     )
     is_bare_label = bool(term_lemmas) and count_words(statement.phrase.text) <= MAX_BARE_WORD_COUNT
+    has_number = statement.context.role is Role.SCOPE or any(map(str.isdigit, statement.sentence))
     importance = (
         KIND_WEIGHTS[statement.kind]
         + 0.2 * is_emphasized
         + 0.15 * defines_main_term
         - 0.15 * is_bare_label
-        + 0.15 * bool(regex.search(r"\d", text))
+        + 0.15 * has_number
         + 0.04 * min(2, len(technical_lemmas))
         + 0.04 * min(2, sum(lemma_counts[lemma] > 1 for lemma in technical_lemmas))
-        - 0.2 * bool(is_conversational)
-        - 0.05 * is_fragment
+        - _rate_obscurity(statement)
         - 0.01 * max(0, count_words(text) - MAX_COMFORTABLE_WORD_COUNT)
     )
     return round(min(1.0, max(MIN_IMPORTANCE, importance)), 3)
+
+
+def _rate_obscurity(statement: Statement) -> float:
+    """Sum the signs that `statement` will not make sense to a listener who has no notes."""
+    text, phrase, context = statement.text, statement.phrase, statement.context
+    is_plain = statement.kind is FactKind.STATEMENT
+    is_fragment = is_plain and not statement.tested_term and phrase.shape is not Shape.CLAUSE
+    has_no_subject = is_fragment and not context.subject
+    # "The value" may be one that an earlier sentence introduced.
+    has_vague_subject = (
+        is_plain
+        and VAGUE_SUBJECT_PATTERN.fullmatch(phrase.subject)
+        and not is_technical_word(phrase.subject)
+    )
+    unknown_words = [
+        word for word in regex.findall(r"\b\p{Ll}{4,}\b", text) if is_unknown_word(word)
+    ]
+    return (
+        0.4 * any(WORKED_EXAMPLE_PATTERN.search(label.text) for label in context.labels)
+        + 0.2 * bool(is_plain and CONVERSATIONAL_PATTERN.search(text))
+        + 0.2 * bool(is_plain and phrase.shape is Shape.CLAUSE and find_dangling_reference(phrase))
+        + 0.15 * max(0, text.count(": ") - 1)
+        + 0.05 * len(regex.findall(r"\p{L} [-–—] \p{L}", text))
+        + 0.05 * is_fragment
+        + 0.1 * has_no_subject
+        + 0.1 * bool(has_vague_subject)
+        + 0.1 * len(unknown_words)
+    )

@@ -22,7 +22,8 @@ DEADLINE = (
 PAGE_REFERENCE = (
     r"(?i:^(?:\w+ ){0,3}(?:pages?|pp?g?)\.? ?\d+(?: ?[-–] ?\d+)?$|\bon (?:page|pg?\.?) ?\d)"
 )
-PERSONAL_PATTERN = regex.compile(f"{FIRST_PERSON}|{DEADLINE}|{PAGE_REFERENCE}")
+SYLLABUS_POINT = r"(?i:^(?:we|you) (?:\w+ |don't )?(?:need|have) to (?:be able to|know (?:how|about|this|all)\b))"
+PERSONAL_PATTERN = regex.compile(f"{FIRST_PERSON}|{DEADLINE}|{PAGE_REFERENCE}|{SYLLABUS_POINT}")
 SIDE_NOTE_PATTERN = regex.compile(
     r"(?| ?\(([^()]{1,120})\)|(?: [-–—←]| <-+) ([^,()–—-]{1,80})$|, ((?:\w+ ){0,3}\w+)$)"
 )

@@ -4,6 +4,7 @@ import regex
 
 from earmark.engine.notes.english.lexicon import FUNCTION_WORDS, is_common_word
 
+LOWER_CASE_WORD_PATTERN = regex.compile(r"\b\p{Ll}+\b")
 CAPITALIZED_WORD_PATTERN = regex.compile(
     r"(?:\p{Lu}\p{Ll}+(?:'\p{Ll}+)?|A(?= \p{L}{2})(?! (?:and|or|is|to|pairs)\b))\b"
 )
@@ -23,10 +24,22 @@ def lowercase_initial(text: str) -> str:
     if not word or not is_common_word(word[0]):
         return text
     is_function_word = word[0] in FUNCTION_WORDS
-    starts_name = regex.match(r"(?: of(?: the)?)?[ -]\p{Lu}\p{Ll}", text[word.end() :])
+    starts_name = regex.match(r"(?: of(?: the)?|,| and)?[ -]\p{Lu}\p{Ll}", text[word.end() :])
     is_element_symbol = len(word[0]) == 2 and not regex.match(
         r" [\p{L}\d“]|, \p{Ll}", text[word.end() :]
     )
     if is_element_symbol or (starts_name and not is_function_word):
         return text
     return text[0].lower() + text[1:]
+
+
+def find_names(text: str) -> set[str]:
+    """Return, in lower case, the words that `text` always capitalises, even mid-sentence."""
+    names = regex.findall(r"(?<=\b\p{Ll}+ )\p{Lu}\p{Ll}{2,}\b", text)
+    return {name.lower() for name in names} - set(LOWER_CASE_WORD_PATTERN.findall(text))
+
+
+def capitalize_names(text: str, names: set[str]) -> str:
+    return LOWER_CASE_WORD_PATTERN.sub(
+        lambda word: word[0].capitalize() if word[0] in names else word[0], text
+    )

@@ -31,6 +31,11 @@ def is_technical_word(word: str) -> bool:
     return get_zipf_frequency(word) < MAX_TECHNICAL_ZIPF
 
 
+def is_unknown_word(word: str) -> bool:
+    """Such a word is more often a misspelling than a term."""
+    return word.isalpha() and not get_word_classes(word) and get_zipf_frequency(word) == 0
+
+
 def get_word_classes(word: str) -> set[str]:
     """Return which of WORD_CLASSES `word` can be."""
     return WORD_CLASSES.intersection(_get_entry(word))

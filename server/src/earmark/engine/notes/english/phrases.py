@@ -29,6 +29,9 @@ DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
 LEADING_ADVERBS = WordList("leading_adverbs")
 RELATION_PATTERN = regex.compile(r" = |[≈≠≤≥∝≡⇌]| [<>] |\+.{1,80}→|→.{1,80}\+")
 OPERATOR_PATTERN = regex.compile(r"[+−×÷/^√²³½π∝⇌]| [x-] ")
+QUANTITY_PATTERN = regex.compile(
+    r"(?i)(?:(?:about|over|only|nearly) )?(?:[£$€]?\d|(?:no one|none|many|most|some|all|half)\b)"
+)
 QUOTATION_PATTERN = regex.compile(r"“[^“”]+”")
 
 
@@ -83,6 +86,16 @@ def get_head_noun(noun_phrase: str) -> str:
 def is_plural_phrase(noun_phrase: str) -> bool:
     head_noun = get_head_noun(noun_phrase)
     return " and " in noun_phrase.partition(head_noun or " ")[0] or is_plural_noun(head_noun)
+
+
+def reports_quantity(phrase: Phrase) -> bool:
+    """Detect a count that does not name its event: "no one died", "58 homes flooded"."""
+    if not phrase.verb or not QUANTITY_PATTERN.match(phrase.text):
+        return False
+    nouns = [token for token in phrase.tokens if token.is_noun and token.text not in FUNCTION_WORDS]
+    is_past = "VBD" in get_verb_tags(phrase.verb.text) or phrase.verb.tag == "VBD"
+    has_subject_noun = any(noun.start < phrase.verb.start for noun in nouns)
+    return not has_subject_noun or (is_past and not any(noun.is_name for noun in nouns))
 
 
 def _is_instruction(text: str, verb: Token) -> bool:

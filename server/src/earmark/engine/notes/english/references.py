@@ -5,8 +5,14 @@ from collections.abc import Sequence
 import regex
 
 from earmark.engine.notes.english.casing import lowercase_initial
-from earmark.engine.notes.english.lexicon import get_content_lemmas, is_common_word, is_plural_noun
+from earmark.engine.notes.english.lexicon import (
+    get_content_lemmas,
+    is_common_word,
+    is_plural_noun,
+    is_technical_word,
+)
 from earmark.engine.notes.english.phrases import (
+    PREPOSITIONS,
     SUBORDINATORS,
     Phrase,
     get_head_noun,
@@ -61,7 +67,12 @@ def _is_dangling(token: Token, earlier_tokens: Sequence[Token], phrase: Phrase) 
     if word not in DEMONSTRATIVES and not (word == "that" and is_opener):
         return False
     # The first three tokens are too few to be a clause that the demonstrative refers to.
-    return not any(other.text in ",;:–”" or other.tag == "CC" for other in earlier_tokens[3:])
+    if not any(other.text in ",;:–”" or other.tag == "CC" for other in earlier_tokens[3:]):
+        return True
+    # An opening phrase is no clause either: "In plant cells, this".
+    return earlier_tokens[0].text in PREPOSITIONS and not any(
+        other.is_finite_verb or other.text in ":–”" for other in earlier_tokens
+    )
 
 
 def _has_local_referent(pronoun: Token, earlier_tokens: Sequence[Token], phrase: Phrase) -> bool:
@@ -96,7 +107,13 @@ def _has_local_referent(pronoun: Token, earlier_tokens: Sequence[Token], phrase:
             for token in earlier_tokens
         )
         return has_earlier_clause or bool(find_candidate_referents(pronoun, complement))
-    return word not in PERSON_PRONOUNS or bool(find_candidate_referents(pronoun, earlier_tokens))
+    # A rare word that is a subject without an article may be a surname.
+    may_be_surname = phrase.subject.istitle() and is_technical_word(phrase.subject)
+    return (
+        word not in PERSON_PRONOUNS
+        or (may_be_surname and word not in {"him", "her"})
+        or bool(find_candidate_referents(pronoun, earlier_tokens))
+    )
 
 
 def find_candidate_referents(pronoun: Token, tokens: Sequence[Token]) -> list[Token]:
@@ -167,9 +184,8 @@ def replace_demonstrative(phrase: Phrase, demonstrative: Token, referent: str) -
     noun = regex.match(r" (\p{L}+)", phrase.text[demonstrative.end :])
     if not noun or not referent or demonstrative.text.lower() not in DEMONSTRATIVES:
         return None
-    head_lemmas = get_content_lemmas(get_head_noun(referent))
     is_specific = len(get_content_lemmas(referent)) > 1
-    if not head_lemmas or head_lemmas != get_content_lemmas(noun[1]) or not is_specific:
+    if get_head_noun(referent).lower() != noun[1].lower() or not is_specific:
         return None
     before, after = (
         phrase.text[: demonstrative.start],

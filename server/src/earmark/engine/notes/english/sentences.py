@@ -20,6 +20,7 @@ MAX_SINGABLE_WORD_COUNT = 30
 MAX_BOUNDARY_COUNT = 16
 GOVERNING_WORDS = WordList("reporting_words", "condition_words")
 
+SENTENCE_END_PATTERN = regex.compile(r"[.!?…]\W*$")
 NAMED_EQUATION_PATTERN = regex.compile(r"\p{L}{4}[\p{L} ]{0,30} = ")
 CLAUSE_START_PATTERN = regex.compile(r"(?:so|but|he|she|it|they|there|this|these|the) (?!that)")
 
@@ -46,12 +47,19 @@ def split_sentences(block: SourceText) -> list[SourceText]:
     starts = {
         boundary["start_index"]
         for boundary in sentencex.get_sentence_boundaries("en", block.text)
-        if not _follows_abbreviation(block.text, boundary["start_index"])
+        if _can_start_sentence(block.text, boundary["start_index"])
     }
     starts |= {match.start() for match in EXTRA_BOUNDARY_PATTERN.finditer(block.text)}
     bounds = pairwise(sorted({0, *starts, len(block)}))
     sentences = (block[start:end].strip_characters() for start, end in bounds)
     return [clause for sentence in sentences if sentence for clause in _split_clauses(sentence)]
+
+
+def _can_start_sentence(text: str, index: int) -> bool:
+    """sentencex also splits a formula, at an ellipsis or at a number before a bracket."""
+    follows_sentence = SENTENCE_END_PATTERN.search(text[max(0, index - 12) : index])
+    is_operator = regex.match(r"[+×÷=)]", text[index : index + 1])
+    return bool(follows_sentence) and not is_operator and not _follows_abbreviation(text, index)
 
 
 def _follows_abbreviation(text: str, index: int) -> bool:
@@ -105,8 +113,11 @@ def _can_split(left: str, separator: str, right: str) -> bool:
 def _is_loose_boundary(left: str, separator: str, right: str) -> bool:
     """The right side may depend on the left; it is then read like any dependent sentence."""
     has_clause_start = CLAUSE_START_PATTERN.match(right) is not None
-    is_marked = has_clause_start or separator not in {", ", " and "} or right.startswith("the ")
+    is_marked = has_clause_start or separator not in {", ", " and "}
     if not is_marked or PREPOSITIONS.starts_text(left):
+        return False
+    # After a second comma, the words between the two may open the right side.
+    if separator == ", " and "," in left and not right.startswith(("so ", "but ")):
         return False
     first_clause = right if has_clause_start else regex.split(r", | and ", right, maxsplit=1)[0]
     phrase = analyze_phrase(expand_shorthand(first_clause))

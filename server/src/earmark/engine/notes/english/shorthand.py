@@ -24,6 +24,7 @@ SYMBOL_REPLACEMENTS = tuple(
         (r" ?(?:<=+>|⇄|⇋) ?", " ⇌ "),
         (r" ?<-+> ?", " ↔ "),
         (r" ?(?:[-–—−=]{1,4}>|[→⇒⟹]) ?", " → "),
+        (r"(?<=\p{L}{3} )-(?=(?:1[0-9]|20)\d\d [-–] )", "- "),
         (r"<=", "≤"),
         (r">=", "≥"),
         (r" != |=/=", " ≠ "),
@@ -120,11 +121,7 @@ def _expand_direction_arrow(match: regex.Match[str]) -> str:
 def _close_number_range(match: regex.Match[str]) -> str:
     """In "1916 - 20 ships sank", the dash separates a date from its event."""
     low, high = match[1], match[1][: -len(match[2])] + match[2]
-    is_event = (
-        match.start() == 0
-        and len(match[2]) < len(low)
-        and regex.match(r" ?[%\p{L}]", match.string[match.end() :])
-    )
+    is_event = len(match[2]) < len(low) and regex.match(r" ?[%\p{L}]", match.string[match.end() :])
     return f"{match[1]}–{match[2]}" if int(low) < int(high) and not is_event else match[0]
 
 

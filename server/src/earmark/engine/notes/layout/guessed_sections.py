@@ -5,11 +5,12 @@ subject of its own. Lines that follow move up to the level of the heading.
 """
 
 from collections.abc import Iterator, Sequence
+from itertools import takewhile
 
 import regex
 
 from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
-from earmark.engine.notes.english.phrases import Shape, analyze_phrase
+from earmark.engine.notes.english.phrases import Shape, analyze_phrase, reports_quantity
 from earmark.engine.notes.english.references import is_name
 from earmark.engine.notes.english.shorthand import expand_shorthand
 from earmark.engine.notes.layout.lines import Block
@@ -20,6 +21,7 @@ from earmark.engine.notes.layout.plain_titles import (
     DESCRIPTIVE_ADJECTIVES,
     MAX_ANALYZED_LENGTH,
     is_aspect_name,
+    is_case_study,
     is_compared_topic,
 )
 
@@ -39,21 +41,35 @@ def trim_guessed_sections(blocks: Sequence[Block], *, is_root: bool = True) -> I
 
 def _count_certain_lines(blocks: Sequence[Block], index: int, *, is_root: bool) -> int:
     """Compared topics run up to the next one, and the last is as long as the one before it."""
-    heading = blocks[index].line
+    heading, children = blocks[index].line.text, blocks[index].children
     aspect_indexes = [
         child_index
-        for child_index, child in enumerate(blocks[index].children)
+        for child_index, child in enumerate(children)
         if is_aspect_name(child.line.text.rstrip(":"))
     ]
     if aspect_indexes:
         return aspect_indexes[-1]  # "Causes" needs the heading above it.
-    if not is_compared_topic(heading.text):
-        is_title = is_root and index == 0 and not is_name(heading.text) and blocks[index].children
-        return 0 if is_title and _is_complete(blocks[index].children[0].line.text) else 1
-    if index + 1 < len(blocks) and is_compared_topic(blocks[index + 1].line.text):
-        return len(blocks[index].children)
-    follows_peer = index > 0 and is_compared_topic(blocks[index - 1].line.text)
-    return len(blocks[index - 1].children) if follows_peer else 1
+    if index + 1 < len(blocks) and _are_compared(blocks[index], blocks[index + 1]):
+        return len(children)
+    if index > 0 and _are_compared(blocks[index - 1], blocks[index]):
+        pairs = zip(blocks[index - 1].children, children, strict=False)
+        return (
+            len(list(takewhile(lambda pair: _has_label(pair[0]) or not _has_label(pair[1]), pairs)))
+            or 1
+        )
+    is_title = is_root and index == 0 and not (is_name(heading) or is_compared_topic(heading))
+    return 0 if is_title and children and _is_complete(children[0].line.text) else 1
+
+
+def _are_compared(first: Block, second: Block) -> bool:
+    texts = first.line.text, second.line.text
+    return all(map(is_compared_topic, texts)) or (
+        bool(second.children) and all(map(is_case_study, texts))
+    )
+
+
+def _has_label(block: Block) -> bool:
+    return LABEL_END_PATTERN.search(block.line.text) is not None
 
 
 def _is_complete(text: str) -> bool:
@@ -69,6 +85,8 @@ def _has_own_subject(block: Block, heading: Block) -> bool:
         return False
     phrase = analyze_phrase(text)
     if DEPENDENT_START_PATTERN.match(text) or not phrase.tokens:
+        return False
+    if is_case_study(heading.line.text) and reports_quantity(phrase):
         return False
     if get_content_lemmas(heading.line.text) <= get_content_lemmas(phrase.subject):
         return False

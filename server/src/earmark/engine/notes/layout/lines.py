@@ -80,7 +80,7 @@ MARKER_PATTERN = regex.compile(rf"(?:{NAMED_MARKERS})\s*(?:\[[ xX]\]\s*)?")
 INDENT_PATTERN = regex.compile(r"(?P<indent>[ \t]*)(?:>(?![ \t]*[\d=])[ \t]*|\\(?: |$))*")
 BARE_NUMBER_PATTERN = regex.compile(r"(?m)(?<=^[ \t]{0,16})\d(?= +(?:\p{Lu}\p{Ll}|A |\|))")
 HEADING_PATTERN = regex.compile(r"(?P<hashes>#{1,6})(?![\d#])\s*")
-BOLD_LINE_PATTERN = regex.compile(r"(\*\*|__)[^*_.=]{1,60}\1:?")
+BOLD_LINE_PATTERN = regex.compile(r"(\*\*|__)[^*_.=]{1,60}(?<!:)\1")
 RULE_PATTERN = regex.compile(r"(?:[-=_*~—] *){3,}+|(?:```|~~~).*")
 PAGE_FURNITURE_PATTERN = regex.compile(
     r"(?i)(?:page|pg|p|slide)\.? ?\d+(?: ?(?:of|/) ?\d+)?|[-–] ?\d{1,3} ?[-–]|\d+ \| page"
@@ -107,7 +107,8 @@ def split_lines(notes: str) -> list[Line]:
     ]
     lines = _mark_blank_lines([_parse_line(line) for line in _tabulate_aligned_columns(raw_lines)])
     lines = _remove_margin(lines)
-    return [_remove_decoration(lines, index) for index in range(len(lines))]
+    lines = [_remove_decoration(lines, index) for index in range(len(lines))]
+    return list(map(_restore_question_mark, lines, [*(line.text for line in lines[1:]), ""]))
 
 
 def split_paragraphs(lines: Sequence[Line]) -> list[list[Line]]:
@@ -169,16 +170,16 @@ def _parse_line(raw_line: SourceText) -> Line | None:
     elif not line.marker and BOLD_LINE_PATTERN.fullmatch(content.text):
         line = replace(line, heading_level=BOLD_HEADING_LEVEL)
     content = remove_line_markup(content).replace_matches(SPACE_RUN_PATTERN, " ").strip_characters()
-    return replace(line, content=_restore_question_mark(content)) if content else None
+    return replace(line, content=content) if content else None
 
 
-def _restore_question_mark(content: SourceText) -> SourceText:
-    question = UNMARKED_QUESTION_PATTERN.match(content.text)
-    if not question:
-        return content
-    return SourceText.from_parts(
-        [content[: question.end()].append_text("?"), content[question.end() :]]
-    )
+def _restore_question_mark(line: Line, next_text: str) -> Line:
+    question = UNMARKED_QUESTION_PATTERN.match(line.text)
+    is_wrapped = "?" in next_text and not UNMARKED_QUESTION_PATTERN.match(next_text.split("?")[0])
+    if not question or (is_wrapped and question.end() == len(line.text)):
+        return line
+    parts = [line.content[: question.end()].append_text("?"), line.content[question.end() :]]
+    return replace(line, content=SourceText.from_parts(parts))
 
 
 def _remove_decoration(lines: Sequence[Line], index: int) -> Line:

@@ -42,6 +42,8 @@ HIDDEN_PATTERN = regex.compile(
     r"|(?<!~)~~(?!~).{1,2000}?~~|<(del|s|strike)>.{0,2000}?</\1>|(?:[^\n]\u0336)+"
     rf"|\[\^[^\]\n]{{1,40}}\]:[^\n]*|\[\^[^\]\n]{{1,40}}\]|{IMAGE}"
     r"|(?<=[.,;”\"])(?:\[\d{1,3}\])+|\[(?:citation needed|edit)\]|\[![a-z]{1,20}\][+-]?"
+    # Block identifiers, inline footnotes and emoji short codes.
+    r"|(?<!\S)\^(?:[a-z\d-]{4,40}(?=[ \t]*(?:\n|\Z))|\[[^\n]{1,200}?\]++)|(?<!\S):[a-z_]{3,30}:(?!\S)"
 )
 LINK_LINE_PATTERN = regex.compile(rf"(?m)^[ \t>*+•\d.)-]{{0,40}}{LINK}[ \t.]*$")
 # A spreadsheet quotes a cell that contains a line break.

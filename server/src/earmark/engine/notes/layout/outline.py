@@ -8,7 +8,7 @@ from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.guessed_sections import trim_guessed_sections
 from earmark.engine.notes.layout.headings import InferredLevel, infer_headings, is_section_heading
-from earmark.engine.notes.layout.lines import Block, Line, MarkerStyle
+from earmark.engine.notes.layout.lines import BOLD_HEADING_LEVEL, Block, Line, MarkerStyle
 from earmark.engine.notes.layout.plain_titles import SEPARATOR_PATTERN, is_title_like
 from earmark.engine.notes.layout.source_text import ELISION_MARK
 from earmark.engine.notes.layout.tables import group_tables
@@ -17,6 +17,7 @@ from earmark.engine.notes.layout.wrapping import join_wrapped_lines
 MAX_DEPTH = 12
 INDENT_TOLERANCE = 1  # A stray leading space does not nest a line.
 REPORTING_WORDS = WordList("reporting_words")
+SKIPPED_HEADINGS = WordList("skipped_headings")
 ANSWER_PATTERN = regex.compile(r"(?i)(?:a|ans|answer)\d*[:.] ")
 NESTED_BULLET_STYLES = {MarkerStyle.SECOND_BULLET, MarkerStyle.THIRD_BULLET, MarkerStyle.ARROW}
 
@@ -38,7 +39,8 @@ def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
     parent = ancestors[-1].line
     if parent.table or parent.is_verse or parent.text.startswith(ELISION_MARK):
         return False
-    if _is_marked_heading(line) or _is_marked_heading(parent):
+    is_aligned = abs(line.indent - parent.indent) <= INDENT_TOLERANCE
+    if any(_is_marked_heading(side, is_aligned=is_aligned) for side in (parent, line)):
         return not parent.marker and _outranks(parent, line)
     if line.indent > parent.indent + INDENT_TOLERANCE:
         return True
@@ -60,13 +62,15 @@ def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
     return _outranks(parent, line) and (is_section_heading(line) or _is_open(ancestors[-1], line))
 
 
-def _is_marked_heading(line: Line) -> bool:
-    is_inferred = isinstance(line.heading_level, InferredLevel)
-    return line.heading_level is not None and not is_inferred and not line.marker
+def _is_marked_heading(line: Line, *, is_aligned: bool) -> bool:
+    """Indentation takes precedence over bold text, but not over a Markdown heading."""
+    if line.marker or line.heading_level is None or isinstance(line.heading_level, InferredLevel):
+        return False
+    return is_aligned or line.heading_level != BOLD_HEADING_LEVEL
 
 
 def _outranks(parent: Line, line: Line) -> bool:
-    if parent.heading_level is None:
+    if parent.heading_level is None or (line.heading_level and parent.text in SKIPPED_HEADINGS):
         return False
     return (
         bool(line.marker) or line.heading_level is None or parent.heading_level < line.heading_level
@@ -90,6 +94,8 @@ def _can_item_contain(ancestors: Sequence[Block], line: Line) -> bool:
         is_heading = parent.heading_level or is_numbered_title or parent.text.endswith((":", "?"))
         return bool(is_heading) and not is_section_heading(line) and not line.follows_blank_line
     if parent.marker_style in NESTED_BULLET_STYLES and line.marker_style is MarkerStyle.BULLET:
+        return False
+    if line.follows_blank_line and not (is_title_like(parent.text) or parent.text[-1] in ":?"):
         return False
     return line.marker_style not in {
         ancestor.line.marker_style

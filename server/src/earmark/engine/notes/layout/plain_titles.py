@@ -8,7 +8,12 @@ import regex
 from earmark.engine.notes.english.asides import is_aside
 from earmark.engine.notes.english.dates import DATE_PATTERN, is_numbered_part
 from earmark.engine.notes.english.lexicon import count_words, get_verb_tags, is_dictionary_word
-from earmark.engine.notes.english.phrases import Shape, analyze_phrase, is_plural_phrase
+from earmark.engine.notes.english.phrases import (
+    Shape,
+    analyze_phrase,
+    is_plural_phrase,
+    reports_quantity,
+)
 from earmark.engine.notes.english.references import is_name
 from earmark.engine.notes.english.shorthand import expand_shorthand
 from earmark.engine.notes.english.word_lists import WordList
@@ -30,6 +35,8 @@ VERDICTS = WordList("true_labels", "false_labels")
 
 NON_TITLE_PATTERN = regex.compile(r'[=→"“<>?↑↓\ufffd]|[.,;]$')
 SEPARATOR_PATTERN = regex.compile(r": | [-–—] |, ")
+CASE_STUDY_PATTERN = regex.compile(r"((?:[\p{L}'&.-]+,? ){1,4})\(?(?:1\d|20)\d\d(?:[-–]\d+)?\)?")
+NUMBERED_KIND_PATTERN = regex.compile(r"(?i)(?:type|group|class) \d \p{L}+")
 DEPENDENT_START_PATTERN = regex.compile(r"(?i)(?:it|its|they|their|he|his|she|her)\b|[\"“‘']")
 
 
@@ -82,6 +89,9 @@ def is_plain_title(lines: Sequence[Line], index: int, heading_index: int | None)
     if is_compared_topic(text) and sum(is_compared_topic(line.text) for line in nearby_lines) > 1:
         ends_list = not follows_heading and is_compared_topic(lines[index - 1].text)
         return not ends_list and not is_compared_topic(next_text)
+    if is_case_study(text) and _is_detail(next_text):
+        # The only one, directly under a heading, is that heading's place and date.
+        return not follows_heading or sum(is_case_study(line.text) for line in nearby_lines) > 1
     if _names_one_kind(text, nearby_lines):
         return True
     return _is_term(text) and (
@@ -98,7 +108,25 @@ def _is_shouted(text: str) -> bool:
 def is_compared_topic(text: str) -> bool:
     topic = COMPARED_TOPICS.pattern.match(text.removeprefix("The ").removeprefix("the "))
     rest = topic.string[topic.end() :].strip() if topic else ""
-    return topic is not None and (not rest or rest in TOPIC_HEAD_NOUNS)
+    is_numbered_kind = NUMBERED_KIND_PATTERN.fullmatch(text) is not None
+    return is_numbered_kind or (topic is not None and (not rest or rest in TOPIC_HEAD_NOUNS))
+
+
+def is_case_study(text: str) -> bool:
+    """Detect the name and year of an event or a study: "boscastle flood 2004", "Asch (1951)"."""
+    name = CASE_STUDY_PATTERN.fullmatch(text)
+    return name is not None and not any(
+        token.tag in {"VBD", "VBN"} or token.text in {"in", "by", "from", "until"}
+        for token in analyze_phrase(name[1]).tokens
+    )
+
+
+def _is_detail(text: str) -> bool:
+    """Return whether `text` is undated and has no subject of its own."""
+    phrase = analyze_phrase(expand_shorthand(text[:MAX_ANALYZED_LENGTH]))
+    is_bare = phrase.shape is Shape.NOUN_PHRASE and (count_words(text) <= 2 or text[0].isdigit())
+    is_dependent = is_bare or phrase.shape is Shape.PREDICATE or reports_quantity(phrase)
+    return is_dependent and not DATE_PATTERN.search(text) and not is_compared_topic(text)
 
 
 def _names_one_kind(text: str, nearby_lines: Sequence[Line]) -> bool:

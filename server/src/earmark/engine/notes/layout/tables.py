@@ -8,6 +8,7 @@ import regex
 
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.lines import Line, Table, split_paragraphs
+from earmark.engine.notes.layout.plain_titles import is_compared_topic
 from earmark.engine.notes.layout.source_text import SourceText
 
 Row = tuple[SourceText, ...]
@@ -120,7 +121,9 @@ def _is_header(first_row: Row, other_rows: Sequence[Row]) -> bool:
     texts = [cell.text for cell in first_row]
     if any(len(text.split()) > MAX_HEADER_WORD_COUNT for text in texts):
         return False
-    if all(COLUMN_NAMES.occurs_in(text) for text in texts if text):
+    if all(COLUMN_NAMES.occurs_in(text) for text in texts if text) or all(
+        map(is_compared_topic, texts)
+    ):
         return True
     if any(text[:1].isdigit() for text in texts):
         return not texts[0] or texts[0] in COLUMN_NAMES

@@ -12,7 +12,11 @@ from earmark.engine.notes.layout.lines import Line, split_paragraphs
 from earmark.engine.notes.layout.source_text import SourceText
 
 MIN_WRAP_WIDTH = 30
+MIN_UNPUNCTUATED_WRAP_WIDTH = 60
+MAX_OVERLONG_LINE_RATIO = 0.1
+MIN_WRAPPED_RATIO = 0.7
 MIN_FULL_LINE_RATIO = 0.85  # Proportional fonts fit a varying number of characters on a line.
+MIN_CONTINUED_LINE_RATIO = 0.75
 MIN_UNHYPHENATED_ZIPF = 1.5
 MAX_QUOTED_LINE_COUNT = 5
 MIN_STANZA_LINE_COUNT = 3
@@ -23,6 +27,7 @@ RARELY_FINAL_WORDS = WordList("prepositions", "auxiliaries", "subordinators")
 SENTENCE_OPENERS = WordList("function_words")
 VERSE_OPENERS = WordList("verse_openers")
 SENTENCE_END_PATTERN = regex.compile(r"[.!?:][\"”’')]*$")
+LOWER_CASE_START_PATTERN = regex.compile(r"\p{Ll}+\b(?! ?[=:])")
 PROSE_PATTERN = regex.compile(r"[\w)”%]{2}[.?](?: \p{Lu}|$)")
 ENCLOSED_PATTERN = regex.compile(r'\([^()]{0,400}\)|“[^“”]{0,400}”|(?<!\S)"[^"]{0,400}(?<=\S)"')
 ENTRY_START_PATTERN = regex.compile(
@@ -68,15 +73,27 @@ def _remove_page_numbers(lines: Sequence[Line]) -> list[Line]:
 
 
 def _measure_wrap_width(lines: Sequence[Line]) -> int | None:
-    """Return None unless sentences break at the right margin often enough to show a hard wrap."""
-    width = max((len(line.text) for line in lines if not line.table), default=0)
-    full_pairs = [pair for pair in pairwise(lines) if _is_full(*pair, width)]
-    broken_count = sum(_is_broken_sentence(*pair) for pair in full_pairs)
-    is_wrapped = (
-        width >= MIN_WRAP_WIDTH and broken_count > 0 and broken_count * 3 >= len(full_pairs)
-    )
-    has_sentences = any(regex.search(r"[.?](?: |$)", line.text) for line in lines)
-    return width if is_wrapped and has_sentences else None
+    """Return None unless most lines that start in lower case follow one that reaches the margin."""
+    lengths = sorted((len(line.text) for line in lines if not line.table), reverse=True)
+    width = lengths[int(MAX_OVERLONG_LINE_RATIO * len(lengths))] if lengths else 0
+    continued_pairs = [
+        pair
+        for pair in pairwise(lines)
+        if _starts_in_lower_case(pair[1]) or _is_broken_sentence(*pair)
+    ]
+    wrapped_count = sum(_is_full(*pair, width) for pair in continued_pairs)
+    full_count = sum(_is_full(*pair, width) for pair in pairwise(lines))
+    if wrapped_count < max(1, MIN_WRAPPED_RATIO * len(continued_pairs), full_count / 3):
+        return None
+    if any(line.text.endswith(".") for line in lines):
+        return width if width >= MIN_WRAP_WIDTH else None
+    capitalized_count = sum(line.text[0].isupper() for line in lines)
+    is_wrapped = width >= MIN_UNPUNCTUATED_WRAP_WIDTH and 1 < wrapped_count <= capitalized_count
+    return width if is_wrapped else None
+
+
+def _starts_in_lower_case(line: Line) -> bool:
+    return line.is_plain and LOWER_CASE_START_PATTERN.match(line.text) is not None
 
 
 def _can_continue(line: Line, next_line: Line) -> bool:
@@ -92,7 +109,8 @@ def _is_full(line: Line, next_line: Line, wrap_width: int | None) -> bool:
     has_open_sentence = regex.search(r"[.!?] \S+(?: \S+)?$", line.text)
     if starts_sentence or (ENTRY_START_PATTERN.match(next_line.text) and not has_open_sentence):
         return False
-    return len(line.text) + 1 + len(next_word) > wrap_width * MIN_FULL_LINE_RATIO
+    ratio = MIN_CONTINUED_LINE_RATIO if _starts_in_lower_case(next_line) else MIN_FULL_LINE_RATIO
+    return len(line.text) + 1 + len(next_word) > wrap_width * ratio
 
 
 def _is_broken_sentence(line: Line, next_line: Line) -> bool:
@@ -108,15 +126,12 @@ def _is_broken_sentence(line: Line, next_line: Line) -> bool:
     # Unpunctuated notes can end a line with a preposition: "energy is passed on".
     is_prose = PROSE_PATTERN.search(f"{text} {next_text}") is not None
     is_unfinished = text.endswith(",") or (last_word.islower() and last_word in RARELY_FINAL_WORDS)
-    if not regex.match(r"\p{Ll}+\b(?! ?[=:])", next_text):
+    if not _starts_in_lower_case(next_line):
         return is_long and is_prose and is_unfinished
     is_hanging = bool(line.marker) and next_line.indent - line.indent <= len(line.marker) + 1
     continues_capital = text[0].isupper() and is_unfinished and len(next_text.split()) > 2
     return is_long and (
-        is_hanging
-        or continues_capital
-        or bool(PROSE_PATTERN.search(next_text))
-        or (is_prose and is_unfinished)
+        is_hanging or continues_capital or next_text.endswith(".") or (is_prose and is_unfinished)
     )
 
 

@@ -21,14 +21,17 @@ STANCES = WordList("stances")
 CLASSIFYING_ASPECTS = WordList("classifying_aspects")
 DESCRIPTIVE_ASPECTS = WordList("descriptive_aspects")
 ASPECTS = WordList("aspects", "classifying_aspects", "descriptive_aspects", "stances")
+DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
 ASPECT_MODIFIERS = WordList("aspect_modifiers")
 REPORTING_WORDS = WordList("reporting_words")
 BELIEF_HOLDERS = WordList("belief_holders")
 
 NUMBERING_PATTERN = regex.compile(
     r"(?i)^(?:(?:topic|unit|chapter|lesson|section|module|week|paper|part|lecture) \d+[\w.]*"
+    r"|year \d\d?(?:/\d\d?)?"
     r"|\p{L}?\d+(?:\.\d+)+|\d{1,2}(?=[:.] )|(?-i:[BCP]\d{1,2}(?= \p{L})))(?:[:.]? +|$)"
 )
+QUALIFIER_PATTERN = regex.compile(r"(?i)\b(?:if|when|unless|not?|never|cannot|would)\b|n't\b")
 SYNONYM_PATTERN = regex.compile(r" \(\p{L}\p{Ll}{4,}\)$")
 HEADING_SEPARATOR_PATTERN = regex.compile(r": | [-–—|] (?!\d)")
 
@@ -43,6 +46,7 @@ class Context:
     is_sole_item: bool = False  # Nothing else is under the heading, so it may define it.
     is_equated: bool = False  # The passage follows its label and an equals sign.
     is_flat: bool = False  # No bullet or indent shows where the heading's section ends.
+    is_listed: bool = False  # The passage is a list item under a heading.
     is_later_step: bool = False  # The first step of its sequence has the labels.
 
     @property
@@ -84,6 +88,18 @@ def release_scopes(context: Context) -> Context:
     return replace(context, labels=tuple(labels))
 
 
+def release_lead_in(context: Context) -> Context:
+    """Only direct items complete a lead-in, so deeper ones lose it unless it qualifies them."""
+    labels = (
+        label
+        for label in context.labels
+        if label.role is not Role.LEAD_IN
+        or _changes_meaning(label.text)
+        or QUALIFIER_PATTERN.search(label.text)
+    )
+    return replace(context, labels=tuple(labels))
+
+
 def enter_inline_label(context: Context, name: str, *, is_equated: bool = False) -> Context:
     """Enter the `name` of a "name: description" or "name = description" line."""
     context = _enter_name(context, name, is_contrasted=True, is_inline=True)
@@ -117,6 +133,8 @@ def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_inline: 
         is_contrasted = CLASSIFYING_ASPECTS.occurs_in(name)
     is_required = is_inline or role is Role.SCOPE or _changes_meaning(name)
     label = Label(name, role, is_required, is_contrasted)
+    if is_inline and role is Role.TOPIC and context.is_listed and _is_description(name):
+        return context.add_label(replace(label, is_fragment=True))
     if role is not Role.TOPIC:
         return context.add_label(label, context.subject)
     if name in BELIEF_HOLDERS and (context.labels or not is_inline):
@@ -163,3 +181,13 @@ def _can_be_subject(name: str) -> bool:
     if head_noun in ASPECTS or head_noun in REPORTING_WORDS or ASPECTS.starts_text(name):
         return False
     return count_words(name) <= 2 or analyze_phrase(name).shape is Shape.NOUN_PHRASE
+
+
+def _is_description(name: str) -> bool:
+    """Detect a label that describes its heading: "thin walls", in "thin walls - short path"."""
+    phrase = analyze_phrase(name)
+    if " " not in name:
+        return phrase.shape is Shape.ADJECTIVE
+    return (
+        phrase.shape is not Shape.NOUN_PHRASE and count_words(name) > 2
+    ) or DESCRIPTIVE_ADJECTIVES.occurs_in(name)

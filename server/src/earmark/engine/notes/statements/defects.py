@@ -29,6 +29,7 @@ INCOMPLETE_PATTERN = regex.compile(
     r"^[^“]*\? [^“]*\? |^(?:\w+ ){1,3}(?:is|are) (?:the same|opposite|different)$"
     r"|\bthe following\b(?! (?:day|week|month|year))[^:?]*$"
 )
+NARRATION_PATTERN = regex.compile(r"(?i)\b(?:we|you) .*(?<![\w'])[b-z]\b")
 WORDLESS_PATTERN = regex.compile(r"(?i)[\P{L}xy]*")
 
 
@@ -77,6 +78,15 @@ def _check_final_text(statement: Statement) -> Statement:
         return replace(statement, defect=Defect.NOT_TEXT)
     if not statement.defect and is_too_long(statement.text):
         return replace(statement, defect=Defect.TOO_LONG)
-    if not statement.defect and INCOMPLETE_PATTERN.search(statement.text):
+    if not statement.defect and (
+        INCOMPLETE_PATTERN.search(statement.text) or _narrates_working(statement)
+    ):
         return replace(statement, defect=Defect.NEEDS_CONTEXT)
     return statement
+
+
+def _narrates_working(statement: Statement) -> bool:
+    """Detect a sentence about nothing but the reader and variables: "now you have x, get y"."""
+    text = statement.phrase.text
+    has_noun = any(token.is_noun and len(token.text) > 1 for token in statement.phrase.tokens)
+    return not (has_noun or statement.tested_term) and bool(NARRATION_PATTERN.search(text))

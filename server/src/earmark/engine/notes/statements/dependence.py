@@ -5,7 +5,7 @@ from collections.abc import Sequence
 import regex
 
 from earmark.engine.notes.english.lexicon import count_words, is_technical_word
-from earmark.engine.notes.english.phrases import Phrase, Shape, is_plural_phrase
+from earmark.engine.notes.english.phrases import Phrase, Shape, is_plural_phrase, reports_quantity
 from earmark.engine.notes.english.references import is_name
 from earmark.engine.notes.english.tokens import Token
 from earmark.engine.notes.english.word_lists import WordList
@@ -31,6 +31,8 @@ def assess_dependence(phrase: Phrase, context: Context) -> Dependence:
         return Dependence.NONE
     if phrase.shape is not Shape.CLAUSE or not phrase.verb:
         return _assess_verbless_phrase(phrase, context)
+    if reports_quantity(phrase):
+        return Dependence.FRAGMENT
     # A long definition with no subject can look like a clause: "the energy released when ...".
     may_define_heading = context.is_sole_item or (not phrase.subject and phrase.text[0] == "a")
     if may_define_heading and ARTICLE_PATTERN.match(phrase.text) and not is_defining_clause(phrase):

@@ -23,6 +23,7 @@ QUANTITY_NOUNS = WordList("quantity_nouns")
 SEPARATOR_PATTERN = regex.compile(
     r"(?:\([^()]*\)|“[^“”]*”|\d [-–] \d{1,4}\b(?![,.]\d| ?%| \p{Ll}))(*SKIP)(*FAIL)"
     r"| ?:[:-]? |(?<=\p{L})::?(?=\p{L})| [-–]+ | ?— ?|(?<=[\p{L}\d)]{2})[-–] (?!and |or )| = "
+    r"|(?<=^\p{Lu}\p{L}+(?: v| \p{Lu}[\p{L}.]+){1,3}) → (?=\p{Ll}[^→]*$)"
 )
 
 
@@ -43,6 +44,8 @@ def split_inline_label(text: str, context: Context) -> tuple[str, Context]:
             else (text, context)
         )
     name, body = text[: separator.start()], text[separator.end() :]
+    if ":" in separator[0] and ends_mid_sentence(name):
+        return f"{name} {body}", context
     if not _is_label(name, separator[0].strip(), body):
         return text, context
     inner_context = enter_inline_label(context, name, is_equated=separator[0] == " = ")

@@ -106,7 +106,7 @@ def _is_helpful(label: Label, dependence: Dependence, *, is_first: bool) -> bool
 
 def _reduce_dependence(dependence: Dependence, label: Label, text: str) -> Dependence:
     is_stance = label.text in STANCES or label.text.lower() in {"for", "against"}
-    if is_stance and label.role is Role.ASPECT:
+    if label.role is Role.ASPECT and (is_stance or label.is_required):
         return Dependence.FRAGMENT
     if dependence is Dependence.FRAGMENT and DATE_PATTERN.fullmatch(label.text):
         return Dependence.GENERIC
@@ -115,7 +115,7 @@ def _reduce_dependence(dependence: Dependence, label: Label, text: str) -> Depen
     if label.is_fragment and dependence is Dependence.FRAGMENT:
         return dependence
     if label.role in {Role.STATEMENT, Role.LEAD_IN}:
-        return Dependence.GENERIC
+        return Dependence.GENERIC if label.is_fragment else Dependence.NONE
     if label.role is Role.QUESTION and (
         PRONOUN_PATTERN.search(label.text) or not get_content_lemmas(label.text)
     ):

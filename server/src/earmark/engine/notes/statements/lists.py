@@ -11,6 +11,7 @@ from earmark.engine.notes.english.asides import is_aside
 from earmark.engine.notes.english.casing import lowercase_initial
 from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase
+from earmark.engine.notes.english.references import is_name
 from earmark.engine.notes.english.shorthand import expand_shorthand
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.lines import Block, MarkerStyle
@@ -91,8 +92,11 @@ def _split_evenly(blocks: Sequence[Block]) -> Iterator[Sequence[Block]]:
 
 
 def _merge_blocks(blocks: Sequence[Block]) -> Block:
+    """Beside a name, an item that is also a common word ("Frost") is probably a name too."""
+    has_names = any(block.line.text.istitle() and is_name(block.line.text) for block in blocks)
     content = blocks[0].line.content
     for block in blocks[1:]:
-        item = replace(block.line.content, text=lowercase_initial(block.line.text))
+        text = block.line.text if has_names else lowercase_initial(block.line.text)
+        item = replace(block.line.content, text=text)
         content = SourceText.from_parts([content.strip_characters(".,;").append_text(", "), item])
     return Block(replace(blocks[0].line, content=content))

@@ -19,6 +19,7 @@ from earmark.engine.notes.statements.context import (
     Context,
     enter_heading,
     enter_inline_label,
+    release_lead_in,
     release_scopes,
 )
 from earmark.engine.notes.statements.defects import (
@@ -68,6 +69,7 @@ def _read_blocks(reader: SentenceReader, blocks: Sequence[Block], context: Conte
     for index, block in enumerate(merge_short_items(blocks, context)):
         step_context = replace(
             context,
+            is_listed=bool(block.line.marker and context.labels),
             is_later_step=is_ordered and index > 0,
             is_flat=block.line.is_plain
             and not block.line.indent
@@ -121,7 +123,7 @@ def _read_section(
     reader: SentenceReader, block: Block, context: Context, *, is_contrasted: bool
 ) -> None:
     heading = clean_sentence(block.line.text)
-    context = context.add_heading_span(block.line.content.span)
+    context = release_lead_in(context).add_heading_span(block.line.content.span)
     start = len(reader.statements)
     reader.start_section()
     # A guessed heading may be a fact itself, so it is kept unless it is the title.
@@ -167,7 +169,8 @@ def _read_paragraph(reader: SentenceReader, block: Block, context: Context) -> N
     elif is_question:
         _read_answers(reader, block.children, inner_context)
     elif defines_term and not _introduces_list(block, last_text):
-        _read_blocks(reader, block.children, inner_context.add_heading_span(sentences[0].span))
+        term_context = release_lead_in(inner_context).add_heading_span(sentences[0].span)
+        _read_blocks(reader, block.children, term_context)
         reader.start_section()
     else:
         _read_details(reader, block, inner_context, last_text)

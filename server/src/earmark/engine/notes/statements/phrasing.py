@@ -37,6 +37,8 @@ QUANTITY_NOUNS = WordList("quantity_nouns")
 SINGULAR_AUXILIARIES = {"is", "was", "has", "does"}
 PLURAL_AUXILIARIES = {"are", "were", "have", "do"}
 
+# Two things, a dated name or an activity: "Risk and reward", "Asch 1951", "Adding vectors".
+THEME_PATTERN = regex.compile(r"(?i) (?:and|versus) |\d{4}|^\p{L}{3,}ing \p{L}+s$")
 # These nouns need no article, so "term: a ..." can become "term is a ...".
 MASS_NOUN_PATTERN = regex.compile(r"(?:ion|ism|sis|ity|ing|nce|ncy|acy|ogy|ment|ure)$")
 
@@ -54,15 +56,16 @@ def phrase_statement(phrase: Phrase, context: Context, *, needs_label: bool = Fa
         if term and phrase.shape is Shape.ADJECTIVE:
             labels, term = (*labels[:-1], replace(labels[-1], is_fragment=True)), ""
     defines_subject = is_defining_clause(phrase) and not term
+    tested_term = phrase.subject if defines_subject else term
     text = add_labels(sentence, labels, dependence)
     return Statement(
         text,
         capitalize_initial(sentence),
         phrase,
         context,
-        kind=_choose_kind(phrase, context, text, is_definition=bool(term) or defines_subject),
+        kind=_choose_kind(phrase, context, text, is_definition=bool(tested_term)),
         subject=term or (phrase.subject if phrase.shape is Shape.CLAUSE else context.subject),
-        tested_term=phrase.subject if defines_subject else term,
+        tested_term=tested_term,
     )
 
 
@@ -123,6 +126,8 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
     if context.labels[-1].is_fragment and regex.match(r"(?:written|published) (?:in|by) ", body):
         # Under "Work – Character", only the work can have been written.
         return f"{context.labels[-2].text} was {body}" if has_personal_title(subject) else None
+    if not context.labels[-1].is_required and not _can_describe_heading(phrase, subject):
+        return None
     if agrees_with_subject(phrase, subject):
         return f"{subject} {body[0].lower()}{body[1:]}"
     if (
@@ -139,10 +144,27 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
     return f"{subject} {choose_copula(subject)} {body}"
 
 
+def _can_describe_heading(phrase: Phrase, heading: str) -> bool:
+    """A heading may name only the theme: "Foreign policy", then "wanted to avoid war"."""
+    if THEME_PATTERN.search(heading):
+        return False
+    if not phrase.verb:
+        return True
+    verb = phrase.verb.text.lower()
+    is_past = verb in {"was", "were", "had", "did"} or (
+        "VBD" in get_verb_tags(verb) and verb not in PASSIVE_PARTICIPLES
+    )
+    if not phrase.complement or verb in {"must", "should"}:
+        return False
+    return not is_past or is_name(heading) or has_personal_title(heading)
+
+
 def _is_complement(phrase: Phrase, context: Context, *, is_inline: bool) -> bool:
     subject, body = context.subject, lowercase_initial(phrase.text)
     if phrase.shape is Shape.PREDICATE and phrase.verb:
-        is_participle = phrase.verb.text in PASSIVE_PARTICIPLES
+        is_participle = (
+            phrase.verb.text in PASSIVE_PARTICIPLES and not ACTIVE_PAST_VERBS.starts_text(body)
+        )
         is_timeless = body.startswith(("made of", "found in", "measured in")) or not is_name(
             subject
         )

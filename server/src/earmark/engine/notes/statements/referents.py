@@ -120,7 +120,7 @@ def _is_description(phrase: Phrase) -> bool:
     if not phrase.verb or phrase.verb.text not in {"is", "are", "was", "were"}:
         return False
     tags = [token.tag for token in phrase.tokens if token.start >= phrase.verb.end]
-    return not any(tag.startswith("VB") for tag in tags)
+    return not any(tag.startswith("VB") for tag in tags) and " as well as " not in phrase.text
 
 
 def _has_rival(pronoun: Token, phrase: Phrase, referent: str) -> bool:

@@ -1,6 +1,5 @@
 """One statement for each cell of a table, naming its row and its column."""
 
-from collections.abc import Sequence
 from dataclasses import replace
 
 import regex
@@ -25,17 +24,15 @@ from earmark.engine.notes.statements.phrasing import (
 from earmark.engine.notes.statements.questions import enter_question
 from earmark.engine.notes.statements.sentence_reader import SentenceReader
 from earmark.engine.notes.statements.statement import Defect, Statement
+from earmark.engine.notes.statements.table_columns import find_name_column, remove_serial_column
 from earmark.engine.notes.types import FactKind
 
-MAX_ROW_NAME_WORD_COUNT = 5
 MAX_CAPTION_WORD_COUNT = 8
 MAX_VALUE_WORD_COUNT = 10
 CELL_WORDS = {TICK: "yes", CROSS: "no"}
 EMPTY_CELL_PATTERN = regex.compile(r"(?i)[-–—/?]*|n/a")
 DEFINITION_COLUMNS = WordList("definition_columns")
 ATTRIBUTE_COLUMNS = WordList("attribute_columns")
-LIST_COLUMNS = WordList("stances", "false_labels", "doubtful_headings", "aspect_modifiers")
-COLUMN_NAMES = WordList("column_names", "aspects", "definition_columns", "classifying_aspects")
 DESCRIBING_COLUMNS = WordList("descriptive_aspects", "function_columns")
 CELL_ITEM_PATTERN = regex.compile(r"; (?=\p{Lu})| ?• ?")
 GREEK_LETTER_NAMES = {"alpha", "beta", "gamma"}
@@ -48,31 +45,30 @@ def read_table(reader: SentenceReader, table: Table, context: Context) -> None:
         if label.is_required or count_words(label.text) <= MAX_CAPTION_WORD_COUNT
     )
     context = replace(context, labels=labels)
+    table = remove_serial_column(table)
     header = [_clean_cell(cell) for cell in table.header]
-    has_row_names = _has_row_names(header, table)
+    name_index = find_name_column(table)
+    corner = "".join(header[name_index or 0 :][:1])
+    is_transposed = (
+        name_index == 0 and len(header) > 2 and (not corner or corner in ATTRIBUTE_COLUMNS)
+    )
     for row in table.rows:
-        row_name = _name_row(_clean_cell(row[0]), header) if row and has_row_names else ""
-        row_context = context.add_heading_span(row[0].span) if row_name else context
-        for index in range(int(has_row_names), len(row)):
+        cells = dict(enumerate(row))
+        name_cell = None if name_index is None else cells.pop(name_index, None)
+        row_name = _name_row(_clean_cell(name_cell), corner) if name_cell else ""
+        row_context = context.add_heading_span(name_cell.span) if name_cell else context
+        for index, cell in cells.items():
             column_name = "".join(header[index : index + 1])
             cell_context = (
                 row_context.add_heading_span(table.header[index].span)
                 if column_name
                 else row_context
             )
-            is_identified = (row_name or not has_row_names) and (column_name or len(row) == 2)
-            is_transposed = (
-                has_row_names and header and (not header[0] or header[0] in ATTRIBUTE_COLUMNS)
-            )
-            names = (
-                (column_name, row_name)
-                if is_transposed and len(header) > 2
-                else (row_name, column_name)
-            )
+            is_identified = (row_name or name_index is None) and (column_name or len(row) == 2)
             _read_cell(
                 reader,
-                row[index],
-                *names,
+                cell,
+                *((column_name, row_name) if is_transposed else (row_name, column_name)),
                 replace(cell_context, is_doubtful=context.is_doubtful or not is_identified),
             )
     reader.start_section()
@@ -87,23 +83,7 @@ def _clean_cell(cell: SourceText) -> str:
     )
 
 
-def _has_row_names(header: Sequence[str], table: Table) -> bool:
-    """The alternative is lists side by side, such as advantages and disadvantages."""
-    if not header or not header[0]:
-        return True
-    if len(header) == 1 or LIST_COLUMNS.starts_text(header[0]) or header[0].lower() == "for":
-        return False
-    if any(COLUMN_NAMES.occurs_in(name) for name in header):
-        return True
-    first_cells = [row[0].text for row in table.rows if row]
-    has_long_cell = any(count_words(text) > MAX_ROW_NAME_WORD_COUNT for text in first_cells)
-    has_predicate = any(analyze_phrase(text[:80]).verb for text in first_cells if " " in text)
-    is_comparison = header[0].split()[-1].lower() == (header[1].split() or [""])[-1].lower()
-    return len(header) > 2 or not (has_long_cell or has_predicate or is_comparison)
-
-
-def _name_row(name: str, header: Sequence[str]) -> str:
-    corner = header[0] if header else ""
+def _name_row(name: str, corner: str) -> str:
     if not corner or DATE_PATTERN.fullmatch(name):
         return name
     if era := regex.fullmatch(r"(?i)year \((AD|BCE?|CE)\)", corner):

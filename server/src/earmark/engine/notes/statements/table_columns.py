@@ -1,0 +1,60 @@
+"""The choice of the column that names a table's rows."""
+
+import regex
+
+from earmark.engine.notes.english.lexicon import count_words
+from earmark.engine.notes.english.phrases import analyze_phrase
+from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.layout.lines import Table
+from earmark.engine.notes.layout.plain_titles import MAX_ANALYZED_LENGTH, is_compared_topic
+
+MAX_ROW_NAME_WORD_COUNT = 5
+LIST_COLUMNS = WordList("stances", "false_labels", "doubtful_headings", "aspect_modifiers")
+KNOWN_COLUMNS = WordList("column_names", "aspects", "definition_columns", "classifying_aspects")
+DESCRIBING_COLUMNS = WordList("descriptive_aspects", "function_columns")
+SERIAL_HEADER_PATTERN = regex.compile(r"(?i)#?|(?:s[lr]?\.? ?)?no\.?")
+
+
+def remove_serial_column(table: Table) -> Table:
+    if len(table.header) <= 2 or not SERIAL_HEADER_PATTERN.fullmatch(table.header[0].text):
+        return table
+    if not all(text.rstrip(".").isdigit() for text in _get_column(table, 0)):
+        return table
+    return Table(table.header[1:], tuple(row[1:] for row in table.rows))
+
+
+def find_name_column(table: Table) -> int | None:
+    """Return None for lists side by side, such as advantages and disadvantages."""
+    header = [cell.text.rstrip(".:") for cell in table.header]
+    if not header or not header[0]:
+        return 0
+    if len(header) == 1 or LIST_COLUMNS.starts_text(header[0]) or header[0].lower() == "for":
+        return None
+    if all(map(is_compared_topic, header[:2])):
+        return None
+    if any(map(KNOWN_COLUMNS.occurs_in, header)):
+        is_misplaced = _describes_rows(table, 0) and not _describes_rows(table, 1)
+        return 1 if is_misplaced and _has_only_names(table, 1) else 0
+    last_words = {name.lower().rpartition(" ")[2] for name in header}
+    is_comparison = len(last_words) == 1
+    return 0 if not is_comparison and (len(header) > 2 or _has_only_names(table, 0)) else None
+
+
+def _describes_rows(table: Table, index: int) -> bool:
+    """A column of definitions, or of categories that repeat, does not identify a row."""
+    name, cells = table.header[index].text, _get_column(table, index)
+    return (
+        name in DESCRIBING_COLUMNS or name.lower() == "definition" or len(set(cells)) < len(cells)
+    )
+
+
+def _has_only_names(table: Table, index: int) -> bool:
+    return not any(
+        count_words(text) > MAX_ROW_NAME_WORD_COUNT
+        or (" " in text and analyze_phrase(text[:MAX_ANALYZED_LENGTH]).verb)
+        for text in _get_column(table, index)
+    )
+
+
+def _get_column(table: Table, index: int) -> list[str]:
+    return [row[index].text for row in table.rows if index < len(row) and row[index]]
