@@ -3,7 +3,21 @@ from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, func, make_url, select
+from sqlalchemy import (
+    URL,
+    Cast,
+    ColumnExpressionArgument,
+    DateTime,
+    Enum,
+    FromClause,
+    MetaData,
+    Text,
+    cast,
+    func,
+    make_url,
+    select,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -61,3 +75,8 @@ def create_database_engine(database_url: str, pool_size: int = 1) -> AsyncEngine
 async def acquire_advisory_lock(session: AsyncSession, name: str) -> None:
     """Hold a database-wide lock on `name` until the transaction ends."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+
+
+def aggregate_as_json(rows: FromClause, *order: ColumnExpressionArgument[Any]) -> Cast[str]:
+    """Build the text of a JSON array with one object for each of `rows`."""
+    return cast(func.json_agg(aggregate_order_by(rows.table_valued(), *order)), Text)

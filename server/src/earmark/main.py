@@ -1,5 +1,6 @@
 """The API process."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -9,6 +10,7 @@ from fastapi import FastAPI
 
 from earmark.auth.mail import SmtpMailer
 from earmark.billing.configuration import BillingSettings, create_stores
+from earmark.cache_control import NoStoreMiddleware
 from earmark.engine.lyrics.writer import SongLyricWriter
 from earmark.engine.screening.screener import TextScreener
 from earmark.error_handlers import install_error_handling
@@ -42,6 +44,7 @@ def create_app(settings: ApiSettings, services: ApiServices) -> FastAPI:
     app.state.services = services
     app.include_router(api_router)
     install_error_handling(app)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(AccessLogMiddleware)
     return app
 
@@ -58,6 +61,8 @@ def create_production_app() -> FastAPI:
 
 
 def serve_app(app: FastAPI, host: str, port: int) -> None:
+    # A full collection over the imported modules would pause every request in progress.
+    gc.freeze()
     uvicorn.run(
         app,
         host=host,

@@ -41,6 +41,4 @@ def build_media_response(directory: Path, title: str, file_name: str, method: st
     response = build_body_response(directory, title, file_name, method)
     download_name = quote(stems.build_download_name(title, file_name))
     response.headers["Content-Disposition"] = f"attachment; filename*=utf-8''{download_name}"
-    # A shared cache would go on serving a song after it is hidden or its link is revoked.
-    response.headers["Cache-Control"] = "private"
     return response

@@ -1,9 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import Text, cast, func, select, update
-from sqlalchemy.dialects.postgresql import aggregate_order_by, insert
+from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from earmark.database import aggregate_as_json
 from earmark.errors import ApiError, ErrorCode
 from earmark.quiz.models import Card, Review
 from earmark.quiz.schemas import QuizCard, QuizReview, QuizReviewPage
@@ -24,11 +25,8 @@ async def serialize_cards(session: AsyncSession, user_id: UUID, song_id: UUID | 
     PostgreSQL builds it, because 10,000 Pydantic models would block the event loop for 0.5 s.
     """
     cards = select(*CARD_COLUMNS).where(~Card.is_removed).subquery()
-    ordered_cards = aggregate_order_by(
-        cards.table_valued(), Song.created_at, Song.id, cards.c.lineIndex
-    )
     statement = (
-        select(cast(func.json_agg(ordered_cards), Text))
+        select(aggregate_as_json(cards, Song.created_at, Song.id, cards.c.lineIndex))
         .join_from(cards, Song, Song.id == cards.c.songId)
         .where(Song.owner_id == user_id, Song.status == SongStatus.READY)
     )

@@ -1,8 +1,10 @@
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select
+from pydantic import TypeAdapter
+from sqlalchemy import bindparam, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from earmark.database import aggregate_as_json
 from earmark.engine.interfaces import Screener
 from earmark.errors import ApiError, ErrorCode
 from earmark.media.deletion import commit_and_delete_media
@@ -11,14 +13,19 @@ from earmark.moderation.screening import find_harm
 from earmark.playlists.service import remove_song_from_all_playlists
 from earmark.rate_limits import RateLimit, enforce_rate_limit
 from earmark.resources import Resources
-from earmark.songs.models import Song
-from earmark.songs.queries import get_owned_song, list_visible_lines
-from earmark.songs.schemas import SongDetail, SongSummary
+from earmark.songs.enums import SongStatus
+from earmark.songs.models import LyricLine, Song
+from earmark.songs.queries import get_owned_song
+from earmark.songs.schemas import SongDetail, SongLine, SongSummary
 from earmark.songs.search import normalize_search_text
 from earmark.users.locking import lock_user
 
 RENAME_LIMIT = RateLimit("renames", max_count=120)
 SUMMARY_COLUMNS = [getattr(Song, name).label(name) for name in SongSummary.model_fields]
+LINES_ADAPTER = TypeAdapter(list[SongLine])
+LINES_JSON_QUERY = select(aggregate_as_json(LyricLine.__table__, LyricLine.index)).where(
+    LyricLine.song_id == bindparam("song_id")
+)
 
 
 async def list_songs(session: AsyncSession, owner_id: UUID, query: str) -> list[SongSummary]:
@@ -37,9 +44,15 @@ async def list_songs(session: AsyncSession, owner_id: UUID, query: str) -> list[
     return [SongSummary.model_validate(dict(row)) for row in rows.mappings()]
 
 
+async def load_lines(session: AsyncSession, song_id: UUID) -> list[SongLine]:
+    """Read the lines as one JSON value, which costs far less CPU than one ORM object each."""
+    lines_json = await session.scalar(LINES_JSON_QUERY, {"song_id": song_id})
+    return LINES_ADAPTER.validate_json(lines_json or "[]")
+
+
 async def describe_song(session: AsyncSession, song: Song) -> SongDetail:
-    lines = await list_visible_lines(session, song)
-    return SongDetail.model_validate({**dict(SongSummary.model_validate(song)), "lines": lines})
+    lines = await load_lines(session, song.id) if song.status is SongStatus.READY else []
+    return SongDetail(**dict(SongSummary.model_validate(song)), lines=lines)
 
 
 async def rename_song(
