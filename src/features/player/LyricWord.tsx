@@ -7,12 +7,12 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 
-import { Text } from '../../components';
+import { getMaxFontScale, Text } from '../../components';
 import { type ColorName, useColors } from '../../theme';
 
 /** Half of a space, so that the highlights of neighbouring words meet. */
 export const WORD_PADDING = Math.round(
-  4 * Math.min(PixelRatio.getFontScale(), 2),
+  4 * Math.min(PixelRatio.getFontScale(), getMaxFontScale('lyric')),
 );
 const MAX_SWEEP_DURATION_MS = 220;
 /** One frame: the time that a computed style takes to reach the display. */

@@ -23,13 +23,14 @@ const MAX_HEADER_LENGTHS = { narrow: 18, regular: 24 };
 
 /** Omits the subject if it would push the queue position out of the header. */
 function useHeaderTitle(): string {
-  const { isNarrow } = useSizeClass();
+  const { hasLargeText, isNarrow } = useSizeClass();
   const { songIds, index } = useAppSelector(selectQueue);
   const subject = useAppSelector(selectSongMetadata)?.subject;
   const position = songIds.length > 1 && `${index + 1} of ${songIds.length}`;
   const title = joinDetails(subject, position);
   const maxLength = MAX_HEADER_LENGTHS[isNarrow ? 'narrow' : 'regular'];
-  return position && title.length > maxLength ? `Song ${position}` : title;
+  const isTooLong = hasLargeText || title.length > maxLength;
+  return position && isTooLong ? `Song ${position}` : title;
 }
 
 export function PlayerScreen({ navigation }: ScreenProps<'Player'>) {

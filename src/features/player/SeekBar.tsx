@@ -112,7 +112,8 @@ export function SeekBar({ durationMs, lines, positionMs, hint }: SeekBarProps) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // On iOS, `role="slider"` sets no trait, so VoiceOver cannot adjust it.
+        accessibilityRole="adjustable"
         aria-label="Song position"
         aria-valuemin={0}
         aria-valuemax={Math.floor(durationMs / 1000)}

@@ -17,7 +17,7 @@ import type { SongMetadata } from './types';
 const MAX_LARGE_TITLE_LENGTH = 34;
 
 export function SongHeading({ song }: { song: SongMetadata }) {
-  const { isShort } = useSizeClass();
+  const { hasLargeText, isShort } = useSizeClass();
   const isAudible = useAppSelector(selectIsAudible);
   const isHidden = useAppSelector(selectIsTrackHidden);
   const isLarge =
@@ -39,12 +39,15 @@ export function SongHeading({ song }: { song: SongMetadata }) {
         >
           {song.title}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {joinDetails(
-            song.level !== 'other' && LEVEL_LABELS[song.level],
-            GENRE_LABELS[song.genre],
-          )}
-        </Text>
+        {/* With large text, the lyrics need this space. */}
+        {!(hasLargeText && isShort) && (
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {joinDetails(
+              song.level !== 'other' && LEVEL_LABELS[song.level],
+              GENRE_LABELS[song.genre],
+            )}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -14,6 +14,7 @@ import {
   setQueue,
   updateSettings,
 } from './playerSlice';
+import { EMPTY_QUEUE } from './queue';
 import {
   changeTrack,
   getPosition,
@@ -105,6 +106,12 @@ export function playQueue({
     } else {
       dispatch(changeTrack({ queue, intent: 'play' }));
     }
+  };
+}
+
+export function clearQueue(): AppThunk {
+  return dispatch => {
+    dispatch(changeTrack({ queue: EMPTY_QUEUE, intent: 'pause' }));
   };
 }
 

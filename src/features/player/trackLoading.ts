@@ -22,7 +22,7 @@ import {
   startLoad,
   type TrackChange,
 } from './playerSlice';
-import { resolveSong, resolveSource } from './trackResolution';
+import { resolveTrackSong, resolveSource } from './trackResolution';
 import type { AudioSource, PlaybackErrorCode, Track } from './types';
 
 export function getPosition(state: RootState): number {
@@ -57,7 +57,7 @@ function isLatestLoad(state: RootState, loadId: string): boolean {
 function loadSong(track: Track, loadId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const song =
-      selectLoadedSong(getState()) ?? (await dispatch(resolveSong(track)));
+      selectLoadedSong(getState()) ?? (await dispatch(resolveTrackSong(track)));
     if (isLatestLoad(getState(), loadId)) {
       dispatch(setSong(song));
     }

@@ -31,7 +31,9 @@ function readDownload<Result>(
   };
 }
 
-export function resolveSong(track: Track): AppThunk<Promise<PlayableSong>> {
+export function resolveTrackSong(
+  track: Track,
+): AppThunk<Promise<PlayableSong>> {
   return async (dispatch, getState, { fileStore }) => {
     if (track.kind === 'share') {
       return track.song;

@@ -99,6 +99,24 @@ it('opens Report from the header', async () => {
   });
 });
 
+it('gives the seek bar the role that VoiceOver can adjust', async () => {
+  await openPlayer();
+
+  expect(screen.getByLabelText('Song position')).toHaveProp(
+    'accessibilityRole',
+    'adjustable',
+  );
+});
+
+it('removes the lock-screen controls when the app is unmounted', async () => {
+  const { audioPlayer } = await openPlayer();
+
+  screen.unmount();
+  await settleApp();
+
+  expect(audioPlayer.nowPlaying).toBeNull();
+});
+
 it('seeks ten seconds for the increment accessibility action', async () => {
   const { audioPlayer } = await openPlayer();
 
