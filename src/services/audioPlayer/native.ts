@@ -31,6 +31,7 @@ class NativeAudioPlayer implements AudioPlayer {
   private currentLoad: SourceLoad | null = null;
   private loadCount = 0;
   private playbackRate = 1;
+  private isPlaying = false;
   private pendingSeekMs: number | null = null;
   private firstEventTimer?: ReturnType<typeof setTimeout>;
   private lastSessionTask: Promise<unknown> = Promise.resolve();
@@ -65,6 +66,10 @@ class NativeAudioPlayer implements AudioPlayer {
       await this.context?.resume();
       // The system refuses the session during a call.
     }).catch(() => this.emitEvent({ type: 'interruptionBegan' }));
+    this.isPlaying = true;
+    if (this.pendingSeekMs !== null) {
+      this.seekToPosition(this.pendingSeekMs);
+    }
     clearTimeout(this.firstEventTimer);
     this.firstEventTimer = setTimeout(
       () => this.emitEvent({ type: 'failed' }),
@@ -80,7 +85,11 @@ class NativeAudioPlayer implements AudioPlayer {
   }
 
   seekToPosition(positionMs: number) {
-    this.getLoadedElement()?.seekToTime(positionMs / 1000);
+    // A source that has not started queues at most 16 seeks and stalls on
+    // overflow, so a seek while paused is deferred to `startPlayback`.
+    if (this.isPlaying) {
+      this.getLoadedElement()?.seekToTime(positionMs / 1000);
+    }
     this.pendingSeekMs = positionMs;
   }
 
@@ -121,6 +130,7 @@ class NativeAudioPlayer implements AudioPlayer {
   }
 
   private pauseElement() {
+    this.isPlaying = false;
     clearTimeout(this.firstEventTimer);
     this.getLoadedElement()?.pause();
   }
@@ -181,6 +191,7 @@ class NativeAudioPlayer implements AudioPlayer {
   }
 
   private handleEnded(load: SourceLoad) {
+    this.isPlaying = false;
     // New callbacks make the element subscribe to the replacement node.
     this.renderElement(load);
     this.emitEvent({ type: 'ended' });

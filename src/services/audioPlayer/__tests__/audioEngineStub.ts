@@ -29,7 +29,7 @@ function createFileSource(options) {
     disconnect: () => (fileSource.isPlaying = false),
     start: () => (fileSource.isPlaying = true),
     pause: () => (fileSource.isPlaying = false),
-    seekToTime: seconds => (fileSource.currentTime = seconds),
+    seekToTime: jest.fn(seconds => (fileSource.currentTime = seconds)),
   };
   fileSources.push(fileSource);
   return fileSource;

@@ -167,6 +167,17 @@ describe('native audio player and the system', () => {
     expect(events.at(-1).positionMs).toBe(30_000);
   });
 
+  it('sends only the last of the seeks made while paused', async () => {
+    const { player, loadSources, startPlayback } = mountNativePlayer();
+    await loadSources(SONG_URI);
+
+    act(() => player.seekToPosition(10_000));
+    act(() => player.seekToPosition(20_000));
+    await startPlayback();
+
+    expect(getFileSource().seekToTime.mock.calls).toEqual([[20]]);
+  });
+
   it('keeps the new source when a superseded stream responds late', async () => {
     const { player, loadSources } = mountNativePlayer();
     let sendResponse;
