@@ -19,12 +19,27 @@ import {
   ScrollContent,
   TextButton,
 } from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { PlanId } from '../../services/billing/types';
 import { SPACING, useSizeClass } from '../../theme';
 import { PlanOptions } from './PlanOptions';
 import { PurchaseFooter } from './PurchaseFooter';
 import { TierTable } from './TierTable';
 import { useStorePlans } from './useStorePlans';
+
+function SubscriptionTerms() {
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.terms}>
+      <FieldMessage hint="Renews monthly. Cancel any time in Settings or in your phone’s subscriptions." />
+      <TextButton
+        label="Privacy"
+        color="textMuted"
+        onPress={() => navigation.navigate('Privacy')}
+      />
+    </View>
+  );
+}
 
 function PlansContent({
   account,
@@ -62,6 +77,7 @@ function PlansContent({
                 onSelect={setPlanId}
               />
             )}
+            <SubscriptionTerms />
           </View>
         </View>
       </ScrollContent>
@@ -97,7 +113,8 @@ export function PlansScreen() {
 }
 
 const styles = StyleSheet.create({
-  prices: { paddingVertical: SPACING.md },
+  prices: { paddingTop: SPACING.md },
+  terms: { alignItems: 'flex-start', paddingTop: SPACING.md },
   // The price must be visible, without scrolling, wherever the buy button is.
   pricesFirst: { flexDirection: 'column-reverse' },
 });

@@ -1,11 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Account } from '../../api/generated';
 import { Button, FieldMessage, Footer, TextButton } from '../../components';
 import { TIER_LABELS } from '../../formatting/labels';
 import type { PlanId } from '../../services/billing/types';
 import { useIsOffline } from '../../store/hooks';
-import { PAGE_MARGIN, SPACING } from '../../theme';
 import { buyPlan, restorePurchases } from './purchaseThunks';
 import { usePurchaseFlow } from './usePurchaseFlow';
 import { useSubscriptionManagement } from './useSubscriptionManagement';
@@ -25,43 +24,35 @@ export function PurchaseFooter({
   const { isBusy, message, runPurchase } = usePurchaseFlow();
   const openSubscriptionManagement = useSubscriptionManagement();
   return (
-    <>
-      <View style={styles.message}>
-        <FieldMessage
-          error={message}
-          hint="Renews monthly. Cancel any time in Settings or in your phone’s subscriptions."
+    <Footer>
+      <FieldMessage error={message} />
+      {planId === account.tier ? (
+        <Button
+          label="Manage subscription"
+          variant="secondary"
+          onPress={openSubscriptionManagement}
         />
-      </View>
-      <Footer>
-        {planId === account.tier ? (
-          <Button
-            label="Manage subscription"
-            variant="secondary"
-            onPress={openSubscriptionManagement}
-          />
-        ) : (
-          <Button
-            label={`${account.tier === 'free' ? 'Get' : 'Change to'} ${TIER_LABELS[planId]}`}
-            isBusy={isBusy}
-            disabled={isOffline || !hasPrices}
-            onPress={() => runPurchase(buyPlan(planId, account.id))}
-          />
-        )}
-        <TextButton
-          label="Restore purchases"
-          variant="label"
-          color="textMuted"
-          disabled={isOffline || isBusy}
-          onPress={() => runPurchase(restorePurchases())}
-          style={styles.restoreButton}
+      ) : (
+        <Button
+          label={`${account.tier === 'free' ? 'Get' : 'Change to'} ${TIER_LABELS[planId]}`}
+          isBusy={isBusy}
+          disabled={isOffline || !hasPrices}
+          onPress={() => runPurchase(buyPlan(planId, account.id))}
         />
-      </Footer>
-    </>
+      )}
+      <TextButton
+        label="Restore purchases"
+        variant="label"
+        color="textMuted"
+        disabled={isOffline || isBusy}
+        onPress={() => runPurchase(restorePurchases())}
+        style={styles.restoreButton}
+      />
+    </Footer>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.sm },
   // Its touch target takes the place of the footer's own spacing.
   restoreButton: { marginVertical: -12 },
 });

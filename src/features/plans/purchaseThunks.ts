@@ -28,9 +28,10 @@ function recordPurchase(purchase: Purchase): AppThunk<Promise<Tier>> {
   return async (dispatch, _getState, { billing }) => {
     const { store, receipt } = purchase;
     const { data: account, error } = await dispatch(
-      plansApi.endpoints.submitPurchase.initiate({
-        purchaseSubmission: { store, receipt },
-      }),
+      plansApi.endpoints.submitPurchase.initiate(
+        { purchaseSubmission: { store, receipt } },
+        { track: false },
+      ),
     );
     if (account || getErrorCode(error) === 'purchase_expired') {
       // After a failure the purchase stays unfinished, and resendPurchases tries again.

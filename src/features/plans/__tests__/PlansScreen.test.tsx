@@ -86,3 +86,11 @@ it('opens subscription management for the current plan', async () => {
 
   expect(services.billing.state.managementOpenCount).toBe(1);
 });
+
+it('links to the privacy page', async () => {
+  await renderPlans();
+
+  await pressButton('Privacy');
+
+  expect(screen.getByText('We never sell your data.')).toBeVisible();
+});
