@@ -9,8 +9,8 @@ from sqlalchemy import (
     ColumnExpressionArgument,
     DateTime,
     Enum,
-    FromClause,
     MetaData,
+    Subquery,
     Text,
     cast,
     func,
@@ -77,6 +77,6 @@ async def acquire_advisory_lock(session: AsyncSession, name: str) -> None:
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
 
 
-def aggregate_as_json(rows: FromClause, *order: ColumnExpressionArgument[Any]) -> Cast[str]:
+def aggregate_as_json(rows: Subquery, *order: ColumnExpressionArgument[Any]) -> Cast[str]:
     """Build the text of a JSON array with one object for each of `rows`."""
     return cast(func.json_agg(aggregate_order_by(rows.table_valued(), *order)), Text)

@@ -36,7 +36,8 @@ class SmtpMailer:
                 start_tls=self.settings.smtp_security == "starttls",
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
-        except aiosmtplib.SMTPRecipientsRefused as error:
+        except (aiosmtplib.SMTPRecipientsRefused, aiosmtplib.SMTPNotSupported) as error:
+            # SMTPNotSupported means a non-ASCII address and a server without SMTPUTF8.
             raise ApiError(ErrorCode.EMAIL_REJECTED, "SMTP server refused email") from error
         except (aiosmtplib.SMTPException, OSError) as error:
             logger.exception("smtp_delivery_failed")

@@ -23,9 +23,8 @@ from earmark.users.locking import lock_user
 RENAME_LIMIT = RateLimit("renames", max_count=120)
 SUMMARY_COLUMNS = [getattr(Song, name).label(name) for name in SongSummary.model_fields]
 LINES_ADAPTER = TypeAdapter(list[SongLine])
-LINES_JSON_QUERY = select(aggregate_as_json(LyricLine.__table__, LyricLine.index)).where(
-    LyricLine.song_id == bindparam("song_id")
-)
+SONG_LINES = select(LyricLine).where(LyricLine.song_id == bindparam("song_id")).subquery()
+LINES_JSON_QUERY = select(aggregate_as_json(SONG_LINES, SONG_LINES.c["index"]))
 
 
 async def list_songs(session: AsyncSession, owner_id: UUID, query: str) -> list[SongSummary]:
