@@ -50,10 +50,10 @@ DELIVERY_TIMINGS = {
     ),
     Delivery.SUNG: DeliveryTiming(
         min_stretch_ratio=1.0,
-        preferred_stretch_ratio=1.3,
+        preferred_stretch_ratio=1.2,
         min_interval_seconds=0.15,
         min_last_note_seconds=0.36,
-        last_vowel_seconds=0.33,
+        last_vowel_seconds=0.3,
         rest_seconds=0.22,
     ),
     Delivery.SUSTAINED: DeliveryTiming(

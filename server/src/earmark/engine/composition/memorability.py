@@ -8,15 +8,18 @@ from statistics import fmean
 
 import numpy as np
 
-from earmark.engine.composition.melody import MAX_SKIP_SEMITONES
+from earmark.engine.composition.melody import (
+    MAX_SKIP_SEMITONES,
+    MIN_PITCH_COUNT,
+    MIN_RANGE_SEMITONES,
+)
 from earmark.engine.composition.phrasing import Phrase
 from earmark.engine.composition.score import Note
 
 MAX_STEP_SEMITONES = 2
 PREFERRED_STEP_SHARE = 0.55
 MAX_LEAP_SHARE = 0.12
-MIN_RANGE_SEMITONES = 7
-HOOK_PITCH_COUNT = 4
+MIN_CHORUS_RANGE_SEMITONES = 7
 PREFERRED_SYNCOPATED_SHARE = 0.12
 
 
@@ -57,7 +60,8 @@ def score_hook(hook: Phrase, highest_pitch: int) -> float:
     return fmean(
         [
             hook.notes[0].start_beat <= 1,
-            min(len(pitches) / HOOK_PITCH_COUNT, 1),
+            min(len(pitches) / MIN_PITCH_COUNT, 1),
+            max(pitches) - min(pitches) >= MIN_RANGE_SEMITONES,
             max(pitches) >= highest_pitch - MAX_STEP_SEMITONES,
             len(durations) > 1,
         ]
@@ -72,9 +76,9 @@ def score_memorability(phrases: Sequence[Phrase]) -> float:
     return float(
         3.0 * compute_motif_share(phrases)
         + 3.0 * compute_refrain_share(phrases)
-        + 2.0 * score_hook(phrases[0], max(pitches))
+        + 3.0 * score_hook(phrases[0], max(pitches))
         + 1.5 * min(is_step.mean() / PREFERRED_STEP_SHARE, 1)
-        + 1.5 * min(np.ptp(pitches) / MIN_RANGE_SEMITONES, 1)
+        + 1.5 * min(np.ptp(pitches) / MIN_CHORUS_RANGE_SEMITONES, 1)
         + 0.5 * min(fmean(map(is_syncopated, notes)) / PREFERRED_SYNCOPATED_SHARE, 1)
         + 0.5 * is_step[-1]
         - 6.0 * max((intervals > MAX_SKIP_SEMITONES).mean() - MAX_LEAP_SHARE, 0)

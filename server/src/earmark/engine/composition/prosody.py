@@ -10,6 +10,7 @@ from earmark.engine.speech.types import SpokenWord, Syllable
 
 PHONE_DURATIONS_PATH = Path(__file__).with_name("phone_durations.toml")
 FUNCTION_WORDS_PATH = Path(__file__).with_name("function_words.txt")
+LAX_VOWELS = ("ah", "ax", "eh", "ih", "uh")
 ACCENT_BY_STRESS = {0: -1.0, 1: 1.0, 2: 0.1}
 CONTENT_MONOSYLLABLE_ACCENT = 0.6
 FUNCTION_MONOSYLLABLE_ACCENT = -0.7
@@ -68,4 +69,12 @@ def mark_word_stresses(line: LyricLine) -> list[bool]:
         for word in line.words
         for spoken_word in word.spoken_words
         for syllable in spoken_word.syllables
+    ]
+
+
+def mark_short_vowels(line: LyricLine) -> list[bool]:
+    """Return whether each vowel is lax or unstressed: held, it is heard as another vowel."""
+    return [
+        syllable.vowel in LAX_VOWELS or accent < 0
+        for syllable, accent in zip(line.syllables, compute_accents(line), strict=True)
     ]

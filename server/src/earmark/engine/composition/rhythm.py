@@ -17,6 +17,7 @@ from earmark.engine.composition.motif import Motif
 from earmark.engine.composition.prosody import (
     compute_accents,
     estimate_spoken_intervals,
+    mark_short_vowels,
     mark_word_stresses,
     sum_phone_seconds,
 )
@@ -28,17 +29,20 @@ Costs = NDArray[np.float64]
 METRIC_PERIODS_BEATS = (0.5, 1, 2, 4)
 SYNCOPATION_STRENGTH = 3
 STEP_COUNTS = np.arange(1, MAX_INTERVAL_TICKS + 1)
-MIN_CLEAR_STRETCH_RATIO = 0.85  # Faster syllables lose their consonants.
+MIN_CLEAR_STRETCH_RATIO = 0.78  # Faster syllables lose their consonants.
+MAX_CLEAR_STRETCH_RATIO = 1.35  # Slower ones split a word, most of all on a short vowel.
 FINAL_LENGTHENING_RATIO = 1.5
 LONG_ENDING_RATIO = 1.5
 SPEECH_CONTRAST_EXPONENT = 0.7  # Singing evens out the syllable lengths of speech.
 
 DURATION_WEIGHT = 5.0
 COMPRESSION_WEIGHT = 60.0
+ELONGATION_WEIGHT = 40.0
+SHORT_VOWEL_ELONGATION_RATIO = 4.0
 MODEL_WEIGHT = 0.3
 MAX_ON_PATTERN_MODEL_COST = 1.0
 ACCENT_WEIGHT = 0.3
-MISPLACED_STRESS_COST = 3.2
+MISPLACED_STRESS_COST = 2.6
 OFF_PATTERN_COST = 1.0
 OFF_FLOW_COST = 1.6
 OFF_MOTIF_COST = 0.3
@@ -91,9 +95,14 @@ def compute_duration_costs(request: RhythmRequest, available_seconds: float) -> 
     preferred_seconds = shares / shares.sum() * body_seconds
     min_seconds = MIN_CLEAR_STRETCH_RATIO * spoken_seconds.clip(min=timing.min_interval_seconds)
     seconds = STEP_COUNTS * request.step_seconds
+    excess_seconds = (seconds - MAX_CLEAR_STRETCH_RATIO * spoken_seconds).clip(min=0)
+    is_short = np.array(mark_short_vowels(request.slot.line)[:-1])[:, None]
     costs: Costs = (
         DURATION_WEIGHT * np.log(seconds / preferred_seconds) ** 2
         + COMPRESSION_WEIGHT * np.log(seconds / min_seconds).clip(max=0) ** 2
+        + ELONGATION_WEIGHT
+        * np.where(is_short, SHORT_VOWEL_ELONGATION_RATIO, 1)
+        * excess_seconds**2
     )
     return costs
 

@@ -23,13 +23,13 @@ from earmark.engine.vocals.intonation import (
 )
 from earmark.engine.vocals.speech_model import FRAME_SECONDS, predict_speech
 from earmark.engine.vocals.timbre import Timbre, build_timbre
-from earmark.engine.vocals.time_warp import build_time_warp
+from earmark.engine.vocals.time_warp import Articulation, build_time_warp
 from earmark.engine.vocals.vocoder import synthesize_waveform
 
-FORMANT_RATIOS = {Voice.LOWER: 1.02, Voice.HIGHER: 1.14}
+FORMANT_RATIOS = {Voice.LOWER: 1.02, Voice.HIGHER: 1.12}
 SPEECH_STRETCH_RATIO = 1.25  # The voice model articulates slow speech more fully.
-MAX_CONSONANT_STRETCH_RATIO = 1.3  # Larger ratios smear plosive bursts.
-MAX_CHORUS_CONSONANT_STRETCH_RATIO = 1.0  # Leaves more of each note to its vowel.
+VERSE_ARTICULATION = Articulation(vowel_weight=1.0, max_consonant_stretch_ratio=1.3)
+CHORUS_ARTICULATION = Articulation(vowel_weight=1.55, max_consonant_stretch_ratio=1.25)
 LEAD_DRIFT_CENTS = 3
 BACKING_DRIFT_CENTS = 9
 BACKING_DETUNES_CENTS = (-7, 7)  # Left and right.
@@ -69,9 +69,7 @@ class LineRenderer:
         self._warp = build_time_warp(
             self._speech,
             np.array(performance.note_boundaries_ms) / 1000,
-            MAX_CHORUS_CONSONANT_STRETCH_RATIO
-            if performance.is_chorus
-            else MAX_CONSONANT_STRETCH_RATIO,
+            CHORUS_ARTICULATION if performance.is_chorus else VERSE_ARTICULATION,
         )
         self._timbre = build_timbre(self._speech, self._warp, FORMANT_RATIOS[performance.voice])
         phone_indices = list(accumulate(count_word_phones(performance.line), initial=0))

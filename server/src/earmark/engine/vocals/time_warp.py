@@ -21,6 +21,12 @@ DIPHTHONG_NUCLEUS = (0.2, 0.55)
 
 
 @dataclass(frozen=True)
+class Articulation:
+    vowel_weight: float  # Above 1, a vowel takes a larger share of its note than in speech.
+    max_consonant_stretch_ratio: float  # Large ratios smear plosive bursts.
+
+
+@dataclass(frozen=True)
 class TimeWarp:
     """Sung times count from the first vowel onset. `phones` excludes the two silences."""
 
@@ -59,14 +65,15 @@ def fit_phone_durations(
     phones: tuple[str, ...],
     spoken_durations: Seconds,
     note_durations: Seconds,
-    max_consonant_stretch_ratio: float,
+    articulation: Articulation,
 ) -> Seconds:
     """Give each note its vowel and the consonants up to the next vowel."""
     durations = spoken_durations.copy()
     vowel_indices = np.flatnonzero(np.isin(phones, VOWELS))
-    max_ratios = max_consonant_stretch_ratio * np.where(
+    max_ratios = articulation.max_consonant_stretch_ratio * np.where(
         np.isin(phones, SONORANTS), SONORANT_STRETCH_RATIO, 1
     )
+    durations[vowel_indices] *= articulation.vowel_weight
     limit_total(durations[: vowel_indices[0]], MAX_LEADING_CONSONANT_SECONDS)
     note_spans = pairwise([*vowel_indices, len(phones)])
     for (vowel_index, end_index), note_seconds in zip(note_spans, note_durations, strict=True):
@@ -102,12 +109,12 @@ def accumulate_padded(start_seconds: float, durations: Seconds) -> Seconds:
 
 
 def build_time_warp(
-    speech: Speech, note_boundaries: Seconds, max_consonant_stretch_ratio: float
+    speech: Speech, note_boundaries: Seconds, articulation: Articulation
 ) -> TimeWarp:
     phones = speech.phones[1:-1]
     spoken_durations = np.diff(speech.phone_ends[:-1])
     sung_durations = fit_phone_durations(
-        phones, spoken_durations, np.diff(note_boundaries), max_consonant_stretch_ratio
+        phones, spoken_durations, np.diff(note_boundaries), articulation
     )
     start_seconds = -float(sung_durations[: np.isin(phones, VOWELS).argmax()].sum())
     spoken_parts, sung_parts = split_at_nuclei(phones, spoken_durations, sung_durations)
