@@ -78,3 +78,7 @@ def test_fluency_model_expects_a_pause_before_a_conjunction_and_not_after_an_art
     phrase = build_statement("The ice melts but the rock remains").phrase
 
     assert score_pause(phrase, 3) > score_pause(phrase, 5)
+
+
+def test_number_that_opens_a_clause_is_not_a_line_by_itself():
+    assert "75%" not in collect_possible_lines("75% went up to 350V, and 25% to 200V")

@@ -51,3 +51,10 @@ def test_title_that_repeats_a_reported_claim_is_not_the_topic():
 @pytest.mark.parametrize("title", ["Myth: plants eat soil", "Myth: Plants Eat Soil"])
 def test_myth_in_the_title_is_not_the_topic(title):
     assert "soil" not in find_topic_text(title).lower()
+
+
+def test_subject_title_is_the_topic_of_unrelated_facts():
+    nouns = ["Iron", "Oxygen", "Granite", "Insulin", "Methane", "Starch", "Nylon", "Quartz"]
+    statements = [build_statement(f"{noun} is useful") for noun in nouns]
+
+    assert format_phrase(find_topic(["Science facts"], statements)) == "Science facts"

@@ -253,3 +253,9 @@ def test_any_text_gives_verses_and_a_chorus_or_a_named_refusal(parts, title):
         assert error.reason in UnusableNotesReason
     else:
         assert {s.kind for s in lyrics.sections} >= {SectionKind.VERSE, SectionKind.CHORUS}
+
+
+def test_doubtful_fact_is_not_sung_while_better_facts_are_omitted():
+    facts = [build_fact("Now get y", importance=0.1), *MANY_FACTS]
+
+    assert 0 not in list_verse_fact_indexes(write_song(facts))

@@ -116,8 +116,8 @@ def _compute_syntactic_cost(phrase: Phrase, index: int) -> float:
         return COMPLEMENT_COST if left.is_in("copulas") else CLAUSE_COST
     if right.tag == "CC":
         return _compute_conjunction_cost(left, following)
-    if following and _is_fixed(right, following[0]) and is_noun(left):
-        return PHRASE_COST
+    if following and _is_fixed(right, following[0]) and not left.is_in("copulas"):
+        return PHRASE_COST if is_noun(left) else TIGHT_COST
     if right.tag in PREPOSITION_TAGS:
         if not following or following[0].tag in PREPOSITION_TAGS:
             return INSIDE_PHRASE_COST  # A particle, as in "acted upon by".

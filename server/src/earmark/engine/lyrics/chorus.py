@@ -6,7 +6,7 @@ from collections.abc import Iterator, Sequence
 from itertools import pairwise, product
 from statistics import fmean
 
-from earmark.engine.lyrics.hooks import Hook, list_term_lines
+from earmark.engine.lyrics.hooks import Hook
 from earmark.engine.lyrics.phrasings import Phrasing, list_chorus_phrasings
 from earmark.engine.lyrics.rhyme import score_couplets
 from earmark.engine.lyrics.statements import Statement
@@ -16,22 +16,16 @@ from earmark.engine.lyrics.tokens import Phrase
 from earmark.engine.lyrics.types import LyricLine, SectionKind
 from earmark.engine.notes.types import FactKind
 
-# A number is a fact of that many lines, "terms" is a list of key terms, and "repeat" is the part
-# before the previous one.
+# A number is a fact of that many lines, and "repeat" is the part before the previous one.
 Pattern = tuple[str | int, ...]
 PATTERN_COSTS: dict[Pattern, float] = {
     ("hook", 1, "hook", 1): -1.5,
     (1, "hook", 1, "hook"): -1.0,
     ("hook", 2, "hook"): 0.0,
     (3, "hook"): 0.5,
-    (2, "terms", "hook"): 0.5,
-    ("hook", "terms", 2): 0.6,
-    ("hook", 1, "hook", "terms"): 0.6,
     ("hook", 3): 0.8,
     (1, "hook", "repeat", "hook"): 3.5,
     ("hook", 1, "hook", "repeat"): 3.5,
-    ("hook", "terms", "hook", "repeat"): 3.5,
-    ("hook", "terms"): 4.0,
     ("hook", 2): 4.5,
     ("hook", 1): 5.5,
     ("hook", 4, "hook"): 12.0,
@@ -72,7 +66,7 @@ class ChorusSearch:
         shortlist = heapq.nlargest(
             SHORTLIST_LENGTH, eligible, key=lambda item: self._values[item.fact_index]
         )
-        self._choruses = list(self._list_choruses(self._collect_parts(statements, shortlist)))
+        self._choruses = list(self._list_choruses(self._collect_parts(shortlist)))
 
     def write_chorus(self, line_cost: float) -> tuple[LyricLine, ...]:
         """A higher `line_cost` gives a shorter chorus."""
@@ -84,12 +78,9 @@ class ChorusSearch:
 
         return min(self._choruses, key=compute_cost).lines
 
-    def _collect_parts(
-        self, statements: Sequence[Statement], shortlist: Sequence[Statement]
-    ) -> dict[str | int, list[Phrasing]]:
+    def _collect_parts(self, shortlist: Sequence[Statement]) -> dict[str | int, list[Phrasing]]:
         parts: dict[str | int, list[Phrasing]] = {
             "hook": [Phrasing((self._hook.line,), 0.0)],
-            "terms": list_term_lines(statements, self._hook.topic, self._metre),
         }
         for statement in shortlist:
             for phrasing in list_chorus_phrasings(statement, self._style):

@@ -29,7 +29,7 @@ MAX_DOUBLED_SYLLABLE_COUNT = 8
 MAX_ZIPF_FREQUENCY = 4.2
 
 
-def find_repeatable_term(statement: Statement) -> Phrase:
+def _find_repeatable_term(statement: Statement) -> Phrase:
     """Return the key term if it names something and may be sung alone, or an empty phrase."""
     term = extract_key_term(statement.phrase)
     preceding = tuple(takewhile(lambda token: not token.is_key_term, statement.phrase))
@@ -83,7 +83,7 @@ def _build_distinct_lines(terms: list[Phrase], metre: Metre) -> list[Phrase]:
 
 
 def _list_main_terms(statement: Statement) -> list[Phrase]:
-    key_term = find_repeatable_term(statement)
+    key_term = _find_repeatable_term(statement)
     subject = _find_subject(statement.phrase)
     return [key_term, subject] if key_term and _is_memorable(key_term, statement) else [subject]
 

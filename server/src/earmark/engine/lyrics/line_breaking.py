@@ -23,6 +23,7 @@ LENGTH_DEVIATION_WEIGHT = 5.0
 OVERFLOW_COST_PER_SYLLABLE = 1.0
 MIN_SYLLABLE_COUNT = 4
 FRAGMENT_COST = 2.0
+LONE_WORD_COST = 4.0
 PUNCTUATION_STRADDLE_COST = 1.2
 CLAUSE_STRADDLE_COST = 3.0
 INLINE_ANSWER_COST = 6.0  # An answer needs its own line, so that there is time to recall it.
@@ -74,7 +75,7 @@ def _find_cheapest_paths(phrase: Phrase, metre: Metre) -> list[_Path]:
             overflow_count = offsets[end] - offsets[start] - metre.max_syllable_count
             if overflow_count > MAX_OVERFLOW_SYLLABLE_COUNT and start < end - 1:
                 break
-            sense_cost = break_costs[end] + _compute_straddle_cost(break_costs[start : end + 1])
+            sense_cost = break_costs[end] + _compute_coherence_cost(break_costs[start : end + 1])
             sense_cost += INLINE_ANSWER_COST * any(start < index < end for index in answer_indexes)
             cost = sense_cost
             if start not in answer_indexes or end < len(phrase) or overflow_count > 0:
@@ -99,13 +100,15 @@ def _extend_paths(
     return sorted(paths)[:DIVISION_COUNT]
 
 
-def _compute_straddle_cost(break_costs: Sequence[float]) -> float:
-    """Penalise a line that crosses a stronger boundary than those at which it starts and ends.
+def _compute_coherence_cost(break_costs: Sequence[float]) -> float:
+    """Penalise a lone word, and a line that crosses a stronger boundary than those at its ends.
 
     "cations are reduced, and at the anode," joins the halves of two clauses into a false one.
     """
     first_cost, *inner_costs, last_cost = break_costs
-    inner_cost = min(inner_costs, default=PHRASE_COST)
+    if not inner_costs:
+        return LONE_WORD_COST * (last_cost > PUNCTUATION_COST)
+    inner_cost = min(inner_costs)
     if inner_cost == SENTENCE_COST:
         return CLAUSE_STRADDLE_COST * ((first_cost > inner_cost) + (last_cost > inner_cost))
     if inner_cost <= PUNCTUATION_COST:
@@ -117,6 +120,6 @@ def _compute_straddle_cost(break_costs: Sequence[float]) -> float:
 
 def _cut_line(phrase: Phrase, start: int, end: int) -> Phrase:
     last = phrase[end - 1]
-    if last.suffix.endswith(VERSE_LINE_MARK):
+    if last.depth and last.suffix.endswith(VERSE_LINE_MARK):
         last = replace(last, suffix=last.suffix.removesuffix(VERSE_LINE_MARK))
     return (*phrase[start : end - 1], last)

@@ -143,7 +143,7 @@ def _ask_for_right_side(body: Phrase) -> Iterator[Exchange]:
 def _ask_for_meaning(statement: Statement, label: Phrase, body: Phrase) -> Iterator[Exchange]:
     """Ask "What is an enzyme?" or "What does osmosis mean?", or else "What about alpha?"."""
     definition = split_definition(statement)
-    term, meaning = definition or (label or split_subject(body)[0], body)
+    term, meaning = definition or (label, body)
     if not is_noun_phrase(term) or has_word_in(term, "pronouns"):
         return
     term = decapitalize_phrase(set_final_mark(term, ""))
@@ -152,7 +152,7 @@ def _ask_for_meaning(statement: Statement, label: Phrase, body: Phrase) -> Itera
         return
     if not label:
         yield Exchange(create_phrase(f"what {statement.phrase[len(term)].key}") + term, meaning)
-    if term[0].tag != "DT" and term[-1].tag != "NNS":
+    if label and term[0].tag != "DT" and term[-1].tag != "NNS":
         question = create_phrase("what does") + term + create_phrase("mean")
         yield Exchange(question, meaning, LONGER_WORDING_COST)
     yield Exchange(create_phrase("can you define") + term, meaning, 2 * LONGER_WORDING_COST)

@@ -25,6 +25,7 @@ MAX_FREE_LABEL_SYLLABLE_COUNT = 4
 FRAGMENT_PENALTY = 0.08
 PRONOUN_SUBJECT_PENALTY = 0.1
 MIN_PRIORITY = 0.05
+DOUBTFUL_IMPORTANCE = 0.15  # The parser gives at most this to a fact that may not make sense alone.
 
 BASE_VALUE = 1.0
 PRIORITY_WEIGHT = 14.0
@@ -111,7 +112,8 @@ def shortlist_statements(statements: Sequence[Statement], syllable_count: float)
     """
     shortlist: set[Statement] = set()
     ranked_syllable_count = 0
-    for statement in rank_statements(statements):
+    clear_statements = [item for item in statements if item.fact.importance > DOUBTFUL_IMPORTANCE]
+    for statement in rank_statements(clear_statements or statements):
         if ranked_syllable_count >= syllable_count:
             break
         group = [*list_earlier_steps(statement, statements), statement]

@@ -73,7 +73,7 @@ def tag_tokens(spoken_tokens: Sequence[SpokenToken], key_term_spans: Sequence[Sp
     depth = 0
     for word, (prefix, core, suffix), tag in zip(words, parts, _tag_cores(parts), strict=True):
         depth = max(0, depth + count_open_brackets(word.text))
-        tag = "CC" if [spoken.text for spoken in word.spoken_words] == ["and"] else tag
+        tag = "CC" if len(core) == 1 and word.spoken_words[0].text in ("and", "or") else tag
         tokens.append(Token(prefix, core, suffix, word.spoken_words, tag, depth, word.is_key_term))
     return tuple(tokens)
 

@@ -14,6 +14,7 @@ from earmark.engine.lyrics.strong_language import remove_strong_language
 from earmark.engine.lyrics.syntax import (
     collect_stems,
     detach_phrase,
+    has_word_in,
     is_verb,
 )
 from earmark.engine.lyrics.tokens import Phrase, count_syllables, tag_tokens
@@ -23,6 +24,8 @@ from earmark.engine.speech.pronunciation import look_up_word
 from earmark.engine.speech.transcription import transcribe_text
 
 MAX_TOPIC_SYLLABLE_COUNT = 13
+MAX_SUBJECT_TITLE_WORD_COUNT = 3
+MIN_CENTRAL_TERM_RATIO = 0.2  # The share of facts that mention the term.
 SEGMENT_SEPARATOR_PATTERN = regex.compile(
     r"\s[-–—/]+\s|:\s|\sby\s(?=\p{Lu})|[^\p{Latin}\p{N}\s'’&,.:/–-]+"
 )
@@ -48,8 +51,20 @@ def find_topic(titles: Sequence[str], statements: Sequence[Statement]) -> Phrase
         if segments:
             return max(segments, key=lambda segment: _score_relevance(segment, word_counts))
     term = find_central_term(statements)
+    if _score_relevance(term, word_counts) < MIN_CENTRAL_TERM_RATIO * len(statements):
+        term = _find_subject_title(titles) or term
     # Blanking the hook as a key term would silence most of the chorus.
     return tuple(replace(token, is_key_term=False) for token in term)
+
+
+def _find_subject_title(titles: Sequence[str]) -> Phrase:
+    """Return a title such as "Science facts", which suits notes that range over a subject."""
+    for title in titles:
+        text = " ".join(regex.findall(r"[\p{Latin}0-9]+", remove_strong_language(title) or ""))
+        phrase = tag_tokens(transcribe_text(text))
+        if has_word_in(phrase, "subject_names") and len(phrase) <= MAX_SUBJECT_TITLE_WORD_COUNT:
+            return phrase
+    return ()
 
 
 def _split_title(title: str) -> list[Phrase]:

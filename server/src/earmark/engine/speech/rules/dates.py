@@ -16,6 +16,7 @@ QUANTITY_NAME = build_alternation(CUES["measured_quantities"])
 NUMBER_END = r"(?![0-9]|[.,][0-9])"
 FIRST_FOUR_DIGIT_YEAR = 1000
 LAST_YEAR = 2100
+POWERS_OF_TWO = (1024, 2048)
 MONTH_COUNT = 12
 
 
@@ -32,6 +33,8 @@ def is_year(value: int, context: Context) -> bool:
         return has_year_cue and context.is_after("(?i:in) ") and not _counts_plural_noun(context)
     if has_year_cue or context.is_after(r"\b[Tt]he "):
         return True
+    if value in POWERS_OF_TWO:
+        return False
     is_round = value % 50 == 0
     if is_round and context.is_after(r"(?:[=≈<>~]|\b(?:is|are|were)) ?"):
         return False

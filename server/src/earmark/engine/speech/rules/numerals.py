@@ -18,6 +18,7 @@ from earmark.engine.speech.numbers import (
     spell_number,
     spell_ordinal,
 )
+from earmark.engine.speech.tables import CUES
 
 NAMED_DENOMINATORS = frozenset({*range(2, 13), 16, 20, 100, 1000})
 
@@ -49,7 +50,10 @@ def read_ratio_colon(_: re.Match[str], context: Context) -> str | None:
 
 def is_binary_number(number: str, context: Context) -> bool:
     has_cue = "binary" in context.document.words or context.is_before("₂")
-    return has_cue and re.fullmatch("[01]{3,}", number) is not None
+    counts_noun = (
+        context.is_before(" [a-z]{2,}s\\b") and context.next_word not in CUES["function_words"]
+    )
+    return has_cue and not counts_noun and re.fullmatch("[01]{3,}", number) is not None
 
 
 def read_number(match: re.Match[str], context: Context) -> str:

@@ -121,7 +121,8 @@ def read_slash(_: re.Match[str], context: Context) -> str:
     )
     if is_rate and not context.expression.is_algebraic:
         return "per"
-    if "or" in (left_word, right_word):
+    is_one_name = f"{left_word}/{right_word}" in CUES["slashed_names"]
+    if is_one_name or "or" in (left_word, right_word):
         return ""
     has_operands = context.is_after(rf"{LEFT_OPERAND} ?") and context.is_before(
         rf" ?[-−]?{RIGHT_OPERAND}"
@@ -135,7 +136,11 @@ def read_slash(_: re.Match[str], context: Context) -> str:
     if has_operands and not are_words and not is_verse_break:
         return "over"
     if context.is_after(" "):
-        return "over" if context.expression.has_relation else ""
+        is_quoted = "“" in context.document.text
+        is_alternative = context.is_before(r"(?: [a-z-]+){1,3}(?:$|[,.;:)]| (?:is|are|of)\b)")
+        if context.expression.has_relation:
+            return "over"
+        return "or" if is_alternative and right_word != "and" and not is_quoted else ""
     return "or" if context.is_after(r"\S") and context.is_before(r"\w") else ""
 
 
