@@ -14,11 +14,16 @@ import type { AudioPlayer, AudioPlayerEvent, LockScreenInfo } from './types';
 const SEEK_TOLERANCE_MS = 1000;
 /** A source that the decoder could not open plays silence and sends no event. */
 const FIRST_EVENT_TIMEOUT_MS = 8000;
+/** A node queues seeks until its first start, and stalls if its 16 slots overflow. */
+const MAX_QUEUED_SEEK_COUNT = 8;
+const UNSTARTED_NODE = { hasStarted: false, seekCount: 0 };
 
 interface SourceLoad {
   id: number;
   uri: string;
   isLoaded: boolean;
+  hasStarted: boolean;
+  seekCount: number;
   resolve: () => void;
   reject: (error: Error) => void;
 }
@@ -31,7 +36,6 @@ class NativeAudioPlayer implements AudioPlayer {
   private currentLoad: SourceLoad | null = null;
   private loadCount = 0;
   private playbackRate = 1;
-  private isPlaying = false;
   private pendingSeekMs: number | null = null;
   private firstEventTimer?: ReturnType<typeof setTimeout>;
   private lastSessionTask: Promise<unknown> = Promise.resolve();
@@ -46,7 +50,14 @@ class NativeAudioPlayer implements AudioPlayer {
     this.cancelLoad();
     return new Promise<void>((resolve, reject) => {
       const id = ++this.loadCount;
-      this.currentLoad = { id, uri, isLoaded: false, resolve, reject };
+      this.currentLoad = {
+        ...UNSTARTED_NODE,
+        id,
+        uri,
+        isLoaded: false,
+        resolve,
+        reject,
+      };
       this.renderElement(this.currentLoad);
     });
   }
@@ -66,10 +77,7 @@ class NativeAudioPlayer implements AudioPlayer {
       await this.context?.resume();
       // The system refuses the session during a call.
     }).catch(() => this.emitEvent({ type: 'interruptionBegan' }));
-    this.isPlaying = true;
-    if (this.pendingSeekMs !== null) {
-      this.seekToPosition(this.pendingSeekMs);
-    }
+    this.markNodeStarted();
     clearTimeout(this.firstEventTimer);
     this.firstEventTimer = setTimeout(
       () => this.emitEvent({ type: 'failed' }),
@@ -85,10 +93,12 @@ class NativeAudioPlayer implements AudioPlayer {
   }
 
   seekToPosition(positionMs: number) {
-    // A source that has not started queues at most 16 seeks and stalls on
-    // overflow, so a seek while paused is deferred to `startPlayback`.
-    if (this.isPlaying) {
-      this.getLoadedElement()?.seekToTime(positionMs / 1000);
+    const load = this.currentLoad;
+    if (load?.isLoaded) {
+      load.seekCount += 1;
+      if (load.hasStarted || load.seekCount <= MAX_QUEUED_SEEK_COUNT) {
+        this.elementRef.current?.seekToTime(positionMs / 1000);
+      }
     }
     this.pendingSeekMs = positionMs;
   }
@@ -129,8 +139,19 @@ class NativeAudioPlayer implements AudioPlayer {
     return this.currentLoad?.isLoaded ? this.elementRef.current : null;
   }
 
+  /** Also sends the last seek, if it exceeded `MAX_QUEUED_SEEK_COUNT`. */
+  private markNodeStarted() {
+    const load = this.currentLoad;
+    if (!load || load.hasStarted) {
+      return;
+    }
+    load.hasStarted = true;
+    if (load.seekCount > MAX_QUEUED_SEEK_COUNT && this.pendingSeekMs !== null) {
+      this.seekToPosition(this.pendingSeekMs);
+    }
+  }
+
   private pauseElement() {
-    this.isPlaying = false;
     clearTimeout(this.firstEventTimer);
     this.getLoadedElement()?.pause();
   }
@@ -191,7 +212,7 @@ class NativeAudioPlayer implements AudioPlayer {
   }
 
   private handleEnded(load: SourceLoad) {
-    this.isPlaying = false;
+    Object.assign(load, UNSTARTED_NODE);
     // New callbacks make the element subscribe to the replacement node.
     this.renderElement(load);
     this.emitEvent({ type: 'ended' });
