@@ -2,12 +2,13 @@ import { useIsFocused } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import { useCallback, useEffect, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { Header, IconButton, Screen } from '../../components';
+import { getMaxFontScale, Header, IconButton, Screen } from '../../components';
 import { joinDetails } from '../../formatting/text';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppSelector } from '../../store/hooks';
-import { useSizeClass } from '../../theme';
+import { PAGE_MARGIN, TOUCH_TARGET_SIZE } from '../../theme';
 import { SongMenu } from '../songMenu/SongMenu';
 import { LyricsModePicker } from './LyricsModePicker';
 import {
@@ -19,17 +20,21 @@ import {
 } from './playerSelectors';
 import { PlayerView } from './PlayerView';
 
-const MAX_HEADER_LENGTHS = { narrow: 18, regular: 24 };
+const HEADER_BUTTONS_WIDTH = 3 * TOUCH_TARGET_SIZE + PAGE_MARGIN;
+/** The advance of the monospace `label` type, with its letter spacing. */
+const LABEL_CHARACTER_WIDTH = 8;
 
 /** Omits the subject if it would push the queue position out of the header. */
 function useHeaderTitle(): string {
-  const { hasLargeText, isNarrow } = useSizeClass();
+  const { width, fontScale } = useWindowDimensions();
   const { songIds, index } = useAppSelector(selectQueue);
   const subject = useAppSelector(selectSongMetadata)?.subject;
   const position = songIds.length > 1 && `${index + 1} of ${songIds.length}`;
   const title = joinDetails(subject, position);
-  const maxLength = MAX_HEADER_LENGTHS[isNarrow ? 'narrow' : 'regular'];
-  const isTooLong = hasLargeText || title.length > maxLength;
+  const textScale = Math.min(fontScale, getMaxFontScale('label'));
+  const isTooLong =
+    title.length * LABEL_CHARACTER_WIDTH * textScale >
+    width - HEADER_BUTTONS_WIDTH;
   return position && isTooLong ? `Song ${position}` : title;
 }
 
