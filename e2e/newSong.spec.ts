@@ -120,6 +120,18 @@ test.describe('import', { tag: '@study' }, () => {
     await expect(getField(page, 'Title')).toHaveValue('Osmosis notes');
   });
 
+  test('fills the notes from a PDF', async ({ page, context }) => {
+    const notes = 'Osmosis is the movement of water across a membrane.';
+    const documentPage = await context.newPage();
+    await documentPage.setContent(`<p>${notes}</p>`);
+    const pdf = await documentPage.pdf();
+    await documentPage.close();
+
+    await importFile(page, 'osmosis.pdf', pdf);
+
+    await expect(getField(page, 'Notes')).toHaveValue(notes);
+  });
+
   test('shows text over the limit whole', async ({ page }) => {
     const notes = 'Ribosomes make protein.\n'.repeat(200).trim();
 
