@@ -16,6 +16,11 @@ from earmark.engine.notes.parser import parse_notes
         ("Area of a circle = πr²", "πr²"),
         ("Metal\tFlame colour\nPotassium\tlilac", "lilac"),
         ("Photosynthesis\n- Photosynthesis releases oxygen", "oxygen"),
+        ("ubiquitous - everywhere", "Ubiquitous"),
+        ("A rough road usually wastes energy", "energy"),
+        ("Quarks are held by what is called the strong nuclear force", "strong nuclear force"),
+        ("The cleanup cost $5bn", "$5bn"),
+        ("# Milgram (1963)\n- lacks ecological validity", "ecological validity"),
     ],
 )
 def test_key_term_is_what_a_teacher_would_test(notes, expected_term):

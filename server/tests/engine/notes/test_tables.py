@@ -61,3 +61,35 @@ def test_empty_cell_does_not_shift_its_row():
 
 def test_spreadsheet_cell_with_a_line_break_stays_one_cell():
     assert read_facts("Metal\tUses", 'Iron\t"bridges\nships"') == ["Iron, uses: bridges, ships"]
+
+
+def test_row_numbers_do_not_name_the_rows():
+    assert read_facts("| # | Metal | Symbol |", "|-|-|-|", "| 1 | Iron | Fe |") == [
+        "The symbol of iron is Fe"
+    ]
+
+
+def test_term_in_the_second_column_names_the_row():
+    assert read_facts("Definition\tTerm", "A version of a gene\tAllele") == [
+        "Allele: a version of a gene"
+    ]
+
+
+def test_repeated_category_does_not_name_the_rows():
+    facts = read_facts("Type\tDisease\tSymptom", "Virus\tMeasles\tred rash", "Virus\tFlu\tfever")
+
+    assert facts[1] == "The symptom of measles is red rash"
+
+
+def test_compared_topics_are_lists_side_by_side():
+    assert read_facts("Igneous\tSedimentary\tMetamorphic", "granite\tchalk\tslate") == [
+        "Igneous: granite",
+        "Sedimentary: chalk",
+        "Metamorphic: slate",
+    ]
+
+
+def test_adjective_that_names_a_row_takes_the_noun_of_its_column():
+    assert read_facts("Course\tFeatures\tLoad", "Upper\twaterfalls, gorges\tboulders")[0] == (
+        "Upper course, features: waterfalls, gorges"
+    )

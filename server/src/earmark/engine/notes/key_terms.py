@@ -12,8 +12,9 @@ from earmark.engine.notes.english.lexicon import (
     get_content_lemmas,
     is_technical_word,
 )
-from earmark.engine.notes.english.phrases import Shape, analyze_phrase
+from earmark.engine.notes.english.phrases import DESCRIPTIVE_ADJECTIVES, Shape, analyze_phrase
 from earmark.engine.notes.english.references import is_name
+from earmark.engine.notes.statements.dependence import is_defining_clause
 from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.statement import Statement
 from earmark.engine.notes.term_candidates import (
@@ -25,6 +26,7 @@ from earmark.engine.notes.term_candidates import (
 from earmark.engine.notes.types import FactKind, Span
 
 MAX_TERM_WORD_COUNT = 5
+MAX_PAIRED_WORD_COUNT = 2
 MIN_DEFINITION_WORD_COUNT = 4
 ANSWER_SCORE = 9.0
 DEFINED_TERM_SCORE = 6.0
@@ -72,7 +74,7 @@ def choose_key_term(
         *(candidate.shift_by(body_start) for candidate in body_candidates),
     ]
     topic_lemmas = vocabulary.topic_lemmas
-    if not tested_term:
+    if not tested_term and statement.phrase.shape is not Shape.ADJECTIVE:
         topic_lemmas = topic_lemmas | get_content_lemmas(statement.context.subject)
 
     def adjust_score(candidate: Candidate) -> float:
@@ -94,7 +96,11 @@ def choose_key_term(
 def _is_full_definition(statement: Statement) -> bool:
     phrase = statement.phrase
     is_long = count_words(phrase.text.partition(",")[0]) >= MIN_DEFINITION_WORD_COUNT
-    return is_long and phrase.shape in {Shape.NOUN_PHRASE, Shape.ADVERBIAL}
+    is_verbless = phrase.shape in {Shape.NOUN_PHRASE, Shape.ADVERBIAL}
+    is_description = is_verbless and not DESCRIPTIVE_ADJECTIVES.starts_text(phrase.text)
+    return is_long and (
+        is_description or (is_defining_clause(phrase) and phrase.complement.startswith("the "))
+    )
 
 
 def _get_tested_term(statement: Statement) -> str:
@@ -112,13 +118,20 @@ def _get_tested_term(statement: Statement) -> str:
 def _find_layout_candidates(
     statement: Statement, tested_term: str, emphasized_terms: Sequence[str]
 ) -> Iterator[Candidate]:
-    text = statement.text
+    text, labels = statement.text, statement.context.labels
+    pair_term = tested_term or (
+        statement.context.subject if labels and labels[-1].is_required else ""
+    )
     if statement.kind is FactKind.QUESTION_AND_ANSWER and not statement.phrase.verb:
         yield from _locate_term(text, statement.sentence, ANSWER_SCORE)
     elif statement.phrase.shape is Shape.EQUATION:
         if result := RESULT_PATTERN.search(text):
             yield Candidate(result.start(), result.end(), ANSWER_SCORE)
-    elif count_words(text) - count_words(tested_term) > 2:
+    elif count_words(text) - count_words(pair_term) <= MAX_PAIRED_WORD_COUNT:
+        # Of a pair such as "ubiquitous: everywhere", the rarer side is the one to learn.
+        score = max((word.score for word in find_word_candidates(pair_term)), default=0)
+        yield from _locate_term(text, pair_term, score)
+    else:
         yield from _locate_term(text, tested_term, DEFINED_TERM_SCORE)
     if statement.context.role is Role.SCOPE:
         for date in DATE_PATTERN.findall(statement.context.labels[-1].text):

@@ -5,13 +5,13 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from earmark.engine.notes.english.casing import capitalize_initial, capitalize_names, find_names
+from earmark.engine.notes.english.comparisons import is_compared_topic
 from earmark.engine.notes.english.language import is_other_language
 from earmark.engine.notes.english.lexicon import get_content_lemmas
 from earmark.engine.notes.key_terms import Vocabulary, choose_key_term, release_shared_terms
 from earmark.engine.notes.layout.lines import Line, split_lines
 from earmark.engine.notes.layout.markup import LINK_OR_IMAGE_PATTERN
 from earmark.engine.notes.layout.outline import build_outline
-from earmark.engine.notes.layout.plain_titles import is_compared_topic
 from earmark.engine.notes.ranking import EmphasisIndex, count_lemmas, rate_importance
 from earmark.engine.notes.sensitivity import is_repeatable_statement, is_sensitive_text
 from earmark.engine.notes.statements.context import Context, enter_heading
@@ -19,7 +19,7 @@ from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.outline_reader import read_outline
 from earmark.engine.notes.statements.sentence_reader import clean_sentence
 from earmark.engine.notes.statements.statement import Defect, Statement
-from earmark.engine.notes.statements.verbatim import read_verbatim
+from earmark.engine.notes.statements.verbatim import is_mostly_fragments, read_verbatim
 from earmark.engine.notes.types import Fact, ParsedNotes, UnusableNotesError, UnusableNotesReason
 
 MIN_TOPIC_COVERAGE = 0.8
@@ -41,6 +41,8 @@ def parse_notes(notes: str) -> ParsedNotes:
             raise UnusableNotesError(UnusableNotesReason.ONLY_LINKS_OR_IMAGES)
         has_doubtful_passage = any(statement.defect is Defect.DOUBTFUL for statement in statements)
         statements = [] if has_doubtful_passage else read_verbatim(lines)
+    elif is_mostly_fragments(statements, lines):
+        statements = read_verbatim(lines)
     names = find_names(text)
     readable = [
         replace(statement, text=capitalize_names(statement.text, names))
@@ -104,7 +106,7 @@ def _build_facts(
     emphasis_index = EmphasisIndex(notes)
     lemma_counts = count_lemmas(statements)
     recurring_count = max(MIN_RECURRING_COUNT, MIN_RECURRING_RATIO * len(statements))
-    topic_lemmas = get_content_lemmas(topic or "") | {
+    topic_lemmas = get_content_lemmas(topic if topic and len(statements) > 1 else "") | {
         lemma for lemma, count in lemma_counts.items() if count >= recurring_count
     }
 

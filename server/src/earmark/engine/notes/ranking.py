@@ -37,7 +37,7 @@ EMPHASIS_PATTERN = regex.compile(
     r"|(?P<term>)(?:!!|[⭐❗‼🔥★]|(?i:\b(?:important|nb|key point|remember)[:!]))"
 )
 WORKED_EXAMPLE_PATTERN = regex.compile(
-    r"(?i)^(?:example|exercise|problem) \d|^(?:worked examples?|derivation|proof|practice)\b"
+    r"(?i)^(?:example|exercise|problem) \d|^(?:worked|deriv\w+|proof)\b"
 )
 VAGUE_SUBJECT_PATTERN = regex.compile(r"(?:[Tt]he|[Ee]ach|[Bb]oth|[Aa]nother) \p{Ll}+")
 CONVERSATIONAL_PATTERN = regex.compile(r"(?i)\b(?:we|you|your|our|(?-i:us)|really|stuff|loads)\b")
@@ -119,7 +119,7 @@ def _rate_obscurity(statement: Statement) -> float:
     return (
         0.4 * any(WORKED_EXAMPLE_PATTERN.search(label.text) for label in context.labels)
         + 0.2 * bool(is_plain and CONVERSATIONAL_PATTERN.search(text))
-        + 0.2 * bool(is_plain and phrase.shape is Shape.CLAUSE and find_dangling_reference(phrase))
+        + 0.2 * bool(is_plain and find_dangling_reference(phrase))
         + 0.15 * max(0, text.count(": ") - 1)
         + 0.05 * len(regex.findall(r"\p{L} [-–—] \p{L}", text))
         + 0.05 * is_fragment

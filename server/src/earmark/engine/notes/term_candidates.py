@@ -8,6 +8,7 @@ import regex
 from earmark.engine.notes.english.dates import DATE_PATTERN, SCOPE_NOUNS
 from earmark.engine.notes.english.lexicon import (
     FUNCTION_WORDS,
+    SCIENTIFIC_WORD_PATTERN,
     get_zipf_frequency,
     is_unknown_word,
     is_usually_verb,
@@ -19,19 +20,27 @@ from earmark.engine.notes.english.word_lists import WordList
 MAX_CHUNK_WORD_COUNT = 3
 # A word scores its rarity, from 0 at COMMON_ZIPF to 3 at RAREST_ZIPF.
 COMMON_ZIPF, RAREST_ZIPF = 5.5, 2.5
+MAX_RARE_ADJECTIVE_ZIPF = 3.5
 NUMBER_SCORE = 5.0
+SYLLABUS_WORD_SCORE = 1.8
 
 VAGUE_NOUNS = WordList("vague_nouns", "aspects", "stances")
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
+SYLLABUS_WORDS = WordList("syllabus_words")
 CONTRAST_WORDS = WordList("contrast_words")
-NAMING_PATTERN = regex.compile(r"(?r)\b(?:called|known as|termed|named) (?:the |an? )?“?$")
+NAMING_PATTERN = regex.compile(
+    r"(?r)\b(?:called|known as|termed|named) (?:the |an? )?“?"
+    r"(?P<modifier>(?:(?!the |an? |for |after |by )\p{Ll}+ )?)$"
+)
+CLASSIFYING_SUFFIX_PATTERN = regex.compile(r"(?:al|ic|ar|[ao]ry|ive|ous|an|ile|ed|ing)$")
 TERM_WORD_PATTERN = regex.compile(r"\p{L}{2}|\p{Lu}")
 EXAMPLE_PATTERN = regex.compile(r"(?:such as|for example|like|including),? [^.:]*$")
 NUMBER_PATTERN = regex.compile(
     r"(?<![^\s(<>])[£$€+−-]?\d(?:[\d,.:/]*\d)?(?:[-–]\d(?:[\d,.]*\d)?)?(?: [×x] 10[⁻⁰¹²³⁴-⁹]+)?"
     r"(?: ?(?:%|°[CF]?)| (?:thousand|[mb]illion|trillion|percent|BCE?|AD)\b"
-    r"|s|st|nd|rd|th|[kcm]?[gmVJNW]|mph|Hz)?(?![^\s,.;:)]|[.,]\d)"
+    r"|s|st|nd|rd|th|[kcm]?[gmVJNW]|mph|Hz|bn|k|x)?(?![^\s,.;:)]|[.,]\d)"
 )
+SMALL_NUMBER_PATTERN = regex.compile(r"\d(?:st|nd|rd|th)?")
 NAME_SUFFIX_PATTERN = regex.compile(
     r" [IVX]+\b|'s(?i: (?:laws?|number|constant|theorem|solution))?|"
 )
@@ -58,7 +67,9 @@ def find_number_candidates(text: str) -> Iterator[Candidate]:
         previous_word = "".join(text[: number.start()].split()[-1:])
         if previous_word not in SCOPE_NOUNS and not regex.fullmatch(r"\d+:\d{2}", number[0]):
             yield Candidate(
-                number.start(), number.end(), NUMBER_SCORE / (2 if len(number[0]) == 1 else 1)
+                number.start(),
+                number.end(),
+                NUMBER_SCORE / (2 if SMALL_NUMBER_PATTERN.fullmatch(number[0]) else 1),
             )
 
 
@@ -80,7 +91,7 @@ def find_word_candidates(text: str) -> Iterator[Candidate]:
         elif token.tag.startswith(("JJ", "VB", "RB")):
             is_complement = not modifies_noun and (token.tag[0] == "J" or next_token is None)
             yield Candidate(
-                token.start, token.end, _measure_rarity(token) - (0.3 if is_complement else 1.5)
+                token.start, token.end, _score_word(token) - (0.3 if is_complement else 1.5)
             )
 
 
@@ -94,9 +105,19 @@ def _is_modifier(token: Token, head: Token) -> bool:
     if head.is_name:
         return token.is_name
     if token.tag == "JJ":
-        return token.text not in DESCRIPTIVE_ADJECTIVES
+        return _is_classifying_adjective(token.text)
     is_verb = head.text in NOTE_VERBS or (head.text.endswith("s") and is_usually_verb(head.text))
     return token.tag in {"NN", "NNP"} and head.is_noun and not is_verb
+
+
+def _is_classifying_adjective(word: str) -> bool:
+    """Such an adjective is part of a term: "kinetic energy", but not "efficient route"."""
+    if word in DESCRIPTIVE_ADJECTIVES:
+        return False
+    has_suffix = CLASSIFYING_SUFFIX_PATTERN.search(word) is not None
+    return (
+        has_suffix or word in SYLLABUS_WORDS or get_zipf_frequency(word) < MAX_RARE_ADJECTIVE_ZIPF
+    )
 
 
 def _extend_chunk(tokens: Sequence[Token], head_index: int) -> Sequence[Token]:
@@ -112,13 +133,15 @@ def _extend_chunk(tokens: Sequence[Token], head_index: int) -> Sequence[Token]:
 
 def _score_chunk(text: str, chunk: Sequence[Token]) -> Candidate:
     start, end = chunk[0].start, chunk[-1].end
+    if naming := NAMING_PATTERN.search(text[:start]):
+        start = naming.start("modifier")
     is_bracketed = text.count("(", 0, start) > text.count(")", 0, start)
     score = (
-        max(map(_measure_rarity, chunk))
+        max(map(_score_word, chunk))
         + 0.4 * (len(chunk) > 1)
         + 0.3 * start / len(text)
         + 1.0 * chunk[-1].is_name
-        + 4.0 * bool(NAMING_PATTERN.search(text[:start]))
+        + 4.0 * bool(naming)
         - 1.5 * (chunk[-1].text in VAGUE_NOUNS and len(chunk) == 1)
         - 1.0 * (is_bracketed or bool(EXAMPLE_PATTERN.search(text[:start])))
     )
@@ -126,6 +149,10 @@ def _score_chunk(text: str, chunk: Sequence[Token]) -> Candidate:
     return Candidate(start, suffix.end() if suffix and chunk[-1].is_name else end, score)
 
 
-def _measure_rarity(token: Token) -> float:
-    frequency = max(RAREST_ZIPF, get_zipf_frequency(token.text))
-    return 1.5 if is_unknown_word(token.text) else COMMON_ZIPF - frequency
+def _score_word(token: Token) -> float:
+    if len(token.text) == 1 or is_unknown_word(token.text):
+        return 1.0
+    rarity = COMMON_ZIPF - max(RAREST_ZIPF, get_zipf_frequency(token.text))
+    if token.text in SYLLABUS_WORDS:
+        return max(rarity, SYLLABUS_WORD_SCORE + rarity / 4)
+    return rarity + 0.4 * bool(SCIENTIFIC_WORD_PATTERN.fullmatch(token.text))

@@ -12,7 +12,7 @@ QUOTED_PATTERN = regex.compile(r"“[^“”]*”")
 # The lookbehind excludes the numeral in "Charles I".
 FIRST_PERSON = (
     r"(?<!\p{Lu}\p{Ll}+ (?<!^(?:What|But|So|And|Now|Here) ))\b[Ii](?:'m|'ll|'ve|'d|m| (?:am|think"
-    r"|need|aim|found|don't|do|will|have|must|should|keep|can't|can|always|never|hate|love|forgot"
+    r"|believe|need|aim|found|don't|do|will|have|must|should|keep|can't|can|always|never|hate|love|forgot"
     r"|got|want|guess|hope|mean|missed|still|really))\b"
 )
 DEADLINE = (
@@ -22,7 +22,10 @@ DEADLINE = (
 PAGE_REFERENCE = (
     r"(?i:^(?:\w+ ){0,3}(?:pages?|pp?g?)\.? ?\d+(?: ?[-–] ?\d+)?$|\bon (?:page|pg?\.?) ?\d)"
 )
-SYLLABUS_POINT = r"(?i:^(?:we|you) (?:\w+ |don't )?(?:need|have) to (?:be able to|know (?:how|about|this|all)\b))"
+SYLLABUS_POINT = (
+    r"(?i:^(?:we|you) (?:\w+ |don't )?(?:need|have) to"
+    r" (?:be able to|know (?:how|about|this|all)\b))"
+)
 PERSONAL_PATTERN = regex.compile(f"{FIRST_PERSON}|{DEADLINE}|{PAGE_REFERENCE}|{SYLLABUS_POINT}")
 SIDE_NOTE_PATTERN = regex.compile(
     r"(?| ?\(([^()]{1,120})\)|(?: [-–—←]| <-+) ([^,()–—-]{1,80})$|, ((?:\w+ ){0,3}\w+)$)"

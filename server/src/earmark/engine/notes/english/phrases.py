@@ -3,12 +3,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import Enum, auto
+from functools import lru_cache
 from itertools import dropwhile
 
 import regex
 
 from earmark.engine.notes.english.lexicon import (
     FUNCTION_WORDS,
+    LINE_CACHE_SIZE,
     get_verb_tags,
     get_word_classes,
     is_only_verb,
@@ -32,6 +34,7 @@ OPERATOR_PATTERN = regex.compile(r"[+−×÷/^√²³½π∝⇌]| [x-] ")
 QUANTITY_PATTERN = regex.compile(
     r"(?i)(?:(?:about|over|only|nearly) )?(?:[£$€]?\d|(?:no one|none|many|most|some|all|half)\b)"
 )
+ADJECTIVE_SUFFIX_PATTERN = regex.compile(r"\p{L}{6,}(?:ic|ous)")
 QUOTATION_PATTERN = regex.compile(r"“[^“”]+”")
 
 
@@ -60,6 +63,7 @@ class Phrase:
         return self.text[self.verb.end :].strip() if self.verb else ""
 
 
+@lru_cache(maxsize=LINE_CACHE_SIZE)
 def analyze_phrase(text: str) -> Phrase:
     all_tokens = tag_text(text)
     tokens = [token for token in all_tokens if not token.is_enclosed or token.text == "“"]
@@ -156,7 +160,12 @@ def _is_leading_verb(token: Token, next_token: Token, *, has_later_verb: bool) -
     if next_token.tag in {"DT", "PRP$", "PRP"} and (is_usually_verb(word) or not has_later_verb):
         return True
     if has_later_verb:
-        return word in CLAUSE_TAKING_VERBS or ("VBZ" in verb_tags and is_only_verb(word))
+        is_noun = (
+            next_token.tag[:2] in {"IN", "VB", "MD", "CC", "RB", "TO", "WD"}
+            or not next_token.text.isalpha()
+        )
+        is_verb = is_only_verb(word) or (is_usually_verb(word) and not is_noun)
+        return word in CLAUSE_TAKING_VERBS or ("VBZ" in verb_tags and is_verb)
     if next_token.text in ",:–=→+" or (next_token.text == "in" and word in CHANGE_NOUNS):
         return False
     if next_token.text == "of":
@@ -206,6 +215,8 @@ def _classify_verbless(text: str, tokens: Sequence[Token]) -> Shape:
 
 def _is_adjective(token: Token) -> bool:
     word_classes = get_word_classes(token.text)
+    if not word_classes:
+        return ADJECTIVE_SUFFIX_PATTERN.fullmatch(token.text) is not None
     is_tagged_adjective = token.tag.startswith(("JJ", "RB"))
     return ("ADJ" in word_classes and "NOUN" not in word_classes) or (
         is_tagged_adjective and not word_classes.isdisjoint({"ADJ", "ADV"})

@@ -6,6 +6,7 @@ import regex
 
 from earmark.engine.notes.english.casing import lowercase_initial
 from earmark.engine.notes.english.lexicon import (
+    count_words,
     get_content_lemmas,
     is_common_word,
     is_plural_noun,
@@ -21,6 +22,8 @@ from earmark.engine.notes.english.phrases import (
 from earmark.engine.notes.english.tokens import Token
 from earmark.engine.notes.english.word_lists import WordList
 
+MAX_PRECEDING_WORD_COUNT = 8
+MAX_ABBREVIATION_LENGTH = 2
 SINGULAR_PRONOUNS = {"it", "its"}
 PLURAL_PRONOUNS = {"they", "them", "their"}
 MALE_PRONOUNS = {"he", "him", "his"}
@@ -64,7 +67,10 @@ def _is_dangling(token: Token, earlier_tokens: Sequence[Token], phrase: Phrase) 
         is_expletive = EXPLETIVE_IT_PATTERN.match(phrase.text, token.start)
         return not is_expletive and not _has_local_referent(token, earlier_tokens, phrase)
     is_opener = all(other.tag in {"RB", "CC", ","} for other in earlier_tokens)
-    if word not in DEMONSTRATIVES and not (word == "that" and is_opener):
+    is_determiner = word == "such" and not regex.match(
+        r" (?:as|that|an?)\b|\W?$|,", phrase.text[token.end :]
+    )
+    if word not in DEMONSTRATIVES and not (word == "that" and is_opener) and not is_determiner:
         return False
     # The first three tokens are too few to be a clause that the demonstrative refers to.
     if not any(other.text in ",;:–”" or other.tag == "CC" for other in earlier_tokens[3:]):
@@ -153,12 +159,15 @@ def is_name(noun_phrase: str) -> bool:
     """A word that no dictionary has counts in lower case too, as students type "hyde"."""
     words = noun_phrase.split()
     is_capitalized = all(word[0].isupper() and word != "The" for word in words)
-    return (is_capitalized or noun_phrase.isalpha()) and not all(map(is_common_word, words))
+    is_word = noun_phrase.isalpha() and len(noun_phrase) > MAX_ABBREVIATION_LENGTH
+    return (is_capitalized or is_word) and not all(map(is_common_word, words))
 
 
 def replace_pronoun(phrase: Phrase, pronoun: Token, referent: str) -> str | None:
     """Return None for an object pronoun, which seldom refers to the subject under discussion."""
     before, after = phrase.text[: pronoun.start], phrase.text[pronoun.end :]
+    if count_words(before) > MAX_PRECEDING_WORD_COUNT:
+        return None  # Its referent is more likely to be among those words.
     next_tokens = [token for token in phrase.tokens if token.start >= pronoun.end][:2]
     word = pronoun.text.lower()
     if word in {"its", "their", "his", "her"} and pronoun.start == 0:

@@ -6,7 +6,7 @@ from itertools import islice, pairwise
 import regex
 import sentencex
 
-from earmark.engine.notes.english.lexicon import count_words
+from earmark.engine.notes.english.lexicon import count_words, is_dictionary_word, is_technical_word
 from earmark.engine.notes.english.phrases import PREPOSITIONS, SUBORDINATORS, Shape, analyze_phrase
 from earmark.engine.notes.english.references import find_dangling_reference
 from earmark.engine.notes.english.shorthand import expand_shorthand, load_shorthand
@@ -58,7 +58,7 @@ def split_sentences(block: SourceText) -> list[SourceText]:
 def _can_start_sentence(text: str, index: int) -> bool:
     """sentencex also splits a formula, at an ellipsis or at a number before a bracket."""
     follows_sentence = SENTENCE_END_PATTERN.search(text[max(0, index - 12) : index])
-    is_operator = regex.match(r"[+×÷=)]", text[index : index + 1])
+    is_operator = regex.match(r"[+×÷=)→]|->", text[index : index + 2])
     return bool(follows_sentence) and not is_operator and not _follows_abbreviation(text, index)
 
 
@@ -72,9 +72,14 @@ def _follows_abbreviation(text: str, index: int) -> bool:
         ". ",
     }:
         return True
-    lower_word = word[1].lower()
+    lower_word = word[1].lower().rstrip(".")
     is_abbreviation = "." in lower_word.strip(".0123456789") or lower_word in load_shorthand()
-    is_prefix = is_abbreviation or lower_word in {"c", "no", "p", "pg"}
+    is_clipped = regex.fullmatch(r"\p{L}\p{Ll}{1,3}", word[1]) and not is_dictionary_word(word[1])
+    is_prefix = (
+        is_abbreviation
+        or (bool(is_clipped) and is_technical_word(word[1]))
+        or lower_word in {"c", "no", "p", "pg"}
+    )
     return lower_word in {"e.g", "eg", "i.e", "ie", "v", "vs"} or (
         is_prefix and not text[index : index + 1].isupper()
     )

@@ -1,12 +1,16 @@
 """Student shorthand and keyboard symbols in their display form."""
 
 import csv
-from functools import cache
+from functools import cache, lru_cache
 from pathlib import Path
 
 import regex
 
-from earmark.engine.notes.english.lexicon import is_common_word
+from earmark.engine.notes.english.arrows import reword_arrows
+from earmark.engine.notes.english.lexicon import (
+    LINE_CACHE_SIZE,
+    is_common_word,
+)
 from earmark.engine.notes.english.trend_arrows import expand_trend_arrows
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.latex import format_script
@@ -14,7 +18,6 @@ from earmark.engine.notes.layout.latex import format_script
 SHORTHAND_PATH = Path(__file__).with_name("shorthand.tsv")
 MIN_SHOUTED_WORD_LENGTH = 6  # Shorter words in capitals are often acronyms or mnemonics.
 MIN_SHOUTED_WORD_COUNT = 4
-OPPOSITE_ENDS = WordList("opposite_ends")
 INTERJECTIONS = WordList("interjections")
 STRESSED_WORDS = WordList("auxiliaries", "leading_adverbs")
 
@@ -43,6 +46,7 @@ SYMBOL_REPLACEMENTS = tuple(
         (r"(?<![^\s(:])['‘]([^\s'‘’](?:[^'‘’]|(?<=\w)'(?=\w)){2,300})['’](?!\w)", r"“\1”"),
         (r"\[([^\[\]]*)\]", r"(\1)"),
         (r"(?<=\p{Ll}{4})\(s\)", "s"),
+        (r"(?<=\p{Ll}{4}|\p{Lu}{2})\((?=\p{L}\p{Ll}{3})", " ("),
         (r"(?i)\bconc\.?(?= (?:\w+ic )?(?:acid|solution|HCl|H[2₂]SO[4₄]))", "concentrated"),
         (r"(?<=\b(?:more|less|most|very|is|are) )conc\b", "concentrated"),
         (r"(?<=\b(?:is|are|was|were) )v\.?(?= \p{Ll}{3})", "very"),
@@ -58,16 +62,16 @@ CARET_PATTERN = regex.compile(
 )
 NUMBER_RANGE_PATTERN = regex.compile(r"(?<![\d.,])(\d{1,4}) [-–] (\d{1,4})\b(?![.,]\d)")
 SHOUTED_RUN_PATTERN = regex.compile(r"\b\p{Lu}{2,}(?:'[ST])?(?:,? \p{Lu}+(?:'[ST])?)*\b")
-ARROW_BETWEEN_WORDS_PATTERN = regex.compile(r"(\bfrom (?:\S+ ){0,3})?\b(\w+) → (?=(\w+))")
 
 
+@lru_cache(maxsize=LINE_CACHE_SIZE)
 def expand_shorthand(text: str) -> str:
     """Words inside quotation marks are left as written."""
     text = expand_trend_arrows(text)
     for pattern, replacement in SYMBOL_REPLACEMENTS:
         text = pattern.sub(replacement, text)
     text = CARET_PATTERN.sub(lambda match: format_script("^", match[match.lastindex or 0]), text)
-    text = ARROW_BETWEEN_WORDS_PATTERN.sub(_expand_direction_arrow, text)
+    text = reword_arrows(text)
     if "=" not in text:
         text = NUMBER_RANGE_PATTERN.sub(_close_number_range, text)
     parts = regex.split(r"(“[^“”]*”)", text)
@@ -111,11 +115,6 @@ def _expand_word(match: regex.Match[str]) -> str:
     if expansion == "that is" and regex.search(r"(?r)\w $", before):
         expansion = "– that is,"
     return (expansion.capitalize() if word[0].isupper() else expansion) + " " * word.endswith("/")
-
-
-def _expand_direction_arrow(match: regex.Match[str]) -> str:
-    is_direction = match[1] or (match[2] in OPPOSITE_ENDS and match[3] in OPPOSITE_ENDS)
-    return match[0].replace("→", "to") if is_direction and " to " not in match[0] else match[0]
 
 
 def _close_number_range(match: regex.Match[str]) -> str:

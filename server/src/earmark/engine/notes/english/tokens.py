@@ -8,6 +8,7 @@ import regex
 from earmark.engine.notes.english.casing import lowercase_initial
 from earmark.engine.notes.english.lexicon import (
     FUNCTION_WORDS,
+    LINE_CACHE_SIZE,
     get_verb_tags,
     get_word_classes,
     is_common_word,
@@ -49,8 +50,7 @@ class Token:
         return self.tag in FINITE_VERB_TAGS
 
 
-# Several stages analyse the same sentence in turn.
-@lru_cache(maxsize=256)
+@lru_cache(maxsize=LINE_CACHE_SIZE)
 def tag_text(text: str) -> tuple[Token, ...]:
     matches = list(TOKEN_PATTERN.finditer(lowercase_initial(text)))
     words = [match[0] for match in matches]

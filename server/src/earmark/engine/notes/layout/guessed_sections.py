@@ -9,6 +9,7 @@ from itertools import takewhile
 
 import regex
 
+from earmark.engine.notes.english.comparisons import are_compared_topics, is_compared_topic
 from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase, reports_quantity
 from earmark.engine.notes.english.references import is_name
@@ -16,13 +17,11 @@ from earmark.engine.notes.english.shorthand import expand_shorthand
 from earmark.engine.notes.layout.lines import Block
 from earmark.engine.notes.layout.plain_titles import (
     ASPECTS,
-    COMPARED_TOPICS,
     DEPENDENT_START_PATTERN,
     DESCRIPTIVE_ADJECTIVES,
     MAX_ANALYZED_LENGTH,
     is_aspect_name,
     is_case_study,
-    is_compared_topic,
 )
 
 LABEL_END_PATTERN = regex.compile(r":| [-–=] ")
@@ -31,21 +30,38 @@ LABEL_END_PATTERN = regex.compile(r":| [-–=] ")
 def trim_guessed_sections(blocks: Sequence[Block], *, is_root: bool = True) -> Iterator[Block]:
     for index, block in enumerate(blocks):
         children = list(trim_guessed_sections(block.children, is_root=False))
-        end = len(children)
-        if block.line.is_guessed_heading:
-            start = _count_certain_lines(blocks, index, is_root=is_root)
-            end = next((i for i in range(start, end) if _has_own_subject(children[i], block)), end)
+        section = Block(block.line, children)
+        end = (
+            _find_end(section, blocks, index, is_root=is_root)
+            if block.line.is_guessed_heading
+            else len(children)
+        )
         yield Block(block.line, children[:end])
         yield from children[end:]
+
+
+def _find_end(section: Block, siblings: Sequence[Block], index: int, *, is_root: bool) -> int:
+    certain_count = _count_certain_lines(siblings, index, is_root=is_root)
+    # "Context" after the last of several characters is not that character's.
+    previous_children = siblings[index - 1].children if index else []
+    rejects_aspects = bool(previous_children) and not any(map(_is_aspect, previous_children))
+    for child_index, child in enumerate(section.children):
+        if _is_rival(child, section) or (rejects_aspects and child_index > 0 and _is_aspect(child)):
+            return child_index
+        if child_index >= certain_count and _has_own_subject(child, section):
+            return child_index
+    return len(section.children)
+
+
+def _is_aspect(block: Block) -> bool:
+    return is_aspect_name(block.line.text.rstrip(":"))
 
 
 def _count_certain_lines(blocks: Sequence[Block], index: int, *, is_root: bool) -> int:
     """Compared topics run up to the next one, and the last is as long as the one before it."""
     heading, children = blocks[index].line.text, blocks[index].children
     aspect_indexes = [
-        child_index
-        for child_index, child in enumerate(children)
-        if is_aspect_name(child.line.text.rstrip(":"))
+        child_index for child_index, child in enumerate(children) if _is_aspect(child)
     ]
     if aspect_indexes:
         return aspect_indexes[-1]  # "Causes" needs the heading above it.
@@ -63,9 +79,13 @@ def _count_certain_lines(blocks: Sequence[Block], index: int, *, is_root: bool) 
 
 def _are_compared(first: Block, second: Block) -> bool:
     texts = first.line.text, second.line.text
-    return all(map(is_compared_topic, texts)) or (
-        bool(second.children) and all(map(is_case_study, texts))
-    )
+    return are_compared_topics(*texts) or (bool(second.children) and all(map(is_case_study, texts)))
+
+
+def _is_rival(block: Block, heading: Block) -> bool:
+    """Under a dated heading, a line with another name and date is another event."""
+    name = LABEL_END_PATTERN.split(block.line.text, maxsplit=1)[0]
+    return is_case_study(heading.line.text) and is_case_study(name) and not block.children
 
 
 def _has_label(block: Block) -> bool:
@@ -91,7 +111,7 @@ def _has_own_subject(block: Block, heading: Block) -> bool:
     if get_content_lemmas(heading.line.text) <= get_content_lemmas(phrase.subject):
         return False
     first_token = phrase.tokens[0]
-    starts_with_term = first_token.is_name or COMPARED_TOPICS.starts_text(text)
+    starts_with_term = first_token.is_name or is_compared_topic(first_token.text)
     is_about_work = text.lower().startswith(("written", "published"))
     if _is_complete(text) or is_about_work:
         return True

@@ -12,6 +12,7 @@ from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.lines import Line
 from earmark.engine.notes.layout.plain_titles import (
     ASPECT_MODIFIERS,
+    SEPARATOR_PATTERN,
     is_aspect_name,
     is_plain_title,
     is_title_like,
@@ -75,7 +76,8 @@ def _introduces_list(line: Line, next_line: Line) -> bool:
     if INTRODUCTION_PATTERN.search(line.text):
         return True
     if ends_mid_sentence(line.text):
-        return bool(next_line.marker) or is_title_like(next_line.text) or line.text.endswith("that")
+        is_item = is_title_like(next_line.text) and not SEPARATOR_PATTERN.search(line.text)
+        return bool(next_line.marker) or is_item or line.text.endswith("that")
     has_children = next_line.marker or next_line.table or next_line.indent > line.indent + 1
     is_subtitle = next_line.heading_level and SUBTITLE_PATTERN.match(line.text)
     return bool(has_children or is_subtitle) and is_title_like(line.text)

@@ -80,14 +80,14 @@ MARKER_PATTERN = regex.compile(rf"(?:{NAMED_MARKERS})\s*(?:\[[ xX]\]\s*)?")
 INDENT_PATTERN = regex.compile(r"(?P<indent>[ \t]*)(?:>(?![ \t]*[\d=])[ \t]*|\\(?: |$))*")
 BARE_NUMBER_PATTERN = regex.compile(r"(?m)(?<=^[ \t]{0,16})\d(?= +(?:\p{Lu}\p{Ll}|A |\|))")
 HEADING_PATTERN = regex.compile(r"(?P<hashes>#{1,6})(?![\d#])\s*")
-BOLD_LINE_PATTERN = regex.compile(r"(\*\*|__)[^*_.=]{1,60}(?<!:)\1")
+BOLD_LINE_PATTERN = regex.compile(r"(\*\*|__)(?!.*: \S+(?: \p{Ll}\S*){3})[^*_.=]{1,60}(?<!:)\1")
 RULE_PATTERN = regex.compile(r"(?:[-=_*~—] *){3,}+|(?:```|~~~).*")
 PAGE_FURNITURE_PATTERN = regex.compile(
     r"(?i)(?:page|pg|p|slide)\.? ?\d+(?: ?(?:of|/) ?\d+)?|[-–] ?\d{1,3} ?[-–]|\d+ \| page"
     r"|(?:mon|tues|wednes|thurs|fri|satur|sun)day,? (?:\d+\w* \p{L}+|\p{L}+ \d+\w*)(?:,? 20\d\d)?"
     r"(?: at)?(?: \d\d?:\d\d(?: ?[ap]m)?)?|\d\d?:\d\d(?: ?[ap]m)?|\d\d?[/.]\d\d?[/.](?:20)?[23]\d"
-    r"|(?:©|copyright (?:©|\d)).*|(?-i:(?:#[a-z][\w/:-]* ?)++)|sent from my \w+|sep=."
-    r"|(?:tags|teacher|created|last edited|aliases):.*"
+    r"|(?:©|copyright (?:©|\d)).*|(?-i:(?:#(?:[a-z]|[A-Z][a-z]+[A-Z])[\w/:-]* ?)++)"
+    r"|sent from my \w+|sep=.|(?:tags|teacher|created|last edited|aliases):.*"
 )
 COLUMN_GAP_PATTERN = regex.compile(r"(?<=[\w%)?])  ++(?=\S)")
 UNMARKED_QUESTION_PATTERN = regex.compile(

@@ -43,12 +43,17 @@ HIDDEN_PATTERN = regex.compile(
     rf"|\[\^[^\]\n]{{1,40}}\]:[^\n]*|\[\^[^\]\n]{{1,40}}\]|{IMAGE}"
     r"|(?<=[.,;”\"])(?:\[\d{1,3}\])+|\[(?:citation needed|edit)\]|\[![a-z]{1,20}\][+-]?"
     # Block identifiers, inline footnotes and emoji short codes.
-    r"|(?<!\S)\^(?:[a-z\d-]{4,40}(?=[ \t]*(?:\n|\Z))|\[[^\n]{1,200}?\]++)|(?<!\S):[a-z_]{3,30}:(?!\S)"
+    r"|(?<!\S)\^(?:[a-z\d-]{4,40}(?=[ \t]*(?:\n|\Z))|\[[^\n]{1,200}?\]++)"
+    r"|(?<!\S):[a-z_]{3,30}:(?!\S)"
 )
-LINK_LINE_PATTERN = regex.compile(rf"(?m)^[ \t>*+•\d.)-]{{0,40}}{LINK}[ \t.]*$")
+LINK_LINE_PATTERN = regex.compile(
+    rf"(?m)^[ \t>*+•\d.)-]{{0,40}}{LINK}[ \t.]*$|^\[\[[^\[\]\n]{{1,200}}\]\] *$"
+)
 # A spreadsheet quotes a cell that contains a line break.
 MULTILINE_CELL_PATTERN = regex.compile(r'(?<=\w\t)"([^"\t\n]{1,300}\n[^"\t]{1,600})"(?=\t|\n|$)')
-FENCE_PATTERN = regex.compile(r"(?s)(```|~~~)[ \t]*(?P<language>[\w+-]*)[ \t]*\n(.{0,4000}?)\1")
+FENCE_PATTERN = regex.compile(
+    r"(?s)(```|~~~)[ \t]*(?P<language>[\w+-]*)[ \t]*\n(.{0,4000}?)(?:\1|\Z)"
+)
 # \G continues from the previous match, so each line of a maths fence is one match.
 MATH_FENCE_LINE_PATTERN = regex.compile(
     r"(?:```(?:math|latex|tex)|\G(?!\A))[ \t]*\n\s*+\K(?!```)(?P<latex>[^\n]+)"
@@ -72,7 +77,7 @@ HTML_TAG_PATTERN = regex.compile(
 )
 INLINE_WRAPPER_PATTERNS = (
     regex.compile(LINK),
-    regex.compile(r"\[\[(?:[^\[\]|{}\n]{1,200}\|)?(?P<content>[^\[\]|{}^#\n]{1,200})\]\]"),
+    regex.compile(r"\[\[(?:[^\[\]|{}\n]{0,200}[|#])?(?P<content>[^\[\]|{}^#\n]{1,200})\]\]"),
     regex.compile(r"\{\{c\d+::(?P<content>[^{}:\n]{1,200})(?:::[^{}\n]{0,80})?\}\}"),
     regex.compile(r"`(?P<content>[^`\n]{1,200})`"),
 )

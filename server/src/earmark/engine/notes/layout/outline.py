@@ -5,19 +5,26 @@ from collections.abc import Sequence
 import regex
 
 from earmark.engine.notes.english.lexicon import count_words
+from earmark.engine.notes.english.phrases import Shape, analyze_phrase
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.guessed_sections import trim_guessed_sections
 from earmark.engine.notes.layout.headings import InferredLevel, infer_headings, is_section_heading
 from earmark.engine.notes.layout.lines import BOLD_HEADING_LEVEL, Block, Line, MarkerStyle
-from earmark.engine.notes.layout.plain_titles import SEPARATOR_PATTERN, is_title_like
+from earmark.engine.notes.layout.plain_titles import (
+    MAX_ANALYZED_LENGTH,
+    SEPARATOR_PATTERN,
+    is_title_like,
+)
 from earmark.engine.notes.layout.source_text import ELISION_MARK
 from earmark.engine.notes.layout.tables import group_tables
+from earmark.engine.notes.layout.word_runs import merge_word_runs
 from earmark.engine.notes.layout.wrapping import join_wrapped_lines
 
 MAX_DEPTH = 12
 INDENT_TOLERANCE = 1  # A stray leading space does not nest a line.
 REPORTING_WORDS = WordList("reporting_words")
 SKIPPED_HEADINGS = WordList("skipped_headings")
+STANCES = WordList("stances")
 ANSWER_PATTERN = regex.compile(r"(?i)(?:a|ans|answer)\d*[:.] ")
 NESTED_BULLET_STYLES = {MarkerStyle.SECOND_BULLET, MarkerStyle.THIRD_BULLET, MarkerStyle.ARROW}
 
@@ -25,7 +32,7 @@ NESTED_BULLET_STYLES = {MarkerStyle.SECOND_BULLET, MarkerStyle.THIRD_BULLET, Mar
 def build_outline(lines: Sequence[Line]) -> list[Block]:
     roots: list[Block] = []
     ancestors: list[Block] = []
-    for line in infer_headings(join_wrapped_lines(group_tables(lines))):
+    for line in infer_headings(join_wrapped_lines(merge_word_runs(group_tables(lines)))):
         while ancestors and (len(ancestors) >= MAX_DEPTH or not _can_contain(ancestors, line)):
             ancestors.pop()
         block = Block(line)
@@ -82,9 +89,9 @@ def _can_item_contain(ancestors: Sequence[Block], line: Line) -> bool:
     parent = ancestors[-1].line
     if ANSWER_PATTERN.match(line.text):
         return parent.text.endswith("?")
+    siblings = ancestors[-2].children if len(ancestors) > 1 else []
+    follows_leaf = len(siblings) > 1 and siblings[-2].line.marker and not siblings[-2].children
     if not line.marker:
-        siblings = ancestors[-2].children if len(ancestors) > 1 else []
-        follows_leaf = len(siblings) > 1 and siblings[-2].line.marker and not siblings[-2].children
         is_numbered_title = (
             parent.marker_style is MarkerStyle.NUMBER
             and is_title_like(parent.text)
@@ -95,7 +102,11 @@ def _can_item_contain(ancestors: Sequence[Block], line: Line) -> bool:
         return bool(is_heading) and not is_section_heading(line) and not line.follows_blank_line
     if parent.marker_style in NESTED_BULLET_STYLES and line.marker_style is MarkerStyle.BULLET:
         return False
-    if line.follows_blank_line and not (is_title_like(parent.text) or parent.text[-1] in ":?"):
+    if (
+        line.follows_blank_line
+        and parent.text[-1] not in ":?"
+        and (follows_leaf or not is_title_like(parent.text))
+    ):
         return False
     return line.marker_style not in {
         ancestor.line.marker_style
@@ -120,6 +131,11 @@ def _is_open(heading: Block, line: Line) -> bool:
     first_line, last_text = heading.children[0].line, heading.children[-1].line.text
     is_listed = not first_line.heading_level and not first_line.is_plain
     if is_listed or first_line.indent > line.indent + INDENT_TOLERANCE:
+        return False
+    if (
+        heading.line.text.rstrip(":") in STANCES
+        and analyze_phrase(line.text[:MAX_ANALYZED_LENGTH]).shape is Shape.EQUATION
+    ):
         return False
     has_short_items = len(heading.children) > 1 and all(
         is_title_like(child.line.text) for child in heading.children[-2:]

@@ -1,13 +1,20 @@
 """Telling a heading from a short item when neither has a bullet, an indent or a colon."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 from itertools import pairwise
 
 import regex
 
 from earmark.engine.notes.english.asides import is_aside
+from earmark.engine.notes.english.comparisons import are_compared_topics, is_compared_topic
 from earmark.engine.notes.english.dates import DATE_PATTERN, is_numbered_part
-from earmark.engine.notes.english.lexicon import count_words, get_verb_tags, is_dictionary_word
+from earmark.engine.notes.english.lexicon import (
+    LINE_CACHE_SIZE,
+    count_words,
+    get_verb_tags,
+    is_dictionary_word,
+)
 from earmark.engine.notes.english.phrases import (
     Shape,
     analyze_phrase,
@@ -29,17 +36,16 @@ ASPECTS = WordList("aspects", "classifying_aspects", "descriptive_aspects", "sta
 ASPECT_MODIFIERS = WordList("aspect_modifiers")
 SECTION_NAMES = WordList("skipped_headings", "doubtful_headings")
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
-COMPARED_TOPICS = WordList("compared_topics", "belief_holders")
-TOPIC_HEAD_NOUNS = WordList("topic_head_nouns")
 VERDICTS = WordList("true_labels", "false_labels")
 
 NON_TITLE_PATTERN = regex.compile(r'[=→"“<>?↑↓\ufffd]|[.,;]$')
 SEPARATOR_PATTERN = regex.compile(r": | [-–—] |, ")
+LIST_NAME_PATTERN = regex.compile(r"(?P<aspect>\w+s) of \w+")
 CASE_STUDY_PATTERN = regex.compile(r"((?:[\p{L}'&.-]+,? ){1,4})\(?(?:1\d|20)\d\d(?:[-–]\d+)?\)?")
-NUMBERED_KIND_PATTERN = regex.compile(r"(?i)(?:type|group|class) \d \p{L}+")
 DEPENDENT_START_PATTERN = regex.compile(r"(?i)(?:it|its|they|their|he|his|she|her)\b|[\"“‘']")
 
 
+@lru_cache(maxsize=LINE_CACHE_SIZE)
 def is_title_like(text: str) -> bool:
     if count_words(text) > MAX_HEADING_WORD_COUNT or NON_TITLE_PATTERN.search(text):
         return False
@@ -57,6 +63,12 @@ def is_aspect_name(text: str) -> bool:
         "for",
         "against",
     }
+
+
+def names_list(text: str) -> bool:
+    """Detect a plural aspect with a short topic: "uses of glucose"."""
+    name = LIST_NAME_PATTERN.fullmatch(text)
+    return name is not None and name["aspect"] in ASPECTS
 
 
 def starts_group(line: Line, next_line: Line) -> bool:
@@ -82,14 +94,23 @@ def is_plain_title(lines: Sequence[Line], index: int, heading_index: int | None)
         is_only_date = sum(bool(DATE_PATTERN.fullmatch(line.text)) for line in nearby_lines) == 1
         return not (follows_heading and is_only_date)
     is_short = count_words(text) <= MAX_LOWER_CASE_TITLE_WORD_COUNT or text.split()[-1].istitle()
-    if (index == 0 and is_short) or _is_shouted(text):
+    initials = "".join(line.text[0] for line in lines[index + 1 : index + 1 + len(text)])
+    if (index == 0 and is_short) or (_is_shouted(text) and text != initials.upper()):
+        return True
+    if _precedes_repeated_aspects(text, next_text, lines):
         return True
     if starts_group(lines[index], lines[index + 1]):
         return not follows_heading or analyze_phrase(text).shape is Shape.NOUN_PHRASE
-    if is_compared_topic(text) and sum(is_compared_topic(line.text) for line in nearby_lines) > 1:
+    peers = lines[index : index + NEARBY_LINE_COUNT] if follows_heading else nearby_lines
+    if is_compared_topic(text) and any(are_compared_topics(text, line.text) for line in peers):
         ends_list = not follows_heading and is_compared_topic(lines[index - 1].text)
         return not ends_list and not is_compared_topic(next_text)
-    if is_case_study(text) and _is_detail(next_text):
+    if names_list(text):
+        return True
+    # Of two bare terms in a row, either may be the heading: "measles", "virus", "causes a rash".
+    if not follows_heading and _is_bare_term(lines[index - 1]) and not is_name(text):
+        return False
+    if is_case_study(text) and _has_detail(lines[index + 1 : index + 3]):
         # The only one, directly under a heading, is that heading's place and date.
         return not follows_heading or sum(is_case_study(line.text) for line in nearby_lines) > 1
     if _names_one_kind(text, nearby_lines):
@@ -105,38 +126,51 @@ def _is_shouted(text: str) -> bool:
     return text.isupper() and (" " not in text or any(map(is_dictionary_word, text.split())))
 
 
-def is_compared_topic(text: str) -> bool:
-    topic = COMPARED_TOPICS.pattern.match(text.removeprefix("The ").removeprefix("the "))
-    rest = topic.string[topic.end() :].strip() if topic else ""
-    is_numbered_kind = NUMBERED_KIND_PATTERN.fullmatch(text) is not None
-    return is_numbered_kind or (topic is not None and (not rest or rest in TOPIC_HEAD_NOUNS))
-
-
 def is_case_study(text: str) -> bool:
     """Detect the name and year of an event or a study: "boscastle flood 2004", "Asch (1951)"."""
     name = CASE_STUDY_PATTERN.fullmatch(text)
-    return name is not None and not any(
+    phrase = analyze_phrase(name[1]) if name else None
+    if phrase is None or (phrase.verb and phrase.verb.text.endswith("ed")):
+        return False
+    return not any(
         token.tag in {"VBD", "VBN"} or token.text in {"in", "by", "from", "until"}
-        for token in analyze_phrase(name[1]).tokens
+        for token in phrase.tokens
     )
 
 
-def _is_detail(text: str) -> bool:
-    """Return whether `text` is undated and has no subject of its own."""
-    phrase = analyze_phrase(expand_shorthand(text[:MAX_ANALYZED_LENGTH]))
-    is_bare = phrase.shape is Shape.NOUN_PHRASE and (count_words(text) <= 2 or text[0].isdigit())
-    is_dependent = is_bare or phrase.shape is Shape.PREDICATE or reports_quantity(phrase)
-    return is_dependent and not DATE_PATTERN.search(text) and not is_compared_topic(text)
+def _has_detail(lines: Sequence[Line]) -> bool:
+    """Return whether one of `lines` has no subject of its own and comes before any new topic."""
+    for line in lines:
+        is_dated = DATE_PATTERN.search(line.text) or regex.search(r"\b\d\d$", line.text)
+        if is_dated or is_compared_topic(line.text) or is_aspect_name(line.text):
+            return False
+        phrase = analyze_phrase(expand_shorthand(line.text[:MAX_ANALYZED_LENGTH]))
+        is_short = count_words(line.text) <= 2 and line is lines[0]
+        is_bare = phrase.shape is Shape.NOUN_PHRASE and (is_short or line.text[0].isdigit())
+        if is_bare or phrase.shape is Shape.PREDICATE or reports_quantity(phrase):
+            return True
+    return False
+
+
+def _precedes_repeated_aspects(text: str, next_text: str, lines: Sequence[Line]) -> bool:
+    """Detect "wind" and "coal" in "wind, pros, ..., cons, ..., coal, pros, ..., cons, ..."."""
+    if not is_aspect_name(next_text.rstrip(":")) or count_words(text) > MAX_TERM_WORD_COUNT:
+        return False
+    aspects = (line.text.lower() for line in lines if is_aspect_name(line.text.rstrip(":")))
+    first_aspect = next(aspects)
+    return first_aspect == next_text.lower() and first_aspect in aspects
 
 
 def _names_one_kind(text: str, nearby_lines: Sequence[Line]) -> bool:
     """Detect headings such as "small stars" and "big stars", each above a longer line."""
+    if count_words(text) != 2:
+        return False
     next_word_counts = [
         count_words(next_line.text)
         for line, next_line in pairwise(nearby_lines)
         if line.text.split()[1:] == text.split()[1:]
     ]
-    return count_words(text) == 2 and len(next_word_counts) > 1 and min(next_word_counts) > 3
+    return len(next_word_counts) > 1 and min(next_word_counts) > 3
 
 
 def _is_term(text: str) -> bool:
@@ -148,7 +182,11 @@ def _is_term(text: str) -> bool:
     has_comment = any(
         token.tag in {"VBN", "VBD", "JJR", "RBR", "TO"} for token in phrase.tokens[1:]
     )
-    return not has_comment and not regex.search(r"^\d{1,3}\b|%| (?:but|against) ", text)
+    return not has_comment and not regex.search(r"^\d{1,3}\b|%| (?:but|against|eg) ", text)
+
+
+def _is_bare_term(line: Line) -> bool:
+    return line.is_plain and (line.text.isalpha() or is_name(line.text)) and _is_term(line.text)
 
 
 def _is_described_next(lines: Sequence[Line], index: int, *, follows_heading: bool) -> bool:

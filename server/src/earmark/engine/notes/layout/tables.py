@@ -6,9 +6,9 @@ from itertools import groupby
 
 import regex
 
+from earmark.engine.notes.english.comparisons import are_compared_topics
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.lines import Line, Table, split_paragraphs
-from earmark.engine.notes.layout.plain_titles import is_compared_topic
 from earmark.engine.notes.layout.source_text import SourceText
 
 Row = tuple[SourceText, ...]
@@ -30,7 +30,12 @@ TAB_RUN_PATTERN = regex.compile(r" ?\t[ \t]*")
 def group_tables(lines: Sequence[Line]) -> list[Line]:
     """Replace each run of table rows with one line that holds the table."""
     grouped_lines: list[Line] = []
-    for separator, run in groupby(lines, _find_separator):
+    has_pipe_table = any(
+        "|" in line.text and ALIGNMENT_ROW_PATTERN.fullmatch(line.text) for line in lines
+    )
+    for separator, run in groupby(
+        lines, lambda line: _find_separator(line, has_pipe_table=has_pipe_table)
+    ):
         for row_lines in _split_tables(list(run), separator):
             table = _build_table(row_lines, separator) if separator else None
             if table:
@@ -61,12 +66,11 @@ def _continues_table(first_line: Line, lines: Sequence[Line], separator: str) ->
     return len(row) == len(header) and has_value and not is_header
 
 
-def _find_separator(line: Line) -> str | None:
+def _find_separator(line: Line, *, has_pipe_table: bool) -> str | None:
     if line.heading_level:
         return None
     is_enclosed = line.text.startswith("|") and line.text.endswith("|")
-    is_alignment_row = "|" in line.text and ALIGNMENT_ROW_PATTERN.fullmatch(line.text)
-    if is_enclosed or is_alignment_row or " | " in line.text:
+    if is_enclosed or ("|" if has_pipe_table else " | ") in line.text:
         return "|"
     separators = "\t" if line.marker else "\t;,"
     return next((key for key in separators if SEPARATOR_PATTERNS[key].search(line.text)), None)
@@ -121,9 +125,7 @@ def _is_header(first_row: Row, other_rows: Sequence[Row]) -> bool:
     texts = [cell.text for cell in first_row]
     if any(len(text.split()) > MAX_HEADER_WORD_COUNT for text in texts):
         return False
-    if all(COLUMN_NAMES.occurs_in(text) for text in texts if text) or all(
-        map(is_compared_topic, texts)
-    ):
+    if all(COLUMN_NAMES.occurs_in(text) for text in texts if text) or are_compared_topics(*texts):
         return True
     if any(text[:1].isdigit() for text in texts):
         return not texts[0] or texts[0] in COLUMN_NAMES

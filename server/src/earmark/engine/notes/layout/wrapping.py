@@ -27,7 +27,7 @@ RARELY_FINAL_WORDS = WordList("prepositions", "auxiliaries", "subordinators")
 SENTENCE_OPENERS = WordList("function_words")
 VERSE_OPENERS = WordList("verse_openers")
 SENTENCE_END_PATTERN = regex.compile(r"[.!?:][\"”’')]*$")
-LOWER_CASE_START_PATTERN = regex.compile(r"\p{Ll}+\b(?! ?[=:])")
+LOWER_CASE_START_PATTERN = regex.compile(r"\p{Ll}+\b(?! ?[=:])|\([^()]{1,40}\)[.,](?: |$)")
 PROSE_PATTERN = regex.compile(r"[\w)”%]{2}[.?](?: \p{Lu}|$)")
 ENCLOSED_PATTERN = regex.compile(r'\([^()]{0,400}\)|“[^“”]{0,400}”|(?<!\S)"[^"]{0,400}(?<=\S)"')
 ENTRY_START_PATTERN = regex.compile(
@@ -76,6 +76,8 @@ def _measure_wrap_width(lines: Sequence[Line]) -> int | None:
     """Return None unless most lines that start in lower case follow one that reaches the margin."""
     lengths = sorted((len(line.text) for line in lines if not line.table), reverse=True)
     width = lengths[int(MAX_OVERLONG_LINE_RATIO * len(lengths))] if lengths else 0
+    if width < MIN_WRAP_WIDTH:
+        return None
     continued_pairs = [
         pair
         for pair in pairwise(lines)
@@ -86,7 +88,7 @@ def _measure_wrap_width(lines: Sequence[Line]) -> int | None:
     if wrapped_count < max(1, MIN_WRAPPED_RATIO * len(continued_pairs), full_count / 3):
         return None
     if any(line.text.endswith(".") for line in lines):
-        return width if width >= MIN_WRAP_WIDTH else None
+        return width
     capitalized_count = sum(line.text[0].isupper() for line in lines)
     is_wrapped = width >= MIN_UNPUNCTUATED_WRAP_WIDTH and 1 < wrapped_count <= capitalized_count
     return width if is_wrapped else None
@@ -128,6 +130,8 @@ def _is_broken_sentence(line: Line, next_line: Line) -> bool:
     is_unfinished = text.endswith(",") or (last_word.islower() and last_word in RARELY_FINAL_WORDS)
     if not _starts_in_lower_case(next_line):
         return is_long and is_prose and is_unfinished
+    if ENTRY_START_PATTERN.match(next_text) and not (is_prose and is_unfinished):
+        return False
     is_hanging = bool(line.marker) and next_line.indent - line.indent <= len(line.marker) + 1
     continues_capital = text[0].isupper() and is_unfinished and len(next_text.split()) > 2
     return is_long and (

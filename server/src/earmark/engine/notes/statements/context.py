@@ -46,6 +46,7 @@ class Context:
     is_sole_item: bool = False  # Nothing else is under the heading, so it may define it.
     is_equated: bool = False  # The passage follows its label and an equals sign.
     is_flat: bool = False  # No bullet or indent shows where the heading's section ends.
+    is_parallel: bool = False  # A distant line starts alike, so each continues its own topic.
     is_listed: bool = False  # The passage is a list item under a heading.
     is_later_step: bool = False  # The first step of its sequence has the labels.
 
@@ -174,7 +175,7 @@ def _classify_name(name: str) -> Role:
 
 def _can_be_subject(name: str) -> bool:
     if count_words(name) > MAX_SUBJECT_WORD_COUNT or regex.search(
-        r"[,=→]| (?:for|to|with|on|by|between) ", name
+        r"^\d{2,} |[,=→]| (?:for|to|with|on|by|between) ", name
     ):
         return False
     head_noun = get_head_noun(name)

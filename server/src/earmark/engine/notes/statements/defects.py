@@ -14,6 +14,8 @@ from earmark.engine.notes.statements.statement import Defect, Statement
 
 MAX_WORD_COUNT = 48
 MAX_LENGTH = 400
+WORKING_HEADINGS = WordList("working_headings")
+CONNECTIVES = WordList("example_openers", "consequence_openers")
 FIGURE_REFERENCES = WordList("figure_references")
 DEBRIS_PATTERN = regex.compile(
     rf"[{UNREADABLE_MARK}\\{{}}`*✓✗←]|\^\^|\^(?![\w(−-])|[²³⁰-⁹]\^|(?<!\w)_|_(?![\w(])|__|\||==|#(?!\d)(?<!C#)"
@@ -36,7 +38,12 @@ WORDLESS_PATTERN = regex.compile(r"(?i)[\P{L}xy]*")
 def find_defect(text: str) -> Defect | None:
     if is_too_long(text):
         return Defect.TOO_LONG
-    if is_aside(text) or not regex.search(r"[\p{L}\p{N}\ufffd]", text):
+    if (
+        is_aside(text)
+        or text in CONNECTIVES
+        or text == "etc"
+        or not regex.search(r"[\p{L}\p{N}\ufffd]", text)
+    ):
         return Defect.ASIDE
     if has_debris(text) or is_other_language(text):
         return Defect.NOT_TEXT
@@ -79,14 +86,16 @@ def _check_final_text(statement: Statement) -> Statement:
     if not statement.defect and is_too_long(statement.text):
         return replace(statement, defect=Defect.TOO_LONG)
     if not statement.defect and (
-        INCOMPLETE_PATTERN.search(statement.text) or _narrates_working(statement)
+        INCOMPLETE_PATTERN.search(statement.text) or _is_working(statement)
     ):
         return replace(statement, defect=Defect.NEEDS_CONTEXT)
     return statement
 
 
-def _narrates_working(statement: Statement) -> bool:
-    """Detect a sentence about nothing but the reader and variables: "now you have x, get y"."""
-    text = statement.phrase.text
+def _is_working(statement: Statement) -> bool:
+    """Detect a step of a derivation, or talk of nothing but variables: "now you have x, get y"."""
+    if any(label.text in WORKING_HEADINGS for label in statement.context.labels):
+        return True
     has_noun = any(token.is_noun and len(token.text) > 1 for token in statement.phrase.tokens)
-    return not (has_noun or statement.tested_term) and bool(NARRATION_PATTERN.search(text))
+    is_narration = NARRATION_PATTERN.search(statement.phrase.text) is not None
+    return is_narration and not (has_noun or statement.tested_term)

@@ -17,6 +17,7 @@ MAX_GENERIC_WORD_COUNT = 8
 MAX_COMMON_SUBJECT_WORD_COUNT = 14
 MAX_BARE_SUBJECT_WORD_COUNT = 20
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
+TOPIC_NOUNS = WordList("topic_nouns", "person_nouns")
 ARTICLE_PATTERN = regex.compile(r"(?i)(?:the|an?) ")
 SOURCE_PATTERN = regex.compile(r"(?i)\b(?:theory|model|approach)$")
 DEFINING_VERB_PATTERN = regex.compile(
@@ -81,6 +82,8 @@ def _is_generic(phrase: Phrase, subject_nouns: Sequence[Token]) -> bool:
     is_definite = phrase.subject.lower().startswith("the ")
     if is_defining_clause(phrase) and (is_technical or not is_definite):
         return False
+    if phrase.subject.lower().removeprefix("the ") in TOPIC_NOUNS:
+        return True
     word_count = count_words(phrase.text)
     if word_count <= MAX_GENERIC_WORD_COUNT:
         return not is_name(phrase.subject) or is_plural_phrase(phrase.subject)

@@ -14,10 +14,12 @@ from earmark.engine.notes.english.phrases import (
     analyze_phrase,
 )
 from earmark.engine.notes.english.references import (
+    PERSON_NOUNS,
     PERSON_PRONOUNS,
     PRONOUNS,
     find_candidate_referents,
     find_dangling_reference,
+    is_name,
 )
 from earmark.engine.notes.english.tokens import AUXILIARIES, Token, tag_text
 from earmark.engine.notes.english.word_lists import WordList
@@ -55,7 +57,13 @@ def read_sentence(text: str, position: Position) -> Reading:
     has_own_subject = phrase.shape not in {Shape.PREDICATE, Shape.ADJECTIVE, Shape.INSTRUCTION}
     if has_own_subject and (reference := find_dangling_reference(phrase)):
         return _read_reference(phrase, reference, position)
-    if _is_elliptical(phrase, position) and (joined := join_to_previous(phrase, position)):
+    is_parallel = (
+        position.context.is_parallel
+        and phrase.shape is Shape.CLAUSE
+        and not position.context.labels
+    )
+    needs_previous = is_parallel or _is_elliptical(phrase, position)
+    if needs_previous and (joined := join_to_previous(phrase, position)):
         return joined
     if phrase.shape in {Shape.CLAUSE, Shape.EQUATION, Shape.INSTRUCTION}:
         return Reading(phrase_statement(phrase, position.context))
@@ -67,7 +75,11 @@ def _is_elliptical(phrase: Phrase, position: Position) -> bool:
     if not phrase.verb or not position.previous:
         return False
     if phrase.verb.text in AUXILIARIES:
-        return regex.match(r"(?:not|too)?(?:,|$)", phrase.complement) is not None
+        # A positive auxiliary answers a negative one. Otherwise it leads in to a list.
+        is_contrast = regex.search(
+            r"n't\b|\b(?:not|too)\b", f"{position.previous.sentence} {phrase.text}"
+        )
+        return bool(is_contrast and regex.match(r"(?:not|too)?(?:,|$)", phrase.complement))
     repeats_verb = f" {phrase.verb.text} " in position.previous.sentence
     return repeats_verb and phrase.complement.isdigit()
 
@@ -121,15 +133,20 @@ def _read_under_heading(phrase: Phrase, reference: Token, position: Position) ->
     labels = context.labels
     if reference.text.lower() in PERSON_PRONOUNS:
         labels = tuple(
-            replace(
-                label, is_fragment=not find_candidate_referents(reference, tag_text(label.text))
-            )
-            for label in labels
+            replace(label, is_fragment=not _names_person(label.text, reference)) for label in labels
         )
         if all(label.is_fragment for label in labels):
             return None
     statement = phrase_statement(phrase, replace(context, labels=labels), needs_label=True)
     return Reading(replace(statement, subject=context.subject))
+
+
+def _names_person(heading: str, pronoun: Token) -> bool:
+    """The tagger takes any word of a heading in title case for a name."""
+    return any(
+        noun.text in PERSON_NOUNS or is_name(noun.text)
+        for noun in find_candidate_referents(pronoun, tag_text(heading))
+    )
 
 
 def _read_resolved(text: str | None, position: Position) -> Reading | None:

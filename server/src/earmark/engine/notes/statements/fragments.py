@@ -75,7 +75,7 @@ def _has_ambiguous_subject(phrase: Phrase, position: Position, previous: Stateme
     return (
         names_previous_subject
         or (is_later_event and not previous.subject)
-        or is_name(position.context.subject)
+        or (is_name(position.context.subject) and not position.context.subject.isupper())
     )
 
 
@@ -90,11 +90,13 @@ def _describes_previous(phrase: Phrase, position: Position, previous: Statement)
         return False
     if position.continues_block:
         return previous.phrase.shape is Shape.CLAUSE or not context.labels
-    is_attribute = (
-        not context.labels
-        and count_words(phrase.text) < MIN_UNLABELLED_WORD_COUNT
-        and (DESCRIPTIVE_ADJECTIVES.starts_text(phrase.text) or phrase.text[0].isdigit())
+    is_quality = DESCRIPTIVE_ADJECTIVES.starts_text(phrase.text) and not regex.search(
+        "[=→]", phrase.text
     )
+    is_bare_number = (
+        phrase.text[0].isdigit() and count_words(phrase.text) < MIN_UNLABELLED_WORD_COUNT
+    )
+    is_attribute = not context.labels and (is_bare_number or is_quality)
     if not (is_attribute or phrase.shape in DESCRIBING_SHAPES) or context.role in LIST_ROLES:
         return False
     introduces_term = (

@@ -13,6 +13,7 @@ from earmark.engine.notes.english.lexicon import (
     get_content_lemmas,
     get_word_classes,
 )
+from earmark.engine.notes.english.phrases import Shape, analyze_phrase
 from earmark.engine.notes.english.references import has_personal_title, is_name
 from earmark.engine.notes.english.word_lists import WordList
 
@@ -35,6 +36,8 @@ ASPECT_PREPOSITIONS = {
 APPOSED_ASPECTS = WordList("apposed_aspects")
 STANCES = WordList("stances")
 BELIEF_HOLDERS = WordList("belief_holders")
+NOUN_LEAD_IN_PATTERN = regex.compile(r" (?:by|of|from|with|in|on|includ\w+) $")
+SENTENCE_SHAPES = {Shape.CLAUSE, Shape.INSTRUCTION}
 PRONOUN_PATTERN = regex.compile(r"(?i)\b(?:it|its|they|them|their|he|his|she|her|this|these)\b")
 
 
@@ -153,6 +156,11 @@ def _continue_text(text: str, continuation: str) -> str:
         return text + capitalize_initial(continuation)
     if text.endswith(": "):
         continuation = continuation.replace(": ", " – ", 1)
+    elif (
+        NOUN_LEAD_IN_PATTERN.search(text)
+        and analyze_phrase(continuation.split(":")[0]).shape in SENTENCE_SHAPES
+    ):
+        text = f"{text.rstrip()}: "
     return text + lowercase_initial(continuation)
 
 

@@ -1,6 +1,7 @@
 """What a list says through its shape: short items, ordered steps, options, pros and cons."""
 
 import math
+from collections import Counter
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from itertools import groupby
@@ -34,7 +35,8 @@ def merge_short_items(blocks: Sequence[Block], context: Context) -> Iterator[Blo
     """Join each run of short fragments into one comma-separated item."""
     is_signed = has_sign_markers(blocks)
     for (is_short, _), run in groupby(
-        blocks, lambda block: (_is_short_item(block, context), is_signed and block.line.marker)
+        _join_conjoined_items(blocks),
+        lambda block: (_is_short_item(block, context), is_signed and block.line.marker),
     ):
         if is_short:
             yield from map(_merge_blocks, _split_evenly(list(run)))
@@ -54,6 +56,25 @@ def is_ordered_list(blocks: Sequence[Block], context: Context) -> bool:
     return has_ordered_heading + is_numbered + (step_count * 3 >= len(blocks)) >= 2
 
 
+def find_parallel_texts(blocks: Sequence[Block]) -> set[str]:
+    """Find unmarked lines such as "electrons are shared" and, further on, "electrons are lost"."""
+    runs = [
+        (opening, [block.line for block in run])
+        for opening, run in groupby(
+            blocks, lambda block: tuple(block.line.text.lower().split()[:2])
+        )
+    ]
+    run_counts = Counter(opening for opening, _ in runs)
+    return {
+        line.text
+        for opening, lines in runs
+        for line in lines
+        if run_counts[opening] > 1
+        and line.is_plain
+        and count_words(line.text) <= MAX_SHORT_ITEM_WORD_COUNT
+    }
+
+
 def has_sign_markers(blocks: Sequence[Block]) -> bool:
     markers = {block.line.marker for block in blocks}
     return "+" in markers and len(markers & SIGN_LABELS.keys()) > 1
@@ -63,6 +84,30 @@ def enter_marker(context: Context, block: Block, *, is_signed: bool) -> Context:
     if is_signed and block.line.marker in SIGN_LABELS:
         return enter_inline_label(context, SIGN_LABELS[block.line.marker])
     return context
+
+
+def _join_conjoined_items(blocks: Sequence[Block]) -> list[Block]:
+    """An item that ends with "or" or "and" is only half of a statement."""
+    joined: list[Block] = []
+    for block in blocks:
+        previous = joined[-1] if joined and block.line.marker else None
+        if (
+            previous
+            and previous.line.marker
+            and not previous.children
+            and previous.line.text.endswith((" or", " and"))
+        ):
+            parts = [previous.line.content.append_text(" "), _lowercase_item(block)]
+            joined[-1] = Block(
+                replace(previous.line, content=SourceText.from_parts(parts)), block.children
+            )
+        else:
+            joined.append(block)
+    return joined
+
+
+def _lowercase_item(block: Block) -> SourceText:
+    return replace(block.line.content, text=lowercase_initial(block.line.text))
 
 
 def _is_short_item(block: Block, context: Context) -> bool:
@@ -96,7 +141,6 @@ def _merge_blocks(blocks: Sequence[Block]) -> Block:
     has_names = any(block.line.text.istitle() and is_name(block.line.text) for block in blocks)
     content = blocks[0].line.content
     for block in blocks[1:]:
-        text = block.line.text if has_names else lowercase_initial(block.line.text)
-        item = replace(block.line.content, text=text)
+        item = block.line.content if has_names else _lowercase_item(block)
         content = SourceText.from_parts([content.strip_characters(".,;").append_text(", "), item])
     return Block(replace(blocks[0].line, content=content))

@@ -30,6 +30,7 @@ from earmark.engine.notes.statements.defects import (
 from earmark.engine.notes.statements.labels import Label, Role
 from earmark.engine.notes.statements.lists import (
     enter_marker,
+    find_parallel_texts,
     has_sign_markers,
     is_ordered_list,
     merge_short_items,
@@ -66,9 +67,11 @@ def _read_blocks(reader: SentenceReader, blocks: Sequence[Block], context: Conte
     is_contrasted = sum(bool(block.children) for block in blocks) > 1
     is_signed = has_sign_markers(blocks)
     is_ordered = is_ordered_list(blocks, context)
+    parallel_texts = find_parallel_texts(blocks)
     for index, block in enumerate(merge_short_items(blocks, context)):
         step_context = replace(
             context,
+            is_parallel=block.line.text in parallel_texts,
             is_listed=bool(block.line.marker and context.labels),
             is_later_step=is_ordered and index > 0,
             is_flat=block.line.is_plain
@@ -169,8 +172,7 @@ def _read_paragraph(reader: SentenceReader, block: Block, context: Context) -> N
     elif is_question:
         _read_answers(reader, block.children, inner_context)
     elif defines_term and not _introduces_list(block, last_text):
-        term_context = release_lead_in(inner_context).add_heading_span(sentences[0].span)
-        _read_blocks(reader, block.children, term_context)
+        _read_blocks(reader, block.children, inner_context.add_heading_span(sentences[0].span))
         reader.start_section()
     else:
         _read_details(reader, block, inner_context, last_text)

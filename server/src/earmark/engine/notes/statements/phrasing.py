@@ -65,7 +65,9 @@ def phrase_statement(phrase: Phrase, context: Context, *, needs_label: bool = Fa
         context,
         kind=_choose_kind(phrase, context, text, is_definition=bool(tested_term)),
         subject=term or (phrase.subject if phrase.shape is Shape.CLAUSE else context.subject),
-        tested_term=tested_term,
+        tested_term=context.subject
+        if is_inline and context.is_reported and phrase.shape is Shape.NOUN_PHRASE
+        else tested_term,
     )
 
 
@@ -170,10 +172,9 @@ def _is_complement(phrase: Phrase, context: Context, *, is_inline: bool) -> bool
         )
         return is_participle and is_timeless and PREPOSITIONS.starts_text(phrase.complement)
     if phrase.shape is Shape.ADJECTIVE:
-        # A lone adjective may name a kind of the subject instead: "Waves", "transverse".
-        is_description = " of " in body or (not is_inline and " " in body and "," not in body)
-        return (context.is_equated and not DESCRIPTIVE_ADJECTIVES.starts_text(subject)) or (
-            is_description and not is_name(subject)
+        is_description = is_inline and " of " in body and not is_name(subject)
+        return is_description or (
+            context.is_equated and not DESCRIPTIVE_ADJECTIVES.starts_text(subject)
         )
     article = r"(?:the|an?) " if MASS_NOUN_PATTERN.search(subject) else "the "
     is_definition = regex.match(

@@ -1,10 +1,12 @@
 """Statements from the sentences of one paragraph or list item."""
 
 from dataclasses import replace
+from functools import lru_cache
 
 import regex
 
 from earmark.engine.notes.english.asides import remove_opener, remove_side_notes
+from earmark.engine.notes.english.lexicon import LINE_CACHE_SIZE
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase
 from earmark.engine.notes.english.sentences import NAMED_EQUATION_PATTERN
 from earmark.engine.notes.english.shorthand import expand_shorthand
@@ -12,6 +14,7 @@ from earmark.engine.notes.layout.source_text import SourceText
 from earmark.engine.notes.statements.context import (
     Context,
     relax_labels,
+    release_lead_in,
 )
 from earmark.engine.notes.statements.defects import MAX_LENGTH, find_defect
 from earmark.engine.notes.statements.discourse import read_sentence
@@ -36,6 +39,7 @@ FINAL_PUNCTUATION_PATTERN = regex.compile(
 )
 
 
+@lru_cache(maxsize=LINE_CACHE_SIZE)
 def clean_sentence(text: str) -> str:
     if len(text) > MAX_LENGTH:
         return text
@@ -137,7 +141,7 @@ class SentenceReader:
 
 def _starts_new_entry(text: str, context: Context, outer_context: Context) -> bool:
     """In "live = brown, neutral = blue", the first label does not cover the second part."""
-    if context.labels == outer_context.labels or context.role is Role.QUESTION:
+    if set(context.labels) <= set(outer_context.labels) or context.role is Role.QUESTION:
         return False
     labelled_context = split_inline_label(text, outer_context)[1]
     if labelled_context.labels != outer_context.labels:
@@ -156,4 +160,4 @@ def _carry_label(inner_context: Context, block_context: Context, outer_context: 
     new_labels = inner_context.labels[len(block_context.labels) :]
     if new_labels:
         inner_context = replace(inner_context, labels=outer_context.labels + new_labels)
-    return relax_labels(inner_context, outer_context)
+    return release_lead_in(relax_labels(inner_context, outer_context))

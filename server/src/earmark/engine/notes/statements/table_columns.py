@@ -2,11 +2,12 @@
 
 import regex
 
+from earmark.engine.notes.english.comparisons import are_compared_topics
 from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import analyze_phrase
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.lines import Table
-from earmark.engine.notes.layout.plain_titles import MAX_ANALYZED_LENGTH, is_compared_topic
+from earmark.engine.notes.layout.plain_titles import MAX_ANALYZED_LENGTH
 
 MAX_ROW_NAME_WORD_COUNT = 5
 LIST_COLUMNS = WordList("stances", "false_labels", "doubtful_headings", "aspect_modifiers")
@@ -30,7 +31,7 @@ def find_name_column(table: Table) -> int | None:
         return 0
     if len(header) == 1 or LIST_COLUMNS.starts_text(header[0]) or header[0].lower() == "for":
         return None
-    if all(map(is_compared_topic, header[:2])):
+    if are_compared_topics(*header[:2]):
         return None
     if any(map(KNOWN_COLUMNS.occurs_in, header)):
         is_misplaced = _describes_rows(table, 0) and not _describes_rows(table, 1)

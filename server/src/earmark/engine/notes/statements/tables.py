@@ -6,7 +6,7 @@ import regex
 
 from earmark.engine.notes.english.casing import capitalize_initial, lowercase_initial
 from earmark.engine.notes.english.dates import DATE_PATTERN
-from earmark.engine.notes.english.lexicon import count_words
+from earmark.engine.notes.english.lexicon import count_words, get_word_classes
 from earmark.engine.notes.english.phrases import PREPOSITIONS, Shape, analyze_phrase
 from earmark.engine.notes.english.sentences import split_sentences
 from earmark.engine.notes.english.shorthand import expand_shorthand
@@ -32,6 +32,7 @@ MAX_VALUE_WORD_COUNT = 10
 CELL_WORDS = {TICK: "yes", CROSS: "no"}
 EMPTY_CELL_PATTERN = regex.compile(r"(?i)[-–—/?]*|n/a")
 DEFINITION_COLUMNS = WordList("definition_columns")
+CLASSIFIED_NOUNS = WordList("topic_head_nouns", "scope_nouns")
 ATTRIBUTE_COLUMNS = WordList("attribute_columns")
 DESCRIBING_COLUMNS = WordList("descriptive_aspects", "function_columns")
 CELL_ITEM_PATTERN = regex.compile(r"; (?=\p{Lu})| ?• ?")
@@ -88,7 +89,8 @@ def _name_row(name: str, corner: str) -> str:
         return name
     if era := regex.fullmatch(r"(?i)year \((AD|BCE?|CE)\)", corner):
         return f"{name} {era[1]}"
-    if name.lower() in GREEK_LETTER_NAMES:
+    is_modifier = "ADJ" in get_word_classes(name) and corner in CLASSIFIED_NOUNS
+    if is_modifier or name.lower() in GREEK_LETTER_NAMES:
         return f"{name} {corner.split()[-1].lower()}"
     return (
         f"{corner} {name}"
@@ -142,7 +144,7 @@ def _state_attribute(value: str, entity: str, attribute: str, context: Context) 
 
 
 def _move_unit(attribute: str, value: str) -> tuple[str, str]:
-    unit = regex.search(r" \((\S{1,8})\)$| / (\S{1,8})$", attribute)
+    unit = regex.search(r" \((\S{1,8})\)$| / (?!\p{Lu}\p{Ll}{3})(\S{1,8})$", attribute)
     if unit and regex.fullmatch(r"[^\p{L}]*\p{N}", value):
         return attribute[: unit.start()], f"{value} {unit[1] or unit[2]}"
     return attribute, value
@@ -152,6 +154,8 @@ def _describe_attribute(entity: str, attribute: str, value: str) -> str:
     words = attribute.split()
     if entity.startswith("“") and not value[:1].isdigit():
         return f"{capitalize_initial(value)}: {entity}"
+    if value.lower() in attribute.lower().rstrip("?").split(" or "):
+        return f"{entity}: {value}"
     if attribute.endswith("?"):
         return f"{entity}: {attribute} {capitalize_initial(value)}"
     if DATE_PATTERN.fullmatch(entity) and len(words) <= 2:

@@ -1,0 +1,91 @@
+"""Lines typed with no bullets, indents or blank lines."""
+
+from tests.support.facts import read_facts
+
+
+def test_dated_event_heads_its_figures():
+    facts = read_facts(
+        "upper course",
+        "steep valleys",
+        "lower course",
+        "wide floodplains",
+        "boscastle flood 2004",
+        "no one died",
+        "58 buildings flooded",
+    )
+
+    assert facts[2:] == [
+        "Boscastle flood 2004: no one died",
+        "Boscastle flood 2004: 58 buildings flooded",
+    ]
+
+
+def test_timeline_entry_does_not_head_the_next_entry():
+    assert read_facts("The war ended", "yalta conference 1945", "berlin blockade 1948")[1:] == [
+        "Yalta conference 1945",
+        "Berlin blockade 1948",
+    ]
+
+
+def test_dated_predicate_is_not_a_heading():
+    facts = read_facts(
+        "Cities", "Rio", "pop 7 million", "hosted olympics 2016", "Bristol", "2 universities"
+    )
+
+    assert facts[-1] == "Bristol: 2 universities"
+
+
+def test_repeated_aspects_belong_to_the_line_above_them():
+    facts = read_facts(
+        "Energy", "Wind", "Pros", "Renewable", "Cons", "Noisy", "Coal", "Pros", "Reliable"
+    )
+
+    assert facts == ["Pros of wind: renewable", "Cons of wind: noisy", "Pros of coal: reliable"]
+
+
+def test_equation_ends_a_list_of_disadvantages():
+    facts = read_facts("Coal", "Cons", "Releases CO2", "Efficiency = useful / total")
+
+    assert facts[-1] == "Efficiency = useful / total"
+
+
+def test_topics_of_different_comparisons_are_not_sibling_headings():
+    assert read_facts("photosynthesis", "needs light", "endothermic", "happens in chloroplasts")[
+        -1
+    ] == ("Photosynthesis happens in chloroplasts")
+
+
+def test_mnemonic_is_not_the_heading_of_its_first_word():
+    facts = read_facts(
+        "Causes of war", "MAIN", "militarism", "alliances", "imperialism", "nationalism"
+    )
+
+    assert facts == ["Causes of war: MAIN, militarism, alliances, imperialism, nationalism"]
+
+
+def test_line_that_ends_with_a_verb_does_not_lead_in_to_the_next():
+    facts = read_facts("Its = possessive, it's = it is", "ephemeral - short lived")
+
+    assert facts[-1] == "Ephemeral: short lived"
+
+
+def test_notes_of_mostly_bare_terms_are_kept_in_order():
+    lines = ["Diseases", "Measles", "Virus", "Red rash", "Salmonella", "Bacteria", "Vomiting"]
+
+    assert read_facts(*lines) == lines
+
+
+def test_lines_that_start_in_lower_case_are_not_hard_wraps():
+    facts = read_facts(
+        "1 KB = 1000 bytes (not 1024, that's a KiB)",
+        "binary search only works on sorted lists. It's O(log n)",
+        "TCP/IP has 4 layers",
+    )
+
+    assert facts[-1] == "TCP/IP has 4 layers"
+
+
+def test_long_word_list_keeps_every_word():
+    words = [f"{stem}{number}" for stem in ("oak", "elm") for number in range(32)]
+
+    assert ", ".join(read_facts(*words)).lower().split(", ") == words

@@ -1,0 +1,71 @@
+"""Punctuation and letter case that must survive, or be reworded, for a fact to stay true."""
+
+import pytest
+
+from tests.support.facts import read_facts
+
+
+def test_year_before_a_percentage_is_not_a_range():
+    assert read_facts("Asch 1951 – 75% conformed") == ["Asch 1951: 75% conformed"]
+
+
+@pytest.mark.parametrize(
+    ("notes", "expected_fact"),
+    [
+        ("Italy -> invaded Abyssinia -> in 1935", "Italy invaded Abyssinia – in 1935"),
+        ("If a cell loses water -> the cell shrinks", "If a cell loses water, the cell shrinks"),
+        ("1935 -> Italy invaded Abyssinia", "In 1935, Italy invaded Abyssinia"),
+        ("Mary Seacole -> nurse in Crimea", "Mary Seacole: nurse in Crimea"),
+        ("smoking -> increased risk of cancer", "Smoking → increased risk of cancer"),
+    ],
+)
+def test_arrow_is_kept_only_where_it_means_leads_to(notes, expected_fact):
+    assert read_facts(notes) == [expected_fact]
+
+
+def test_names_in_a_merged_list_keep_their_capitals():
+    assert read_facts("Poets", "- Frost", "- Blake", "- Browning") == [
+        "Poets: Frost, Blake, Browning"
+    ]
+
+
+def test_name_that_is_also_a_word_keeps_its_capital_after_a_label():
+    facts = read_facts("The pigs betray Boxer.", "Loyalty: Boxer never complains.")
+
+    assert facts[-1] == "Loyalty: Boxer never complains"
+
+
+def test_brackets_in_a_formula_do_not_end_a_sentence():
+    assert read_facts("Ar = (80 x 11) + (20 x 10)") == ["Ar = (80 × 11) + (20 × 10)"]
+
+
+def test_hard_wrapped_lines_without_full_stops_are_rejoined():
+    facts = read_facts(
+        "Parliament raised an army of its own and defeated the king at Naseby after",
+        "three years of fighting",
+        "",
+        "Cromwell refused the crown when it was offered and governed the country as",
+        "its protector",
+    )
+
+    assert [fact.split()[-1] for fact in facts] == ["fighting", "protector"]
+
+
+@pytest.mark.parametrize(
+    "passage",
+    [
+        "Now you have x, get y",
+        "We need to know how to balance equations",
+        "# Derivation\nThe molecule hits the wall",
+        "In plant cells, this is made by the vacuole",
+        "#ChemistryDefinitions",
+        "[[Ionic bonding]]",
+    ],
+)
+def test_passage_that_states_no_fact_alone_is_not_sung(passage):
+    assert read_facts(passage, "# Iron", "Iron is a metal") == ["Iron is a metal"]
+
+
+@pytest.mark.parametrize("markup", ["^a93ecb", "^[from the lesson]", ":thumbs_up:"])
+def test_note_app_markup_is_removed(markup):
+    assert read_facts(f"Iron is a metal. {markup}") == ["Iron is a metal"]
