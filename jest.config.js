@@ -27,7 +27,7 @@ function createProject(platform) {
       ...preset.setupFiles,
       'react-native-gesture-handler/jestSetup',
     ],
-    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    setupFilesAfterEnv: ['<rootDir>/jest/setup.ts'],
   };
 }
 

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { buildSong, buildSongDetail } from '../../src/testing/fixtures';
+import { buildSong, buildSongDetail } from '../../jest/fixtures';
 import { signIn } from '../support/account';
 import { getButton } from '../support/locators';
 import {

@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 import { API_URL } from '../../dev/addresses';
-import { buildSong } from '../../src/testing/fixtures';
+import { buildSong } from '../../jest/fixtures';
 import { completeSignIn, signIn } from '../support/account';
 import { seedSong } from '../support/devApi';
 import { getButton } from '../support/locators';

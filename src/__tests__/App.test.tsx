@@ -6,7 +6,7 @@ import {
   createTestEnvironment,
   FakeWebSocket,
   settleApp,
-} from '../testing';
+} from '../../jest';
 
 async function mountAppTwice() {
   const environment = createTestEnvironment({

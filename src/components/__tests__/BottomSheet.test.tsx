@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 
-import { pressButton, renderComponent, settleApp } from '../../testing';
+import { pressButton, renderComponent, settleApp } from '../../../jest';
 import { BottomSheet, MenuItem } from '..';
 
 function Menu({ onRename = () => {}, keepsSheetOpen = false }) {

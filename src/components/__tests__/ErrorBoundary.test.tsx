@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeCrashReporter } from '../../../dev/crashReporter.fake';
-import { pressButton, renderComponent } from '../../testing';
+import { pressButton, renderComponent } from '../../../jest';
 import { Text } from '..';
 import { ErrorBoundary } from '../ErrorBoundary';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, renderComponent } from '../../testing';
+import { enterText, pressButton, renderComponent } from '../../../jest';
 import { RenameDialog } from '..';
 
 async function renderDialog() {

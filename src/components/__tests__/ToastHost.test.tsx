@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { showToast } from '../../store/toastSlice';
-import { advanceTime, renderComponent } from '../../testing';
+import { advanceTime, renderComponent } from '../../../jest';
 
 it('removes a toast once it has been shown', async () => {
   const { store } = await renderComponent(<></>);

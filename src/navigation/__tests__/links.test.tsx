@@ -9,7 +9,7 @@ import {
   getCurrentRoute,
   renderApp,
   settleApp,
-} from '../../testing';
+} from '../../../jest';
 import { parseShareToken } from '../links';
 import { navigationRef } from '../navigationRef';
 

@@ -9,7 +9,7 @@ import {
   createTestEnvironment,
   settleApp,
   startStore,
-} from '../../testing';
+} from '../../../jest';
 import { enterForeground } from '../lifecycleActions';
 import { expireSession, selectIsSignedIn } from '../sessionSlice';
 import { completeSignIn, signOut } from '../sessionThunks';

@@ -9,7 +9,7 @@ import {
   pressButton,
   renderApp,
   TEST_TOKEN,
-} from '../../../testing';
+} from '../../../../jest';
 
 const CURRENT_YEAR = new Date().getFullYear();
 

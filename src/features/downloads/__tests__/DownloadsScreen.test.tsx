@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderRoute } from '../../../testing';
+import { pressButton, renderRoute } from '../../../../jest';
 import {
   addListeningHelpers,
   createListeningEnvironment,

@@ -1,6 +1,6 @@
 import { expireSession } from '../../../store/sessionSlice';
 import { signOutLocally } from '../../../store/sessionThunks';
-import { advanceTime } from '../../../testing';
+import { advanceTime } from '../../../../jest';
 import {
   SONG_IDS,
   SONGS,

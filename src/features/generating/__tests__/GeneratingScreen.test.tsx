@@ -11,7 +11,7 @@ import {
   pressButton,
   renderRoute,
   settleApp,
-} from '../../../testing';
+} from '../../../../jest';
 import { selectDraft } from '../../newSong/draftSlice';
 
 const NEW_SONG = buildSong({ id: 'song-2', status: 'queued' });

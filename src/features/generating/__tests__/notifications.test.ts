@@ -6,7 +6,7 @@ import {
 } from '../../../store/lifecycleActions';
 import { setNotificationsEnabled } from '../../../store/preferencesSlice';
 import { signOut } from '../../../store/sessionThunks';
-import { buildSong, settleApp, startStore } from '../../../testing';
+import { buildSong, settleApp, startStore } from '../../../../jest';
 
 type TestApp = Awaited<ReturnType<typeof startStore>>;
 

@@ -8,7 +8,7 @@ import {
   settleApp,
   startStore,
   TEST_TOKEN,
-} from '../../../testing';
+} from '../../../../jest';
 
 const READY_SONG = buildSong();
 

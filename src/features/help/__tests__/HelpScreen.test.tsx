@@ -8,7 +8,7 @@ import {
   getCurrentRoute,
   pressButton,
   renderRoute,
-} from '../../../testing';
+} from '../../../../jest';
 
 const HELP_ROUTE = 'POST /help-requests';
 

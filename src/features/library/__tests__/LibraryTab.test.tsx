@@ -10,7 +10,7 @@ import {
   pressButton,
   renderApp,
   settleApp,
-} from '../../../testing';
+} from '../../../../jest';
 
 const VIEWPORT = { width: 390, height: 640 };
 // Jest's default font scale is 2.

@@ -8,7 +8,7 @@ import {
   pressButton,
   type RecordedRequest,
   renderApp,
-} from '../../../testing';
+} from '../../../../jest';
 import { writeLyrics } from '../../downloads/downloadFiles';
 import { completeDownload } from '../../downloads/downloadsSlice';
 import { normalizeSearchText } from '../search';

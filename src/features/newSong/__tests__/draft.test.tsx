@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp } from '../../../testing';
+import { pressButton, renderApp } from '../../../../jest';
 import exampleNotes from '../exampleNotes.json';
 import { getNotes, NOTES, renderForm } from './renderForm';
 

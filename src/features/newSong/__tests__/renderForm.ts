@@ -5,7 +5,7 @@ import {
   createTestEnvironment,
   type EnvironmentOptions,
   renderRoute,
-} from '../../../testing';
+} from '../../../../jest';
 import type { DraftFields } from '../draftSlice';
 
 export const NOTES = 'The nucleus controls the cell. Ribosomes make protein.';

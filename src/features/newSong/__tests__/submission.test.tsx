@@ -9,7 +9,7 @@ import {
   type FakeApi,
   getCurrentRoute,
   pressButton,
-} from '../../../testing';
+} from '../../../../jest';
 import { selectDraft } from '../draftSlice';
 import { getNotes, NOTES, renderForm } from './renderForm';
 

@@ -7,7 +7,7 @@ import {
   pressButton,
   renderRoute,
   settleApp,
-} from '../../../testing';
+} from '../../../../jest';
 
 const PURCHASES_ROUTE = 'POST /billing/purchases';
 

@@ -3,7 +3,7 @@ import {
   createTestEnvironment,
   settleApp,
   startStore,
-} from '../../../testing';
+} from '../../../../jest';
 
 const PURCHASES_ROUTE = 'POST /billing/purchases';
 

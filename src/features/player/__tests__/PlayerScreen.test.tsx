@@ -5,7 +5,7 @@ import {
   pressButton,
   renderApp,
   settleApp,
-} from '../../../testing';
+} from '../../../../jest';
 import { LyricWord } from '../LyricWord';
 import {
   addListeningHelpers,

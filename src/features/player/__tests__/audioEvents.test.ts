@@ -1,4 +1,4 @@
-import { advanceTime } from '../../../testing';
+import { advanceTime } from '../../../../jest';
 import { getPosition } from '../trackLoading';
 import { startPlaying } from './playerTesting';
 

@@ -7,7 +7,7 @@ import {
   createTestEnvironment,
   settleApp,
   startStore,
-} from '../../../testing';
+} from '../../../../jest';
 import { handleAudioEvent } from '../audioEvents';
 import { playQueue } from '../playerThunks';
 

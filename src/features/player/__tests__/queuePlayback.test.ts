@@ -1,5 +1,5 @@
 import { signOutLocally } from '../../../store/sessionThunks';
-import { advanceTime, buildSongDetail } from '../../../testing';
+import { advanceTime, buildSongDetail } from '../../../../jest';
 import { requestDownloads } from '../../downloads/downloadsSlice';
 import {
   selectPlaybackError,

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { advanceTime } from '../../../testing';
+import { advanceTime } from '../../../../jest';
 import {
   removeDownloads,
   requestDownloads,

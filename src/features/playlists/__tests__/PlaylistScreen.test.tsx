@@ -9,7 +9,7 @@ import {
   renderRoute,
   settleApp,
   startStore,
-} from '../../../testing';
+} from '../../../../jest';
 import { addListeningHelpers } from '../../player/__tests__/playerTesting';
 import { createPlaylistEnvironment, PLAYLIST } from './playlistsTesting';
 

@@ -1,4 +1,4 @@
-import { advanceTime } from '../../../testing';
+import { advanceTime } from '../../../../jest';
 import { startListeningStore } from '../../player/__tests__/playerTesting';
 import { selectPlaylists } from '../playlistsApi';
 import { editPlaylist } from '../playlistsThunks';

@@ -6,7 +6,7 @@ import {
   createTestEnvironment,
   pressButton,
   renderRoute,
-} from '../../../testing';
+} from '../../../../jest';
 
 function buildCard(term, songId = 'song-1') {
   const words = [

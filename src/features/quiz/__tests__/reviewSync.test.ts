@@ -3,7 +3,7 @@ import {
   createTestEnvironment,
   settleApp,
   startStore,
-} from '../../../testing';
+} from '../../../../jest';
 import { answerCard } from '../quizSlice';
 import { syncReviews } from '../reviewSync';
 import { restoreSliceField } from '../../../store/cache/actions';

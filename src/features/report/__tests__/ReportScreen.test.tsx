@@ -6,7 +6,7 @@ import {
   enterText,
   pressButton,
   renderRoute,
-} from '../../../testing';
+} from '../../../../jest';
 
 const REPORTS_ROUTE = 'POST /songs/song-1/reports';
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { dependencies } from '../../../../package.json';
-import { pressButton, renderRoute } from '../../../testing';
+import { pressButton, renderRoute } from '../../../../jest';
 import { libraries } from '../licences.generated.json';
 
 it('lists every dependency; `npm run generate:licences` updates the list', () => {

@@ -10,7 +10,7 @@ import {
   getCurrentRoute,
   pressButton,
   renderRoute,
-} from '../../../testing';
+} from '../../../../jest';
 
 const PLUS_PLAN = {
   tier: 'plus',

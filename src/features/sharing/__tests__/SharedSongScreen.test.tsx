@@ -7,7 +7,7 @@ import {
   pressButton,
   renderRoute,
   settleApp,
-} from '../../../testing';
+} from '../../../../jest';
 
 const UNAVAILABLE_MESSAGE = 'This song is no longer available';
 

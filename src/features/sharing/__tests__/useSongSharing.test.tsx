@@ -6,7 +6,7 @@ import {
   createTestEnvironment,
   pressButton,
   renderComponent,
-} from '../../../testing';
+} from '../../../../jest';
 import { useSongSharing } from '../useSongSharing';
 
 const SHARE = { token: 'abc', url: 'https://api.test/s/abc' };

@@ -7,7 +7,7 @@ import {
   pressButton,
   renderApp,
   settleApp,
-} from '../../../testing';
+} from '../../../../jest';
 import {
   addListeningHelpers,
   createListeningEnvironment,

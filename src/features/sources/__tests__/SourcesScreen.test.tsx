@@ -5,7 +5,7 @@ import {
   createTestEnvironment,
   pressButton,
   renderRoute,
-} from '../../../testing';
+} from '../../../../jest';
 
 function renderSources(notes) {
   const song = buildSong({ id: 'song-1', factCount: 22, coveredFactCount: 14 });

@@ -8,7 +8,7 @@ import {
   getCurrentRoute,
   pressButton,
   renderRoute,
-} from '../../../testing';
+} from '../../../../jest';
 
 const STEMS_ROUTE = 'POST /songs/song-1/stems';
 

@@ -6,7 +6,7 @@ import {
   createTestEnvironment,
   settleApp,
   startStore,
-} from '../../../testing';
+} from '../../../../jest';
 import { createAppStore } from '../../createStore';
 import { enterForeground } from '../../lifecycleActions';
 import { restoreCache } from '../cacheListeners';

@@ -6,8 +6,8 @@ import type {
   SongSummary,
   Tier,
   TierLimits,
-} from '../api/generated';
-import { getDeviceTimezone } from '../formatting/time';
+} from '../src/api/generated';
+import { getDeviceTimezone } from '../src/formatting/time';
 
 const HOUR_MS = 3_600_000;
 const LINE_DURATION_MS = 4000;

@@ -33,7 +33,7 @@ jest.mock('@shopify/react-native-skia', () => ({
   createPicture: () => null,
 }));
 
-jest.mock('../components/artwork/raster', () => ({
+jest.mock('../src/components/artwork/raster', () => ({
   __esModule: true,
   renderArtworkPng: () => 'cG5n',
   getArtworkUri: () => 'data:image/png;base64,cG5n',

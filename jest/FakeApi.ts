@@ -5,7 +5,7 @@ import {
 } from 'axios';
 import { Platform } from 'react-native';
 
-import type { ErrorCode } from '../api/generated';
+import type { ErrorCode } from '../src/api/generated';
 
 // React Native on Android reports a timeout as a network error.
 const TIMEOUT_ERROR_CODE =

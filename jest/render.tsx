@@ -10,13 +10,13 @@ import {
 } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 
-import { AppProviders } from '../AppProviders';
-import { navigationRef } from '../navigation/navigationRef';
-import { NavigationRoot } from '../navigation/NavigationRoot';
-import type { RootStackParamList, RouteName } from '../navigation/types';
-import { createAppStore } from '../store/createStore';
-import { useAppSelector } from '../store/hooks';
-import { startApp } from '../store/startApp';
+import { AppProviders } from '../src/AppProviders';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { NavigationRoot } from '../src/navigation/NavigationRoot';
+import type { RootStackParamList, RouteName } from '../src/navigation/types';
+import { createAppStore } from '../src/store/createStore';
+import { useAppSelector } from '../src/store/hooks';
+import { startApp } from '../src/store/startApp';
 import { createTestEnvironment, type TestEnvironment } from './environment';
 
 // Long enough for a request, a sheet or a dialog; shorter than a toast or a poll.
