@@ -45,7 +45,7 @@ def split_columns(glyphs: Sequence[Glyph]) -> list[list[Glyph]]:
     right = max((glyph["x1"] for row in rows for glyph in row), default=0)
     for position in GUTTER_POSITIONS:
         gutter = left + (right - left) * position
-        spanning_indexes = [index for index, row in enumerate(rows) if _crosses(row, gutter)]
+        spanning_indexes = [index for index, row in enumerate(rows) if _crosses_gutter(row, gutter)]
         title_row_count = max(spanning_indexes, default=-1) + 1
         body = [glyph for row in rows[title_row_count:] for glyph in row]
         columns = [
@@ -77,7 +77,7 @@ def _get_baseline(glyph: Glyph) -> float:
     return float(glyph["y0"] + TYPICAL_DESCENT * glyph["size"])
 
 
-def _crosses(row: Sequence[Glyph], x: float) -> bool:
+def _crosses_gutter(row: Sequence[Glyph], x: float) -> bool:
     return any(abs((glyph["x0"] + glyph["x1"]) / 2 - x) < glyph["size"] * 0.6 for glyph in row)
 
 

@@ -101,3 +101,10 @@ def test_religious_belief_is_repeatable():
 )
 def test_only_human_suffering_is_sensitive(notes, is_sensitive):
     assert parse_notes(notes).is_sensitive is is_sensitive
+
+
+@pytest.mark.parametrize(
+    "notes", ["Newtons are the unit of force (F)", "Pitch depends on the rate (f), not on volume"]
+)
+def test_symbol_in_brackets_is_not_a_verdict(notes):
+    assert read_facts(notes) == [notes]

@@ -61,3 +61,15 @@ def test_clauses_of_one_belief_are_not_split():
     )
 
     assert read_facts(notes) == [notes]
+
+
+def test_it_is_not_replaced_by_a_name_that_may_be_a_person():
+    assert read_facts("Francis Drake", "- It was a long voyage") == [
+        "Francis Drake: it was a long voyage"
+    ]
+
+
+def test_comparison_heading_is_not_a_referent():
+    assert read_facts("Lady Macbeth vs Macbeth", "- She is stronger at first") == [
+        "Lady Macbeth versus Macbeth: she is stronger at first"
+    ]

@@ -93,3 +93,13 @@ def test_adjective_that_names_a_row_takes_the_noun_of_its_column():
     assert read_facts("Course\tFeatures\tLoad", "Upper\twaterfalls, gorges\tboulders")[0] == (
         "Upper course, features: waterfalls, gorges"
     )
+
+
+def test_row_name_with_a_line_break_stays_one_cell():
+    assert read_facts("Metal\tUses", '"Iron\nsteel"\tbridges') == ["Iron, steel, uses: bridges"]
+
+
+def test_wide_table_describes_its_columns():
+    header = "Name\tgiga\tmega\tkilo\tcenti\tmilli\tmicro\tnano"
+
+    assert read_facts(header, "Power\t9\t6\t3\t-2\t-3\t-6\t-9")[0] == "The power of giga is 9"

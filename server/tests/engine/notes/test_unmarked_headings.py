@@ -89,3 +89,9 @@ def test_long_word_list_keeps_every_word():
     words = [f"{stem}{number}" for stem in ("oak", "elm") for number in range(32)]
 
     assert ", ".join(read_facts(*words)).lower().split(", ") == words
+
+
+def test_prompt_to_define_keeps_its_answer():
+    assert read_facts("Iron is a metal", "define osmosis", "diffusion of water")[-1] == (
+        "Define osmosis: diffusion of water"
+    )

@@ -69,3 +69,19 @@ def test_passage_that_states_no_fact_alone_is_not_sung(passage):
 @pytest.mark.parametrize("markup", ["^a93ecb", "^[from the lesson]", ":thumbs_up:"])
 def test_note_app_markup_is_removed(markup):
     assert read_facts(f"Iron is a metal. {markup}") == ["Iron is a metal"]
+
+
+def test_number_of_a_heading_is_not_a_fact():
+    assert read_facts("# Cells", "## 1. What is a gamete?", "A sex cell") == [
+        "What is a gamete? A sex cell"
+    ]
+
+
+def test_numbers_inside_a_line_do_not_end_its_sentence():
+    assert read_facts("Drawbacks of loans: 1. interest 2. risk") == [
+        "Drawbacks of loans: 1. interest 2. risk"
+    ]
+
+
+def test_bar_divides_the_entries_of_a_line():
+    assert read_facts("Gold is soft | Iron is hard") == ["Gold is soft", "Iron is hard"]

@@ -137,7 +137,7 @@ def _find_layout_candidates(
         for date in DATE_PATTERN.findall(statement.context.labels[-1].text):
             yield from _locate_term(text, date, MARKED_TERM_SCORE)
     for term in (*emphasized_terms, *regex.findall(r"“([^“”]+)”", text)):
-        is_vague = term in VAGUE_NOUNS or not get_content_lemmas(term)
+        is_vague = term.rstrip(":") in VAGUE_NOUNS or not get_content_lemmas(term)
         if (
             not is_vague
             and count_words(term) <= MAX_TERM_WORD_COUNT

@@ -103,7 +103,7 @@ def _is_modifier(token: Token, head: Token) -> bool:
     ):
         return False
     if head.is_name:
-        return token.is_name
+        return token.is_name or (token.text.istitle() and (token.is_noun or token.tag == "JJ"))
     if token.tag == "JJ":
         return _is_classifying_adjective(token.text)
     is_verb = head.text in NOTE_VERBS or (head.text.endswith("s") and is_usually_verb(head.text))

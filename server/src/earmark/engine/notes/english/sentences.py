@@ -21,6 +21,8 @@ MAX_BOUNDARY_COUNT = 16
 GOVERNING_WORDS = WordList("reporting_words", "condition_words")
 
 SENTENCE_END_PATTERN = regex.compile(r"[.!?…]\W*$")
+# The number of an item in "causes: 1. debt 2. drought".
+INLINE_NUMBER_PATTERN = regex.compile(r"(?:^|[:,-] )1\.(?!\d)(?:.* [2-9]\.)? $")
 NAMED_EQUATION_PATTERN = regex.compile(r"\p{L}{4}[\p{L} ]{0,30} = ")
 CLAUSE_START_PATTERN = regex.compile(r"(?:so|but|he|she|it|they|there|this|these|the) (?!that)")
 
@@ -34,9 +36,15 @@ EXTRA_BOUNDARIES = (
     r"(?<=\p{Ll}{3}\.)(?=\p{Lu}\p{Ll}+ )",
     # A verdict on the claim before it.
     r"(?=(?i:true|false)\b(?! \p{Ll})|[TF]$)(?<=(?:\S+ ){2}\S+(?: [-–—→]| ->|:) )",
-    r"(?=\((?i:true|false|t|f)\)|(?<!(?:is|=|or|returns) )(?:TRUE|FALSE)\b|[✓✗]$)(?<=(?:\S+ ){3})",
+    r"(?=\((?i:true|false)\)|\([TF]\)(?![,;]| \p{Ll})"
+    r"|(?<!(?:is|=|or|returns) )(?:TRUE|FALSE)\b|[✓✗]$)(?<=(?:\S+ ){3})",
 )
 EXTRA_BOUNDARY_PATTERN = regex.compile("|".join(EXTRA_BOUNDARIES))
+# After these, (T) and (F) are symbols and not verdicts.
+SYMBOL_NAME_PATTERN = regex.compile(
+    r"(?i)(?:force|frequency|friction|farad|fahrenheit|fluorine|length|period|time|temperature"
+    r"|tension|tesla|thrust|thymine|tonne|torque)s? (?=\([tf]\))"
+)
 CLAUSE_BOUNDARY_PATTERN = regex.compile(
     r"(?:\([^()]{0,300}\)|“[^“”]{0,600}”|\"[^\"]{0,600}\")(*SKIP)(*FAIL)"
     r"|[;:] |, (?:and|whereas|while) |, | and "
@@ -50,6 +58,7 @@ def split_sentences(block: SourceText) -> list[SourceText]:
         if _can_start_sentence(block.text, boundary["start_index"])
     }
     starts |= {match.start() for match in EXTRA_BOUNDARY_PATTERN.finditer(block.text)}
+    starts -= {match.end() for match in SYMBOL_NAME_PATTERN.finditer(block.text)}
     bounds = pairwise(sorted({0, *starts, len(block)}))
     sentences = (block[start:end].strip_characters() for start, end in bounds)
     return [clause for sentence in sentences if sentence for clause in _split_clauses(sentence)]
@@ -59,6 +68,8 @@ def _can_start_sentence(text: str, index: int) -> bool:
     """sentencex also splits a formula, at an ellipsis or at a number before a bracket."""
     follows_sentence = SENTENCE_END_PATTERN.search(text[max(0, index - 12) : index])
     is_operator = regex.match(r"[+×÷=)→]|->", text[index : index + 2])
+    if INLINE_NUMBER_PATTERN.search(text[max(0, index - MAX_CLAUSE_LENGTH) : index]):
+        return False
     return bool(follows_sentence) and not is_operator and not _follows_abbreviation(text, index)
 
 

@@ -76,7 +76,9 @@ def _correct_tag(words: list[str], tags: list[str], index: int) -> str:
     if word in FUNCTION_WORDS or word.startswith("'"):
         return tag
     if not word.islower():
-        return "NNP" if word.istitle() and (index > 0 or not is_common_word(word)) else tag
+        is_initial = index == 0 or words[index - 1] in {"“", "."}
+        is_name = word.istitle() and not (is_initial and (word == "I" or is_common_word(word)))
+        return "NNP" if is_name else tag
     if _is_mistagged_verb(words, tags, index):
         return "VBZ" if word.endswith("s") and "VBZ" in get_verb_tags(word) else "VBP"
     word_classes = get_word_classes(word)

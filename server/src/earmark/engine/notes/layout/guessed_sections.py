@@ -5,7 +5,6 @@ subject of its own. Lines that follow move up to the level of the heading.
 """
 
 from collections.abc import Iterator, Sequence
-from itertools import takewhile
 
 import regex
 
@@ -68,13 +67,17 @@ def _count_certain_lines(blocks: Sequence[Block], index: int, *, is_root: bool) 
     if index + 1 < len(blocks) and _are_compared(blocks[index], blocks[index + 1]):
         return len(children)
     if index > 0 and _are_compared(blocks[index - 1], blocks[index]):
-        pairs = zip(blocks[index - 1].children, children, strict=False)
-        return (
-            len(list(takewhile(lambda pair: _has_label(pair[0]) or not _has_label(pair[1]), pairs)))
-            or 1
-        )
+        return max(1, _count_parallel_lines(blocks[index - 1].children, children))
     is_title = is_root and index == 0 and not (is_name(heading) or is_compared_topic(heading))
     return 0 if is_title and children and _is_complete(children[0].line.text) else 1
+
+
+def _count_parallel_lines(previous_blocks: Sequence[Block], blocks: Sequence[Block]) -> int:
+    """The parallel ends at a line that has a label where the previous section had none."""
+    for index, (previous, block) in enumerate(zip(previous_blocks, blocks, strict=False)):
+        if _has_label(block) and not _has_label(previous):
+            return index
+    return len(previous_blocks)
 
 
 def _are_compared(first: Block, second: Block) -> bool:

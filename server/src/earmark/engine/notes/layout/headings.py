@@ -19,7 +19,9 @@ from earmark.engine.notes.layout.plain_titles import (
     starts_group,
 )
 
-INTRODUCTION_PATTERN = regex.compile(r"(?:[:?]|:-|\.\.\.|…)$|^Q\d*[:.)](?!.*A:)")
+INTRODUCTION_PATTERN = regex.compile(
+    r"(?:[:?]|:-|\.\.\.|…)$|^Q\d*[:.)](?!.*A:)|^(?i:define)(?: \w+){1,3}$"
+)
 QUALIFYING_WORDS = WordList(
     "reporting_words",
     "doubtful_headings",

@@ -72,7 +72,7 @@ MARKERS = {
     MarkerStyle.NUMBER: (
         r"\(?\d{1,2}[.)](?=\s++(?![−+×÷=] )|$|\p{L}{2})|\d{1,2}(?:\.\d{1,2}){2,3}\.?(?=\s|$)"
     ),
-    MarkerStyle.ROMAN: r"\(?(?:i{1,3}|iv|vi{1,3})[.)](?=\s)",
+    MarkerStyle.ROMAN: r"\(?(?:i{1,3}|iv|vi{1,3})[.)](?=\s|$)",
     MarkerStyle.LETTER: r"\(?[a-hA-H]\)(?=\s)|[a-h]\.(?=\s+\D)|[A-D]\.(?=\s+\p{Lu}\p{Ll})",
 }
 NAMED_MARKERS = "|".join(f"(?P<{style.name}>{marker})" for style, marker in MARKERS.items())
@@ -80,19 +80,21 @@ MARKER_PATTERN = regex.compile(rf"(?:{NAMED_MARKERS})\s*(?:\[[ xX]\]\s*)?")
 INDENT_PATTERN = regex.compile(r"(?P<indent>[ \t]*)(?:>(?![ \t]*[\d=])[ \t]*|\\(?: |$))*")
 BARE_NUMBER_PATTERN = regex.compile(r"(?m)(?<=^[ \t]{0,16})\d(?= +(?:\p{Lu}\p{Ll}|A |\|))")
 HEADING_PATTERN = regex.compile(r"(?P<hashes>#{1,6})(?![\d#])\s*")
+HEADING_NUMBER_PATTERN = regex.compile(r"^\d{1,2}[.)] ")
 BOLD_LINE_PATTERN = regex.compile(r"(\*\*|__)(?!.*: \S+(?: \p{Ll}\S*){3})[^*_.=]{1,60}(?<!:)\1")
 RULE_PATTERN = regex.compile(r"(?:[-=_*~—] *){3,}+|(?:```|~~~).*")
 PAGE_FURNITURE_PATTERN = regex.compile(
     r"(?i)(?:page|pg|p|slide)\.? ?\d+(?: ?(?:of|/) ?\d+)?|[-–] ?\d{1,3} ?[-–]|\d+ \| page"
     r"|(?:mon|tues|wednes|thurs|fri|satur|sun)day,? (?:\d+\w* \p{L}+|\p{L}+ \d+\w*)(?:,? 20\d\d)?"
     r"(?: at)?(?: \d\d?:\d\d(?: ?[ap]m)?)?|\d\d?:\d\d(?: ?[ap]m)?|\d\d?[/.]\d\d?[/.](?:20)?[23]\d"
-    r"|(?:©|copyright (?:©|\d)).*|(?-i:(?:#(?:[a-z]|[A-Z][a-z]+[A-Z])[\w/:-]* ?)++)"
+    r"|(?:©|copyright (?:©|\d)).*"
+    r"|>? ?(?-i:(?:#(?:[a-z]|[A-Z][a-z]+[A-Z]|\w+/)[\w/:-]* ?)++)"
     r"|sent from my \w+|sep=.|(?:tags|teacher|created|last edited|aliases):.*"
 )
 COLUMN_GAP_PATTERN = regex.compile(r"(?<=[\w%)?])  ++(?=\S)")
 UNMARKED_QUESTION_PATTERN = regex.compile(
     r"(?i)(?:(?:wh(?:at|o|y|en|ere)|how) (?:is|are|was|were|can|do|does|did)|how (?:many|much)"
-    r"|(?:what|which) \w+ (?:do|does|did)) [\w ',]{2,120}?(?=(?<!\d)$| [-–=] |: )"
+    r"|what'?s|(?:what|which) \w+ (?:do|does|did)) [\w ',]{2,120}?(?=(?<!\d)$| [-–=] |: )"
 )
 SPACE_RUN_PATTERN = regex.compile(r" {2,}")
 
@@ -170,6 +172,8 @@ def _parse_line(raw_line: SourceText) -> Line | None:
     elif not line.marker and BOLD_LINE_PATTERN.fullmatch(content.text):
         line = replace(line, heading_level=BOLD_HEADING_LEVEL)
     content = remove_line_markup(content).replace_matches(SPACE_RUN_PATTERN, " ").strip_characters()
+    if line.heading_level:
+        content = content.replace_matches(HEADING_NUMBER_PATTERN, "")
     return replace(line, content=content) if content else None
 
 

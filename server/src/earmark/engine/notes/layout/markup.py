@@ -50,7 +50,10 @@ LINK_LINE_PATTERN = regex.compile(
     rf"(?m)^[ \t>*+•\d.)-]{{0,40}}{LINK}[ \t.]*$|^\[\[[^\[\]\n]{{1,200}}\]\] *$"
 )
 # A spreadsheet quotes a cell that contains a line break.
-MULTILINE_CELL_PATTERN = regex.compile(r'(?<=\w\t)"([^"\t\n]{1,300}\n[^"\t]{1,600})"(?=\t|\n|$)')
+MULTILINE_CELL = r'"([^"\t\n]{1,300}\n[^"\t]{1,600})"'
+MULTILINE_CELL_PATTERN = regex.compile(
+    rf"(?m)(?|(?<=\w\t){MULTILINE_CELL}(?=\t|$)|^{MULTILINE_CELL}(?=\t))"
+)
 FENCE_PATTERN = regex.compile(
     r"(?s)(```|~~~)[ \t]*(?P<language>[\w+-]*)[ \t]*\n(.{0,4000}?)(?:\1|\Z)"
 )

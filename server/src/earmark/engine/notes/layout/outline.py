@@ -48,7 +48,7 @@ def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
         return False
     is_aligned = abs(line.indent - parent.indent) <= INDENT_TOLERANCE
     if any(_is_marked_heading(side, is_aligned=is_aligned) for side in (parent, line)):
-        return not parent.marker and _outranks(parent, line)
+        return not parent.marker and _has_higher_level(parent, line)
     if line.indent > parent.indent + INDENT_TOLERANCE:
         return True
     if line.indent < parent.indent - INDENT_TOLERANCE and (parent.marker or len(ancestors) > 1):
@@ -66,7 +66,9 @@ def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
         )
         is_closed = is_closed or (resumes_list and not parent.heading_level)
         return not is_closed or REPORTING_WORDS.occurs_in(parent.text[-80:])
-    return _outranks(parent, line) and (is_section_heading(line) or _is_open(ancestors[-1], line))
+    return _has_higher_level(parent, line) and (
+        is_section_heading(line) or _is_open(ancestors[-1], line)
+    )
 
 
 def _is_marked_heading(line: Line, *, is_aligned: bool) -> bool:
@@ -76,7 +78,7 @@ def _is_marked_heading(line: Line, *, is_aligned: bool) -> bool:
     return is_aligned or line.heading_level != BOLD_HEADING_LEVEL
 
 
-def _outranks(parent: Line, line: Line) -> bool:
+def _has_higher_level(parent: Line, line: Line) -> bool:
     if parent.heading_level is None or (line.heading_level and parent.text in SKIPPED_HEADINGS):
         return False
     return (

@@ -65,7 +65,7 @@ def is_aspect_name(text: str) -> bool:
     }
 
 
-def names_list(text: str) -> bool:
+def _is_list_name(text: str) -> bool:
     """Detect a plural aspect with a short topic: "uses of glucose"."""
     name = LIST_NAME_PATTERN.fullmatch(text)
     return name is not None and name["aspect"] in ASPECTS
@@ -89,8 +89,8 @@ def is_plain_title(lines: Sequence[Line], index: int, heading_index: int | None)
     if is_aside(text):
         return False
     follows_heading = heading_index == index - 1
-    nearby_lines = lines[max(0, index - NEARBY_LINE_COUNT) : index + NEARBY_LINE_COUNT]
     if is_numbered_part(text):
+        nearby_lines = _get_nearby_lines(lines, index)
         is_only_date = sum(bool(DATE_PATTERN.fullmatch(line.text)) for line in nearby_lines) == 1
         return not (follows_heading and is_only_date)
     is_short = count_words(text) <= MAX_LOWER_CASE_TITLE_WORD_COUNT or text.split()[-1].istitle()
@@ -101,11 +101,21 @@ def is_plain_title(lines: Sequence[Line], index: int, heading_index: int | None)
         return True
     if starts_group(lines[index], lines[index + 1]):
         return not follows_heading or analyze_phrase(text).shape is Shape.NOUN_PHRASE
+    return _is_title_by_wording(lines, index, follows_heading=follows_heading)
+
+
+def _get_nearby_lines(lines: Sequence[Line], index: int) -> Sequence[Line]:
+    return lines[max(0, index - NEARBY_LINE_COUNT) : index + NEARBY_LINE_COUNT]
+
+
+def _is_title_by_wording(lines: Sequence[Line], index: int, *, follows_heading: bool) -> bool:
+    text, next_text = lines[index].text, lines[index + 1].text
+    nearby_lines = _get_nearby_lines(lines, index)
     peers = lines[index : index + NEARBY_LINE_COUNT] if follows_heading else nearby_lines
     if is_compared_topic(text) and any(are_compared_topics(text, line.text) for line in peers):
         ends_list = not follows_heading and is_compared_topic(lines[index - 1].text)
         return not ends_list and not is_compared_topic(next_text)
-    if names_list(text):
+    if _is_list_name(text):
         return True
     # Of two bare terms in a row, either may be the heading: "measles", "virus", "causes a rash".
     if not follows_heading and _is_bare_term(lines[index - 1]) and not is_name(text):
@@ -129,7 +139,7 @@ def _is_shouted(text: str) -> bool:
 def is_case_study(text: str) -> bool:
     """Detect the name and year of an event or a study: "boscastle flood 2004", "Asch (1951)"."""
     name = CASE_STUDY_PATTERN.fullmatch(text)
-    phrase = analyze_phrase(name[1]) if name else None
+    phrase = analyze_phrase(name[1]) if name and not DATE_PATTERN.fullmatch(text) else None
     if phrase is None or (phrase.verb and phrase.verb.text.endswith("ed")):
         return False
     return not any(

@@ -24,6 +24,7 @@ SEPARATOR_PATTERNS = {
     ",": regex.compile(r'"[^"]{0,500}"(*SKIP)(*FAIL)|,(?! |$|(?<=\b\d{1,3},)\d{3}\b)'),
 }
 ALIGNMENT_ROW_PATTERN = regex.compile(r"[|:+ \t-]+")
+DIVIDER_PATTERN = regex.compile(r"(?<=\p{L}{3}\W{0,2})\.? \| (?=\W?\p{L}+ )(?![^(]*\))")
 TAB_RUN_PATTERN = regex.compile(r" ?\t[ \t]*")
 
 
@@ -43,7 +44,7 @@ def group_tables(lines: Sequence[Line]) -> list[Line]:
                 first_line = row_lines[0]
                 grouped_lines.append(replace(first_line, indent=indent, table=table))
             else:
-                grouped_lines += [_replace_tabs(line) for line in row_lines]
+                grouped_lines += [_replace_separators(line) for line in row_lines]
     return grouped_lines
 
 
@@ -76,11 +77,11 @@ def _find_separator(line: Line, *, has_pipe_table: bool) -> str | None:
     return next((key for key in separators if SEPARATOR_PATTERNS[key].search(line.text)), None)
 
 
-def _replace_tabs(line: Line) -> Line:
-    """Outside a table, a line's only tab separates a term from its meaning."""
+def _replace_separators(line: Line) -> Line:
+    """Outside a table, a line's only tab follows a term, and a bar divides two entries."""
     is_pair = regex.fullmatch(r"[^\t:=?–]*\w ?\t++ ?[\w\"“][^\t]*", line.text)
     content = line.content.replace_matches(TAB_RUN_PATTERN, ": " if is_pair else " ")
-    return replace(line, content=content)
+    return replace(line, content=content.replace_matches(DIVIDER_PATTERN, ". "))
 
 
 def _build_table(lines: Sequence[Line], separator: str) -> Table | None:

@@ -28,7 +28,7 @@ BELIEF_HOLDERS = WordList("belief_holders")
 
 NUMBERING_PATTERN = regex.compile(
     r"(?i)^(?:(?:topic|unit|chapter|lesson|section|module|week|paper|part|lecture) \d+[\w.]*"
-    r"|year \d\d?(?:/\d\d?)?"
+    r"|(?:year|theme) \d\d?(?:[/-]\d\d?)?"
     r"|\p{L}?\d+(?:\.\d+)+|\d{1,2}(?=[:.] )|(?-i:[BCP]\d{1,2}(?= \p{L})))(?:[:.]? +|$)"
 )
 QUALIFIER_PATTERN = regex.compile(r"(?i)\b(?:if|when|unless|not?|never|cannot|would)\b|n't\b")
@@ -175,7 +175,7 @@ def _classify_name(name: str) -> Role:
 
 def _can_be_subject(name: str) -> bool:
     if count_words(name) > MAX_SUBJECT_WORD_COUNT or regex.search(
-        r"^\d{2,} |[,=→]| (?:for|to|with|on|by|between) ", name
+        r"^\d{2,} |^\w+ing (?i:the|an?|my|your) |[,=→]| (?:for|to|with|on|by|between|versus) ", name
     ):
         return False
     head_noun = get_head_noun(name)

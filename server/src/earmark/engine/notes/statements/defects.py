@@ -29,7 +29,7 @@ WORKING_PATTERN = regex.compile(
 # One answer to several questions, a comparison with nothing, or a reference to what is not there.
 INCOMPLETE_PATTERN = regex.compile(
     r"^[^“]*\? [^“]*\? |^(?:\w+ ){1,3}(?:is|are) (?:the same|opposite|different)$"
-    r"|\bthe following\b(?! (?:day|week|month|year))[^:?]*$"
+    r"|^[^.,:]* do that$|\bthe following\b(?! (?:day|week|month|year))[^:?]*$"
 )
 NARRATION_PATTERN = regex.compile(r"(?i)\b(?:we|you) .*(?<![\w'])[b-z]\b")
 WORDLESS_PATTERN = regex.compile(r"(?i)[\P{L}xy]*")

@@ -65,6 +65,13 @@ def read_sentence(text: str, position: Position) -> Reading:
     needs_previous = is_parallel or _is_elliptical(phrase, position)
     if needs_previous and (joined := join_to_previous(phrase, position)):
         return joined
+    if (
+        phrase.verb
+        and phrase.verb.text.endswith("n't")
+        and not phrase.complement
+        and not position.context.labels
+    ):
+        return leave_out(phrase, position)
     if phrase.shape in {Shape.CLAUSE, Shape.EQUATION, Shape.INSTRUCTION}:
         return Reading(phrase_statement(phrase, position.context))
     return read_fragment(phrase, position)

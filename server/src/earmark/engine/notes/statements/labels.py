@@ -36,7 +36,7 @@ ASPECT_PREPOSITIONS = {
 APPOSED_ASPECTS = WordList("apposed_aspects")
 STANCES = WordList("stances")
 BELIEF_HOLDERS = WordList("belief_holders")
-NOUN_LEAD_IN_PATTERN = regex.compile(r" (?:by|of|from|with|in|on|includ\w+) $")
+NOUN_LEAD_IN_PATTERN = regex.compile(r" (?:by|of|from|with|in|on|includ\w+|contains?) $")
 SENTENCE_SHAPES = {Shape.CLAUSE, Shape.INSTRUCTION}
 PRONOUN_PATTERN = regex.compile(r"(?i)\b(?:it|its|they|them|their|he|his|she|her|this|these)\b")
 
@@ -133,11 +133,10 @@ def _is_mentioned(label: Label, text: str, dependence: Dependence) -> bool:
     if not lemmas or label.role in SENTENCE_ROLES:
         return False
     if label.is_required:
-        holder = BELIEF_HOLDERS.pattern.match(label.text)
-        name = holder[0][:5] if holder and count_words(label.text) <= 2 else f"{label.text} "
-        return (
-            regex.match(rf"(?i)(?:(?:many|most|some|the) )?{regex.escape(name)}", text) is not None
-        )
+        is_holder = BELIEF_HOLDERS.starts_text(label.text) and count_words(label.text) <= 2
+        name = regex.escape(label.text[:5]) if is_holder else f"{regex.escape(label.text)},? "
+        pattern = rf"(?i)(?:(?:many|most|some|the|in|on) )?{name}"
+        return regex.match(pattern, text) is not None
     if dependence is Dependence.FRAGMENT:
         return lemmas <= text_lemmas and (len(lemmas) == 1 or label.text.lower() in text.lower())
     if label.role is not Role.TOPIC:

@@ -38,7 +38,7 @@ SINGULAR_AUXILIARIES = {"is", "was", "has", "does"}
 PLURAL_AUXILIARIES = {"are", "were", "have", "do"}
 
 # Two things, a dated name or an activity: "Risk and reward", "Asch 1951", "Adding vectors".
-THEME_PATTERN = regex.compile(r"(?i) (?:and|versus) |\d{4}|^\p{L}{3,}ing \p{L}+s$")
+THEME_PATTERN = regex.compile(r"(?i) and |\d{4}|^\p{L}{3,}ing \p{L}+s$")
 # These nouns need no article, so "term: a ..." can become "term is a ...".
 MASS_NOUN_PATTERN = regex.compile(r"(?:ion|ism|sis|ity|ing|nce|ncy|acy|ogy|ment|ure)$")
 
@@ -57,6 +57,7 @@ def phrase_statement(phrase: Phrase, context: Context, *, needs_label: bool = Fa
             labels, term = (*labels[:-1], replace(labels[-1], is_fragment=True)), ""
     defines_subject = is_defining_clause(phrase) and not term
     tested_term = phrase.subject if defines_subject else term
+    is_reported_term = is_inline and context.is_reported and phrase.shape is Shape.NOUN_PHRASE
     text = add_labels(sentence, labels, dependence)
     return Statement(
         text,
@@ -65,9 +66,7 @@ def phrase_statement(phrase: Phrase, context: Context, *, needs_label: bool = Fa
         context,
         kind=_choose_kind(phrase, context, text, is_definition=bool(tested_term)),
         subject=term or (phrase.subject if phrase.shape is Shape.CLAUSE else context.subject),
-        tested_term=context.subject
-        if is_inline and context.is_reported and phrase.shape is Shape.NOUN_PHRASE
-        else tested_term,
+        tested_term=context.subject if is_reported_term else tested_term,
     )
 
 
@@ -75,7 +74,7 @@ def mark_heading_definition(statement: Statement, context: Context) -> Statement
     """A long noun phrase directly under a heading defines that heading."""
     phrase = statement.phrase
     is_description = phrase.shape is Shape.NOUN_PHRASE and regex.match(
-        r"(?:[^\s,]+ ){4}", phrase.text
+        r"(?:[^\s,=]+ ){4}", phrase.text
     )
     if (
         not is_description
@@ -135,7 +134,7 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
     if (
         context.is_equated
         and (phrase.shape is Shape.CLAUSE or DESCRIPTIVE_ADJECTIVES.starts_text(subject))
-        and not is_plural_phrase(subject)
+        and not (is_plural_phrase(subject) or (" " in subject and is_name(subject)))
     ):
         return f"{subject} means {body}"
     # The tense of a copula is unknown for a person or an event.

@@ -15,6 +15,7 @@ MIN_SELF_CONTAINED_ANSWER_WORD_COUNT = 12
 PROMPT_PATTERN = regex.compile(
     r"(?i)^(?:describe|explain|define|outline|discuss) (?!means)|, (?:describe|explain)$"
     r"|^(?:state|name|list|give) (?:the|an?|one|two|three|four|\d)\b"
+    r"|^(?:underline|be sure to|(?:justify|support|show) your) "
 )
 QUESTION_SUBJECT_PATTERN = regex.compile(
     r"(?i)(?:who|what) (?:is|are|was|were) (?!(?:it|its|he|his|she|her|they|their|this)\b)"

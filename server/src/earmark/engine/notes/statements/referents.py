@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import regex
 
 from earmark.engine.notes.english.lexicon import get_content_lemmas, is_common_word
-from earmark.engine.notes.english.phrases import Phrase, get_head_noun
+from earmark.engine.notes.english.phrases import Phrase, Shape, analyze_phrase, get_head_noun
 from earmark.engine.notes.english.references import (
     FEMALE_PRONOUNS,
     MALE_PRONOUNS,
@@ -100,7 +100,9 @@ def _choose_person(pronoun: Token, position: Position, *, ignores_rivals: bool) 
 def _choose_thing(pronoun: Token, position: Position, *, ignores_rivals: bool) -> str | None:
     topic, previous = position.context.subject, position.previous
     if previous is None or (previous.subject == topic and not previous.phrase.subject):
-        return topic if can_refer_to(pronoun, topic) else None
+        # A name may be a person's, and an adjective is no referent.
+        is_thing = not is_name(topic) and analyze_phrase(topic).shape is not Shape.ADJECTIVE
+        return topic if is_thing and can_refer_to(pronoun, topic) else None
     subject = previous.subject
     if not can_refer_to(pronoun, subject):
         return None

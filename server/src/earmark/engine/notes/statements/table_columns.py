@@ -1,5 +1,7 @@
 """The choice of the column that names a table's rows."""
 
+from collections.abc import Sequence
+
 import regex
 
 from earmark.engine.notes.english.comparisons import are_compared_topics
@@ -10,6 +12,9 @@ from earmark.engine.notes.layout.lines import Table
 from earmark.engine.notes.layout.plain_titles import MAX_ANALYZED_LENGTH
 
 MAX_ROW_NAME_WORD_COUNT = 5
+MAX_PHRASE_RATIO = 0.2
+MAX_ATTRIBUTE_COUNT = 7
+ATTRIBUTE_COLUMNS = WordList("attribute_columns")
 LIST_COLUMNS = WordList("stances", "false_labels", "doubtful_headings", "aspect_modifiers")
 KNOWN_COLUMNS = WordList("column_names", "aspects", "definition_columns", "classifying_aspects")
 DESCRIBING_COLUMNS = WordList("descriptive_aspects", "function_columns")
@@ -35,10 +40,20 @@ def find_name_column(table: Table) -> int | None:
         return None
     if any(map(KNOWN_COLUMNS.occurs_in, header)):
         is_misplaced = _describes_rows(table, 0) and not _describes_rows(table, 1)
-        return 1 if is_misplaced and _has_only_names(table, 1) else 0
+        return 1 if is_misplaced and _has_mostly_names(table, 1) else 0
     last_words = {name.lower().rpartition(" ")[2] for name in header}
     is_comparison = len(last_words) == 1
-    return 0 if not is_comparison and (len(header) > 2 or _has_only_names(table, 0)) else None
+    return 0 if not is_comparison and (len(header) > 2 or _has_mostly_names(table, 0)) else None
+
+
+def has_attribute_rows(header: Sequence[str]) -> bool:
+    """Return whether the columns name the things compared, and the rows their attributes."""
+    if len(header) <= 2:
+        return False
+    is_wide = len(header) > MAX_ATTRIBUTE_COUNT and not any(
+        map(KNOWN_COLUMNS.occurs_in, header[1:])
+    )
+    return not header[0] or header[0] in ATTRIBUTE_COLUMNS or is_wide
 
 
 def _describes_rows(table: Table, index: int) -> bool:
@@ -49,12 +64,18 @@ def _describes_rows(table: Table, index: int) -> bool:
     )
 
 
-def _has_only_names(table: Table, index: int) -> bool:
-    return not any(
+def _has_mostly_names(table: Table, index: int) -> bool:
+    cells = _get_column(table, index)
+    phrase_count = sum(
         count_words(text) > MAX_ROW_NAME_WORD_COUNT
-        or (" " in text and analyze_phrase(text[:MAX_ANALYZED_LENGTH]).verb)
-        for text in _get_column(table, index)
+        or (
+            " " in text
+            and not text.istitle()
+            and bool(analyze_phrase(text[:MAX_ANALYZED_LENGTH]).verb)
+        )
+        for text in cells
     )
+    return phrase_count <= MAX_PHRASE_RATIO * len(cells)
 
 
 def _get_column(table: Table, index: int) -> list[str]:

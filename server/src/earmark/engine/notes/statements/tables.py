@@ -24,7 +24,11 @@ from earmark.engine.notes.statements.phrasing import (
 from earmark.engine.notes.statements.questions import enter_question
 from earmark.engine.notes.statements.sentence_reader import SentenceReader
 from earmark.engine.notes.statements.statement import Defect, Statement
-from earmark.engine.notes.statements.table_columns import find_name_column, remove_serial_column
+from earmark.engine.notes.statements.table_columns import (
+    find_name_column,
+    has_attribute_rows,
+    remove_serial_column,
+)
 from earmark.engine.notes.types import FactKind
 
 MAX_CAPTION_WORD_COUNT = 8
@@ -33,7 +37,6 @@ CELL_WORDS = {TICK: "yes", CROSS: "no"}
 EMPTY_CELL_PATTERN = regex.compile(r"(?i)[-–—/?]*|n/a")
 DEFINITION_COLUMNS = WordList("definition_columns")
 CLASSIFIED_NOUNS = WordList("topic_head_nouns", "scope_nouns")
-ATTRIBUTE_COLUMNS = WordList("attribute_columns")
 DESCRIBING_COLUMNS = WordList("descriptive_aspects", "function_columns")
 CELL_ITEM_PATTERN = regex.compile(r"; (?=\p{Lu})| ?• ?")
 GREEK_LETTER_NAMES = {"alpha", "beta", "gamma"}
@@ -50,9 +53,7 @@ def read_table(reader: SentenceReader, table: Table, context: Context) -> None:
     header = [_clean_cell(cell) for cell in table.header]
     name_index = find_name_column(table)
     corner = "".join(header[name_index or 0 :][:1])
-    is_transposed = (
-        name_index == 0 and len(header) > 2 and (not corner or corner in ATTRIBUTE_COLUMNS)
-    )
+    is_transposed = name_index == 0 and has_attribute_rows(header)
     for row in table.rows:
         cells = dict(enumerate(row))
         name_cell = None if name_index is None else cells.pop(name_index, None)
