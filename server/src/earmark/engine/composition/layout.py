@@ -42,10 +42,10 @@ class DeliveryTiming:
 DELIVERY_TIMINGS = {
     Delivery.RAPPED: DeliveryTiming(
         min_stretch_ratio=0.92,
-        preferred_stretch_ratio=1.05,
+        preferred_stretch_ratio=1.12,
         min_interval_seconds=0.16,
         min_last_note_seconds=0.28,
-        last_vowel_seconds=0.2,
+        last_vowel_seconds=0.15,
         rest_seconds=0.2,
     ),
     Delivery.SUNG: DeliveryTiming(

@@ -29,7 +29,7 @@ class Voice(StrEnum):
 class Note:
     start_beat: float
     duration_beats: float
-    pitch: int  # MIDI note number.
+    pitch: int  # MIDI note number; in a rapped line, the median of the spoken intonation.
 
     @property
     def end_beat(self) -> float:

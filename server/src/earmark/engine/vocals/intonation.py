@@ -12,7 +12,7 @@ from earmark.engine.vocals.time_warp import Seconds, TimeWarp
 PitchCurve = NDArray[np.float64]
 
 MAX_ANTICIPATION_SECONDS = 0.04
-GLIDE_SECONDS = 0.05
+GLIDE_SECONDS = 0.04
 SCOOP_SEMITONES = 1.2
 SCOOP_SPAN_SECONDS = (-0.09, 0.005)
 VIBRATO_RATE_RANGE_HZ = (5.2, 5.9)
@@ -20,7 +20,6 @@ VIBRATO_DEPTH_SEMITONES = 0.3
 VIBRATO_RAMP_SECONDS = (0.2, 0.5)
 DRIFT_INTERVAL_SECONDS = 0.09
 RAP_SMOOTHING_SECONDS = 0.06
-RAP_INTONATION_RATIO = 0.8
 RAP_DECLINATION_REMOVAL = 0.5  # Rappers keep their pitch up to the end of a line.
 
 
@@ -62,4 +61,4 @@ def build_rapped_curve(speech: Speech, warp: TimeWarp, median_pitch: int) -> Pit
         RAP_DECLINATION_REMOVAL * np.polyfit(voiced_frames, semitones, 1)[0] * voiced_frames
     )
     curve = np.interp(warp.spoken_frames, voiced_frames, semitones - np.median(semitones))
-    return median_pitch + RAP_INTONATION_RATIO * smooth_curve(curve, RAP_SMOOTHING_SECONDS)
+    return median_pitch + smooth_curve(curve, RAP_SMOOTHING_SECONDS)

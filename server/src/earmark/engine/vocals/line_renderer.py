@@ -29,8 +29,8 @@ from earmark.engine.vocals.vocoder import synthesize_waveform
 FORMANT_RATIOS = {Voice.LOWER: 1.02, Voice.HIGHER: 1.12}
 SPEECH_STRETCH_RATIO = 1.25  # The voice model articulates slow speech more fully.
 VERSE_ARTICULATION = Articulation(vowel_weight=1.0, max_consonant_stretch_ratio=1.3)
-CHORUS_ARTICULATION = Articulation(vowel_weight=1.55, max_consonant_stretch_ratio=1.25)
-LEAD_DRIFT_CENTS = 3
+CHORUS_ARTICULATION = Articulation(vowel_weight=1.8, max_consonant_stretch_ratio=1.25)
+LEAD_DRIFT_CENTS = 2
 BACKING_DRIFT_CENTS = 9
 BACKING_DETUNES_CENTS = (-7, 7)  # Left and right.
 DOUBLE_GAIN_DB = -11
