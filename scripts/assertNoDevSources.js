@@ -4,8 +4,7 @@ const { readFileSync } = require('node:fs');
 const path = require('node:path');
 
 const ROOT_DIRECTORY = path.dirname(__dirname);
-const DEV_SOURCE_PATTERN =
-  /^(dev|src\/testing|node_modules\/react-native-web)\//;
+const DEV_SOURCE_PATTERN = /^(dev|jest|node_modules\/react-native-web)\//;
 
 const sourceMapPath = process.argv[2];
 const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
