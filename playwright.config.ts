@@ -19,8 +19,6 @@ function replaceDatabase(address: string, database: string) {
 
 export default defineConfig({
   globalSetup: './e2e/support/buildPreview.ts',
-  outputDir:
-    (process.env.PLAYWRIGHT_OUTPUT_DIRECTORY ??= `test-results/${Date.now()}`),
   workers: 1,
   timeout: 180_000,
   expect: { timeout: 20_000 },

@@ -38,7 +38,7 @@ function runPythonModule(...moduleArguments) {
 }
 
 if (!existsSync(path.join(SERVER_DIRECTORY, PYTHON_PATH))) {
-  console.error('server/.venv is missing: run `poetry -C server install`.');
+  console.error('server/.venv is missing: run `poetry -P server install`.');
   process.exit(1);
 }
 runPythonModule('dev.check_engine_packages');
