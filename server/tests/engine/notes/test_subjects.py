@@ -90,3 +90,14 @@ def test_table_of_contents_does_not_hide_the_sections_below_it():
     )
 
     assert facts == ["Iron is a metal", "Steel is an alloy"]
+
+
+def test_capitalised_common_term_keeps_a_contrasted_heading():
+    facts = read_facts(
+        "Series",
+        "- one loop",
+        "Parallel",
+        "- Electric Current is shared out between all of the branches",
+    )
+
+    assert facts[-1].startswith("Parallel: ")

@@ -95,3 +95,9 @@ def test_prompt_to_define_keeps_its_answer():
     assert read_facts("Iron is a metal", "define osmosis", "diffusion of water")[-1] == (
         "Define osmosis: diffusion of water"
     )
+
+
+def test_word_that_may_be_a_heading_stays_with_the_next_line():
+    facts = read_facts("The eye focuses light", "retina", "layer of light receptors")
+
+    assert facts[-1] == "Retina. Layer of light receptors"

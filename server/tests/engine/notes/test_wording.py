@@ -85,3 +85,15 @@ def test_numbers_inside_a_line_do_not_end_its_sentence():
 
 def test_bar_divides_the_entries_of_a_line():
     assert read_facts("Gold is soft | Iron is hard") == ["Gold is soft", "Iron is hard"]
+
+
+@pytest.mark.parametrize(
+    "notes",
+    [
+        "T2 - T1 is the change in temperature",
+        "Lactic Acid → carbon dioxide and water",
+        "A council can set a max. rent for flats",
+    ],
+)
+def test_operator_or_abbreviation_does_not_divide_a_fact(notes):
+    assert read_facts(notes) == [notes]

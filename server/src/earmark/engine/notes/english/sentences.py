@@ -89,7 +89,7 @@ def _follows_abbreviation(text: str, index: int) -> bool:
     is_prefix = (
         is_abbreviation
         or (bool(is_clipped) and is_technical_word(word[1]))
-        or lower_word in {"c", "no", "p", "pg"}
+        or lower_word in {"c", "no", "p", "pg", "min", "max"}
     )
     return lower_word in {"e.g", "eg", "i.e", "ie", "v", "vs"} or (
         is_prefix and not text[index : index + 1].isupper()

@@ -236,6 +236,8 @@ def _starts_parallel_section(lines: Sequence[Line], index: int) -> bool:
         {line.text.lower().split()[-1] for line in side if 1 < count_words(line.text) <= 4}
         for side in (before, after)
     )
+    if any(is_compared_topic(line.text) for line in after):
+        return False
     first_word = lines[index].text.split()[0]
     is_short = count_words(lines[index].text) <= MAX_TERM_WORD_COUNT
     return is_short and is_name(first_word) and not endings_before.isdisjoint(endings_after)

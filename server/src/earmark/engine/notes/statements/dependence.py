@@ -40,7 +40,7 @@ def assess_dependence(phrase: Phrase, context: Context) -> Dependence:
         return Dependence.FRAGMENT
     # Under "Lamarck" or "Plum pudding model", a general statement is that source's own.
     has_source = is_name(context.subject) or SOURCE_PATTERN.search(context.subject)
-    is_attributed = has_source and not any(token.is_name for token in phrase.tokens)
+    is_attributed = has_source and not _has_name(phrase.tokens)
     is_long = count_words(phrase.text) > MAX_GENERIC_WORD_COUNT
     if (
         is_long
@@ -87,10 +87,15 @@ def _is_generic(phrase: Phrase, subject_nouns: Sequence[Token]) -> bool:
     word_count = count_words(phrase.text)
     if word_count <= MAX_GENERIC_WORD_COUNT:
         return not is_name(phrase.subject) or is_plural_phrase(phrase.subject)
-    if is_technical or any(noun.is_name for noun in subject_nouns):
+    if is_technical or _has_name(subject_nouns):
         return False
     is_bare = is_definite and len(subject_nouns) == 1
     return word_count <= (MAX_BARE_SUBJECT_WORD_COUNT if is_bare else MAX_COMMON_SUBJECT_WORD_COUNT)
+
+
+def _has_name(tokens: Sequence[Token]) -> bool:
+    """Students also capitalise common terms: "Kinetic Energy"."""
+    return any(token.is_name and is_name(token.text) for token in tokens)
 
 
 def is_defining_clause(phrase: Phrase) -> bool:

@@ -11,6 +11,7 @@ from earmark.engine.notes.english.phrases import (
     Shape,
     analyze_phrase,
 )
+from earmark.engine.notes.english.references import is_name
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.statements.context import Context, enter_inline_label
 from earmark.engine.notes.statements.labels import Role
@@ -23,7 +24,7 @@ QUANTITY_NOUNS = WordList("quantity_nouns")
 SEPARATOR_PATTERN = regex.compile(
     r"(?:\([^()]*\)|“[^“”]*”|\d [-–] \d{1,4}\b(?![,.]\d| ?%| \p{Ll}))(*SKIP)(*FAIL)"
     r"| ?:[:-]? |(?<=\p{L})::?(?=\p{L})| [-–]+ | ?— ?|(?<=[\p{L}\d)]{2})[-–] (?!and |or )| = "
-    r"|(?<=^\p{Lu}\p{L}+(?: v| \p{Lu}[\p{L}.]+){1,3}) → (?=\p{Ll}[^→]*$)"
+    r"|(?<=^\p{Lu}\p{L}+(?: v| \p{Lu}[\p{L}.]+){1,3}) → (?=(?:\p{Lu}\S* )?\p{Ll}[^→]*$)"
 )
 
 
@@ -71,6 +72,8 @@ def _is_label(name: str, separator: str, body: str) -> bool:
 
 
 def _is_operator(left: str, separator: str, right: str) -> bool:
+    if separator == "→":
+        return "+" in right or not is_name(left.split()[-1])
     if separator == "=":
         is_comparison = regex.match(r"(?i)(?:more|less|fewer|\w+er) \w", left)
         return (
@@ -81,6 +84,7 @@ def _is_operator(left: str, separator: str, right: str) -> bool:
         )
     operand, equals_sign, result = right.partition(" = ")
     if not regex.search(r"\p{L}{2}|\d{3}", left):
-        return bool(equals_sign) or not regex.search(r"\p{L}{3}", operand)
+        is_symbol = regex.match(r"\p{L}\p{N}? (?:is|gives)\b", operand)
+        return bool(equals_sign or is_symbol) or not regex.search(r"\p{L}{3}", operand)
     is_subtraction = QUANTITY_NOUNS.occurs_in(left) and QUANTITY_NOUNS.occurs_in(operand)
     return bool(equals_sign) and is_subtraction and not OPERATOR_PATTERN.search(result)
