@@ -19,6 +19,8 @@ VIBRATO_RATE_RANGE_HZ = (5.2, 5.9)
 VIBRATO_DEPTH_SEMITONES = 0.3
 VIBRATO_RAMP_SECONDS = (0.2, 0.5)
 DRIFT_INTERVAL_SECONDS = 0.09
+# flite converts log F0 syllable by syllable, and can skip or repeat the frame on a boundary.
+SPOKEN_F0_RANGE_HZ = (40, 300)
 RAP_SMOOTHING_SECONDS = 0.06
 RAP_DECLINATION_REMOVAL = 0.5  # Rappers keep their pitch up to the end of a line.
 
@@ -55,7 +57,8 @@ def build_sung_curve(
 
 def build_rapped_curve(speech: Speech, warp: TimeWarp, median_pitch: int) -> PitchCurve:
     """Move the spoken intonation to `median_pitch`."""
-    voiced_frames = np.flatnonzero(speech.f0_hz > 0)
+    min_hz, max_hz = SPOKEN_F0_RANGE_HZ
+    voiced_frames = np.flatnonzero((speech.f0_hz > min_hz) & (speech.f0_hz < max_hz))
     semitones = 12 * np.log2(speech.f0_hz[voiced_frames].astype(np.float64))
     semitones -= (
         RAP_DECLINATION_REMOVAL * np.polyfit(voiced_frames, semitones, 1)[0] * voiced_frames

@@ -16,7 +16,7 @@ Frames = NDArray[np.float32]
 SPEECH_RATE_HZ = 16_000
 FFT_SIZE = 512
 FREQUENCIES_HZ = np.fft.rfftfreq(FFT_SIZE, 1 / SPEECH_RATE_HZ)
-LOG_POWER_PER_DB = np.log(10) / 10
+NEPERS_PER_DB = np.log(10) / 20
 
 # Properties of the rms voice.
 MEL_WARP_ALPHA = 0.42
@@ -73,7 +73,7 @@ def build_aperiodicity(band_voicing: Frames, sonority: NDArray[np.float64]) -> F
         ]
     )
     weights = np.column_stack([sonority, obstruent_voicing]).astype(np.float32)
-    aperiodicity: Frames = np.exp(weights @ (LOG_POWER_PER_DB / 2 * curves_db).astype(np.float32))
+    aperiodicity: Frames = np.exp(weights @ (NEPERS_PER_DB * curves_db).astype(np.float32))
     return aperiodicity
 
 
