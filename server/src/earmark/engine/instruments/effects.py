@@ -64,7 +64,7 @@ def apply_patch_effects(audio: Audio, patch: Patch, beat_seconds: float) -> Audi
 def saturate_audio(audio: Audio, drive: float) -> Audio:
     """Soft-clip with the peak driven to `drive`. Quiet samples keep their level."""
     input_gain = np.float32(drive / measure_peak(audio))
-    return np.tanh(audio * input_gain) / input_gain
+    return np.asarray(np.tanh(audio * input_gain) / input_gain, dtype=np.float32)
 
 
 def amplify_guitar(audio: Audio, gain_db: float) -> Audio:

@@ -58,7 +58,7 @@ def render_fm_note(source: FmSource, frequency_hz: float, sample_count: int) -> 
     phases = np.float32(2 * np.pi * frequency_hz) * times
     # Only the modulators are detuned, so that the fundamental does not cancel in mono.
     modulators = np.sin(phases * (source.frequency_ratio * detuning).astype(np.float32))
-    return np.sin(phases + indexes * modulators, dtype=np.float32)
+    return np.asarray(np.sin(phases + indexes * modulators), dtype=np.float32)
 
 
 def render_sub_bass_note(
