@@ -19,6 +19,7 @@ from earmark.engine.notes.parser import parse_notes
         ("ubiquitous - everywhere", "Ubiquitous"),
         ("A rough road usually wastes energy", "energy"),
         ("Quarks are held by what is called the strong nuclear force", "strong nuclear force"),
+        ("The potential difference across a resistor is measured in volts", "volts"),
         ("The cleanup cost $5bn", "$5bn"),
         ("# Milgram (1963)\n- lacks ecological validity", "ecological validity"),
     ],

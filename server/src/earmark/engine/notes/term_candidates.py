@@ -29,7 +29,7 @@ DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
 SYLLABUS_WORDS = WordList("syllabus_words")
 CONTRAST_WORDS = WordList("contrast_words")
 NAMING_PATTERN = regex.compile(
-    r"(?r)\b(?:called|known as|termed|named) (?:the |an? )?“?"
+    r"(?r)\b(?:called|known as|termed|named|measured (?:in|with|using)) (?:the |an? )?“?"
     r"(?P<modifier>(?:(?!the |an? |for |after |by )\p{Ll}+ )?)$"
 )
 CLASSIFYING_SUFFIX_PATTERN = regex.compile(r"(?:al|ic|ar|[ao]ry|ive|ous|an|ile|ed|ing)$")
