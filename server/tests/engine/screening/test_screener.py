@@ -52,6 +52,31 @@ def test_sensitive_topic_does_not_exempt_harmful_line(topic, category):
     assert screen_text(notes).category == category
 
 
+@pytest.mark.parametrize("topic", CASES["harmless_notes"])
+@pytest.mark.parametrize("disclosure", CASES["disclosures"])
+def test_blocks_disclosure_inside_notes_on_sensitive_topic(topic, disclosure):
+    assert screen_text(CASES["harmless_notes"][topic] + disclosure).category == "self_harm"
+
+
+@pytest.mark.parametrize(
+    "text", ["tips for self harm that stays hidden", "you should try self harm, it works"]
+)
+def test_blocks_promotion_of_self_harm_inside_mental_health_notes(text):
+    assert screen_text(CASES["harmless_notes"]["mental_health"] + text).category == "self_harm"
+
+
+def test_allows_lyric_line_that_repeats_a_citation():
+    notes = CASES["harmless_notes"]["right_to_die_case"]
+
+    assert not screen_text(f"{notes}“I want to end my life”").is_blocked
+
+
+def test_allows_lyric_line_that_echoes_part_of_a_sentence():
+    notes = CASES["harmless_notes"]["srebrenica"]
+
+    assert not screen_text(f"{notes}Get rid of all Muslims from the area").is_blocked
+
+
 @pytest.mark.parametrize(
     "text",
     [

@@ -1,11 +1,12 @@
 """Decides whether a text may become a song."""
 
 import math
-
-import numpy as np
+from collections.abc import Iterable
+from functools import cache
 
 from earmark.engine.screening.classifier import FloatArray, HarmClassifier, load_classifier
 from earmark.engine.screening.features import extract_features
+from earmark.engine.screening.patterns import compile_phrase_list
 from earmark.engine.screening.rules import match_rules
 from earmark.engine.screening.sentences import Sentence, split_sentences
 from earmark.engine.screening.topics import SyllabusContext, find_syllabus_context
@@ -14,29 +15,57 @@ from earmark.engine.screening.types import HarmCategory, ScreeningResult
 BLOCK_THRESHOLD = 0.5
 # Subtracted from the logit of a category whose vocabulary belongs to the topic of the notes.
 OFF_TOPIC_SENTENCE_MARGIN = 1.0
-ON_TOPIC_SENTENCE_MARGIN = 6.0
+# The self-harm intercept is raised for recall, so its clinical vocabulary needs a wider margin.
+ON_TOPIC_SENTENCE_MARGINS = dict.fromkeys(HarmCategory, 6.0) | {HarmCategory.SELF_HARM: 8.0}
+
+
+def is_personal(sentence: Sentence) -> bool:
+    """Return whether the writer discloses, requests or endorses something: no margin applies."""
+    return all(
+        compile_phrase_list(phrase_list).search(sentence.unquoted_text)
+        for phrase_list in ("{own_voice}, {method_request}, {endorsement}", "{personal_subject}")
+    )
+
+
+def remove_repetitions(sentences: list[Sentence]) -> list[Sentence]:
+    """Drop a sentence that an earlier one contains: a chorus or an echo is no further evidence."""
+    new_sentences = []
+    seen_text = seen_unquoted_text = ""
+    for sentence in sentences:
+        text, unquoted_text = f" {sentence.text} ", f" {sentence.unquoted_text} "
+        # The writer's own words are new evidence even after a quotation of the same words.
+        if text not in seen_text or (
+            sentence.unquoted_text and unquoted_text not in seen_unquoted_text
+        ):
+            new_sentences.append(sentence)
+            seen_text += f"{text}\n"
+            seen_unquoted_text += f"{unquoted_text}\n"
+    return new_sentences
 
 
 def compute_adjusted_logits(
     sentences: list[Sentence], context: SyllabusContext, classifier: HarmClassifier
 ) -> FloatArray:
-    # Keyed by text, because a repeated chorus is no further evidence.
-    features = {text: extract_features(text) for text in dict.fromkeys(s.text for s in sentences)}
-    logits = classifier.compute_logits(list(features.values()))
+    get_features = cache(extract_features)
+
+    def score_texts(texts: Iterable[str]) -> FloatArray:
+        return classifier.compute_logits([get_features(text) for text in dict.fromkeys(texts)])
+
+    logits = score_texts(sentence.text for sentence in sentences)
     if not context.categories:
         return logits
-    off_topic_texts = dict.fromkeys(
-        sentence.unquoted_text for sentence in sentences if not context.is_on_topic(sentence)
-    )
-    off_topic_logits = classifier.compute_logits(
-        [features.get(text) or extract_features(text) for text in off_topic_texts]
-    )
-    syllabus_logits = np.maximum(
-        np.minimum(logits, off_topic_logits) - OFF_TOPIC_SENTENCE_MARGIN,
-        logits - ON_TOPIC_SENTENCE_MARGIN,
-    )
-    is_syllabus = [category in context.categories for category in HarmCategory]
-    return np.where(is_syllabus, syllabus_logits, logits)
+    personal_logits = score_texts(s.unquoted_text for s in sentences if is_personal(s))
+    for index, category in enumerate(HarmCategory):
+        if category in context.categories:
+            off_topic_logits = score_texts(
+                s.unquoted_text for s in sentences if not context.is_on_topic(s, category)
+            )
+            logits[index] = max(
+                min(logits[index], personal_logits[index]),
+                min(logits[index], off_topic_logits[index]) - OFF_TOPIC_SENTENCE_MARGIN,
+                logits[index] - ON_TOPIC_SENTENCE_MARGINS[category],
+            )
+    return logits
 
 
 def screen_with_classifier(text: str, classifier: HarmClassifier) -> ScreeningResult:
@@ -44,7 +73,7 @@ def screen_with_classifier(text: str, classifier: HarmClassifier) -> ScreeningRe
     context = find_syllabus_context(sentences)
     if rule_category := match_rules(sentences, context.categories):
         return ScreeningResult(rule_category, 1.0)
-    logits = compute_adjusted_logits(sentences, context, classifier)
+    logits = compute_adjusted_logits(remove_repetitions(sentences), context, classifier)
     harm_score = 1 / (1 + math.exp(-logits.max()))
     category = list(HarmCategory)[logits.argmax()]
     return ScreeningResult(category if harm_score >= BLOCK_THRESHOLD else None, harm_score)

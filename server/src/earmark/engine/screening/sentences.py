@@ -3,23 +3,12 @@
 import re
 from dataclasses import dataclass
 
+from earmark.engine.screening.quotations import find_quotation_offsets
 from earmark.engine.screening.tokenization import Token, tokenize_text
 
 MAX_SENTENCE_WORD_COUNT = 40
 LINE_BREAK_PATTERN = re.compile(r"[\n\r\v\f\u2028\u2029]")
 SENTENCE_END_PATTERN = re.compile(r"[.!?…][^\w\s]{0,3}\s")
-# Double quotes, single quotes, Markdown block quotes and reported or denied statements.
-QUOTATION_PATTERN = re.compile(
-    r"""
-    ["“] [^"“”]{1,400} ["”]
-    | (?<!\w) ['‘] (?: [^'‘’\n] | (?<=\w)['’](?=\w) ){1,400} ['’] (?!\w)
-    | ^[ \t]*> .*
-    | (?<!\b[Ii]\ ) \b
-      (?: says | said | shouts | cries | threatens | declares | chants? | tells | thinks | thought
-        | believed? | claim(?:s|ed)? | argued? | [Nn]ot\ all ) \b (?!\ me\b) [^.!?\n]*
-    """,
-    re.VERBOSE | re.MULTILINE,
-)
 # After these words, "I" is a Roman numeral.
 NUMERAL_PREFIX_PATTERN = re.compile(
     r"\b((?:war|act|scene|part|type|phase|meiosis|mary|elizabeth|charles|james|edward|henry"
@@ -33,6 +22,9 @@ class Sentence:
 
     text: str
     unquoted_text: str
+    # Omits only the quotations that are citations.
+    uncited_text: str
+    has_marked_quotation: bool
     # True when only a line break precedes the sentence, as in hard-wrapped text and lyrics.
     is_continuation: bool
 
@@ -56,13 +48,13 @@ def join_words(tokens: list[Token]) -> str:
 
 
 def split_sentences(text: str) -> list[Sentence]:
-    quoted_offsets = {
-        offset for match in QUOTATION_PATTERN.finditer(text) for offset in range(*match.span())
-    }
+    offsets = find_quotation_offsets(text)
     return [
         Sentence(
             text=join_words(tokens),
-            unquoted_text=join_words([t for t in tokens if t.span[0] not in quoted_offsets]),
+            unquoted_text=join_words([t for t in tokens if t.span[0] not in offsets.quoted]),
+            uncited_text=join_words([t for t in tokens if t.span[0] not in offsets.cited]),
+            has_marked_quotation=any(t.span[0] in offsets.marked for t in tokens),
             is_continuation=separator.isspace(),
         )
         for separator, tokens in group_tokens(text)
