@@ -31,6 +31,8 @@ def create_app(settings: ApiSettings, services: ApiServices) -> FastAPI:
     @asynccontextmanager
     async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
         await start_fork_server([__name__, "earmark.preload"])
+        # A full collection over the imported modules would pause every request in progress.
+        gc.freeze()
         async with open_resources(settings) as resources:
             app.state.resources = resources
             await resources.media_storage.create_root_directory()
@@ -50,6 +52,7 @@ def create_app(settings: ApiSettings, services: ApiServices) -> FastAPI:
 
 
 def create_production_app() -> FastAPI:
+    configure_logging()
     settings = load_settings(ApiSettings)
     services = ApiServices(
         mailer=SmtpMailer(settings),
@@ -60,11 +63,12 @@ def create_production_app() -> FastAPI:
     return create_app(settings, services)
 
 
-def serve_app(app: FastAPI, host: str, port: int) -> None:
-    # A full collection over the imported modules would pause every request in progress.
-    gc.freeze()
+def serve_app(app: FastAPI | str, host: str, port: int, process_count: int = 1) -> None:
+    """For several processes, `app` must be the import path of a factory."""
     uvicorn.run(
         app,
+        factory=isinstance(app, str),
+        workers=process_count,
         host=host,
         port=port,
         log_config=None,
@@ -77,8 +81,10 @@ def serve_app(app: FastAPI, host: str, port: int) -> None:
 @click.command()
 @click.option("--host", default="127.0.0.1", show_default=True)
 @click.option("--port", default=8000, show_default=True)
-def run_api(host: str, port: int) -> None:
+@click.option("--processes", "process_count", type=click.IntRange(1), default=2, show_default=True)
+def run_api(host: str, port: int, process_count: int) -> None:
     """Serve the HTTP API until interrupted."""
-    app = create_production_app()
-    configure_logging()
-    serve_app(app, host, port)
+    # Fail here on bad settings, because uvicorn restarts a process that exits.
+    load_settings(ApiSettings)
+    create_stores(load_settings(BillingSettings))
+    serve_app(f"{__name__}:create_production_app", host, port, process_count)

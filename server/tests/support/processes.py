@@ -1,5 +1,6 @@
 import asyncio
 import os
+import signal
 import socket
 import subprocess
 import sys
@@ -60,7 +61,7 @@ class ManagedProcess:
 
     def kill_process(self):
         if self.is_running:
-            self.process.kill()
+            os.killpg(self.process.pid, signal.SIGKILL)
             self.process.wait()
 
     def _is_ready(self, log_offset):
@@ -77,6 +78,7 @@ class ManagedProcess:
                 env=os.environ | self.environment,
                 stdout=log_file,
                 stderr=log_file,
+                process_group=0,
             )
 
 
