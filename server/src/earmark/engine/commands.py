@@ -52,10 +52,12 @@ def generate_song(
 
 
 def _write_screened_lyrics(notes: str, options: SongOptions) -> Lyrics:
-    _reject_harmful_text(f"{options.title}\n{notes}", "notes")
+    """Screen the same three texts as a generation job."""
+    _reject_harmful_text(notes, "notes")
+    _reject_harmful_text(options.title, "title")
     lyrics = SongLyricWriter().write_lyrics(notes, options)
     lines = [line.text for section in lyrics.sections for line in section.lines]
-    _reject_harmful_text("\n".join(lines), "lyrics")
+    _reject_harmful_text("\n".join([notes, *lines]), "lyrics")
     return lyrics
 
 
