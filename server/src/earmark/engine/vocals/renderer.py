@@ -9,6 +9,7 @@ from itertools import pairwise
 from random import Random
 
 import numpy as np
+from threadpoolctl import threadpool_limits
 
 from earmark.engine.composition.score import Score, VocalLine
 from earmark.engine.dsp.signals import Audio, Curve, add_clip, count_samples
@@ -97,7 +98,8 @@ def render_vocals(score: Score) -> RenderedVocals:
     repeats_by_performance: dict[Performance, list[VocalLine]] = defaultdict(list)
     for vocal_line in score.vocal_lines:
         repeats_by_performance[describe_performance(score, vocal_line)].append(vocal_line)
-    with ThreadPoolExecutor(THREAD_COUNT) as executor:
+    # Idle BLAS threads spin between matrix products, which takes CPU time from these threads.
+    with threadpool_limits(1), ThreadPoolExecutor(THREAD_COUNT) as executor:
         futures = [
             executor.submit(render_repeats, score, performance, repeats, lead, backing)
             for performance, repeats in repeats_by_performance.items()
