@@ -105,18 +105,22 @@ def capitalize_phrase(phrase: Phrase) -> Phrase:
     """A unit or a product of variables keeps its case, which carries meaning."""
     is_read_as_written = phrase[0].key.startswith(phrase[0].spoken_words[0].text.lower())
     is_spelled = len(phrase[0].spoken_words) == len(phrase[0].core) > 1
-    return _recase(phrase, capitalize_initial) if is_read_as_written and not is_spelled else phrase
+    return (
+        _change_case(phrase, capitalize_initial)
+        if is_read_as_written and not is_spelled
+        else phrase
+    )
 
 
 def decapitalize_phrase(phrase: Phrase) -> Phrase:
-    return _recase(phrase, lowercase_initial)
+    return _change_case(phrase, lowercase_initial)
 
 
 def join_phrases(first: Phrase, mark: str, second: Phrase) -> Phrase:
     return set_final_mark(first, mark) + decapitalize_phrase(second)
 
 
-def _recase(phrase: Phrase, change_initial: Callable[[str], str]) -> Phrase:
+def _change_case(phrase: Phrase, change_initial: Callable[[str], str]) -> Phrase:
     first = phrase[0]
     if first.prefix:
         return phrase
