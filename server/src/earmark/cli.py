@@ -1,5 +1,7 @@
 """The `earmark` command line."""
 
+import atexit
+import gc
 from pkgutil import resolve_name
 from typing import cast
 
@@ -15,6 +17,8 @@ COMMAND_PATHS = {
     "normalize-text": "earmark.engine.speech.commands:normalize_text",
     "screen-text": "earmark.engine.screening.commands:screen_text",
 }
+ENGINE_PATH_PREFIX = "earmark.engine."
+GC_ALLOCATION_THRESHOLD = 100_000
 
 
 class LazyGroup(click.Group):
@@ -25,7 +29,17 @@ class LazyGroup(click.Group):
 
     def get_command(self, ctx: click.Context, cmd_name: str) -> click.Command | None:
         path = COMMAND_PATHS.get(cmd_name)
-        return cast(click.Command, resolve_name(path)) if path else None
+        if path is None:
+            return None
+        if path.startswith(ENGINE_PATH_PREFIX):
+            _reduce_garbage_collection()
+        return cast(click.Command, resolve_name(path))
+
+
+def _reduce_garbage_collection() -> None:
+    """By default, Python rescans the engine's dictionaries as they load and again at exit."""
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    atexit.register(gc.freeze)
 
 
 main = LazyGroup(name="earmark", help="Run, operate and measure the Earmark server.")

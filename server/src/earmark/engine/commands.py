@@ -1,4 +1,3 @@
-import gc
 import json
 from dataclasses import asdict
 from pathlib import Path
@@ -15,7 +14,6 @@ from earmark.engine.output import ComposedSong
 from earmark.engine.screening.screener import TextScreener
 
 LYRICS_FILE_NAME = "lyrics.json"
-GC_ALLOCATION_THRESHOLD = 100_000  # The default rescans the dictionaries many times as they load.
 UNUSABLE_NOTES_MESSAGES = {
     UnusableNotesReason.ONLY_LINKS_OR_IMAGES: "the notes hold only links or images",
     UnusableNotesReason.NOT_ENGLISH: "the notes are not in English",
@@ -34,7 +32,6 @@ def generate_song(
     notes_file: Path, title: str, genre: str, length: str, seed: int, output_directory: Path
 ) -> None:
     """Write a song's mix, stems, MIDI score and timed lyrics for the UTF-8 NOTES_FILE."""
-    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     options = SongOptions(title, Genre(genre), LengthOption(length), seed)
     try:
         # Text mode would translate line endings and shift the source spans.

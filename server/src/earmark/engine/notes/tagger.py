@@ -10,6 +10,7 @@ import gruut_lang_en
 import pycrfsuite
 
 CONTEXT_PREFIXES = {-2: "-2:", -1: "-1:", 0: "", 1: "+1:", 2: "+2:"}
+FEATURE_CACHE_SIZE = 8192  # One entry for each distinct word of long notes with each prefix.
 
 # A crfsuite tagger holds the sequence being tagged, and the API parses notes in threads.
 _tagger_lock = threading.Lock()
@@ -29,26 +30,27 @@ def _load_tagger() -> pycrfsuite.Tagger:
     return tagger
 
 
-def _build_context_features(words: Sequence[str], index: int) -> dict[str, float]:
-    features = {"BOS": float(index == 0), "EOS": float(index == len(words) - 1)}
+def _build_context_features(words: Sequence[str], index: int) -> dict[bytes, float]:
+    features = {b"BOS": float(index == 0), b"EOS": float(index == len(words) - 1)}
     for offset, prefix in CONTEXT_PREFIXES.items():
         if 0 <= index + offset < len(words):
             features.update(_build_word_features(words[index + offset], prefix))
     return features
 
 
-@lru_cache(maxsize=4096)
-def _build_word_features(word: str, prefix: str) -> dict[str, float]:
+@lru_cache(maxsize=FEATURE_CACHE_SIZE)
+def _build_word_features(word: str, prefix: str) -> dict[bytes, float]:
     """The attribute names are those stored in the model file."""
-    encoded_word = base64.b64encode(word.encode()).decode()
-    return {
-        f"{prefix}bias": 1.0,
-        f"{prefix}word:{encoded_word}": 1.0,
-        f"{prefix}len(word)": len(word),
-        f"{prefix}word.ispunctuation": float(word in string.punctuation),
-        f"{prefix}word.isdigit()": float(word.isdigit()),
-        f"{prefix}word[:2]:{word[:2]}": 1.0,
-        f"{prefix}word[:3]:{word[:3]}": 1.0,
-        f"{prefix}word[-2:]:{word[-2:]}": 1.0,
-        f"{prefix}word[-3:]:{word[-3:]}": 1.0,
+    weights = {
+        "bias": 1.0,
+        f"word:{base64.b64encode(word.encode()).decode()}": 1.0,
+        "len(word)": len(word),
+        "word.ispunctuation": word in string.punctuation,
+        "word.isdigit()": word.isdigit(),
+        f"word[:2]:{word[:2]}": 1.0,
+        f"word[:3]:{word[:3]}": 1.0,
+        f"word[-2:]:{word[-2:]}": 1.0,
+        f"word[-3:]:{word[-3:]}": 1.0,
     }
+    # crfsuite spends time on every attribute, including those whose weight is zero.
+    return {f"{prefix}{name}".encode(): float(weight) for name, weight in weights.items() if weight}

@@ -11,6 +11,7 @@ from earmark.engine.notes.english.word_lists import WordList
 
 DICTIONARY_PATH = Path(__file__).with_name("dictionary.tsv.gz")
 LINE_CACHE_SIZE = 2048  # Several passes analyse every line, so a cache must hold them all.
+WORD_CACHE_SIZE = 4096
 MAX_TECHNICAL_ZIPF = 3.7
 WORD_CLASSES = {"NOUN", "VERB", "ADJ", "ADV", "AUX"}
 FUNCTION_WORDS = WordList("function_words", "prepositions", "auxiliaries", "subordinators")
@@ -23,6 +24,7 @@ SCIENTIFIC_WORD_PATTERN = regex.compile(
 WORD_PATTERN = regex.compile(r"[\p{L}\p{N}]+(?:'\p{L}+)?")
 
 
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def get_zipf_frequency(word: str) -> float:
     """Return log10 of the occurrences in a billion words: 3 is rare, 6 is very common."""
     return wordfreq.zipf_frequency(word, "en")
@@ -69,7 +71,7 @@ def is_plural_noun(word: str) -> bool:
     lower_word = word.lower()
     if lower_word in IRREGULAR_PLURALS:
         return True
-    if regex.search(r"(?:ss|us|sis)$", lower_word) or word.isupper() or word in SINGULAR_NOUNS:
+    if lower_word.endswith(("ss", "us", "sis")) or word.isupper() or word in SINGULAR_NOUNS:
         return False
     entry = _get_entry(word)
     return "PLURAL" in entry if "NOUN" in entry else lower_word.endswith("s")
@@ -84,7 +86,7 @@ def count_words(text: str) -> int:
     return len(text.split())
 
 
-@lru_cache(maxsize=4096)
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def _get_content_lemma(word: str) -> str:
     word = word.removesuffix("'s")
     return "" if word in FUNCTION_WORDS else next(iter(_get_entry(word)), word.removesuffix("s"))
