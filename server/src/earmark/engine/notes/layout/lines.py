@@ -41,6 +41,7 @@ class Line:
     marker_style: MarkerStyle = MarkerStyle.NONE
     heading_level: int | None = None
     is_guessed_heading: bool = False  # Only its wording suggests that it is a heading.
+    is_ambiguous: bool = False  # It may be a heading, or need one that could not be identified.
     follows_blank_line: bool = False
     is_verse: bool = False
     table: Table | None = None
