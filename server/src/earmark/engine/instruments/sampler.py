@@ -61,6 +61,8 @@ class Sampler:
         # A partly consumed block would leak into the start of the next note.
         samples = self._synth.get_samples(length + -length % FLUIDSYNTH_BLOCK_SIZE)
         self._synth.all_sounds_off(channel)
+        # Voices stop in the next block. A note on the same key before then would revive them.
+        self._synth.get_samples(FLUIDSYNTH_BLOCK_SIZE)
         audio = np.ascontiguousarray(samples.reshape(-1, 2).T, dtype=np.float32)
         _normalize_note(audio)
         return audio[:, :sample_count]
