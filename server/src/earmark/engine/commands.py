@@ -1,17 +1,17 @@
 import json
+from concurrent.futures import ProcessPoolExecutor
 from dataclasses import asdict
 from pathlib import Path
 
 import click
 
-from earmark.engine.composer import SongComposer
+from earmark.engine.interfaces import Screener
 from earmark.engine.lyrics.serialization import serialize_line, serialize_lyrics
 from earmark.engine.lyrics.types import Lyrics
 from earmark.engine.lyrics.writer import SongLyricWriter
 from earmark.engine.notes.types import UnusableNotesError, UnusableNotesReason
 from earmark.engine.options import Genre, LengthOption, SongOptions
 from earmark.engine.output import ComposedSong
-from earmark.engine.screening.screener import TextScreener
 
 LYRICS_FILE_NAME = "lyrics.json"
 UNUSABLE_NOTES_MESSAGES = {
@@ -35,9 +35,7 @@ def generate_song(
     options = SongOptions(title, Genre(genre), LengthOption(length), seed)
     try:
         # Text mode would translate line endings and shift the source spans.
-        lyrics = _write_screened_lyrics(notes_file.read_bytes().decode("utf-8"), options)
-        song = SongComposer().compose_song(lyrics, options, output_directory)
-        _write_lyrics_file(lyrics, song, output_directory / LYRICS_FILE_NAME)
+        _write_song(notes_file.read_bytes().decode("utf-8"), options, output_directory)
     except UnusableNotesError as error:
         message = f"{UNUSABLE_NOTES_MESSAGES[error.reason]} ({error.reason})"
         raise click.ClickException(message) from error
@@ -48,18 +46,30 @@ def generate_song(
         raise click.ClickException(str(error)) from error
 
 
-def _write_screened_lyrics(notes: str, options: SongOptions) -> Lyrics:
-    """Screen the same three texts as a generation job."""
-    _reject_harmful_text(notes, "notes")
-    _reject_harmful_text(options.title, "title")
-    lyrics = SongLyricWriter().write_lyrics(notes, options)
+def _write_song(notes: str, options: SongOptions, output_directory: Path) -> None:
+    """Screen the same three texts as a generation job, then compose.
+
+    A subprocess writes the lyrics while this one imports and runs the screener. Its dictionaries
+    are freed when it exits, before the audio buffers are allocated.
+    """
+    with ProcessPoolExecutor(max_workers=1) as executor:
+        pending_lyrics = executor.submit(SongLyricWriter().write_lyrics, notes, options)
+        # These imports take 0.3 s, and NumPy starts threads, which must follow the fork.
+        from earmark.engine.composer import SongComposer
+        from earmark.engine.screening.screener import TextScreener
+
+        screener = TextScreener()
+        _reject_harmful_text(screener, notes, "notes")
+        _reject_harmful_text(screener, options.title, "title")
+        lyrics = pending_lyrics.result()
     lines = [line.text for section in lyrics.sections for line in section.lines]
-    _reject_harmful_text("\n".join([notes, *lines]), "lyrics")
-    return lyrics
+    _reject_harmful_text(screener, "\n".join([notes, *lines]), "lyrics")
+    song = SongComposer().compose_song(lyrics, options, output_directory)
+    _write_lyrics_file(lyrics, song, output_directory / LYRICS_FILE_NAME)
 
 
-def _reject_harmful_text(text: str, label: str) -> None:
-    result = TextScreener().screen_text(text)
+def _reject_harmful_text(screener: Screener, text: str, label: str) -> None:
+    result = screener.screen_text(text)
     if result.is_blocked:
         raise click.ClickException(f"screening blocked the {label} ({result.category})")
 

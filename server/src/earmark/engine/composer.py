@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
+from functools import partial
 from pathlib import Path
 
 from earmark.engine.arrangement.arranger import arrange_score
@@ -28,6 +29,8 @@ from earmark.engine.output import (
 )
 from earmark.engine.vocals.renderer import render_vocals
 
+THREAD_COUNT = 2  # Each thread holds a stem as floats, so this bounds the memory of a long song.
+
 
 class SongComposer:
     def compose_song(
@@ -39,28 +42,28 @@ class SongComposer:
         tracks = arrange_score(score)
         output_directory.mkdir(parents=True, exist_ok=True)
         # Threads suffice: NumPy, FluidSynth, the vocoder and the encoders release the GIL.
-        with ThreadPoolExecutor(max_workers=1) as executor:
-            backing = executor.submit(render_backing_stems, score, tracks, soundfont_path)
-            vocal_stem, lines = _render_vocal_stem(score)
-            stems = {StemKind.VOCALS: finish_stem(vocal_stem), **backing.result()}
+        with ThreadPoolExecutor(THREAD_COUNT) as executor:
+            vocals = executor.submit(_render_vocal_stem, score)
+            render_stem = partial(render_backing_stem, score, tracks, soundfont_path)
+            backing_stems = list(executor.map(render_stem, BACKING_STEMS))
+            vocal_stem, lines = vocals.result()
+            stems = dict(zip(BACKING_STEMS, backing_stems, strict=True))
+            stems[StemKind.VOCALS] = finish_stem(vocal_stem)
             mix_path = output_directory / MIX_FILE_NAME
-            master = executor.submit(write_master, vocal_stem, backing.result().values(), mix_path)
-            for stem, frames in stems.items():
-                write_stem(frames, output_directory / stem.file_name)
+            master = executor.submit(write_master, vocal_stem, backing_stems, mix_path)
+            stem_paths = [output_directory / stem.file_name for stem in stems]
+            list(executor.map(write_stem, stems.values(), stem_paths))
             write_midi_file(score, tracks, output_directory / SCORE_FILE_NAME)
             master.result()
         return ComposedSong(compute_mp3_duration_ms(vocal_stem.shape[1]), lines)
 
 
-def render_backing_stems(
-    score: Score, tracks: Sequence[Track], soundfont_path: Path
-) -> dict[StemKind, Pcm]:
-    """Only one stem at a time is held as floats, which bounds the memory of a long song."""
+def render_backing_stem(
+    score: Score, tracks: Sequence[Track], soundfont_path: Path, stem: StemKind
+) -> Pcm:
+    """Return 16-bit samples, which take half the memory of floats until the stems are summed."""
     with closing(Sampler(soundfont_path)) as sampler:
-        return {
-            stem: finish_stem(mix_backing_stem(stem, tracks, score, sampler))
-            for stem in BACKING_STEMS
-        }
+        return finish_stem(mix_backing_stem(stem, tracks, score, sampler))
 
 
 def _render_vocal_stem(score: Score) -> tuple[Audio, tuple[TimedLine, ...]]:
