@@ -24,7 +24,6 @@ def test_belief_heading_stays_on_full_sentences():
         "Myth: Bats are blind.",
         "Bats are blind - false",
         "Bats are blind. FALSE",
-        "❌ Bats are blind",
         "- Bats are blind\n  - False",
         "True or false?\n1. Bats are blind (F)",
     ],

@@ -103,3 +103,40 @@ def test_wide_table_describes_its_columns():
     header = "Name\tgiga\tmega\tkilo\tcenti\tmilli\tmicro\tnano"
 
     assert read_facts(header, "Power\t9\t6\t3\t-2\t-3\t-6\t-9")[0] == "The power of giga is 9"
+
+
+def test_timeline_column_describes_the_event_and_not_the_date():
+    facts = read_facts(
+        "Date\tEvent\tWhy it matters",
+        "1920\tKapp Putsch\tDefeated by a general strike",
+        "1924\tDawes Plan\tBrought loans from America",
+    )
+
+    assert facts[1] == "Kapp Putsch, why it matters: defeated by a general strike"
+
+
+def test_symbol_table_is_read_by_quantity():
+    facts = read_facts("| Symbol | Quantity | Unit |", "|-|-|-|", "| I | Current | A |")
+
+    assert facts == ["The symbol of current is I", "The unit of current is A"]
+
+
+def test_truth_table_is_left_out():
+    facts = read_facts(
+        "An AND gate needs both inputs to be on.",
+        "",
+        "| A | B | Q |",
+        "|-|-|-|",
+        "| 0 | 0 | 0 |",
+        "| 0 | 1 | 0 |",
+    )
+
+    assert facts == ["An AND gate needs both inputs to be on"]
+
+
+def test_column_of_the_students_progress_is_dropped():
+    facts = read_facts(
+        "Component\tTest\tConfident?", "Agility\tIllinois run\ty", "Power\tVertical jump\tn"
+    )
+
+    assert not any("onfident" in fact for fact in facts)

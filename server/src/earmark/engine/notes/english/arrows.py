@@ -12,6 +12,7 @@ from earmark.engine.notes.english.lexicon import (
 )
 from earmark.engine.notes.english.word_lists import WordList
 
+AUXILIARIES = WordList("auxiliaries")
 CONDITION_WORDS = WordList("condition_words")
 OPPOSITE_ENDS = WordList("opposite_ends")
 CONTINUING_WORDS = WordList("auxiliaries", "prepositions", "subordinators", "consequence_openers")
@@ -37,7 +38,11 @@ def reword_arrows(text: str) -> str:
 
 
 def _expand_direction_arrow(match: regex.Match[str]) -> str:
-    is_direction = match[1] or (match[2] in OPPOSITE_ENDS and match[3] in OPPOSITE_ENDS)
+    following_words = match.string[match.end() :].split()[:2]
+    starts_clause = any(word in AUXILIARIES or is_only_verb(word) for word in following_words)
+    is_direction = (match[1] and not starts_clause) or (
+        match[2] in OPPOSITE_ENDS and match[3] in OPPOSITE_ENDS
+    )
     return match[0].replace("→", "to") if is_direction and " to " not in match[0] else match[0]
 
 

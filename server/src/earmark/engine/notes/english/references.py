@@ -38,6 +38,7 @@ ANAPHORS = WordList("anaphors")
 MALE_TITLES = WordList("male_titles")
 FEMALE_TITLES = WordList("female_titles")
 PERSON_NOUNS = WordList("person_nouns")
+NAME_DATE_PATTERN = regex.compile(r"(?<=\p{L}),? (?:[-–] )?\(?\d{4}(?: ?[-–] ?\d{2,4})?\)?$")
 EXPLETIVE_IT_PATTERN = regex.compile(
     r"(?i)it(?:'s| is| was| can be| becomes| would be) (?:\w+ly |not |very |still |more |also )*"
     r"(?:(?:(?:im)?possible|(?:il)?legal|important|necessary|essential|easy|easier|hard|harder"
@@ -157,7 +158,7 @@ def has_personal_title(noun_phrase: str) -> bool:
 
 def is_name(noun_phrase: str) -> bool:
     """A word that no dictionary has counts in lower case too, as students type "hyde"."""
-    words = noun_phrase.split()
+    words = NAME_DATE_PATTERN.sub("", noun_phrase).split()
     is_capitalized = all(word[0].isupper() and word != "The" for word in words)
     is_word = noun_phrase.isalpha() and len(noun_phrase) > MAX_ABBREVIATION_LENGTH
     return (is_capitalized or is_word) and not all(map(is_common_word, words))

@@ -54,6 +54,7 @@ SYMBOL_REPLACEMENTS = tuple(
             r"(?<=\b[Ii]t)s(?= (?:an?|the|not|against|in|called|because|when|too|made|used)\b)",
             "'s",
         ),
+        (r"(?i)\b(the|an) \1\b", r"\1"),
         (r"\( ?\)|(?<=\() | (?=[),.;](?:\s|$))|(?<=[!?])[!?]+", ""),
     )
 )
@@ -114,7 +115,9 @@ def _expand_word(match: regex.Match[str]) -> str:
     expansion = load_shorthand().get(word.lower(), word)
     if expansion == "that is" and regex.search(r"(?r)\w $", before):
         expansion = "– that is,"
-    return (expansion.capitalize() if word[0].isupper() else expansion) + " " * word.endswith("/")
+    return (
+        expansion[0].upper() + expansion[1:] if word[0].isupper() else expansion
+    ) + " " * word.endswith("/")
 
 
 def _close_number_range(match: regex.Match[str]) -> str:

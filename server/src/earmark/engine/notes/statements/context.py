@@ -9,7 +9,7 @@ from earmark.engine.notes.english.dates import is_numbered_part
 from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase, get_head_noun
 from earmark.engine.notes.english.word_lists import WordList
-from earmark.engine.notes.statements.labels import Label, Role
+from earmark.engine.notes.statements.labels import Label, Role, is_prompt_heading
 from earmark.engine.notes.types import Span
 
 MAX_SUBJECT_WORD_COUNT = 5
@@ -33,6 +33,7 @@ NUMBERING_PATTERN = regex.compile(
 )
 QUALIFIER_PATTERN = regex.compile(r"(?i)\b(?:if|when|unless|not?|never|cannot|would)\b|n't\b")
 SYNONYM_PATTERN = regex.compile(r" \(\p{L}\p{Ll}{4,}\)$")
+TOPIC_QUESTION_PATTERN = regex.compile(r"(?i)^what (?:is|are) (?!it\b|they\b|the )(?:an? )?")
 HEADING_SEPARATOR_PATTERN = regex.compile(r": | [-–—|] (?!\d)")
 
 
@@ -119,7 +120,7 @@ def relax_labels(context: Context, outer_context: Context) -> Context:
 
 
 def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_inline: bool) -> Context:
-    name = name.strip(" :-–—.!")
+    name = TOPIC_QUESTION_PATTERN.sub("", name.strip(" :;-–—.!"))
     if name in FALSE_LABELS or DOUBTFUL_HEADINGS.occurs_in(name):
         return replace(context, is_doubtful=True)
     name = _remove_generic_words(name if is_inline else SYNONYM_PATTERN.sub("", name))
@@ -132,9 +133,12 @@ def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_inline: 
     if role is Role.ASPECT:
         name = name[0] + name[1:].lower() if name.istitle() else name
         is_contrasted = CLASSIFYING_ASPECTS.occurs_in(name)
-    is_required = is_inline or role is Role.SCOPE or _changes_meaning(name)
+    is_required = (
+        is_inline or role is Role.SCOPE or _changes_meaning(name) or name.lower().startswith("why ")
+    )
     label = Label(name, role, is_required, is_contrasted)
-    if is_inline and role is Role.TOPIC and context.is_listed and _is_description(name):
+    is_nested = context.is_listed if is_inline else bool(context.subject)
+    if role is Role.TOPIC and is_nested and _is_description(name):
         return context.add_label(replace(label, is_fragment=True))
     if role is not Role.TOPIC:
         return context.add_label(label, context.subject)
@@ -148,7 +152,9 @@ def _remove_generic_words(name: str) -> str:
     if remainder != name and not get_content_lemmas(remainder):
         return ""
     suffixless_name = regex.sub(
-        r"(?i)(?: (?:revision|notes|summary|overview|recap|(?:paper|unit|topic) \d+))+$", "", name
+        r"(?i)(?: (?:revision|notes|definition|summary|overview|recap|(?:paper|unit|topic) \d+))+$",
+        "",
+        name,
     )
     return regex.sub(r"^(?:I?GCSE|AQA|OCR|Edexcel|Key) ", "", suffixless_name)
 
@@ -166,6 +172,8 @@ def _classify_name(name: str) -> Role:
         r", | and | \+ |/", ASPECT_MODIFIERS.remove_occurrences(name.partition(" (")[0])
     )
     if name.lower() in {"for", "against"} or all(part in ASPECTS for part in parts):
+        return Role.ASPECT
+    if is_prompt_heading(name):
         return Role.ASPECT
     is_adverbial = (
         regex.match(r"(?i)(?!of |to )\w+ ", name) and analyze_phrase(name).shape is Shape.ADVERBIAL

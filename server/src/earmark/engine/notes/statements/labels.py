@@ -37,6 +37,8 @@ APPOSED_ASPECTS = WordList("apposed_aspects")
 STANCES = WordList("stances")
 BELIEF_HOLDERS = WordList("belief_holders")
 NOUN_LEAD_IN_PATTERN = regex.compile(r" (?:by|of|from|with|in|on|includ\w+|contains?) $")
+PROMPT_HEADING_PATTERN = regex.compile(r"(?i)(?:why|how|who|where|what)(?: \S+){0,3}")
+OPENING_WORD_PATTERN = regex.compile(r"(?i)^(?:many|most|some|the|in|on) ")
 SENTENCE_SHAPES = {Shape.CLAUSE, Shape.INSTRUCTION}
 PRONOUN_PATTERN = regex.compile(r"(?i)\b(?:it|its|they|them|their|he|his|she|her|this|these)\b")
 
@@ -67,6 +69,11 @@ class Label:
     is_required: bool = False
     is_contrasted: bool = False  # It tells its items apart from those of a sibling heading.
     is_fragment: bool = False  # It needs the label above it, as a subtitle does.
+
+
+def is_prompt_heading(name: str) -> bool:
+    """Detect a short question about the topic above it: "why it failed", "how"."""
+    return PROMPT_HEADING_PATTERN.fullmatch(name) is not None
 
 
 def add_labels(body: str, labels: Sequence[Label], dependence: Dependence) -> str:
@@ -133,10 +140,7 @@ def _is_mentioned(label: Label, text: str, dependence: Dependence) -> bool:
     if not lemmas or label.role in SENTENCE_ROLES:
         return False
     if label.is_required:
-        is_holder = BELIEF_HOLDERS.starts_text(label.text) and count_words(label.text) <= 2
-        name = regex.escape(label.text[:5]) if is_holder else f"{regex.escape(label.text)},? "
-        pattern = rf"(?i)(?:(?:many|most|some|the|in|on) )?{name}"
-        return regex.match(pattern, text) is not None
+        return _is_stated(label.text, text)
     if dependence is Dependence.FRAGMENT:
         return lemmas <= text_lemmas and (len(lemmas) == 1 or label.text.lower() in text.lower())
     if label.role is not Role.TOPIC:
@@ -146,6 +150,17 @@ def _is_mentioned(label: Label, text: str, dependence: Dependence) -> bool:
     stems = {lemma[:STEM_LENGTH] for lemma in get_content_lemmas(words[-1 if is_person else 0])}
     has_most_words = len(lemmas & text_lemmas) * 2 > len(lemmas) > 3
     return has_most_words or stems <= {lemma[:STEM_LENGTH] for lemma in text_lemmas}
+
+
+def _is_stated(name: str, text: str) -> bool:
+    """Return whether `text` opens with `name`, or names the believers that `name` stands for."""
+    if BELIEF_HOLDERS.starts_text(name) and count_words(name) <= 2:
+        holders = BELIEF_HOLDERS.pattern.findall(text)
+        return bool(holders) and holders[0][:5].lower() == name[:5].lower()
+    openings = (f"{name.lower()} ", f"{name.lower()}, ")
+    return text.lower().startswith(openings) or OPENING_WORD_PATTERN.sub(
+        "", text
+    ).lower().startswith(openings)
 
 
 def _continue_text(text: str, continuation: str) -> str:
@@ -193,7 +208,8 @@ def _combine_labels(outer: Label, inner: Label) -> Label | None:
         return outer
     if last_word in {"for", "against"}:
         return Label(f"{inner.text} {_lowercase_name(outer.text)}", Role.ASPECT)
-    if ASPECTS_OF_TOPIC.starts_text(outer.text) or last_word in APPOSED_ASPECTS:
+    is_apposed = last_word in APPOSED_ASPECTS or is_prompt_heading(inner.text)
+    if is_apposed or ASPECTS_OF_TOPIC.starts_text(outer.text):
         return None
     preposition = ASPECT_PREPOSITIONS.get(last_word.removesuffix("s"), "of")
     return Label(f"{inner.text} {preposition} {_lowercase_name(outer.text)}", Role.ASPECT)

@@ -114,7 +114,11 @@ def _is_short_item(block: Block, context: Context) -> bool:
     line = block.line
     if block.children or line.table or line.heading_level or not (context.labels or line.marker):
         return False
-    if count_words(line.text) > MAX_SHORT_ITEM_WORD_COUNT or context.is_doubtful:
+    if (
+        count_words(line.text) > MAX_SHORT_ITEM_WORD_COUNT
+        or context.is_doubtful
+        or line.is_ambiguous
+    ):
         return False
     text = expand_shorthand(line.text)
     if not regex.fullmatch(r"(?:[\w '/%£$()]|(?<=\w)[-.,](?=\w))+[.,;]?", text):

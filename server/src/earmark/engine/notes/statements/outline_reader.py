@@ -81,10 +81,9 @@ def _read_blocks(reader: SentenceReader, blocks: Sequence[Block], context: Conte
         block_context = enter_marker(step_context, block, is_signed=is_signed)
         if block.line.table:
             read_table(reader, block.line.table, block_context)
-        elif block.line.text.startswith(ELISION_MARK):
-            reader.leave_out(
-                block.line.text, block.line.content.spans, block_context, Defect.DOUBTFUL
-            )
+        elif block.line.is_ambiguous or block.line.text.startswith(ELISION_MARK):
+            defect = Defect.NEEDS_CONTEXT if block.line.is_ambiguous else Defect.DOUBTFUL
+            reader.leave_out(block.line.text, block.line.content.spans, block_context, defect)
             reader.start_section()
         elif block.line.is_verse:
             _read_verse(reader, block, block_context)
@@ -184,7 +183,7 @@ def _read_answers(reader: SentenceReader, blocks: Sequence[Block], context: Cont
         blocks, context = (
             ([option], context) if option else (blocks, replace(context, is_doubtful=True))
         )
-    elif len(blocks) > 1 and not context.is_reported:
+    elif (len(blocks) > 1 or blocks[0].children) and not context.is_reported:
         context = release_questions(context)
     _read_blocks(reader, blocks, context)
     reader.start_section()

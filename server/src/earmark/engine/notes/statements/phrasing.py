@@ -10,17 +10,26 @@ from earmark.engine.notes.english.lexicon import (
     count_words,
     get_verb_tags,
     get_word_classes,
+    is_only_verb,
+    is_usually_verb,
 )
 from earmark.engine.notes.english.phrases import (
+    CHANGE_NOUNS,
     DESCRIPTIVE_ADJECTIVES,
     PREPOSITIONS,
     QUOTATION_PATTERN,
     Phrase,
     Shape,
+    get_head_noun,
     is_plural_phrase,
 )
 from earmark.engine.notes.english.references import has_personal_title, is_name
-from earmark.engine.notes.english.tokens import AUXILIARIES, PASSIVE_PARTICIPLES
+from earmark.engine.notes.english.tokens import (
+    AUXILIARIES,
+    NOTE_VERBS,
+    PASSIVE_PARTICIPLES,
+    tag_text,
+)
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.statements.context import Context
 from earmark.engine.notes.statements.dependence import assess_dependence, is_defining_clause
@@ -39,6 +48,7 @@ PLURAL_AUXILIARIES = {"are", "were", "have", "do"}
 
 # Two things, a dated name or an activity: "Risk and reward", "Asch 1951", "Adding vectors".
 THEME_PATTERN = regex.compile(r"(?i) and |\d{4}|^\p{L}{3,}ing \p{L}+s$")
+ADJECTIVE_ENDING_PATTERN = regex.compile(r"(?:al|ic|ive|ary|ous)$")
 # These nouns need no article, so "term: a ..." can become "term is a ...".
 MASS_NOUN_PATTERN = regex.compile(r"(?:ion|ism|sis|ity|ing|nce|ncy|acy|ogy|ment|ure)$")
 
@@ -130,7 +140,9 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
     if not context.labels[-1].is_required and not _can_describe_heading(phrase, subject):
         return None
     if agrees_with_subject(phrase, subject):
-        return f"{subject} {body[0].lower()}{body[1:]}"
+        has_auxiliary = body.split()[0] in AUXILIARIES
+        is_safe = has_auxiliary or (_is_noun_subject(subject) and _has_certain_verb(phrase))
+        return f"{subject} {body[0].lower()}{body[1:]}" if is_safe else None
     if (
         context.is_equated
         and (phrase.shape is Shape.CLAUSE or DESCRIPTIVE_ADJECTIVES.starts_text(subject))
@@ -143,6 +155,34 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
         is_equation = context.is_equated and count_words(body) <= MAX_EQUATED_WORD_COUNT
         return f"{subject} = {phrase.text}" if is_equation else None
     return f"{subject} {choose_copula(subject)} {body}"
+
+
+def _is_noun_subject(label: str) -> bool:
+    """Labels are also adjectives ("Moral"), predicates ("Have valves") and quoted words."""
+    tokens = tag_text(label)
+    last_word_classes = get_word_classes(get_head_noun(label))
+    is_adjective = "ADJ" in last_word_classes and (
+        "NOUN" not in last_word_classes or ADJECTIVE_ENDING_PATTERN.search(label)
+    )
+    has_verb = len(tokens) > 1 and (
+        tokens[0].text in AUXILIARIES or _is_finite_form(tokens[0].text)
+    )
+    has_pronoun = any(token.tag == "PRP" for token in tokens)
+    return not (is_adjective or has_verb or has_pronoun or label in CHANGE_NOUNS)
+
+
+def _is_finite_form(word: str) -> bool:
+    return is_only_verb(word) and not get_verb_tags(word) & {"VBG", "VBN"}
+
+
+def _has_certain_verb(phrase: Phrase) -> bool:
+    """In "Parietal lobes: touch and pain", the apparent verb is the first noun of a list."""
+    verb = phrase.verb.text if phrase.verb else ""
+    if "NOUN" not in get_word_classes(verb):
+        return True
+    if conjunct := regex.match(r"(?:and|or|,) (\w+)", phrase.complement):
+        return is_only_verb(conjunct[1]) or is_usually_verb(conjunct[1])
+    return " " in phrase.complement or is_usually_verb(verb) or verb in NOTE_VERBS
 
 
 def _can_describe_heading(phrase: Phrase, heading: str) -> bool:

@@ -18,15 +18,39 @@ ATTRIBUTE_COLUMNS = WordList("attribute_columns")
 LIST_COLUMNS = WordList("stances", "false_labels", "doubtful_headings", "aspect_modifiers")
 KNOWN_COLUMNS = WordList("column_names", "aspects", "definition_columns", "classifying_aspects")
 DESCRIBING_COLUMNS = WordList("descriptive_aspects", "function_columns")
+PROGRESS_COLUMNS = WordList("progress_columns")
+TIMELINE_HEADER_PATTERN = regex.compile(r"(?i)(?:date|year|when)s?\|events?\|")
+SYMBOL_HEADER_PATTERN = regex.compile(
+    r"(?i)(?:symbol|letter|variable)s?\|(?:quantity|meaning|name)\|"
+)
 SERIAL_HEADER_PATTERN = regex.compile(r"(?i)#?|(?:s[lr]?\.? ?)?no\.?")
 
 
-def remove_serial_column(table: Table) -> Table:
-    if len(table.header) <= 2 or not SERIAL_HEADER_PATTERN.fullmatch(table.header[0].text):
-        return table
-    if not all(text.rstrip(".").isdigit() for text in _get_column(table, 0)):
-        return table
-    return Table(table.header[1:], tuple(row[1:] for row in table.rows))
+def remove_private_columns(table: Table) -> Table:
+    """Remove the columns that number the rows or track the student's progress."""
+    removed_indexes = {
+        index
+        for index, name in enumerate(table.header)
+        if name.text.rstrip("?") in PROGRESS_COLUMNS or (index == 0 and _has_serial_column(table))
+    }
+    header, *rows = (
+        tuple(cell for index, cell in enumerate(row) if index not in removed_indexes)
+        for row in (table.header, *table.rows)
+    )
+    return Table(header, tuple(rows))
+
+
+def _has_serial_column(table: Table) -> bool:
+    return (
+        len(table.header) > 2
+        and SERIAL_HEADER_PATTERN.fullmatch(table.header[0].text) is not None
+        and all(text.rstrip(".").isdigit() for text in _get_column(table, 0))
+    )
+
+
+def has_event_column(header: Sequence[str]) -> bool:
+    """In a timeline, the columns after the event describe the event and not its date."""
+    return TIMELINE_HEADER_PATTERN.match("|".join(header)) is not None
 
 
 def find_name_column(table: Table) -> int | None:
@@ -38,6 +62,8 @@ def find_name_column(table: Table) -> int | None:
         return None
     if are_compared_topics(*header[:2]):
         return None
+    if SYMBOL_HEADER_PATTERN.match("|".join(header)):
+        return 1
     if any(map(KNOWN_COLUMNS.occurs_in, header)):
         is_misplaced = _describes_rows(table, 0) and not _describes_rows(table, 1)
         return 1 if is_misplaced and _has_mostly_names(table, 1) else 0

@@ -1,5 +1,6 @@
 """One statement for each cell of a table, naming its row and its column."""
 
+from collections import Counter
 from dataclasses import replace
 
 import regex
@@ -27,7 +28,8 @@ from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.statements.table_columns import (
     find_name_column,
     has_attribute_rows,
-    remove_serial_column,
+    has_event_column,
+    remove_private_columns,
 )
 from earmark.engine.notes.types import FactKind
 
@@ -49,15 +51,22 @@ def read_table(reader: SentenceReader, table: Table, context: Context) -> None:
         if label.is_required or count_words(label.text) <= MAX_CAPTION_WORD_COUNT
     )
     context = replace(context, labels=labels)
-    table = remove_serial_column(table)
+    table = remove_private_columns(table)
     header = [_clean_cell(cell) for cell in table.header]
     name_index = find_name_column(table)
     corner = "".join(header[name_index or 0 :][:1])
     is_transposed = name_index == 0 and has_attribute_rows(header)
+    row_names = Counter(
+        row[name_index].text
+        for row in table.rows
+        if name_index is not None and name_index < len(row)
+    )
     for row in table.rows:
         cells = dict(enumerate(row))
         name_cell = None if name_index is None else cells.pop(name_index, None)
         row_name = _name_row(_clean_cell(name_cell), corner) if name_cell else ""
+        if name_cell and row_names[name_cell.text] > 1 and len(row) > 2:
+            row_name = ""  # A repeated name identifies no row, as in a truth table.
         row_context = context.add_heading_span(name_cell.span) if name_cell else context
         for index, cell in cells.items():
             column_name = "".join(header[index : index + 1])
@@ -66,6 +75,11 @@ def read_table(reader: SentenceReader, table: Table, context: Context) -> None:
                 if column_name
                 else row_context
             )
+            if index > 1 and has_event_column(header) and row[1]:
+                row_name, cell_context = (
+                    _clean_cell(row[1]),
+                    cell_context.add_heading_span(row[1].span),
+                )
             is_identified = (row_name or name_index is None) and (column_name or len(row) == 2)
             _read_cell(
                 reader,
@@ -91,7 +105,7 @@ def _name_row(name: str, corner: str) -> str:
     if era := regex.fullmatch(r"(?i)year \((AD|BCE?|CE)\)", corner):
         return f"{name} {era[1]}"
     is_modifier = "ADJ" in get_word_classes(name) and corner in CLASSIFIED_NOUNS
-    if is_modifier or name.lower() in GREEK_LETTER_NAMES:
+    if is_modifier or (name.lower() in GREEK_LETTER_NAMES and corner.lower() != "type"):
         return f"{name} {corner.split()[-1].lower()}"
     return (
         f"{corner} {name}"
@@ -182,6 +196,6 @@ def _is_property(attribute: str) -> bool:
 
 def _is_value(text: str) -> bool:
     """Return whether `text` can follow "is". A year would need the past tense."""
-    if count_words(text) > 3 or regex.search(r"\d{4}|^(?:yes|no|none|present|absent)$", text):
+    if count_words(text) > 3 or regex.search(r"(?i)\d{4}|^(?:yes|no|none|present|absent)\b", text):
         return False
     return len(text) <= 2 or analyze_phrase(text).shape in {Shape.NOUN_PHRASE, Shape.ADJECTIVE}

@@ -24,6 +24,8 @@ class Verdict:
 def find_verdict(text: str, *, is_expected: bool) -> Verdict | None:
     """T and F are also symbols, so they count only where a verdict `is_expected`."""
     text = text.removeprefix("(")
+    if regex.match(r"✗ ?\S", text):
+        return None  # A leading cross marks a weakness as often as a false claim.
     if is_expected and text.rstrip(")").upper() in {"T", "F"}:
         return Verdict(text[0].upper() == "T", "", introduces_claim=False)
     word = VERDICTS.pattern.match(text)

@@ -1,0 +1,54 @@
+from earmark.engine.notes.parser import parse_notes
+from tests.support.facts import read_facts
+
+
+def test_adjective_label_does_not_become_a_subject():
+    assert read_facts("Selectively permeable: controls what enters the cell") == [
+        "Selectively permeable: controls what enters the cell"
+    ]
+
+
+def test_list_of_nouns_does_not_become_a_predicate():
+    assert read_facts("Parietal lobes: touch and body position") == [
+        "Parietal lobes: touch and body position"
+    ]
+
+
+def test_description_under_a_topic_keeps_the_topic():
+    facts = read_facts(
+        "Arteries", "\tThick walls", "\t\tTo withstand high pressure", "Veins", "\tWide lumen"
+    )
+
+    assert facts[0] == "Arteries, thick walls: to withstand high pressure"
+
+
+def test_reason_keeps_the_question_heading_that_it_answers():
+    facts = read_facts("# The Armada", "## Why it failed", "- English ships were faster")
+
+    assert facts == ["The Armada, why it failed: English ships were faster"]
+
+
+def test_theory_keeps_the_dated_name_above_it():
+    facts = read_facts(
+        "# John Dalton - 1808", "Atoms are solid spheres.", "# Bohr", "Electrons orbit in shells."
+    )
+
+    assert facts[0] == "John Dalton - 1808: atoms are solid spheres"
+
+
+def test_religion_is_not_repeated_before_a_sentence_that_names_it():
+    assert read_facts("# Hinduism", "For Hindus, worship is a daily part of life.") == [
+        "For Hindus, worship is a daily part of life"
+    ]
+
+
+def test_line_after_a_cross_is_left_out_and_not_denied():
+    parsed = parse_notes("Milgram tested obedience in 1963.\n❌ participants were deceived")
+
+    assert [fact.text for fact in parsed.facts] == ["Milgram tested obedience in 1963"]
+
+
+def test_syllabus_point_gives_the_fact_that_it_states():
+    assert read_facts("State that HIV infection may lead to AIDS") == [
+        "HIV infection may lead to AIDS"
+    ]
