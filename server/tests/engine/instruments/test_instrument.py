@@ -3,6 +3,7 @@ from contextlib import closing
 import numpy as np
 import pytest
 
+from earmark.engine.dsp.signals import count_samples
 from earmark.engine.instruments.effects import apply_patch_effects
 from earmark.engine.instruments.instrument import Articulation, Instrument
 from earmark.engine.instruments.patches import KitSource, SubBassSource, load_patches
@@ -44,6 +45,15 @@ def test_piano_keys_are_equally_loud_on_a_mono_speaker(sampler):
     notes = [play_note(sampler, "grand_piano", pitch) for pitch in range(48, 84, 3)]
 
     assert np.ptp([measure_rms_db(audio.mean(axis=0)) for audio in notes]) < 2
+
+
+@pytest.mark.parametrize(
+    ("patch_name", "pitch"), [("picked_bass", 34), ("fingered_bass", 38), ("crunch_guitar", 40)]
+)
+def test_plucked_sample_sounds_within_10_ms(sampler, patch_name, pitch):
+    audio = play_note(sampler, patch_name, pitch)
+
+    assert np.abs(audio[:, : count_samples(0.01)]).max() > 0.2 * np.abs(audio).max()
 
 
 def test_second_take_is_within_ten_cents_of_the_written_pitch(sampler):

@@ -28,7 +28,12 @@ from earmark.engine.instruments.patches import (
     SubtractiveSource,
     load_patches,
 )
-from earmark.engine.instruments.sampler import Preset, Sampler
+from earmark.engine.instruments.sampler import (
+    ANALYSIS_SAMPLE_COUNT,
+    Preset,
+    Sampler,
+    find_onset_index,
+)
 from earmark.engine.instruments.synthesizers import (
     render_fm_note,
     render_sub_bass_note,
@@ -40,6 +45,8 @@ VELOCITY_EXPONENT = 1.6
 # Two takes of the same sample at the same pitch would comb-filter on a mono speaker.
 SECOND_TAKE_KEY_OFFSET = 2
 SECOND_TAKE_DETUNE_SEMITONES = 0.05
+PRE_ONSET_SECONDS = 0.004  # Keeps the start of the pick or hammer noise.
+MAX_TRIMMED_SAMPLE_COUNT = count_samples(0.06)
 
 
 class Articulation(NamedTuple):
@@ -103,12 +110,22 @@ class Instrument:
             return render_fm_note(source, frequency_hz, sample_count)
         if isinstance(source, SubBassSource):
             return render_sub_bass_note(source, frequency_hz, sample_count, layer.slides)
+        return self._render_sample(source, layer, sample_count)
+
+    def _render_sample(
+        self, source: SampledSource, layer: Articulation, sample_count: int
+    ) -> Audio:
+        """Trim the sample's lead-in, which makes some bass and guitar keys up to 45 ms late."""
         preset = Preset(source.bank, self.patch.program)
         if layer.is_muted and source.muted_program is not None:
             preset = Preset(source.bank, source.muted_program)
         pitch = layer.pitch + SECOND_TAKE_DETUNE_SEMITONES * self._is_second_take
         key_offset = SECOND_TAKE_KEY_OFFSET * self._is_second_take
-        return self._sampler.render_note(preset, pitch, layer.velocity, sample_count, key_offset)
+        length = max(sample_count + MAX_TRIMMED_SAMPLE_COUNT, ANALYSIS_SAMPLE_COUNT)
+        audio = self._sampler.render_note(preset, pitch, layer.velocity, length, key_offset)
+        target_index = count_samples(self.patch.latency_seconds + PRE_ONSET_SECONDS)
+        start_index = min(max(find_onset_index(audio) - target_index, 0), MAX_TRIMMED_SAMPLE_COUNT)
+        return audio[:, start_index : start_index + sample_count]
 
     def _shape_note(self, waveform: Audio) -> Audio:
         audio = mix_to_mono(waveform) if self.patch.is_mono else waveform

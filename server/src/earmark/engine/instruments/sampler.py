@@ -17,6 +17,7 @@ PITCH_BEND_UNITS_PER_CENT = 8192 / 200
 FLUIDSYNTH_BLOCK_SIZE = 64
 CHANNEL_COUNT = 32
 ANALYSIS_SAMPLE_COUNT = 16_384
+ONSET_PEAK_RATIO = 0.25
 
 
 class Preset(NamedTuple):
@@ -76,6 +77,12 @@ class Sampler:
                 raise ValueError(f"the SoundFont at SOUNDFONT_PATH lacks {preset}")
             self._channels[preset] = channel
         return self._channels[preset]
+
+
+def find_onset_index(audio: Audio) -> int:
+    """Return the first sample that reaches ONSET_PEAK_RATIO of the attack's peak."""
+    magnitudes = np.abs(mix_to_mono(audio[:, :ANALYSIS_SAMPLE_COUNT])[0])
+    return int(np.argmax(magnitudes >= ONSET_PEAK_RATIO * magnitudes.max()))
 
 
 def _normalize_note(audio: Audio) -> None:
