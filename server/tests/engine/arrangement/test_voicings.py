@@ -17,6 +17,10 @@ def test_guitar_plays_a_flat_major_as_a_g_shape_with_a_capo():
     assert voice_chord((8, 0, 3), Voicing.GUITAR, 40, A_FLAT_MAJOR_SCALE) == (44, 51, 56, 60, 68)
 
 
+def test_guitar_plays_c_major_seventh_with_the_open_b_string():
+    assert voice_chord((*C_MAJOR, 11), Voicing.GUITAR, 40, C_MAJOR_SCALE) == (48, 52, 55, 59, 64)
+
+
 def test_power_chord_has_no_third():
     assert voice_chord(A_MINOR, Voicing.POWER, 40, C_MAJOR_SCALE) == (45, 52, 57)
 

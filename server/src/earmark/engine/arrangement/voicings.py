@@ -8,6 +8,7 @@ from earmark.engine.arrangement.tables import load_tables
 OCTAVE = 12
 MAX_CAPO_FRET = 5
 MAX_SIX_STRING_BARRE_FRET = 5
+LOWEST_SEVENTH_PITCH = 57  # Where the close voicings that accompany a guitar start.
 
 
 def raise_to_pitch_class(lowest_pitch: int, pitch_class: int) -> int:
@@ -42,7 +43,8 @@ def voice_chord(
             return (bottom, top, middle + OCTAVE)
         case Voicing.GUITAR:
             triad = pitch_classes[:3]
-            return _find_open_chord(triad, scale) or _voice_barre_chord(triad)
+            shape = _find_open_chord(triad, scale) or _voice_barre_chord(triad)
+            return _lower_high_roots(shape) if _has_major_seventh(pitch_classes) else shape
 
 
 def _voice_close_chord(pitch_classes: tuple[int, ...], lowest_pitch: int) -> tuple[int, ...]:
@@ -53,10 +55,22 @@ def _voice_close_chord(pitch_classes: tuple[int, ...], lowest_pitch: int) -> tup
 
 def _omit_semitone_clash(pitch_classes: tuple[int, ...]) -> tuple[int, ...]:
     """Leave a major seventh chord's root to the bass, and drop a minor chord's ninth."""
-    root, third = pitch_classes[:2]
-    if (root - 1) % OCTAVE in pitch_classes:
+    if _has_major_seventh(pitch_classes):
         return pitch_classes[1:]
+    third = pitch_classes[1]
     return tuple(tone for tone in pitch_classes if tone != (third - 1) % OCTAVE)
+
+
+def _has_major_seventh(pitch_classes: tuple[int, ...]) -> bool:
+    return (pitch_classes[0] - 1) % OCTAVE in pitch_classes
+
+
+def _lower_high_roots(shape: tuple[int, ...]) -> tuple[int, ...]:
+    """Play the major seventh where a root would be a semitone above another instrument's."""
+    return tuple(
+        pitch - 1 if pitch > LOWEST_SEVENTH_PITCH and (pitch - shape[0]) % OCTAVE == 0 else pitch
+        for pitch in shape
+    )
 
 
 def _choose_capo_fret(scale: tuple[int, ...]) -> int:
