@@ -1,47 +1,35 @@
-"""The term of a fact that a teacher would test: the best-scoring of several kinds of candidate."""
+"""The term of each fact that a teacher would test. See docs/study.md."""
 
 from collections import Counter
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
+from itertools import pairwise
 
 import regex
 
-from earmark.engine.notes.english.dates import DATE_PATTERN
-from earmark.engine.notes.english.lexicon import (
-    count_words,
-    get_content_lemmas,
-    is_technical_word,
-)
-from earmark.engine.notes.english.phrases import DESCRIPTIVE_ADJECTIVES, Shape, analyze_phrase
-from earmark.engine.notes.english.references import is_name
+from earmark.engine.notes.english.lexicon import count_words
+from earmark.engine.notes.english.phrases import DESCRIPTIVE_ADJECTIVES, Shape
 from earmark.engine.notes.statements.dependence import is_defining_clause
-from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.statement import Statement
-from earmark.engine.notes.term_candidates import (
-    VAGUE_NOUNS,
-    Candidate,
-    find_number_candidates,
-    find_word_candidates,
-)
-from earmark.engine.notes.types import FactKind, Span
+from earmark.engine.notes.terms.contrasts import find_contrast_candidates
+from earmark.engine.notes.terms.formulas import find_formula_candidates
+from earmark.engine.notes.terms.glossary import find_subject_terms, normalize_term
+from earmark.engine.notes.terms.noun_phrases import find_phrase_candidates
+from earmark.engine.notes.terms.numbers import find_number_candidates
+from earmark.engine.notes.terms.quotations import find_long_quotations, find_quotation_candidates
+from earmark.engine.notes.terms.scoring import CandidateScorer, NotesUsage, collect_stems
+from earmark.engine.notes.terms.structure import find_structure_candidates
+from earmark.engine.notes.terms.termhood import MIN_TERM_SCORE, Vocabulary
+from earmark.engine.notes.terms.types import Candidate, CandidateKind, KeyTerm
+from earmark.engine.notes.terms.words import Word, split_words
+from earmark.engine.notes.types import FactKind
 
-MAX_TERM_WORD_COUNT = 5
-MAX_PAIRED_WORD_COUNT = 2
 MIN_DEFINITION_WORD_COUNT = 4
-ANSWER_SCORE = 9.0
-DEFINED_TERM_SCORE = 6.0
-MARKED_TERM_SCORE = 4.0
-
-RESULT_PATTERN = regex.compile(
-    r"(?<=[=≈→⇌∝] )[^=≈→⇌∝]+?"
-    r"(?=$|[,.] | (?:where|on|for|since|when|if|that) |(?<![+−×÷/]) \(\p{L}{3})"
-)
-
-
-@dataclass(frozen=True)
-class Vocabulary:
-    topic_lemmas: set[str]  # Too obvious to be worth testing.
-    terms: set[frozenset[str]]  # The lemmas of each heading and each defined or marked term.
+MAX_OWN_TERM_WORD_COUNT = 3
+FALLBACK_SCORE = -5.0
+LABEL_PENALTY = 2.5
+QUOTATION_PENALTY = 1.5
+ACRONYM_PATTERN = regex.compile(r" \((\p{Lu})\p{L}{0,4}(?<!\p{Ll}{2})\)")
 
 
 def release_shared_terms(statements: Sequence[Statement]) -> list[Statement]:
@@ -57,40 +45,33 @@ def release_shared_terms(statements: Sequence[Statement]) -> list[Statement]:
     ]
 
 
-def choose_key_term(
-    statement: Statement, emphasized_terms: Sequence[str], vocabulary: Vocabulary
-) -> Span | None:
-    """Return offsets into `statement.text`."""
-    text = statement.text
-    tested_term = _get_tested_term(statement)
-    body_start = max(0, text.lower().rfind(statement.phrase.text.lower()))
-    body_start = body_start or max(0, text.lower().rfind(statement.sentence.lower()))
-    body_candidates = [
-        *find_number_candidates(text[body_start:]),
-        *find_word_candidates(text[body_start:]),
-    ]
-    candidates = [
-        *_find_layout_candidates(statement, tested_term, emphasized_terms),
-        *(candidate.shift_by(body_start) for candidate in body_candidates),
-    ]
-    topic_lemmas = vocabulary.topic_lemmas
-    if not tested_term and statement.phrase.shape is not Shape.ADJECTIVE:
-        topic_lemmas = topic_lemmas | get_content_lemmas(statement.context.subject)
-
-    def adjust_score(candidate: Candidate) -> float:
-        term = text[candidate.start : candidate.end]
-        lemmas = get_content_lemmas(term) or {term}
-        other_lemmas = get_content_lemmas(f"{text[: candidate.start]} {text[candidate.end :]}")
-        return (
-            candidate.score
-            + 2 * any(term in emphasized_term for emphasized_term in emphasized_terms)
-            + 1 * (frozenset(lemmas) in vocabulary.terms)
-            - 3 * (lemmas <= other_lemmas)
-            - 2.5 * (lemmas <= topic_lemmas)
-        )
-
-    best = max(candidates, key=adjust_score, default=None)
-    return (best.start, best.end) if best else None
+def choose_key_terms(
+    statements: Sequence[Statement], emphasized_terms: Sequence[Sequence[str]], topic: str | None
+) -> list[KeyTerm | None]:
+    """Return a key term for each of `statements`. `emphasized_terms` has one entry for each."""
+    word_lists = [split_words(statement.text) for statement in statements]
+    vocabulary = _build_vocabulary(statements, word_lists, emphasized_terms)
+    usage = NotesUsage(
+        fact_count=len(statements),
+        fact_counts_by_stem=Counter(stem for words in word_lists for stem in collect_stems(words)),
+        topic_stems=collect_stems(split_words(topic if topic and len(statements) > 1 else "")),
+    )
+    key_terms: list[KeyTerm | None] = []
+    for statement, words, emphasized in zip(statements, word_lists, emphasized_terms, strict=True):
+        scorer = CandidateScorer(statement.text, words, emphasized, usage)
+        candidates = [
+            candidate
+            for candidate in _find_candidates(statement, words, emphasized, vocabulary)
+            if _leaves_prompt(candidate, words)
+        ]
+        best = max(candidates, key=scorer.score_candidate, default=None)
+        if best is None:
+            key_terms.append(None)
+            continue
+        span = best.start, _skip_acronym(statement.text, best)
+        key_terms.append(KeyTerm(span, scorer.score_candidate(best) >= MIN_TERM_SCORE))
+        usage.blank_counts[frozenset(scorer.get_stems(best))] += 1
+    return key_terms
 
 
 def _is_full_definition(statement: Statement) -> bool:
@@ -103,51 +84,73 @@ def _is_full_definition(statement: Statement) -> bool:
     )
 
 
-def _get_tested_term(statement: Statement) -> str:
-    """A common word before a whole clause is a category and not a term: "Jobs: many were lost"."""
-    term = statement.tested_term
-    is_category = (
-        term == statement.context.subject
-        and statement.phrase.subject not in {"", term}
-        and not statement.context.is_equated
-        and not (" " in term or is_technical_word(term) or is_name(term))
+def _build_vocabulary(
+    statements: Sequence[Statement],
+    word_lists: Sequence[Sequence[Word]],
+    emphasized_terms: Sequence[Sequence[str]],
+) -> Vocabulary:
+    keys = [word.key for words in word_lists for word in words]
+    own_terms = [
+        *(
+            item.tested_term
+            for item in statements
+            if item.kind is FactKind.DEFINITION and _is_full_definition(item)
+        ),
+        *(term for terms in emphasized_terms for term in terms),
+    ]
+    return Vocabulary(
+        subject_terms=find_subject_terms([*keys, *map(" ".join, pairwise(keys))]),
+        own_terms=frozenset(
+            normalize_term(term)
+            for term in own_terms
+            if count_words(term) <= MAX_OWN_TERM_WORD_COUNT
+            and all(word.is_content_word and not word.is_verb for word in split_words(term))
+        ),
     )
-    return "" if is_category else regex.sub(r" ?\(.*\)$", "", term)
 
 
-def _find_layout_candidates(
-    statement: Statement, tested_term: str, emphasized_terms: Sequence[str]
+def _find_candidates(
+    statement: Statement,
+    words: Sequence[Word],
+    emphasized_terms: Sequence[str],
+    vocabulary: Vocabulary,
 ) -> Iterator[Candidate]:
-    text, labels = statement.text, statement.context.labels
-    pair_term = tested_term or (
-        statement.context.subject if labels and labels[-1].is_required else ""
+    text = statement.text
+    yield from find_structure_candidates(statement, words, emphasized_terms, vocabulary)
+    label_end = max(0, text.lower().rfind(statement.sentence.lower()))
+    quotations = find_long_quotations(text)
+    for candidate in (
+        *find_formula_candidates(text, is_equation=statement.phrase.shape is Shape.EQUATION),
+        *find_number_candidates(text),
+        *find_quotation_candidates(text, words),
+        *find_phrase_candidates(words, vocabulary),
+        *find_contrast_candidates(words, vocabulary),
+        *_find_fallback_candidates(words),
+    ):
+        is_quoted = candidate.kind is not CandidateKind.QUOTED_WORDS and any(
+            candidate.overlaps(*span) for span in quotations
+        )
+        penalty = LABEL_PENALTY * (candidate.start < label_end) + QUOTATION_PENALTY * is_quoted
+        yield replace(candidate, score=candidate.score - penalty) if penalty else candidate
+
+
+def _find_fallback_candidates(words: Sequence[Word]) -> Iterator[Candidate]:
+    """Every sung fact is a card, even one that is a single term."""
+    for word in (*words[:1], *words[-1:]):
+        if word.text[0].isalnum():
+            yield Candidate(word.start, word.end, CandidateKind.PHRASE, FALLBACK_SCORE)
+
+
+def _leaves_prompt(candidate: Candidate, words: Sequence[Word]) -> bool:
+    """A fact that is all blank would give no card."""
+    return any(
+        word.text[0].isalnum() and not candidate.overlaps(word.start, word.end) for word in words
     )
-    if statement.kind is FactKind.QUESTION_AND_ANSWER and not statement.phrase.verb:
-        yield from _locate_term(text, statement.sentence, ANSWER_SCORE)
-    elif statement.phrase.shape is Shape.EQUATION:
-        if result := RESULT_PATTERN.search(text):
-            yield Candidate(result.start(), result.end(), ANSWER_SCORE)
-    elif count_words(text) - count_words(pair_term) <= MAX_PAIRED_WORD_COUNT:
-        # Of a pair such as "ubiquitous: everywhere", the rarer side is the one to learn.
-        score = max((word.score for word in find_word_candidates(pair_term)), default=0)
-        yield from _locate_term(text, pair_term, score)
-    else:
-        yield from _locate_term(text, tested_term, DEFINED_TERM_SCORE)
-    if statement.context.role is Role.SCOPE:
-        for date in DATE_PATTERN.findall(statement.context.labels[-1].text):
-            yield from _locate_term(text, date, MARKED_TERM_SCORE)
-    for term in (*emphasized_terms, *regex.findall(r"“([^“”]+)”", text)):
-        is_vague = term.rstrip(":") in VAGUE_NOUNS or not get_content_lemmas(term)
-        if (
-            not is_vague
-            and count_words(term) <= MAX_TERM_WORD_COUNT
-            and not (" " in term and analyze_phrase(term).verb)
-        ):
-            yield from _locate_term(text, term, MARKED_TERM_SCORE)
 
 
-def _locate_term(text: str, term: str, score: float) -> Iterator[Candidate]:
-    bare_term = regex.sub(r"(?i)^(?:in |at )?(?:the|an?) (?!and|or)", "", term.strip(" .,:;!?“”"))
-    match = regex.search(rf"(?ir)(?<!\w){regex.escape(bare_term)}(?![\w'])", text)
-    if match and 0 < count_words(bare_term) <= MAX_TERM_WORD_COUNT:
-        yield Candidate(match.start(), match.end(), score + match.start() / len(text) / 10)
+def _skip_acronym(text: str, candidate: Candidate) -> int:
+    """Return the end of the blank, which covers the "(CNS)" of "central nervous system (CNS)"."""
+    acronym = ACRONYM_PATTERN.match(text, candidate.end)
+    if acronym and acronym[1] == text[candidate.start].upper():
+        return acronym.end()
+    return candidate.end

@@ -7,8 +7,7 @@ from dataclasses import replace
 from earmark.engine.notes.english.casing import capitalize_initial, capitalize_names, find_names
 from earmark.engine.notes.english.comparisons import is_compared_topic
 from earmark.engine.notes.english.language import is_other_language
-from earmark.engine.notes.english.lexicon import get_content_lemmas
-from earmark.engine.notes.key_terms import Vocabulary, choose_key_term, release_shared_terms
+from earmark.engine.notes.key_terms import choose_key_terms, release_shared_terms
 from earmark.engine.notes.layout.lines import Line, split_lines
 from earmark.engine.notes.layout.markup import LINK_OR_IMAGE_PATTERN
 from earmark.engine.notes.layout.outline import build_outline
@@ -20,11 +19,10 @@ from earmark.engine.notes.statements.outline_reader import read_outline
 from earmark.engine.notes.statements.sentence_reader import clean_sentence
 from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.statements.verbatim import is_mostly_fragments, read_verbatim
+from earmark.engine.notes.terms.types import KeyTerm
 from earmark.engine.notes.types import Fact, ParsedNotes, UnusableNotesError, UnusableNotesReason
 
 MIN_TOPIC_COVERAGE = 0.8
-# A word in this many of the facts is what the notes are about, and makes a poor key term.
-MIN_RECURRING_COUNT, MIN_RECURRING_RATIO = 4, 0.4
 MAX_CAPTION_LENGTH = 40
 
 
@@ -105,25 +103,17 @@ def _build_facts(
 ) -> tuple[Fact, ...]:
     emphasis_index = EmphasisIndex(notes)
     lemma_counts = count_lemmas(statements)
-    recurring_count = max(MIN_RECURRING_COUNT, MIN_RECURRING_RATIO * len(statements))
-    topic_lemmas = get_content_lemmas(topic if topic and len(statements) > 1 else "") | {
-        lemma for lemma, count in lemma_counts.items() if count >= recurring_count
-    }
+    emphasized_term_lists = [emphasis_index.get_terms(item.source_spans) for item in statements]
+    key_terms = choose_key_terms(statements, emphasized_term_lists, topic)
 
-    terms = {
-        *emphasis_index.terms,
-        *(statement.tested_term for statement in statements),
-        *(statement.context.subject for statement in statements),
-    }
-    vocabulary = Vocabulary(topic_lemmas, {frozenset(get_content_lemmas(term)) for term in terms})
-
-    def build_fact(statement: Statement) -> Fact:
-        emphasized_terms = emphasis_index.get_terms(statement.source_spans)
+    def build_fact(
+        statement: Statement, emphasized_terms: Sequence[str], key_term: KeyTerm | None
+    ) -> Fact:
         return Fact(
             text=statement.text,
             kind=statement.kind,
             passage=statement.passage,
-            key_term_span=choose_key_term(statement, emphasized_terms, vocabulary),
+            key_term_span=key_term.span if key_term else None,
             importance=rate_importance(
                 statement, lemma_counts, is_emphasized=bool(emphasized_terms)
             ),
@@ -131,4 +121,4 @@ def _build_facts(
             sequence_index=statement.sequence_index,
         )
 
-    return tuple(map(build_fact, statements))
+    return tuple(map(build_fact, statements, emphasized_term_lists, key_terms))

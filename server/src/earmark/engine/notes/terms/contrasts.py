@@ -1,0 +1,38 @@
+"""Words with a fixed set of alternatives as candidates: "increases", "negative", "lilac"."""
+
+from collections.abc import Iterator, Sequence
+
+from earmark.engine.notes.terms.glossary import load_word_list
+from earmark.engine.notes.terms.termhood import Vocabulary
+from earmark.engine.notes.terms.types import Candidate, CandidateKind
+from earmark.engine.notes.terms.words import Word
+
+COLOUR_SCORE = 4.8
+TREND_SCORE = 4.7
+PREDICATE_SCORE = 4.1
+TERM_MODIFIER_SCORE = 2.9
+RESULT_WORDS = {"turns", "turn", "goes", "is", "are", "to", "becomes", "burns", "a", ":", "→"}
+
+
+def find_contrast_candidates(words: Sequence[Word], vocabulary: Vocabulary) -> Iterator[Candidate]:
+    if not any(word.key in vocabulary.subject_terms for word in words):
+        return  # A direction is examinable only as that of a subject term.
+    for index, word in enumerate(words[1:], start=1):
+        next_word = words[index + 1] if index + 1 < len(words) else None
+        if score := _rate_contrast(words[index - 1], word, next_word, vocabulary):
+            yield Candidate(word.start, word.end, CandidateKind.CONTRAST, score)
+
+
+def _rate_contrast(
+    previous_word: Word, word: Word, next_word: Word | None, vocabulary: Vocabulary
+) -> float:
+    if word.key in load_word_list("colours") and previous_word.text in RESULT_WORDS:
+        return COLOUR_SCORE
+    is_predicate = next_word is None or not (next_word.is_content_word or next_word.tag == "DT")
+    if word.key in load_word_list("trend_words") and previous_word.tag not in {"DT", "JJ", "IN"}:
+        return TREND_SCORE if is_predicate else PREDICATE_SCORE - 0.5
+    if word.key not in load_word_list("polar_adjectives"):
+        return 0
+    if next_word is None or is_predicate:
+        return PREDICATE_SCORE
+    return TERM_MODIFIER_SCORE if next_word.key in vocabulary.subject_terms else 0

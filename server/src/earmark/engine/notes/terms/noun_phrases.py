@@ -1,0 +1,160 @@
+"""Whole terms, names and noun phrases as candidates."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+import regex
+
+from earmark.engine.notes.english.lexicon import get_word_classes, is_plural_noun, is_usually_verb
+from earmark.engine.notes.english.tokens import NOTE_VERBS
+from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.terms.glossary import load_word_list
+from earmark.engine.notes.terms.termhood import (
+    COMPOUND_TERM_SCORE,
+    MIN_TERM_SCORE,
+    NAME_SCORE,
+    Vocabulary,
+    is_name,
+)
+from earmark.engine.notes.terms.types import Candidate, CandidateKind
+from earmark.engine.notes.terms.words import Word
+
+MAX_TERM_WORD_COUNT = 5
+MAX_COMPOUND_WORD_COUNT = 4
+MIN_MODIFIER_SCORE = 2.3
+DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
+CLASSIFYING_SUFFIX_PATTERN = regex.compile(r"(?:al|ic|ar|[ao]ry|an)$")
+# Words are written as N (capitalised), o ("of"), t ("the"), p (a particle), I (an initial) and ".".
+NAME_PATTERN = regex.compile(r"N(?:(?:ot?|t|p|I\.?)?N|I(?!\.?N))+")
+NAME_SYMBOLS = {"of": "o", "the": "t", "de": "p", "da": "p", "von": "p", "van": "p", ".": "."}
+
+
+@dataclass(frozen=True)
+class Unit:
+    """Words that a blank must not split: a glossary entry, a name or a single word."""
+
+    words: Sequence[Word]
+    score: float
+    is_name: bool = False
+
+
+def find_phrase_candidates(words: Sequence[Word], vocabulary: Vocabulary) -> Iterator[Candidate]:
+    compound: list[Unit] = []
+    for unit in _split_units(words, vocabulary):
+        if compound and not _continues_compound(compound, unit, vocabulary):
+            yield from _build_candidates(compound, unit, vocabulary)
+            compound = []
+        if unit.words[0].is_content_word or len(unit.words) > 1:
+            compound.append(unit)
+    if compound:
+        yield from _build_candidates(compound, None, vocabulary)
+
+
+def _split_units(words: Sequence[Word], vocabulary: Vocabulary) -> Iterator[Unit]:
+    symbols = "".join(map(_get_name_symbol, words))
+    index = 0
+    while index < len(words):
+        term_length = _match_term(words[index : index + MAX_TERM_WORD_COUNT], vocabulary)
+        name = NAME_PATTERN.match(symbols, index, index + MAX_TERM_WORD_COUNT + 1)
+        if (
+            name
+            and len(name[0]) > term_length
+            and (term_length == 1 or name[0][term_length] == "N")
+        ):
+            name_words = words[index : name.end()]
+            unit = Unit(name_words, _rate_name(name_words, vocabulary), is_name=True)
+        elif term_length > 1:
+            unit = Unit(words[index : index + term_length], COMPOUND_TERM_SCORE)
+        else:
+            word = words[index]
+            score = vocabulary.rate_word(word) if word.is_content_word else 0
+            unit = Unit([word], score, is_name(word) and word.key not in vocabulary.subject_terms)
+        yield unit
+        index += len(unit.words)
+
+
+def _get_name_symbol(word: Word) -> str:
+    if not word.text[0].isupper():
+        return NAME_SYMBOLS.get(word.text, "x")
+    if len(word.text) == 1:
+        return "x" if word.is_initial else "I"
+    opens_sentence = word.is_initial and not (word.is_noun or word.tag == "JJ" or is_name(word))
+    return "N" if word.is_content_word and not opens_sentence else "x"
+
+
+def _match_term(words: Sequence[Word], vocabulary: Vocabulary) -> int:
+    """Return the word count of the longest glossary entry that starts `words`, or 1."""
+    keys = [word.key for word in words]
+    lengths = range(len(keys), 1, -1)
+    return next((length for length in lengths if " ".join(keys[:length]) in vocabulary), 1)
+
+
+def _rate_name(words: Sequence[Word], vocabulary: Vocabulary) -> float:
+    best_score = max(vocabulary.rate_word(word) for word in words if word.is_content_word)
+    if vocabulary.is_generic(words[0].key) or words[0].key in load_word_list("descriptive_words"):
+        return best_score - 0.5
+    return max(NAME_SCORE - 0.3, best_score + 0.4)
+
+
+def _continues_compound(compound: Sequence[Unit], unit: Unit, vocabulary: Vocabulary) -> bool:
+    previous, word = compound[-1].words[-1], unit.words[0]
+    word_count = sum(len(item.words) for item in (*compound, unit))
+    if word_count > MAX_COMPOUND_WORD_COUNT or not word.is_content_word:
+        return False
+    if unit.is_name and not compound[-1].is_name:
+        return False
+    if previous.is_possessive:
+        return previous.text[0].isupper() and word.key in load_word_list("eponymous_nouns")
+    if not _is_modifier(compound[-1], vocabulary):
+        return False
+    return _is_head(unit) or (not previous.is_noun and _is_modifier(unit, vocabulary))
+
+
+def _is_modifier(unit: Unit, vocabulary: Vocabulary) -> bool:
+    """Detect what can be the first part of a term: "kinetic energy", but not "useful energy"."""
+    word = unit.words[-1]
+    if len(unit.words) > 1:
+        return not is_plural_noun(word.text)
+    if word.text in DESCRIPTIVE_ADJECTIVES or word.key in load_word_list("descriptive_words"):
+        return False
+    if word.is_noun:
+        return not is_plural_noun(word.text) and not vocabulary.is_generic(word.key)
+    if word.is_verb:
+        return word.tag == "VBN" and unit.score >= MIN_TERM_SCORE
+    is_classifying = unit.score >= MIN_MODIFIER_SCORE or CLASSIFYING_SUFFIX_PATTERN.search(
+        word.text
+    )
+    return word.tag.startswith(("JJ", "NN")) and bool(is_classifying)
+
+
+def _is_head(unit: Unit) -> bool:
+    word = unit.words[-1]
+    is_verb_form = is_usually_verb(word.text) or word.text in NOTE_VERBS
+    is_likely_verb = is_verb_form and unit.score < MIN_TERM_SCORE
+    return len(unit.words) > 1 or (word.is_noun and not is_likely_verb)
+
+
+def _build_candidates(
+    compound: Sequence[Unit], next_unit: Unit | None, vocabulary: Vocabulary
+) -> Iterator[Candidate]:
+    head = compound[-1]
+    last_word = head.words[-1]
+    score = max(unit.score for unit in compound) + 0.3 * (len(compound) > 1)
+    if len(head.words) == 1 and not last_word.is_noun and not head.is_name:
+        score -= _rate_non_noun_penalty(last_word, next_unit, vocabulary)
+    if len(compound) > 1 and vocabulary.is_generic(last_word.key):
+        score -= 0.9
+    score -= 1.5 * last_word.is_possessive
+    kind = CandidateKind.NAME if head.is_name else CandidateKind.PHRASE
+    yield Candidate(compound[0].words[0].start, last_word.end, kind, score)
+    # A part is the better blank only when the rest of the compound recurs in the notes.
+    for unit in compound if len(compound) > 1 else ():
+        yield Candidate(unit.words[0].start, unit.words[-1].end, kind, unit.score - 1.5)
+
+
+def _rate_non_noun_penalty(word: Word, next_unit: Unit | None, vocabulary: Vocabulary) -> float:
+    modifies_next_word = next_unit is not None and next_unit.words[0].is_content_word
+    if word.key in vocabulary:
+        is_noun_as_verb = word.is_verb and "NOUN" in get_word_classes(word.text)
+        return 1.5 if is_noun_as_verb and modifies_next_word else 0.5
+    return 2.0 if modifies_next_word or word.tag == "RB" else 1.2

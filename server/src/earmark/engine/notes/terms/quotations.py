@@ -1,0 +1,60 @@
+"""The key words of quotations as candidates."""
+
+from collections.abc import Iterator, Sequence
+
+import regex
+
+from earmark.engine.notes.english.lexicon import count_words, get_word_classes
+from earmark.engine.notes.terms.glossary import load_word_list
+from earmark.engine.notes.terms.termhood import rate_rarity
+from earmark.engine.notes.terms.types import Candidate, CandidateKind
+from earmark.engine.notes.terms.words import Word
+from earmark.engine.notes.types import Span
+
+MAX_WHOLE_QUOTATION_WORD_COUNT = 3
+QUOTED_PHRASE_SCORE = 5.2
+QUOTED_WORD_SCORE = 3.4
+IMAGERY_BONUS = 1.8
+QUOTATION_PATTERN = regex.compile(r"(?<=“)[^“”]+?(?=[,.!?]*”)")
+
+
+def find_long_quotations(text: str) -> list[Span]:
+    """Return the quotations in which one word is blanked. Their numbers and terms are not facts."""
+    return [
+        match.span()
+        for match in QUOTATION_PATTERN.finditer(text)
+        if count_words(match[0]) > MAX_WHOLE_QUOTATION_WORD_COUNT
+    ]
+
+
+def find_quotation_candidates(text: str, words: Sequence[Word]) -> Iterator[Candidate]:
+    for match in QUOTATION_PATTERN.finditer(text):
+        quoted_words = [
+            word
+            for word in words
+            if match.start() <= word.start < match.end()
+            if word.is_content_word and word.key not in load_word_list("archaic_words")
+        ]
+        word_count = count_words(match[0])
+        if word_count > MAX_WHOLE_QUOTATION_WORD_COUNT:
+            for word in quoted_words:
+                yield Candidate(word.start, word.end, CandidateKind.QUOTED_WORDS, _rate_word(word))
+        elif quoted_words:
+            # One quoted word is often only a figure of speech.
+            score = QUOTED_PHRASE_SCORE if word_count > 1 else _rate_word(quoted_words[0]) - 0.5
+            yield Candidate(*match.span(), CandidateKind.QUOTED_WORDS, score)
+
+
+def _rate_word(word: Word) -> float:
+    """Analysis dwells on images and strong feelings, and seldom on names or linking verbs."""
+    is_image = word.key in load_word_list("imagery")
+    is_dictionary_word = bool(get_word_classes(word.text.split("-")[-1]))
+    return (
+        QUOTED_WORD_SCORE
+        + IMAGERY_BONUS * is_image
+        + 1.2 * rate_rarity(word.text)
+        + 0.4 * word.is_noun
+        - 1.0 * (word.key in load_word_list("generic_nouns"))
+        - 0.8 * (word.tag == "RB" or word.is_possessive)
+        - 0.6 * (not is_dictionary_word and not is_image)
+    )

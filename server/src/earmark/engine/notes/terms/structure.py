@@ -1,0 +1,139 @@
+"""Candidates that the structure of the notes singles out: answers, cells and defined terms."""
+
+from collections.abc import Iterator, Sequence
+from itertools import pairwise
+
+import regex
+
+from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
+from earmark.engine.notes.english.phrases import Shape
+from earmark.engine.notes.statements.statement import Statement
+from earmark.engine.notes.terms.glossary import load_word_list
+from earmark.engine.notes.terms.noun_phrases import MAX_TERM_WORD_COUNT
+from earmark.engine.notes.terms.termhood import COMPOUND_TERM_SCORE, Vocabulary
+from earmark.engine.notes.terms.types import Candidate, CandidateKind
+from earmark.engine.notes.terms.words import Word
+from earmark.engine.notes.types import FactKind
+
+ANSWER_SCORE = 9.0
+MARKED_TERM_SCORE = 3.2
+MIN_DEFINED_TERM_SCORE = 3.0
+DEFINITION_BONUS = 3.0
+DESCRIPTION_BONUS = 0.8
+MAX_LABEL_SCORE = 3.6
+MIN_DESCRIPTION_LEMMA_COUNT = 3
+
+ARTICLE_PATTERN = regex.compile(
+    r"^(?:(?i:(?:in |at )?(?:the|an?)) (?!and|or)|\W+ |\d (?=\p{Lu}\p{Ll}))"
+)
+TRAILING_BRACKET_PATTERN = regex.compile(r" \([^()]*\)$")
+DEFINING_VERB_PATTERN = regex.compile(
+    r"(?: \([^()]*\))?:? "
+    r"(?:(?:is|are|was|were) (?:an?|the|when|where|how|what|defined)|means?|refers?) "
+)
+TERM_CONNECTIVES = {"of", "the", "per", "(", ")", ".", "’", "'"}
+
+
+def find_structure_candidates(
+    statement: Statement,
+    words: Sequence[Word],
+    emphasized_terms: Sequence[str],
+    vocabulary: Vocabulary,
+) -> Iterator[Candidate]:
+    text = statement.text
+    if answer := _locate_term(text, words, _get_answer(statement)):
+        yield Candidate(answer[0].start, answer[-1].end, CandidateKind.ANSWER, ANSWER_SCORE)
+    is_defined = statement.kind is FactKind.DEFINITION and bool(statement.tested_term)
+    subject = statement.tested_term if is_defined else statement.context.subject
+    body_start = text.lower().rfind(statement.phrase.text.lower())
+    leading_words = [word for word in words if word.start <= body_start + len(subject)]
+    term = _locate_term(text, leading_words, TRAILING_BRACKET_PATTERN.sub("", subject))
+    term = term or _locate_term(text, words, TRAILING_BRACKET_PATTERN.sub("", subject))
+    if term and _is_nominal(term, vocabulary):
+        yield _rate_subject(statement, term, vocabulary, is_defined=is_defined)
+    for emphasized_term in emphasized_terms:
+        term = _locate_term(text, words, emphasized_term)
+        if term and term[0].start >= body_start and _is_nominal(term, vocabulary):
+            score = max(MARKED_TERM_SCORE, _rate_term(term, vocabulary))
+            yield Candidate(term[0].start, term[-1].end, CandidateKind.PHRASE, score)
+
+
+def _get_answer(statement: Statement) -> str:
+    if statement.kind is FactKind.QUESTION_AND_ANSWER:
+        return "" if statement.phrase.verb else statement.sentence
+    is_cell = statement.kind is not FactKind.DEFINITION and statement.context.subject == ""
+    is_value = statement.tested_term.lower() == statement.phrase.text.lower()
+    return statement.tested_term if is_value or is_cell else ""
+
+
+def _locate_term(text: str, words: Sequence[Word], term: str) -> Sequence[Word]:
+    """Return the words of the last occurrence of `term`, or nothing if it is too long to blank."""
+    bare_term = ARTICLE_PATTERN.sub("", term.strip(" .,:;!?“”")).lower()
+    if not 0 < count_words(bare_term) <= MAX_TERM_WORD_COUNT:
+        return ()
+    ends = {word.end for word in words}
+    for word in reversed(words):
+        end = word.start + len(bare_term)
+        if end in ends and text[word.start : end].lower() == bare_term:
+            return [other for other in words if word.start <= other.start < end]
+    return ()
+
+
+def _is_nominal(term: Sequence[Word], vocabulary: Vocabulary) -> bool:
+    """Reject labels that name nothing: "Other drugs", "Symbols", "Increase the pressure"."""
+    if _join_keys(term) in vocabulary.subject_terms:
+        return True
+    first_key = term[0].key
+    is_description = len(term) > 1 and (
+        first_key in load_word_list("trend_words")
+        or first_key in load_word_list("polar_adjectives")
+    )
+    return (
+        not is_description
+        and term[0].is_content_word
+        and all(
+            word.text[0].isupper() or word.is_content_word or word.key in TERM_CONNECTIVES
+            for word in term
+        )
+        and any(word.is_content_word and not vocabulary.is_generic(word.key) for word in term)
+        and not (len(term) > 2 and any(word.tag in {"VB", "VBZ", "VBD", "MD"} for word in term))
+    )
+
+
+def _rate_term(term: Sequence[Word], vocabulary: Vocabulary) -> float:
+    if len(term) > 1 and _join_keys(term) in vocabulary.subject_terms:
+        return COMPOUND_TERM_SCORE
+    score = max((vocabulary.rate_word(word) for word in term if word.is_content_word), default=0)
+    head = next((word for word, next_word in pairwise(term) if next_word.key == "of"), term[-1])
+    return score - 1.5 * vocabulary.is_generic(head.key)
+
+
+def _rate_subject(
+    statement: Statement, term: Sequence[Word], vocabulary: Vocabulary, *, is_defined: bool
+) -> Candidate:
+    """The subject is a fair question only if the rest of the fact says enough to identify it."""
+    start, end = term[0].start, term[-1].end
+    description = statement.text[end:]
+    lemma_count = len(get_content_lemmas(description))
+    score = _rate_term(term, vocabulary)
+    is_verbless = statement.phrase.shape in {Shape.NOUN_PHRASE, Shape.ADVERBIAL}
+    has_defining_verb = DEFINING_VERB_PATTERN.match(description) is not None
+    if is_defined and (
+        has_defining_verb or (is_verbless and lemma_count >= MIN_DESCRIPTION_LEMMA_COUNT)
+    ):
+        score = max(score, MIN_DEFINED_TERM_SCORE) + DEFINITION_BONUS
+        return Candidate(start, end, CandidateKind.DEFINED_TERM, score)
+    if is_defined and lemma_count >= MIN_DESCRIPTION_LEMMA_COUNT:
+        score = max(score, MIN_DEFINED_TERM_SCORE + 0.8) + DESCRIPTION_BONUS
+        return Candidate(start, end, CandidateKind.DEFINED_TERM, score)
+    if is_defined:
+        return Candidate(start, end, CandidateKind.DEFINED_TERM, score - 0.3)
+    is_contrasted = any(label.is_contrasted for label in statement.context.labels[-1:])
+    is_identified = is_contrasted and lemma_count >= MIN_DESCRIPTION_LEMMA_COUNT
+    return Candidate(
+        start, end, CandidateKind.LABEL, min(score, MAX_LABEL_SCORE) - (not is_identified)
+    )
+
+
+def _join_keys(words: Sequence[Word]) -> str:
+    return " ".join(word.key for word in words)
