@@ -54,7 +54,7 @@ def choose_key_terms(
     usage = NotesUsage(
         fact_count=len(statements),
         fact_counts_by_stem=Counter(stem for words in word_lists for stem in collect_stems(words)),
-        topic_stems=collect_stems(split_words(topic if topic and len(statements) > 1 else "")),
+        topic_stems=collect_stems(split_words(topic or "")),
     )
     key_terms: list[KeyTerm | None] = []
     for statement, words, emphasized in zip(statements, word_lists, emphasized_terms, strict=True):

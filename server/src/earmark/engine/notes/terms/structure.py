@@ -126,13 +126,19 @@ def _rate_subject(
     if is_defined and lemma_count >= MIN_DESCRIPTION_LEMMA_COUNT:
         score = max(score, MIN_DEFINED_TERM_SCORE + 0.8) + DESCRIPTION_BONUS
         return Candidate(start, end, CandidateKind.DEFINED_TERM, score)
-    if is_defined:
+    if is_defined or _is_word_pair(statement):
         return Candidate(start, end, CandidateKind.DEFINED_TERM, score - 0.3)
     is_contrasted = any(label.is_contrasted for label in statement.context.labels[-1:])
     is_identified = is_contrasted and lemma_count >= MIN_DESCRIPTION_LEMMA_COUNT
     return Candidate(
         start, end, CandidateKind.LABEL, min(score, MAX_LABEL_SCORE) - (not is_identified)
     )
+
+
+def _is_word_pair(statement: Statement) -> bool:
+    """Either side of "ubiquitous: everywhere" identifies the other, so the rarer one is tested."""
+    has_inline_label = any(label.is_required for label in statement.context.labels[-1:])
+    return has_inline_label and count_words(statement.phrase.text) == 1
 
 
 def _join_keys(words: Sequence[Word]) -> str:
