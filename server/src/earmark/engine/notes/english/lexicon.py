@@ -10,7 +10,7 @@ import wordfreq
 from earmark.engine.notes.english.word_lists import WordList
 
 DICTIONARY_PATH = Path(__file__).with_name("dictionary.tsv.gz")
-LINE_CACHE_SIZE = 2048  # Several passes analyse every line, so a cache must hold them all.
+LINE_CACHE_SIZE = 8192  # Several passes analyse every line, so a cache must hold them all.
 WORD_CACHE_SIZE = 4096
 MAX_TECHNICAL_ZIPF = 3.7
 WORD_CLASSES = {"NOUN", "VERB", "ADJ", "ADV", "AUX"}
