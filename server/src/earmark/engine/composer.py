@@ -10,7 +10,7 @@ from earmark.engine.arrangement.arranger import arrange_score
 from earmark.engine.arrangement.types import Track
 from earmark.engine.composition.lead_sheet import compose_score
 from earmark.engine.composition.score import Score
-from earmark.engine.dsp.signals import Audio
+from earmark.engine.dsp.signals import create_silence
 from earmark.engine.instruments.midi import write_midi_file
 from earmark.engine.instruments.sampler import Sampler, find_soundfont
 from earmark.engine.lyrics.types import Lyrics
@@ -41,31 +41,37 @@ class SongComposer:
         score = compose_score(lyrics, options)
         tracks = arrange_score(score)
         output_directory.mkdir(parents=True, exist_ok=True)
+        render_stems = partial(render_backing_stems, score, tracks, soundfont_path)
         # Threads suffice: NumPy, FluidSynth, the vocoder and the encoders release the GIL.
         with ThreadPoolExecutor(THREAD_COUNT) as executor:
             vocals = executor.submit(_render_vocal_stem, score)
-            render_stem = partial(render_backing_stem, score, tracks, soundfont_path)
-            backing_stems = list(executor.map(render_stem, BACKING_STEMS))
-            vocal_stem, lines = vocals.result()
-            stems = dict(zip(BACKING_STEMS, backing_stems, strict=True))
-            stems[StemKind.VOCALS] = finish_stem(vocal_stem)
+            music = executor.submit(render_stems, [StemKind.MUSIC])
+            # Starts on whichever thread finishes first.
+            rhythm = executor.submit(render_stems, [StemKind.DRUMS, StemKind.BASS])
+            stems = music.result() | rhythm.result()
+            stems[StemKind.VOCALS], lines = vocals.result()
+            sample_count = len(stems[StemKind.VOCALS])
             mix_path = output_directory / MIX_FILE_NAME
-            master = executor.submit(write_master, vocal_stem, backing_stems, mix_path)
+            mix = create_silence(2, sample_count)
+            master = executor.submit(write_master, mix, stems.values(), mix_path)
             stem_paths = [output_directory / stem.file_name for stem in stems]
             list(executor.map(write_stem, stems.values(), stem_paths))
             write_midi_file(score, tracks, output_directory / SCORE_FILE_NAME)
             master.result()
-        return ComposedSong(compute_mp3_duration_ms(vocal_stem.shape[1]), lines)
+        return ComposedSong(compute_mp3_duration_ms(sample_count), lines)
 
 
-def render_backing_stem(
-    score: Score, tracks: Sequence[Track], soundfont_path: Path, stem: StemKind
-) -> Pcm:
-    """Return 16-bit samples, which take half the memory of floats until the stems are summed."""
+def render_backing_stems(
+    score: Score,
+    tracks: Sequence[Track],
+    soundfont_path: Path,
+    stems: Sequence[StemKind] = BACKING_STEMS,
+) -> dict[StemKind, Pcm]:
+    """Only one stem at a time is held as floats, which take twice the memory of the result."""
     with closing(Sampler(soundfont_path)) as sampler:
-        return finish_stem(mix_backing_stem(stem, tracks, score, sampler))
+        return {stem: finish_stem(mix_backing_stem(stem, tracks, score, sampler)) for stem in stems}
 
 
-def _render_vocal_stem(score: Score) -> tuple[Audio, tuple[TimedLine, ...]]:
+def _render_vocal_stem(score: Score) -> tuple[Pcm, tuple[TimedLine, ...]]:
     vocals = render_vocals(score)
-    return mix_vocal_stem(vocals, score), vocals.lines
+    return finish_stem(mix_vocal_stem(vocals, score)), vocals.lines

@@ -21,7 +21,6 @@ class StemKind(StrEnum):
         return f"{self.value}.flac"
 
 
-# Slowest to render first, so that the threads finish together.
 BACKING_STEMS = (StemKind.MUSIC, StemKind.DRUMS, StemKind.BASS)
 
 

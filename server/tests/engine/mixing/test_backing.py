@@ -4,11 +4,10 @@ import numpy as np
 import pytest
 
 from earmark.engine.arrangement.arranger import arrange_score
-from earmark.engine.composer import render_backing_stem
+from earmark.engine.composer import render_backing_stems
 from earmark.engine.dsp.loudness import measure_loudness_lufs
 from earmark.engine.instruments.sampler import find_soundfont
 from earmark.engine.options import Genre
-from earmark.engine.output import BACKING_STEMS
 from tests.support.arrangements import build_score
 from tests.support.signals import measure_band_db, measure_rms_db, slice_seconds
 
@@ -18,9 +17,8 @@ ENDING_START_SECONDS = 34
 
 
 def render_backing(score):
-    tracks = arrange_score(score)
-    stems = (render_backing_stem(score, tracks, find_soundfont(), stem) for stem in BACKING_STEMS)
-    return sum(frames.T.astype(np.float32) for frames in stems) / 32_768
+    stems = render_backing_stems(score, arrange_score(score), find_soundfont())
+    return sum(frames.T.astype(np.float32) for frames in stems.values()) / 32_768
 
 
 @pytest.fixture(scope="module", params=Genre)

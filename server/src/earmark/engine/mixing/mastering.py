@@ -33,10 +33,9 @@ def finish_stem(audio: Audio) -> Pcm:
     return convert_to_pcm(audio)
 
 
-def write_master(vocal_stem: Audio, backing_stems: Iterable[Pcm], path: Path) -> None:
-    """Sum the stems, overwriting `vocal_stem`, and write the mastered MP3."""
-    mix = vocal_stem
-    for frames in backing_stems:
+def write_master(mix: Audio, stems: Iterable[Pcm], path: Path) -> None:
+    """Add `stems` to `mix` in place, then master it and write the MP3."""
+    for frames in stems:
         add_pcm(mix, frames)
     master_mix(mix)
     write_mp3(mix, path)
