@@ -35,3 +35,11 @@ def test_dictator_is_not_echoed():
 @pytest.mark.parametrize("text", ["46", "IR", "2x"])
 def test_value_is_not_doubled(text):
     assert format_phrase(double_short_phrase(build_statement(text).phrase, METRE)) == text
+
+
+def test_term_from_the_middle_of_a_fact_is_not_echoed():
+    assert list_texts("Heat turns {limestone} into a white powder") == []
+
+
+def test_term_that_loses_a_comparison_is_not_echoed():
+    assert list_texts("Light travels faster than {ultrasound}") == []

@@ -82,3 +82,9 @@ def test_fluency_model_expects_a_pause_before_a_conjunction_and_not_after_an_art
 
 def test_number_that_opens_a_clause_is_not_a_line_by_itself():
     assert "75%" not in collect_possible_lines("75% went up to 350V, and 25% to 200V")
+
+
+def test_no_candidate_line_ends_one_word_after_a_label():
+    lines = collect_possible_lines("Wave frequency: number of waves that pass a point each second")
+
+    assert "Wave frequency: number" not in lines

@@ -17,6 +17,7 @@ def list_texts(marked_text, **fields):
         ("The war ended in 1945", "In 1945, the war ended"),
         ("A gas expands when it is heated", "When it is heated, a gas expands"),
         ("Neutralisation makes salt and water", "Neutralisation makes water and salt"),
+        ("The unit of force is the newton", "The newton is the unit of force"),
         ("An {ion} is an atom with a charge", "An atom with a charge – that’s an ion"),
     ],
 )
@@ -33,6 +34,7 @@ def test_simple_sentence_is_reordered(text, expected):
         "The peasants resented the tax that was introduced in 1380",
         "Proteins are made by transcription and translation",
         "The first two colours are red and orange",
+        "{Yeast} is a small fungus",
         "Farming causes loss of habitat and noise",
     ],
 )

@@ -23,6 +23,10 @@ def find_topic_text(*titles):
         ("Flame tests", "Flame tests"),
         ("Sea level", "Sea level"),
         ("Ozymandias by Percy Shelley", "Ozymandias"),
+        ("Theme B: IV. cell transport", "cell transport"),
+        ("B cells", "B cells"),
+        ("Required practical 3 osmosis", "osmosis"),
+        ("Cell transport in photosynthesising microorganisms", "Cell transport"),
         ("fucking diffusion", "diffusion"),
     ],
 )
@@ -58,3 +62,9 @@ def test_subject_title_is_the_topic_of_unrelated_facts():
     statements = [build_statement(f"{noun} is useful") for noun in nouns]
 
     assert format_phrase(find_topic(["Science facts"], statements)) == "Science facts"
+
+
+def test_acronym_in_the_title_takes_its_case_from_the_notes():
+    statements = [build_statement("DNA is a double helix")]
+
+    assert format_phrase(find_topic(["dna"], statements)) == "DNA"

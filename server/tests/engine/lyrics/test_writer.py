@@ -1,4 +1,4 @@
-from itertools import product
+from itertools import pairwise, product
 
 import pytest
 from hypothesis import given, settings
@@ -118,6 +118,53 @@ def test_no_step_is_sung_without_the_steps_before_it():
     assert indexes == list(range(max(len(indexes), 5)))
 
 
+def test_no_chorus_interrupts_a_list_of_steps():
+    steps = [build_fact(fact.text, FactKind.STEP, sequence_index=0) for fact in MANY_FACTS[:6]]
+
+    sections = write_song([FACTS[0], *steps, FACTS[1]], title="Hormones").sections
+
+    step_counts = {len({line.fact_index for line in s.lines} & {*range(1, 7)}) for s in sections}
+    assert step_counts == {0, len(steps)}
+
+
+def test_dependent_fact_is_sung_straight_after_its_antecedent():
+    facts = [*FACTS[:3], build_fact("So the cells take in more {sugar}"), *FACTS[3:]]
+
+    pairs = [
+        (first.fact_index, second.fact_index)
+        for section in write_song(facts, title="Insulin").sections
+        for first, second in pairwise(section.lines)
+    ]
+
+    assert (2, 3) in pairs
+
+
+def test_dependent_fact_is_not_sung_without_its_antecedent():
+    facts = [
+        *MANY_FACTS,
+        build_fact("Wood is a shit conductor"),
+        build_fact("So handles are made of {wood}", importance=1.0),
+    ]
+
+    assert len(facts) - 1 not in list_verse_fact_indexes(write_song(facts))
+
+
+def test_chorus_lists_the_compared_subjects():
+    facts = [
+        build_fact("{Granite} has large crystals"),
+        build_fact("{Basalt} has small crystals"),
+        build_fact("{Pumice} is full of holes"),
+    ]
+
+    assert "Granite, basalt, pumice" in list_texts(write_song(facts, title="Igneous rocks"))
+
+
+def test_song_whose_facts_make_no_question_still_has_a_bridge():
+    facts = [build_fact("Ice floats on water because it has a lower {density}")]
+
+    assert list_lines(write_song(facts), SectionKind.BRIDGE)
+
+
 def test_equally_important_facts_are_chosen_for_rhyme():
     colours = ["red", "green", "white", "yellow", "cream", "lime"] * 12
     facts = [
@@ -141,7 +188,9 @@ def test_shared_label_is_sung_once_in_each_verse():
 
 
 def test_line_that_continues_a_label_records_it_as_context():
-    line = next(line for line in list_lines(write_song(LABELLED_FACTS)) if "also" in line.text)
+    lines = list_lines(write_song(LABELLED_FACTS))
+
+    line = next(line for line in lines if line.text.startswith(("and the", "also the")))
 
     assert " ".join(word.text for word in line.context_words) == "Advantages of wind power:"
 

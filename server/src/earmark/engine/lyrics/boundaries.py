@@ -45,7 +45,7 @@ def _compute_break_cost(phrase: Phrase, index: int) -> float:
     left, right = phrase[index - 1], phrase[index]
     if _is_misleading_break(phrase, index):
         return MISLEADING_COST
-    bracket_cost = BRACKET_COST if left.depth else 0.0
+    bracket_cost = BRACKET_COST * (bool(left.depth) + ("(" in left.prefix and left.depth > 0))
     starts_verse_line = (
         left.depth and right.core.istitle() and right.tag in PROCLITIC_TAGS - {"POS"}
     )
@@ -139,7 +139,7 @@ def _compute_conjunction_cost(left: Token, following: Phrase) -> float:
 
 
 def _compute_preposition_cost(left: Token, preposition: Token, complement: Token) -> float:
-    if left.is_in("quantifiers") or left.is_in("copulas"):
+    if left.is_in("quantifiers") or left.is_in("copulas") or left.is_in("focus_adverbs"):
         return INSIDE_PHRASE_COST
     if preposition.key == "of":
         is_inside_name = left.is_name and complement.is_name

@@ -1,89 +1,115 @@
 """Chooses the questions and answers of the bridge."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Collection, Iterator, Sequence
 from itertools import combinations
+from typing import NamedTuple
 
-from earmark.engine.lyrics.echoes import double_short_phrase
-from earmark.engine.lyrics.line_breaking import divide_phrase
-from earmark.engine.lyrics.phrasings import Phrasing
-from earmark.engine.lyrics.questions import Exchange, list_exchanges
+from earmark.engine.lyrics.line_breaking import Division, divide_phrase
+from earmark.engine.lyrics.phrasings import build_answer
+from earmark.engine.lyrics.question_bank import QuestionBank
+from earmark.engine.lyrics.questions import Exchange
 from earmark.engine.lyrics.rhyme import score_couplets
 from earmark.engine.lyrics.statements import Statement
-from earmark.engine.lyrics.styles import LyricStyle
-from earmark.engine.lyrics.tokens import capitalize_phrase, count_syllables
+from earmark.engine.lyrics.styles import LyricStyle, Metre
+from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, count_syllables
 from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
 
-EXCHANGE_VALUE = 5.0
+EXCHANGE_VALUE = 6.0
 PRIORITY_WEIGHT = 2.0
 KEY_TERM_ANSWER_BONUS = 1.0
+REPEATED_FACT_COST = 2.0  # The chorus sings the fact, or a verse has already asked about it.
 LINE_COST = 0.6
+RHYME_WEIGHT_RATIO = 0.7  # A good question matters more here than in a verse.
 SHORTLIST_LENGTH = 8
+MAX_PROMPT_COUNT = 3  # For each fact.
+
+
+class _SungExchange(NamedTuple):
+    lines: tuple[LyricLine, ...]
+    score: float
 
 
 class BridgeSearch:
     """Holds each statement's exchanges, which the many searches of one song share."""
 
-    def __init__(self, style: LyricStyle) -> None:
+    def __init__(self, style: LyricStyle, question_bank: QuestionBank) -> None:
         self._style = style
-        self._phrasings: dict[Statement, list[Phrasing]] = {}
+        self._question_bank = question_bank
+        self._exchanges: dict[Statement, list[_SungExchange]] = {}
 
     def write_bridge(
-        self, statements: Sequence[Statement], max_line_count: int
+        self, statements: Sequence[Statement], repeated: Collection[Statement], max_line_count: int
     ) -> tuple[LyricLine, ...]:
-        """Ask about some of `statements`. The result is empty when none makes a question."""
-        phrasings = [
-            phrasing
+        """Ask about some of `statements`, preferably not those in `repeated`.
+
+        The result is empty when none makes a question of at most `max_line_count` lines.
+        """
+        exchanges = [
+            exchange._replace(score=exchange.score - REPEATED_FACT_COST * (statement in repeated))
             for statement in statements
-            if (phrasing := self._find_best_phrasing(statement, max_line_count))
+            if (exchange := self._find_best_exchange(statement, max_line_count))
         ]
-        shortlist = sorted(phrasings, key=self._score_bridge, reverse=True)[:SHORTLIST_LENGTH]
-        shortlist.sort(key=lambda phrasing: phrasing.lines[0].fact_index or 0)
+        shortlist = sorted(exchanges, key=_get_score, reverse=True)[:SHORTLIST_LENGTH]
+        shortlist.sort(key=lambda exchange: exchange.lines[0].fact_index or 0)
         bridges = [
-            Phrasing(
-                tuple(line for phrasing in group for line in phrasing.lines),
-                sum(phrasing.cost for phrasing in group),
-            )
+            group
             for exchange_count in range(1, max_line_count // 2 + 1)
             for group in combinations(shortlist, exchange_count)
-            if sum(len(phrasing.lines) for phrasing in group) <= max_line_count
-            and _are_distinct(group)
+            if sum(len(exchange.lines) for exchange in group) <= max_line_count
+            and _can_follow_each_other(group)
         ]
-        return max(bridges, key=self._score_bridge).lines if bridges else ()
+        best = max(bridges, key=lambda group: sum(map(_get_score, group)), default=())
+        return tuple(line for exchange in best for line in exchange.lines)
 
-    def _find_best_phrasing(self, statement: Statement, max_line_count: int) -> Phrasing | None:
-        if statement not in self._phrasings:
-            phrasings = [
-                phrasing
-                for exchange in list_exchanges(statement)
-                for phrasing in self._phrase_exchange(statement, exchange)
+    def _find_best_exchange(
+        self, statement: Statement, max_line_count: int
+    ) -> _SungExchange | None:
+        if statement not in self._exchanges:
+            prompts = sorted(self._question_bank.list_prompts(statement), key=lambda p: p.cost)
+            exchanges = [
+                sung_exchange
+                for exchange in self._question_bank.list_questions(statement)
+                + prompts[:MAX_PROMPT_COUNT]
+                for sung_exchange in self._phrase_exchange(statement, exchange)
             ]
-            self._phrasings[statement] = sorted(phrasings, key=self._score_bridge, reverse=True)
-        fitting = (item for item in self._phrasings[statement] if len(item.lines) <= max_line_count)
+            self._exchanges[statement] = sorted(exchanges, key=_get_score, reverse=True)
+        fitting = (item for item in self._exchanges[statement] if len(item.lines) <= max_line_count)
         return next(fitting, None)
 
-    def _phrase_exchange(self, statement: Statement, exchange: Exchange) -> Iterator[Phrasing]:
+    def _phrase_exchange(self, statement: Statement, exchange: Exchange) -> Iterator[_SungExchange]:
         metre = self._style.metres[SectionKind.BRIDGE]
-        answer = capitalize_phrase(exchange.answer)
-        if not self._style.is_restrained:
-            answer = double_short_phrase(exchange.answer, metre)
-        answer_cost, answer_lines = divide_phrase(answer, metre)[0]
-        if count_syllables(answer) <= metre.max_syllable_count:
-            answer_cost, answer_lines = 0.0, (answer,)  # A short answer is not a fragment.
+        answer = exchange.answer
+        if exchange.question[-1].suffix.endswith("?"):
+            is_plain = self._style.is_restrained
+            answer = capitalize_phrase(answer) if is_plain else build_answer(exchange, metre)
+        answer_cost, answer_lines = _divide_long_phrase(answer, metre)[0]
         value = EXCHANGE_VALUE + PRIORITY_WEIGHT * statement.priority
         value += KEY_TERM_ANSWER_BONUS * answer[-1].is_key_term
-        for division in divide_phrase(capitalize_phrase(exchange.question), metre):
+        for division in _divide_long_phrase(capitalize_phrase(exchange.question), metre):
             lines = (
                 *(statement.build_line(line, LineRole.QUESTION) for line in division.lines),
                 *(statement.build_line(line, LineRole.ANSWER) for line in answer_lines),
             )
             cost = exchange.cost + division.cost + answer_cost + LINE_COST * len(lines)
-            yield Phrasing(lines, cost - value)
+            rhyme_score = (
+                RHYME_WEIGHT_RATIO * self._style.rhyme_weight * min(score_couplets(lines), 1.0)
+            )
+            yield _SungExchange(lines, value + rhyme_score - cost)
 
-    def _score_bridge(self, phrasing: Phrasing) -> float:
-        return self._style.rhyme_weight * score_couplets(phrasing.lines) - phrasing.cost
+
+def _divide_long_phrase(phrase: Phrase, metre: Metre) -> list[Division]:
+    """A short question or answer is a whole line, not a fragment."""
+    if count_syllables(phrase) <= metre.max_syllable_count:
+        return [Division(0.0, (phrase,))]
+    return divide_phrase(phrase, metre)
 
 
-def _are_distinct(exchanges: Sequence[Phrasing]) -> bool:
-    """One question with two answers would contradict itself."""
+def _get_score(exchange: _SungExchange) -> float:
+    return exchange.score
+
+
+def _can_follow_each_other(exchanges: Sequence[_SungExchange]) -> bool:
+    """Each exchange starts a couplet, and no line is sung twice."""
     texts = [line.text for exchange in exchanges for line in exchange.lines]
-    return len(set(texts)) == len(texts)
+    has_split_couplet = any(len(exchange.lines) % 2 for exchange in exchanges[:-1])
+    return len(set(texts)) == len(texts) and not has_split_couplet

@@ -79,6 +79,7 @@ def _can_be_topic(term: Phrase) -> bool:
         is_noun_phrase(term)
         and len(term[-1].core) > 2
         and not term[-1].is_in("vague_nouns")
+        and not (len(term) == 1 and term[0].is_in("weak_topic_nouns"))
         and count_syllables(term) <= MAX_TERM_SYLLABLE_COUNT
         and not has_word_in(term, "unchanted_terms")
         and not has_word_in(term, "quantifiers")

@@ -4,14 +4,14 @@ import heapq
 import math
 from collections.abc import Iterator, Sequence
 from itertools import pairwise, product
-from statistics import fmean
 
 from earmark.engine.lyrics.hooks import Hook
 from earmark.engine.lyrics.phrasings import Phrasing, list_chorus_phrasings
+from earmark.engine.lyrics.rearrangements import split_definition
 from earmark.engine.lyrics.rhyme import score_couplets
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle
-from earmark.engine.lyrics.syntax import collect_stems, has_mathematics, has_word_in, split_label
+from earmark.engine.lyrics.syntax import collect_stems, has_mathematics, has_word_in, split_subject
 from earmark.engine.lyrics.tokens import Phrase
 from earmark.engine.lyrics.types import LyricLine, SectionKind
 from earmark.engine.notes.types import FactKind
@@ -19,11 +19,15 @@ from earmark.engine.notes.types import FactKind
 # A number is a fact of that many lines, and "repeat" is the part before the previous one.
 Pattern = tuple[str | int, ...]
 PATTERN_COSTS: dict[Pattern, float] = {
-    ("hook", 1, "hook", 1): -1.5,
+    ("hook", "subtopics", 1, "hook"): -3.0,
+    ("hook", "subtopics", 2): -2.5,
+    ("hook", 1, "hook", 1): -1.0,
     (1, "hook", 1, "hook"): -1.0,
     ("hook", 2, "hook"): 0.0,
-    (3, "hook"): 0.5,
-    ("hook", 3): 0.8,
+    (2, "hook"): 2.0,
+    (3, "hook"): 1.0,
+    ("hook", 3): 1.3,
+    ("hook", "subtopics", "hook", "subtopics"): 5.0,
     (1, "hook", "repeat", "hook"): 3.5,
     ("hook", 1, "hook", "repeat"): 3.5,
     ("hook", 2): 4.5,
@@ -49,6 +53,9 @@ TOPIC_MENTION_BONUS = 3.0
 WHOLE_TOPIC_BONUS = 2.0
 TOPIC_SUBJECT_BONUS = 2.0
 DEPENDENT_FACT_COST = 4.5
+FRAGMENT_COST = 2.5
+CLUTTER_COST = 1.5  # For each bracket, example or further sentence.
+DEFINING_BONUS = 2.0
 STUTTER_COST = 3.0  # The hook, then a line that starts with the same words.
 RHYME_WEIGHT_RATIO = 0.8  # Which fact is repeated matters more here than in a verse.
 
@@ -82,6 +89,8 @@ class ChorusSearch:
         parts: dict[str | int, list[Phrasing]] = {
             "hook": [Phrasing((self._hook.line,), 0.0)],
         }
+        if self._hook.subtopic_line:
+            parts["subtopics"] = [Phrasing((self._hook.subtopic_line,), 0.0)]
         for statement in shortlist:
             for phrasing in list_chorus_phrasings(statement, self._style):
                 parts.setdefault(len(phrasing.lines), []).append(phrasing)
@@ -95,7 +104,7 @@ class ChorusSearch:
                 lines = _join_parts(pattern, parts)
                 if indexes != sorted(set(indexes)) or not self._opens_with_topic(lines[0]):
                     continue
-                value = fmean([self._values[index] for index in indexes] or [0.0])
+                value = min((self._values[index] for index in indexes), default=0.0)
                 cost = pattern_cost + sum(part.cost for part in parts)
                 cost += STUTTER_COST * self._has_stutter(lines)
                 yield Phrasing(lines, cost - value - self._score_rhymes(lines))
@@ -118,18 +127,32 @@ class ChorusSearch:
 
 
 def _compute_value(statement: Statement, topic: Phrase) -> float:
-    label, body = split_label(statement.phrase)
+    """The best fact is a short, whole sentence that says what the topic is."""
+    label, body = statement.label, statement.body
     topic_stems = collect_stems(topic)
     shared_stems = topic_stems & collect_stems(statement.phrase)
+    definition = split_definition(statement)
+    is_defining = definition is not None and bool(topic_stems & collect_stems(definition[0]))
     has_context_label = not all(token.is_key_term for token in label)
+    is_fragment = not (definition or split_subject(body)[0] or has_mathematics(body))
     return (
         FACT_VALUE
         + PRIORITY_WEIGHT * statement.priority
         + TOPIC_MENTION_BONUS * bool(shared_stems)
         + WHOLE_TOPIC_BONUS * (shared_stems == topic_stems)
         + TOPIC_SUBJECT_BONUS * bool(topic_stems & collect_stems(statement.phrase[:2]))
+        + DEFINING_BONUS * is_defining
         - DEPENDENT_FACT_COST * (has_context_label or body[0].is_in("pronouns"))
+        - FRAGMENT_COST * is_fragment
+        - CLUTTER_COST * _count_clutter(statement)
     )
+
+
+def _count_clutter(statement: Statement) -> int:
+    marks = "".join(token.prefix + token.suffix for token in statement.body[:-1])
+    has_example = any(token.key in ("example", "such", "etc") for token in statement.body)
+    label_part_count = sum("," in token.suffix for token in statement.label)
+    return sum(map(marks.count, "(.;:–")) + has_example + label_part_count
 
 
 def _join_parts(pattern: Pattern, parts: Sequence[Phrasing]) -> tuple[LyricLine, ...]:
@@ -144,4 +167,5 @@ def _can_be_chorus(statement: Statement) -> bool:
     """A step would be heard out of order, and one side's opinion would become the message."""
     is_step = statement.fact.kind is FactKind.STEP and not has_mathematics(statement.phrase)
     is_opinion = has_word_in(statement.phrase, "reporting_words")
-    return statement.fact.is_repeatable and not is_step and not is_opinion
+    is_dependent = statement.antecedent_index is not None
+    return statement.fact.is_repeatable and not (is_step or is_opinion or is_dependent)

@@ -10,46 +10,43 @@ from earmark.engine.lyrics.syntax import (
     count_finite_verbs,
     detach_phrase,
     extract_key_term,
-    find_noun_phrase_start,
+    has_certain_verb,
     has_negation,
     has_word_in,
     is_noun_phrase,
     is_plain_word,
     is_proper_name,
+    is_technical_phrase,
+    is_verb,
     is_year,
-    split_label,
     split_subject,
 )
 from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, count_syllables, join_phrases
-from earmark.engine.notes.english.lexicon import get_zipf_frequency
 from earmark.engine.notes.types import FactKind
 
 MAX_TERM_SYLLABLE_COUNT = 8
 MAX_DOUBLED_SYLLABLE_COUNT = 8
-MAX_ZIPF_FREQUENCY = 4.2
-
-
-def _find_repeatable_term(statement: Statement) -> Phrase:
-    """Return the key term if it names something and may be sung alone, or an empty phrase."""
-    term = extract_key_term(statement.phrase)
-    preceding = tuple(takewhile(lambda token: not token.is_key_term, statement.phrase))
-    is_repeatable = statement.fact.is_repeatable and _is_asserted(preceding)
-    return term if is_repeatable and _is_chantable(term) else ()
 
 
 def list_echoes(statement: Statement, metre: Metre) -> list[Phrase]:
-    """Return the lines that may follow `statement`: its key term, subject and last words."""
+    """Return the lines that may follow `statement`: its subject, or the key term that ends it.
+
+    A term from the middle of the fact would be heard as another name for its last words.
+    """
     if not statement.fact.is_repeatable:
         return []
-    terms = [] if _has_several_clauses(statement) else _list_main_terms(statement)
-    return _build_distinct_lines([_find_final_term(statement), *terms], metre)
+    subject = () if _has_several_clauses(statement) else _find_subject(statement)
+    key_term = _find_key_term(statement) if statement.phrase[-1].is_key_term else ()
+    return _build_distinct_lines([key_term, subject], metre)
 
 
 def list_calls(statement: Statement, metre: Metre) -> list[Phrase]:
     """Return the lines that may announce `statement` by naming what it is about."""
     if not statement.fact.is_repeatable or statement.fact.kind is FactKind.QUESTION_AND_ANSWER:
         return []
-    return _build_distinct_lines(_list_main_terms(statement), metre)
+    if statement.label or statement.antecedent_index is not None:
+        return []  # A label is already a call, and "this" would seem to refer to the call.
+    return _build_distinct_lines([_find_key_term(statement), _find_subject(statement)], metre)
 
 
 def double_short_phrase(phrase: Phrase, metre: Metre) -> Phrase:
@@ -82,37 +79,31 @@ def _build_distinct_lines(terms: list[Phrase], metre: Metre) -> list[Phrase]:
     return [double_short_phrase(term, metre) for term in distinct_terms.values()]
 
 
-def _list_main_terms(statement: Statement) -> list[Phrase]:
-    key_term = _find_repeatable_term(statement)
-    subject = _find_subject(statement.phrase)
-    return [key_term, subject] if key_term and _is_memorable(key_term, statement) else [subject]
-
-
-def _find_final_term(statement: Statement) -> Phrase:
-    phrase = statement.phrase
-    term = detach_phrase(phrase[find_noun_phrase_start(phrase, len(phrase)) :])
-    is_usable = _is_asserted(phrase) and _is_chantable(term) and _is_memorable(term, statement)
-    return term if is_usable else ()
+def _find_key_term(statement: Statement) -> Phrase:
+    """Return the key term if it names something and may be sung alone, or an empty phrase."""
+    term = extract_key_term(statement.phrase)
+    preceding = tuple(takewhile(lambda token: not token.is_key_term, statement.phrase))
+    if not _is_asserted(preceding) or not _is_chantable(term):
+        return ()
+    if is_year(term[-1]):
+        return term if sum(token.tag == "CD" for token in statement.phrase) == 1 else ()
+    return term if len(term) > 1 or is_technical_phrase(term) else ()
 
 
 def _is_asserted(preceding: Phrase) -> bool:
     """Repeating "energy" after "osmosis does not need energy" would teach the opposite."""
-    return not has_negation(preceding) and not has_word_in(preceding, "reporting_words")
+    is_compared = any(token.key in ("than", "unlike", "instead") for token in preceding)
+    return not (is_compared or has_negation(preceding) or has_word_in(preceding, "reporting_words"))
 
 
-def _is_memorable(term: Phrase, statement: Statement) -> bool:
-    """Whether `term` is what the fact defines, its only number, or technical vocabulary."""
-    if is_year(term[-1]):
-        return sum(token.tag == "CD" for token in statement.phrase) == 1
-    is_technical = min(get_zipf_frequency(token.key) for token in term) < MAX_ZIPF_FREQUENCY
-    is_defined = term[-1].is_key_term and (len(term) > 1 or statement.phrase[0].is_key_term)
-    return is_technical or is_defined
-
-
-def _find_subject(phrase: Phrase) -> Phrase:
-    _, body = split_label(phrase)
-    subject = split_subject(body)[0]
-    return detach_phrase(subject) if _is_chantable(subject) else ()
+def _find_subject(statement: Statement) -> Phrase:
+    """Return the term that `statement` is about. A label outranks the grammatical subject."""
+    subject = statement.label
+    if not subject and has_certain_verb(statement.body):
+        subject = split_subject(statement.body)[0]
+    is_term = any(token.is_key_term for token in subject) or is_technical_phrase(subject)
+    subject = detach_phrase(subject)
+    return subject if is_term and _is_chantable(subject) and not is_year(subject[-1]) else ()
 
 
 def _is_chantable(term: Phrase) -> bool:
@@ -124,4 +115,5 @@ def _is_chantable(term: Phrase) -> bool:
     )
     if has_excluded_word or any(token.key == "of" and not term[-1].is_name for token in term):
         return False
-    return is_year(term[-1]) or (is_noun_phrase(term) and _is_wording(term))
+    is_name = is_noun_phrase(term) and _is_wording(term) and not is_verb(term[0])
+    return is_name or (len(term) == 1 and is_year(term[0]))

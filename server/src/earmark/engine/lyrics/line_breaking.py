@@ -25,6 +25,8 @@ MIN_SYLLABLE_COUNT = 4
 FRAGMENT_COST = 2.0
 LONE_WORD_COST = 4.0
 PUNCTUATION_STRADDLE_COST = 1.2
+STUB_COST = 2.5  # A line ends just after a comma or label, as in "Clock speed: number".
+MAX_STUB_WORD_COUNT = 2
 CLAUSE_STRADDLE_COST = 3.0
 INLINE_ANSWER_COST = 6.0  # An answer needs its own line, so that there is time to recall it.
 
@@ -112,9 +114,9 @@ def _compute_coherence_cost(break_costs: Sequence[float]) -> float:
     if inner_cost == SENTENCE_COST:
         return CLAUSE_STRADDLE_COST * ((first_cost > inner_cost) + (last_cost > inner_cost))
     if inner_cost <= PUNCTUATION_COST:
-        return PUNCTUATION_STRADDLE_COST * (
-            (first_cost >= PHRASE_COST) + (last_cost >= PHRASE_COST)
-        )
+        is_open_start, is_open_end = first_cost >= PHRASE_COST, last_cost >= PHRASE_COST
+        has_stub = is_open_end and min(inner_costs[-MAX_STUB_WORD_COUNT:]) <= PUNCTUATION_COST
+        return PUNCTUATION_STRADDLE_COST * (is_open_start + is_open_end) + STUB_COST * has_stub
     return 0.0
 
 

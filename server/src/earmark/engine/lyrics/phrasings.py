@@ -1,18 +1,27 @@
 """The candidate ways to sing one fact: word order, line breaks and an optional echo."""
 
-from collections.abc import Iterator
-from dataclasses import dataclass
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
 from typing import NamedTuple
 
 from earmark.engine.lyrics.echoes import double_short_phrase, list_calls, list_echoes
 from earmark.engine.lyrics.fluency import score_fluency
 from earmark.engine.lyrics.line_breaking import divide_phrase
-from earmark.engine.lyrics.questions import IN_PLACE_QUESTION_COST, list_exchanges
+from earmark.engine.lyrics.questions import LONGER_WORDING_COST, Exchange
 from earmark.engine.lyrics.rearrangements import list_rearrangements
 from earmark.engine.lyrics.rhyme import UNSTRESSED_RHYME_SCORE, get_line_ending, score_couplets
+from earmark.engine.lyrics.shared_labels import SharedLabel
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle, Metre
-from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, count_syllables, set_final_mark
+from earmark.engine.lyrics.syntax import has_negation
+from earmark.engine.lyrics.tokens import (
+    Phrase,
+    capitalize_phrase,
+    count_syllables,
+    create_phrase,
+    decapitalize_phrase,
+    set_final_mark,
+)
 from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
 
 REARRANGEMENT_COST = 1.1  # The student's own order wins unless another reads or rhymes better.
@@ -36,7 +45,9 @@ def list_chorus_phrasings(statement: Statement, style: LyricStyle) -> list[Phras
     return _divide_wordings(statement, wordings, style.metres[SectionKind.CHORUS])
 
 
-def list_verse_phrasings(statement: Statement, style: LyricStyle) -> list[Phrasing]:
+def list_verse_phrasings(
+    statement: Statement, questions: Sequence[Exchange], style: LyricStyle
+) -> list[Phrasing]:
     metre = style.metres[SectionKind.VERSE]
     phrasings = _divide_wordings(statement, _list_declarative_wordings(statement, style), metre)
     if style.is_restrained:
@@ -44,8 +55,35 @@ def list_verse_phrasings(statement: Statement, style: LyricStyle) -> list[Phrasi
     return [
         *phrasings,
         *_add_echoes(statement, phrasings, style),
-        *_divide_wordings(statement, _list_call_and_response_wordings(statement, metre), metre),
+        *_divide_wordings(statement, _list_call_and_response_wordings(questions, metre), metre),
     ]
+
+
+def list_continuations(
+    statement: Statement, shared_label: SharedLabel, style: LyricStyle
+) -> list[Phrasing]:
+    """Phrase `statement` without the part of its label that the previous fact has sung."""
+    label = statement.phrase[: shared_label.token_count]
+    opening_keys = [token.key for token in statement.phrase[: len(label) + 1]]
+    wordings = [
+        _Wording(_open_continuation(phrase[len(label) :], shared_label.connective), cost)
+        for phrase, cost in _list_declarative_wordings(statement, style)
+        # A reordered opening, as in "and because…", would attach to the previous fact.
+        if [token.key for token in phrase[: len(label) + 1]] == opening_keys
+    ]
+    context_words = tuple(token.word for token in label)
+    return [
+        Phrasing(
+            tuple(replace(line, context_words=context_words) for line in item.lines), item.cost
+        )
+        for item in _divide_wordings(statement, wordings, style.metres[SectionKind.VERSE])
+    ]
+
+
+def _open_continuation(phrase: Phrase, connective: str) -> Phrase:
+    if not connective:
+        return capitalize_phrase(phrase)
+    return create_phrase(connective) + decapitalize_phrase(phrase)
 
 
 def _add_echoes(
@@ -78,16 +116,24 @@ def _list_declarative_wordings(statement: Statement, style: LyricStyle) -> list[
     return wordings
 
 
-def _list_call_and_response_wordings(statement: Statement, metre: Metre) -> list[_Wording]:
+def _list_call_and_response_wordings(questions: Sequence[Exchange], metre: Metre) -> list[_Wording]:
+    """Only a natural question may replace the statement of a fact."""
     return [
         _Wording(
-            capitalize_phrase(exchange.question) + double_short_phrase(exchange.answer, metre),
+            capitalize_phrase(exchange.question) + build_answer(exchange, metre),
             CALL_AND_RESPONSE_COST + exchange.cost,
         )
-        for exchange in list_exchanges(statement)
-        if exchange.cost <= IN_PLACE_QUESTION_COST
+        for exchange in questions
+        if exchange.cost <= LONGER_WORDING_COST
         and count_syllables(exchange.question) <= 2 * metre.max_syllable_count
     ]
+
+
+def build_answer(exchange: Exchange, metre: Metre) -> Phrase:
+    """A short key term is sung twice."""
+    if exchange.answer[-1].is_key_term and not has_negation(exchange.question):
+        return double_short_phrase(exchange.answer, metre)
+    return capitalize_phrase(exchange.answer)
 
 
 def _divide_wordings(

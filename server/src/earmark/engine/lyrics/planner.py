@@ -10,6 +10,7 @@ from earmark.engine.lyrics.bridge import BridgeSearch
 from earmark.engine.lyrics.chorus import ChorusSearch
 from earmark.engine.lyrics.form import FORMS, Lines, arrange_sections, join_lines, split_verses
 from earmark.engine.lyrics.hooks import Hook
+from earmark.engine.lyrics.question_bank import QuestionBank
 from earmark.engine.lyrics.selection import (
     compute_value,
     list_earlier_steps,
@@ -19,7 +20,8 @@ from earmark.engine.lyrics.selection import (
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle
 from earmark.engine.lyrics.types import LyricSection
-from earmark.engine.lyrics.verse_search import SungFact, VerseSearch
+from earmark.engine.lyrics.verse_candidates import CandidateIndex, SungFact
+from earmark.engine.lyrics.verse_search import VerseSearch
 from earmark.engine.options import MAX_DURATION_SECONDS, SongOptions
 
 MAX_SYLLABLES_PER_SECOND = 3.5  # No song sings its distinct facts faster than this.
@@ -64,7 +66,12 @@ class SongPlanner:
     """The seed is never consulted, so a preview counts the facts that the song will hold."""
 
     def __init__(
-        self, statements: Sequence[Statement], hook: Hook, style: LyricStyle, options: SongOptions
+        self,
+        statements: Sequence[Statement],
+        question_bank: QuestionBank,
+        hook: Hook,
+        style: LyricStyle,
+        options: SongOptions,
     ) -> None:
         self._statements = statements
         self._style = style
@@ -72,8 +79,8 @@ class SongPlanner:
         self._form = FORMS[options.length]
         self._max_seconds = MAX_DURATION_SECONDS[options.length]
         self._chorus_search = ChorusSearch(statements, hook, style)
-        self._verse_search = VerseSearch(style)
-        self._bridge_search = BridgeSearch(style)
+        self._verse_search = VerseSearch(CandidateIndex(style, question_bank))
+        self._bridge_search = BridgeSearch(style, question_bank)
 
     def plan_song(self, notes_word_count: int) -> Sections | None:
         """Return the most relaxed song with every fact, or else one with the best facts.
@@ -122,6 +129,7 @@ class SongPlanner:
             for statement in rank_statements(shortlist)
             if statement not in selected
             and selected.issuperset(list_earlier_steps(statement, shortlist))
+            and statement.antecedent_index in {None, *(item.fact_index for item in selected)}
         ]
         for candidate in candidates[:MAX_FILL_ATTEMPT_COUNT]:
             statements = [item for item in shortlist if item in selected or item is candidate]
@@ -135,6 +143,7 @@ class SongPlanner:
         chorus_lines = self._chorus_search.write_chorus(density.chorus_line_cost)
         indexes = {line.fact_index for line in chorus_lines}
         chorus_statements = [item for item in self._statements if item.fact_index in indexes]
+        indexes -= {item.antecedent_index for item in self._statements}
         verse_statements = [
             item
             for item in self._statements
@@ -157,7 +166,6 @@ class SongPlanner:
         ]
 
     def _write_bridge(self, outline: _Outline, facts: Sequence[SungFact]) -> Lines:
-        """Prefer facts that no verse has already asked about."""
         max_line_count = min(
             self._form.max_bridge_line_count, outline.density.max_bridge_line_count
         )
@@ -165,9 +173,8 @@ class SongPlanner:
             dict.fromkeys([*outline.chorus_statements, *(fact.statement for fact in facts)])
         )
         asked = {fact.statement for fact in facts if fact.is_call_and_response}
-        unasked = [statement for statement in sung if statement not in asked]
-        lines = self._bridge_search.write_bridge(unasked, max_line_count)
-        return lines or self._bridge_search.write_bridge(sung, max_line_count)
+        repeated = asked.union(outline.chorus_statements)
+        return self._bridge_search.write_bridge(sung, repeated, max_line_count)
 
     def _arrange_within_limit(
         self, outline: _Outline, facts: Sequence[SungFact]

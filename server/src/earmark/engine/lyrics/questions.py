@@ -1,107 +1,117 @@
 """Turns a fact into a question and its answer, using only its own words and a question word."""
 
 from collections.abc import Iterator
-from itertools import pairwise
+from itertools import takewhile
 from typing import NamedTuple
 
-from earmark.engine.lyrics.rearrangements import split_definition
+from earmark.engine.lyrics.rearrangements import split_attribute, split_definition
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.syntax import (
     PREPOSITION_TAGS,
     count_finite_verbs,
-    find_noun_phrase_start,
+    has_certain_verb,
     has_inner_punctuation,
     has_negation,
     has_word_in,
     is_noun,
     is_noun_phrase,
+    is_plural,
     is_simple_clause,
+    is_specific_noun_phrase,
+    is_technical_phrase,
+    is_verb,
     is_year,
-    split_label,
+    may_be_person,
     split_subject,
 )
 from earmark.engine.lyrics.tokens import (
     RELATION_TAG,
     Phrase,
     Token,
-    count_syllables,
     create_phrase,
     decapitalize_phrase,
     set_final_mark,
 )
-from earmark.engine.notes.english.lexicon import get_verb_tags, get_word_classes, is_usually_verb
 from earmark.engine.notes.types import FactKind
 
 LONGER_WORDING_COST = 0.6
-IN_PLACE_QUESTION_COST = 0.8
-# These exceed the reward for a rhyme, so such questions are a last resort.
-COMPLEX_QUESTION_COST = 10.0
-LABEL_QUESTION_COST = 9.0
 LABELLED_QUESTION_COST = 1.5
-MAX_IN_PLACE_SYLLABLE_COUNT = 24  # Any longer, and the question word comes as a surprise.
-TERM_SUFFIXES = ("sis", "ion", "ism", "ase", "ity", "ogy", "ium", "ide", "ane", "ene", "ote")
+IN_PLACE_QUESTION_COST = 2.5
+MIN_DEFINITE_TOKEN_COUNT = 4
+MIN_CLASS_TOKEN_COUNT = 7  # A shorter "is a…" seldom describes only one thing.
+MASS_NOUN_SUFFIXES = ("tion", "sion", "sis", "ism", "ing", "ity", "ance", "ogy", "energy")
 
 
 class Exchange(NamedTuple):
     question: Phrase
     answer: Phrase
     cost: float = 0.0
+    opening: Phrase = ()  # The start of the fact, when the answer is whatever follows it.
 
 
-def list_exchanges(statement: Statement) -> list[Exchange]:
-    if not statement.fact.is_repeatable or statement.fact.kind is FactKind.QUOTATION:
-        return []
-    if statement.fact.kind is FactKind.QUESTION_AND_ANSWER:
+def can_ask_about(statement: Statement) -> bool:
+    """An answer is sung by itself, so it must not be somebody's view or need another fact."""
+    return (
+        statement.fact.is_repeatable
+        and statement.antecedent_index is None
+        and not has_word_in(statement.phrase, "reporting_words")
+    )
+
+
+def list_questions(statement: Statement) -> list[Exchange]:
+    if statement.fact.kind is FactKind.QUESTION_AND_ANSWER and statement.fact.is_repeatable:
         return list(_split_written_question(statement.phrase))
-    label, body = split_label(statement.phrase)
-    if has_word_in(statement.phrase, "reporting_words") or has_negation(label):
+    label, body = statement.label, statement.body
+    if not can_ask_about(statement) or has_negation(label):
+        return []
+    if statement.fact.kind in (FactKind.QUOTATION, FactKind.STEP) or body[0].prefix:
         return []
     exchanges = [
         Exchange(label + question, answer, cost + LABELLED_QUESTION_COST * bool(label))
-        for ask_question in (_ask_for_subject, _ask_for_final_phrase, _ask_for_right_side)
-        for question, answer, cost in ask_question(body)
+        for ask in (_ask_for_subject, _ask_for_attribute, _ask_for_complement, _ask_for_right_side)
+        for question, answer, cost, _ in ask(body)
     ]
-    exchanges += _ask_for_meaning(statement, label, body)
-    return [
-        exchange._replace(question=set_final_mark(exchange.question, "?")) for exchange in exchanges
-    ]
+    exchanges += _ask_for_meaning(statement)
+    return [item._replace(question=set_final_mark(item.question, "?")) for item in exchanges]
 
 
 def _split_written_question(phrase: Phrase) -> Iterator[Exchange]:
     indexes = [index + 1 for index, token in enumerate(phrase[:-1]) if token.suffix.endswith("?")]
     if indexes:
-        yield Exchange(phrase[: indexes[-1]], phrase[indexes[-1] :])
+        yield Exchange(phrase[: indexes[-1]], phrase[indexes[-1] :], opening=phrase[: indexes[-1]])
 
 
 def _ask_for_subject(body: Phrase) -> Iterator[Exchange]:
     """Ask "What controls the cell?" of "The nucleus controls the cell"."""
     subject, predicate = split_subject(body)
-    if not _is_specific(subject) or subject[-1].suffix or not _has_certain_verb(body):
+    if not _is_worth_asking(subject) or subject[-1].suffix or not has_certain_verb(body):
         return
     relative_count = sum(token.key in ("that", "which", "where", "when") for token in predicate)
     if count_finite_verbs(predicate) > 1 + relative_count or has_inner_punctuation(predicate):
         return
-    is_defining_clause = predicate[1].is_in("clause_openers")  # "What is where…?"
     question_word = _choose_subject_word(subject, predicate[0])
-    is_too_general = predicate[0].is_in("copulas") and len(predicate) < 4  # "What is moderate?"
-    if question_word and not (is_defining_clause or is_too_general or subject[0].tag == "CD"):
-        yield Exchange(create_phrase(question_word) + predicate, subject)
+    if question_word and _identifies_subject(predicate) and subject[0].tag != "CD":
+        cost = LONGER_WORDING_COST * (predicate[0].tag == "VBP")
+        yield Exchange(create_phrase(question_word) + predicate, subject, cost)
 
 
-def _has_certain_verb(clause: Phrase) -> bool:
-    """In clipped notes, such as "heart pumps blood round body", the tagger picks the wrong verb."""
-    subject, predicate = split_subject(clause)
-    if not subject or len(predicate) < 2:
+def _identifies_subject(predicate: Phrase) -> bool:
+    """Many things are "low", "do not need energy" or are "a single-celled organism"."""
+    if has_negation(predicate) or not any(map(is_noun, predicate)):
         return False
-    if predicate[0].tag == "MD" or "NOUN" not in get_word_classes(predicate[0].key):
-        return True
-    has_rival_verb = any(is_noun(a) and "VBZ" in get_verb_tags(b.key) for a, b in pairwise(subject))
-    return not has_rival_verb and (is_usually_verb(predicate[0].key) or predicate[1].tag == "DT")
+    if predicate[1].is_in("clause_openers") or predicate[1].key in ("also", "both", "all", "each"):
+        return False
+    if predicate[1].tag == "TO":
+        return False
+    is_class = predicate[0].is_in("copulas") and not is_verb(predicate[1])
+    return not is_class or len(predicate) >= (
+        MIN_DEFINITE_TOKEN_COUNT if predicate[1].key == "the" else MIN_CLASS_TOKEN_COUNT
+    )
 
 
 def _choose_subject_word(subject: Phrase, verb: Token) -> str | None:
     """Return None where neither the verb nor the subject tells a person from a thing."""
-    if _may_be_person(subject):
+    if may_be_person(subject):
         return "who" if verb.is_in("personal_verbs") else None
     is_plural_agent = verb.tag in ("VBD", "MD") and subject[-1].tag == "NNS"
     if is_plural_agent or verb.is_in("personal_verbs"):
@@ -109,65 +119,96 @@ def _choose_subject_word(subject: Phrase, verb: Token) -> str | None:
     return "which ones" if verb.tag == "VBP" and verb.key != "are" else "what"
 
 
-def _ask_for_final_phrase(body: Phrase) -> Iterator[Exchange]:
-    """Ask "Alpha is stopped by what?" or "The war ended when?"."""
-    if len(body) < 3 or body[-1].suffix or has_negation(body):
+def _ask_for_attribute(body: Phrase) -> Iterator[Exchange]:
+    """Ask "What is the charge of a proton?"."""
+    if (parts := split_attribute(body)) and not may_be_person(parts.value):
+        question = (*create_phrase("what"), parts.copula, *decapitalize_phrase(parts.attribute))
+        yield Exchange(question, parts.value)
+
+
+def _ask_for_complement(body: Phrase) -> Iterator[Exchange]:
+    """Ask "What is alpha stopped by?", "Where is bile made?" or "The war ended when?"."""
+    subject, predicate = split_subject(body)
+    if not (is_simple_clause(body) and has_certain_verb(body) and is_specific_noun_phrase(subject)):
         return
-    is_too_long = count_syllables(body) > MAX_IN_PLACE_SYLLABLE_COUNT
-    if is_too_long or not _has_certain_verb(body):
+    verbs = _take_verb_group(predicate)
+    rest = predicate[len(verbs) :]
+    if not rest or body[-1].suffix or verbs[-1].is_in("auxiliaries") or verbs[-1].tag == "VBG":
         return
-    cost = IN_PLACE_QUESTION_COST if is_simple_clause(body) else COMPLEX_QUESTION_COST
-    if body[-2].key == "in" and is_year(body[-1]):
-        yield Exchange(body[:-2] + create_phrase("when"), body[-2:], cost)
+    if len(rest) > 1 and rest[-2].key == "in" and is_year(rest[-1]):
+        if len(rest) == 2 or is_noun_phrase(rest[:-2]):
+            yield _build_question("when", subject, verbs + rest[:-2], rest[-2:])
         return
-    index = find_noun_phrase_start(body, len(body))
-    stem, answer = body[:index], body[index:]
-    if not stem or not _is_specific(answer) or _may_be_person(answer):
+    preposition = rest[:1] if rest[0].tag in PREPOSITION_TAGS else ()
+    answer = rest[len(preposition) :]
+    if not _is_worth_asking(answer) or may_be_person(answer):
         return
-    is_object = stem[-1].tag in ("VB", "VBZ", "VBP", "VBD", "RP") or stem[-1].key == "called"
-    if not stem[-1].suffix and (is_object or stem[-1].tag in PREPOSITION_TAGS):
-        yield Exchange(stem + create_phrase("what"), answer, cost)
+    if rest[0].is_in("place_prepositions") and verbs[-1].is_in("place_verbs"):
+        yield _build_question("where", subject, verbs, rest)
+    elif not preposition or rest[0].is_in("strandable_prepositions") or verbs[-1].key == "measured":
+        yield _build_question("what", subject, verbs + preposition, answer)
+
+
+def _take_verb_group(predicate: Phrase) -> Phrase:
+    """Return auxiliaries, their verb and its particle: "can be broken down"."""
+    count = len(tuple(takewhile(lambda token: token.is_in("auxiliaries"), predicate)))
+    if count < len(predicate) and is_verb(predicate[count]):
+        count += 1
+    return predicate[: count + (count < len(predicate) and predicate[count].tag == "RP")]
+
+
+def _build_question(word: str, subject: Phrase, predicate: Phrase, answer: Phrase) -> Exchange:
+    """The question word stays in place where moving it would change the form of the verb."""
+    moved_subject = decapitalize_phrase(subject)
+    if predicate[0].is_in("auxiliaries"):
+        return Exchange(create_phrase(word) + predicate[:1] + moved_subject + predicate[1:], answer)
+    if predicate[0].tag == "VBP" and subject[-1].tag == "NNS":
+        return Exchange(create_phrase(f"{word} do") + moved_subject + predicate, answer)
+    return Exchange(subject + predicate + create_phrase(word), answer, IN_PLACE_QUESTION_COST)
 
 
 def _ask_for_right_side(body: Phrase) -> Iterator[Exchange]:
     """Ask "Area of a circle = what?"."""
     indexes = [index for index, token in enumerate(body) if token.tag == RELATION_TAG]
-    if len(indexes) != 1 or not 0 < indexes[0] < len(body) - 1:
+    if len(indexes) != 1 or not 0 < indexes[0] < len(body) - 1 or body[-1].core == "0":
         return
     left_side, right_side = body[: indexes[0] + 1], body[indexes[0] + 1 :]
-    is_whole_fact = not left_side[-1].depth and not any("," in token.suffix for token in body)
-    if is_whole_fact and not has_word_in(body, "clause_openers"):
-        yield Exchange(left_side + create_phrase("what"), right_side)
+    has_pause = any(mark in token.suffix for token in body for mark in ",.:;")
+    is_prose = count_finite_verbs(left_side) > 0 or has_word_in(body, "clause_openers")
+    if left_side[-1].core == "→" and not any(token.core == "+" for token in body):
+        return  # Outside a reaction, an arrow may mean anything from "causes" to "is".
+    if not (has_pause or is_prose or left_side[-1].depth):
+        yield Exchange(left_side + create_phrase("what"), right_side, LONGER_WORDING_COST)
 
 
-def _ask_for_meaning(statement: Statement, label: Phrase, body: Phrase) -> Iterator[Exchange]:
-    """Ask "What is an enzyme?" or "What does osmosis mean?", or else "What about alpha?"."""
+def _ask_for_meaning(statement: Statement) -> Iterator[Exchange]:
+    """Ask "What is an enzyme?", "What are lianas?" or "What does osmosis mean?"."""
     definition = split_definition(statement)
-    term, meaning = definition or (label, body)
-    if not is_noun_phrase(term) or has_word_in(term, "pronouns"):
+    if definition is None or may_be_person(definition[0]):
         return
-    term = decapitalize_phrase(set_final_mark(term, ""))
-    if definition is None or _may_be_person(term):
-        yield Exchange(create_phrase("what about") + term, meaning, LABEL_QUESTION_COST)
-        return
-    if not label:
-        yield Exchange(create_phrase(f"what {statement.phrase[len(term)].key}") + term, meaning)
-    if label and term[0].tag != "DT" and term[-1].tag != "NNS":
+    term, meaning = decapitalize_phrase(definition[0]), definition[1]
+    opening = statement.phrase[: -len(meaning)]
+    copula = _choose_copula(term, meaning) if statement.label else opening[-1].key
+    if copula in ("is", "are"):
+        yield Exchange(create_phrase(f"what {copula}") + term, meaning, opening=opening)
+    if (statement.label or copula == "means") and term[0].tag != "DT" and not is_plural(term):
         question = create_phrase("what does") + term + create_phrase("mean")
-        yield Exchange(question, meaning, LONGER_WORDING_COST)
-    yield Exchange(create_phrase("can you define") + term, meaning, 2 * LONGER_WORDING_COST)
+        yield Exchange(question, meaning, LONGER_WORDING_COST, opening)
 
 
-def _may_be_person(phrase: Phrase) -> bool:
-    head = phrase[-1]
-    return head.is_name and not head.core.isupper() and not head.key.endswith(TERM_SUFFIXES)
+def _choose_copula(term: Phrase, meaning: Phrase) -> str | None:
+    """Return None where "what is…?" would need an article, or `meaning` would not answer it."""
+    opening = tuple(takewhile(lambda token: not token.is_in("clause_openers"), meaning))
+    if count_finite_verbs(opening):
+        return None
+    if is_plural(term):
+        return "are"
+    return "is" if term[0].tag == "DT" or term[-1].key.endswith(MASS_NOUN_SUFFIXES) else None
 
 
-def _is_specific(phrase: Phrase) -> bool:
-    return (
-        is_noun_phrase(phrase)
-        and not phrase[0].prefix
-        and not phrase[-1].is_in("vague_nouns")
-        and not has_word_in(phrase, "pronouns")
-        and not has_word_in(phrase, "quantifiers")
+def _is_worth_asking(answer: Phrase) -> bool:
+    """Whether `answer` is something to learn, unlike "the play" or "plates"."""
+    return is_specific_noun_phrase(answer) and (
+        any(token.is_key_term or token.tag == "CD" for token in answer)
+        or is_technical_phrase(answer)
     )

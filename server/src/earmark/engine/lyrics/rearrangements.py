@@ -4,6 +4,7 @@ Each rule returns None unless the sentence is simple enough for the reordering t
 """
 
 from itertools import pairwise
+from typing import NamedTuple
 
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.syntax import (
@@ -14,12 +15,15 @@ from earmark.engine.lyrics.syntax import (
     has_negation,
     has_word_in,
     is_noun_phrase,
+    is_plural,
     is_simple_clause,
+    is_verb,
     is_year,
-    split_label,
+    split_subject,
 )
 from earmark.engine.lyrics.tokens import (
     Phrase,
+    Token,
     capitalize_phrase,
     create_phrase,
     decapitalize_phrase,
@@ -30,18 +34,32 @@ from earmark.engine.notes.types import FactKind
 
 GOVERNOR_TAGS = PREPOSITION_TAGS | {"VB", "VBZ", "VBP"}
 PROCESS_SUFFIXES = ("ion", "sis", "ing", "phase")  # Processes are listed in the order they occur.
+MEANING_OPENERS = ("a", "an", "the", "where", "when")
+MAX_VALUE_TOKEN_COUNT = 4
+MIN_DEFINING_TOKEN_COUNT = 5
+
+
+class AttributeParts(NamedTuple):
+    attribute: Phrase
+    copula: Token
+    value: Phrase
 
 
 def list_rearrangements(statement: Statement) -> list[Phrase]:
     if statement.fact.kind not in (FactKind.STATEMENT, FactKind.DEFINITION):
         return []
-    if not statement.fact.is_repeatable:
+    if not statement.fact.is_repeatable or statement.antecedent_index is not None:
         return []
-    label, body = split_label(statement.phrase)
-    bodies = [postpone_modifier(body), advance_modifier(body), swap_final_pair(statement, body)]
+    label, body = statement.label, statement.body
+    bodies = [
+        postpone_modifier(body),
+        advance_modifier(body),
+        advance_value(body),
+        swap_final_pair(statement, body),
+    ]
     phrases = [label + decapitalize_phrase(body) for body in bodies if body]
     definition = split_definition(statement)
-    if definition and definition[0][-1].tag != "NNS":
+    if definition and _can_invert(*definition):
         term, meaning = definition
         naming = create_phrase("that’s") + decapitalize_phrase(term)
         phrases.append(join_phrases(meaning, " –", naming))
@@ -51,11 +69,11 @@ def list_rearrangements(statement: Statement) -> list[Phrase]:
 def split_definition(statement: Statement) -> tuple[Phrase, Phrase] | None:
     """Split "An enzyme is a protein that…" or "Enzyme: a protein that…" into term and meaning."""
     phrase = statement.phrase
-    term, meaning = split_label(phrase)
+    term, meaning = statement.label, statement.body
     if not term:
-        index = next((i for i, token in enumerate(phrase) if token.key in ("is", "are")), 0)
+        index = next((i for i, t in enumerate(phrase) if t.key in ("is", "are", "means")), 0)
         term, meaning = phrase[:index], phrase[index + 1 :]
-        if not meaning or meaning[0].key not in ("a", "an", "the", "where", "when"):
+        if not meaning or (phrase[index].key != "means" and meaning[0].key not in MEANING_OPENERS):
             return None
     elif statement.fact.kind is not FactKind.DEFINITION:
         return None
@@ -64,6 +82,29 @@ def split_definition(statement: Statement) -> tuple[Phrase, Phrase] | None:
     if not is_term or is_qualified or not _is_single_description(meaning):
         return None
     return set_final_mark(term, ""), meaning
+
+
+def split_attribute(clause: Phrase) -> AttributeParts | None:
+    """Split "The charge of a proton is +1", in which a short value identifies the subject."""
+    attribute, predicate = split_subject(clause)
+    value = predicate[1:]
+    if not is_simple_clause(clause) or not is_noun_phrase(attribute) or not value:
+        return None
+    is_attribute = attribute[0].key == "the" and any(token.key == "of" for token in attribute)
+    is_value = len(value) <= MAX_VALUE_TOKEN_COUNT and not any(
+        is_verb(token) or token.tag in (*PREPOSITION_TAGS, "RB", "JJR") for token in value
+    )
+    if is_attribute and is_value and predicate[0].is_in("copulas") and not clause[-1].suffix:
+        return AttributeParts(attribute, predicate[0], value)
+    return None
+
+
+def advance_value(clause: Phrase) -> Phrase | None:
+    """Turn "The unit of charge is the coulomb" into "The coulomb is the unit of charge"."""
+    parts = split_attribute(clause)
+    if parts is None or parts.value[0].key in ("a", "an") or parts.value[-1].tag != "NN":
+        return None
+    return (*parts.value, parts.copula, *decapitalize_phrase(parts.attribute))
 
 
 def postpone_modifier(clause: Phrase) -> Phrase | None:
@@ -115,6 +156,12 @@ def swap_final_pair(statement: Statement, clause: Phrase) -> Phrase | None:
     if not is_pair or is_ordered or has_negation(clause):
         return None
     return (*clause[:-3], second, conjunction, first)
+
+
+def _can_invert(term: Phrase, meaning: Phrase) -> bool:
+    """A short "a…" names a wider class: not every single-celled organism is yeast."""
+    is_class = meaning[0].key in ("a", "an") and len(meaning) < MIN_DEFINING_TOKEN_COUNT
+    return not is_plural(term) and not is_class and not meaning[0].tag.startswith(("VBZ", "VBP"))
 
 
 def _accepts_modifier(clause: Phrase) -> bool:

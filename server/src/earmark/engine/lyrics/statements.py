@@ -6,12 +6,14 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from earmark.engine.lyrics.strong_language import remove_strong_language
+from earmark.engine.lyrics.syntax import split_label
 from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, count_syllables, tag_tokens
 from earmark.engine.lyrics.types import LineRole, LyricLine
 from earmark.engine.notes.types import Fact, Span
 from earmark.engine.speech.transcription import transcribe_texts
 
 MAX_FACT_SYLLABLE_COUNT = 130  # About a whole verse.
+WORD_START_PATTERN = re.compile(r"(?<!\w)\S")
 
 
 @dataclass(frozen=True, eq=False)
@@ -20,6 +22,15 @@ class Statement:
     fact: Fact
     phrase: Phrase
     priority: float  # The importance of the fact, adjusted for how well it suits this song.
+    antecedent_index: int | None = None  # The fact that must be sung straight before this one.
+
+    @cached_property
+    def label(self) -> Phrase:
+        return split_label(self.phrase)[0]
+
+    @cached_property
+    def body(self) -> Phrase:
+        return self.phrase[len(self.label) :]
 
     @cached_property
     def syllable_count(self) -> int:
@@ -49,6 +60,14 @@ def _find_key_term_spans(fact: Fact, text: str) -> list[Span]:
     term = fact.text[slice(*fact.key_term_span)]
     spans = [fact.key_term_span] if text == fact.text else []
     if len(term) > 2:
-        pattern = rf"(?<!\w){re.escape(term)}(?!\w)"
-        spans += [match.span() for match in re.finditer(pattern, text, re.IGNORECASE)]
+        spans += [
+            (start, end)
+            for start, end in _list_word_aligned_spans(text, len(term))
+            if text[start:end].lower() == term.lower()
+        ]
     return spans
+
+
+def _list_word_aligned_spans(text: str, length: int) -> list[Span]:
+    starts = (match.start() for match in WORD_START_PATTERN.finditer(text))
+    return [(start, start + length) for start in starts if not text[start + length :][:1].isalnum()]

@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import replace
-from itertools import dropwhile, groupby, takewhile
+from itertools import dropwhile, groupby, pairwise, takewhile
 
 from earmark.engine.lyrics.tokens import (
     OPERATOR_TAG,
@@ -14,10 +14,19 @@ from earmark.engine.lyrics.tokens import (
     format_phrase,
     set_final_mark,
 )
+from earmark.engine.notes.english.lexicon import (
+    get_verb_tags,
+    get_word_classes,
+    get_zipf_frequency,
+    is_plural_noun,
+    is_usually_verb,
+)
 from earmark.engine.notes.english.tokens import FINITE_VERB_TAGS
 
 PREPOSITION_TAGS = frozenset({"IN", "TO"})
 NOUN_PHRASE_TAG_PREFIXES = ("NN", "JJ", "DT", "CD", "POS", "FW")
+TERM_SUFFIXES = ("sis", "ion", "ism", "ase", "ity", "ogy", "ium", "ide", "ane", "ene", "ote")
+MAX_TECHNICAL_ZIPF_FREQUENCY = 4.2
 
 
 def is_noun(token: Token) -> bool:
@@ -94,6 +103,48 @@ def is_noun_phrase(phrase: Phrase) -> bool:
     )
 
 
+def is_specific_noun_phrase(phrase: Phrase) -> bool:
+    """Whether `phrase` names something without help from its context."""
+    return (
+        is_noun_phrase(phrase)
+        and not phrase[0].prefix
+        and not phrase[-1].is_in("vague_nouns")
+        and not has_word_in(phrase, "pronouns")
+        and not has_word_in(phrase, "quantifiers")
+    )
+
+
+def is_technical_phrase(phrase: Phrase) -> bool:
+    """Whether a word of `phrase` is rare in both its singular and its written form."""
+    return any(
+        max(get_zipf_frequency(token.key), get_zipf_frequency(token.stem))
+        < MAX_TECHNICAL_ZIPF_FREQUENCY
+        for token in phrase
+    )
+
+
+def is_plural(phrase: Phrase) -> bool:
+    """The head of "rates of reaction" is the noun before "of"."""
+    index = next((i for i, token in enumerate(phrase) if i and token.key == "of"), len(phrase))
+    return is_plural_noun(phrase[index - 1].core)
+
+
+def may_be_person(phrase: Phrase) -> bool:
+    head = phrase[-1]
+    return head.is_name and not head.core.isupper() and not head.key.endswith(TERM_SUFFIXES)
+
+
+def has_certain_verb(clause: Phrase) -> bool:
+    """In clipped notes, such as "heart pumps blood round body", the tagger picks the wrong verb."""
+    subject, predicate = split_subject(clause)
+    if not subject or len(predicate) < 2:
+        return False
+    if predicate[0].tag == "MD" or "NOUN" not in get_word_classes(predicate[0].key):
+        return True
+    has_rival_verb = any(is_noun(a) and "VBZ" in get_verb_tags(b.key) for a, b in pairwise(subject))
+    return not has_rival_verb and (is_usually_verb(predicate[0].key) or predicate[1].tag == "DT")
+
+
 def is_proper_name(phrase: Phrase) -> bool:
     return decapitalize_phrase(phrase)[0].core.istitle()
 
@@ -110,18 +161,6 @@ def split_subject(clause: Phrase) -> tuple[Phrase, Phrase]:
     """Split before the first finite verb. The subject is empty when there is no such verb."""
     index = next((i for i, token in enumerate(clause) if token.tag in FINITE_VERB_TAGS), 0)
     return clause[:index], clause[index:]
-
-
-def find_noun_phrase_start(phrase: Phrase, end_index: int) -> int:
-    """Return the start of the run of determiners, adjectives and nouns before `end_index`."""
-    index = end_index
-    while index > 0 and phrase[index - 1].tag.startswith(NOUN_PHRASE_TAG_PREFIXES):
-        if index < end_index and (phrase[index - 1].suffix or phrase[index].prefix):
-            break
-        index -= 1
-        if phrase[index].tag == "DT":
-            break
-    return index
 
 
 def extract_key_term(phrase: Phrase) -> Phrase:
