@@ -13,7 +13,8 @@ from earmark.engine.lyrics.syntax import (
 from earmark.engine.lyrics.tokens import Phrase, count_syllables
 from earmark.engine.notes.types import Fact, FactKind
 
-PRESELECTED_WORDS_PER_SECOND = 3.5
+MIN_WORDS_PER_SECOND, MAX_WORDS_PER_SECOND = 1.0, 3.5
+MAX_CLEAR_DOUBT = 0.2
 OPENING_FACT_COUNT = 5
 MAX_COUNTED_FACT_WORD_COUNT = 40  # A fact too long to sing must not use up the allowance.
 
@@ -25,7 +26,6 @@ MAX_FREE_LABEL_SYLLABLE_COUNT = 4
 FRAGMENT_PENALTY = 0.08
 PRONOUN_SUBJECT_PENALTY = 0.1
 MIN_PRIORITY = 0.05
-DOUBTFUL_IMPORTANCE = 0.15  # The parser gives at most this to a fact that may not make sense alone.
 
 BASE_VALUE = 1.0
 PRIORITY_WEIGHT = 14.0
@@ -34,16 +34,44 @@ LENGTH_EXPONENT = 0.7  # A fact of twice the length teaches less than twice as m
 
 
 def preselect_facts(facts: Sequence[Fact], max_seconds: int) -> dict[int, Fact]:
-    """Map indexes to the facts worth analysing: about three songs' worth, and every step."""
-    indexes = {index for index, fact in enumerate(facts) if fact.sequence_index is not None}
-    word_count = 0
-    for index in sorted(
-        range(len(facts)), key=lambda index: (index >= OPENING_FACT_COUNT, -facts[index].importance)
-    ):
-        if word_count < PRESELECTED_WORDS_PER_SECOND * max_seconds:
-            indexes.add(index)
-            word_count += min(len(facts[index].text.split()), MAX_COUNTED_FACT_WORD_COUNT)
-    return {index: facts[index] for index in sorted(indexes)}
+    """Map indexes to the facts worth analysing: up to about three songs' worth of clear ones.
+
+    Doubtful facts are added, least doubtful first, only while there is less than one song's worth.
+    """
+    clear_indexes = sorted(
+        (index for index, fact in enumerate(facts) if fact.doubt <= MAX_CLEAR_DOUBT),
+        key=lambda index: (index >= OPENING_FACT_COUNT, -facts[index].importance),
+    )
+    indexes_by_doubt = sorted(range(len(facts)), key=lambda index: facts[index].doubt)
+    selected: dict[int, Fact] = {}
+    _extend_selection(selected, facts, clear_indexes, MAX_WORDS_PER_SECOND * max_seconds)
+    _extend_selection(selected, facts, indexes_by_doubt, MIN_WORDS_PER_SECOND * max_seconds)
+    return dict(sorted(selected.items()))
+
+
+def _extend_selection(
+    selected: dict[int, Fact], facts: Sequence[Fact], indexes: Sequence[int], word_count: float
+) -> None:
+    """Add `indexes` until `selected` has `word_count` words. A step adds its sequence in order."""
+    remaining_count = word_count - sum(map(_count_fact_words, selected.values()))
+    for index in indexes:
+        if remaining_count <= 0:
+            return
+        for member_index in _list_sequence_indexes(facts, index):
+            if remaining_count > 0 and member_index not in selected:
+                selected[member_index] = facts[member_index]
+                remaining_count -= _count_fact_words(facts[member_index])
+
+
+def _list_sequence_indexes(facts: Sequence[Fact], index: int) -> list[int]:
+    sequence_index = facts[index].sequence_index
+    if sequence_index is None:
+        return [index]
+    return [other for other, fact in enumerate(facts) if fact.sequence_index == sequence_index]
+
+
+def _count_fact_words(fact: Fact) -> int:
+    return min(len(fact.text.split()), MAX_COUNTED_FACT_WORD_COUNT)
 
 
 def prioritize_statements(statements: Sequence[Statement], topic: Phrase) -> list[Statement]:
@@ -112,8 +140,7 @@ def shortlist_statements(statements: Sequence[Statement], syllable_count: float)
     """
     shortlist: set[Statement] = set()
     ranked_syllable_count = 0
-    clear_statements = [item for item in statements if item.fact.importance > DOUBTFUL_IMPORTANCE]
-    for statement in rank_statements(clear_statements or statements):
+    for statement in rank_statements(statements):
         if ranked_syllable_count >= syllable_count:
             break
         group = [*list_earlier_steps(statement, statements), statement]

@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import replace
 
+from earmark.engine.notes.clarity.doubt import assess_statements
 from earmark.engine.notes.english.casing import capitalize_initial, capitalize_names, find_names
 from earmark.engine.notes.english.comparisons import is_compared_topic
 from earmark.engine.notes.english.language import is_other_language
@@ -34,6 +35,8 @@ def parse_notes(notes: str) -> ParsedNotes:
         raise UnusableNotesError(UnusableNotesReason.NOT_ENGLISH)
     blocks = build_outline(lines)
     statements = read_outline(blocks)
+    topic = _find_topic(statements) or (_find_title(blocks[0].line) if blocks else None)
+    statements = assess_statements(statements, topic)
     if all(statement.defect for statement in statements):
         if len(text) < MAX_CAPTION_LENGTH and LINK_OR_IMAGE_PATTERN.search(notes):
             raise UnusableNotesError(UnusableNotesReason.ONLY_LINKS_OR_IMAGES)
@@ -49,7 +52,6 @@ def parse_notes(notes: str) -> ParsedNotes:
     ]
     if not readable:
         raise UnusableNotesError(UnusableNotesReason.NO_FACTS)
-    topic = _find_topic(readable) or _find_title(blocks[0].line)
     is_sensitive = is_sensitive_text(text)
     return ParsedNotes(
         facts=_build_facts(
@@ -69,14 +71,15 @@ def parse_notes(notes: str) -> ParsedNotes:
 
 
 def _find_topic(statements: Sequence[Statement]) -> str | None:
-    """Return the outermost topic heading that covers nearly all of `statements`."""
+    """Return the outermost topic heading that covers nearly all readable `statements`."""
+    readable = [statement for statement in statements if not statement.defect]
     counts = Counter(
         label.text
-        for statement in statements
+        for statement in readable
         for label in statement.context.labels
         if label.role is Role.TOPIC
     )
-    minimum_count = MIN_TOPIC_COVERAGE * len(statements)
+    minimum_count = MIN_TOPIC_COVERAGE * len(readable)
     topics = [text for text, count in counts.items() if count >= minimum_count]
     return capitalize_initial(topics[0]) if topics else None
 
@@ -115,10 +118,14 @@ def _build_facts(
             passage=statement.passage,
             key_term_span=key_term.span if key_term else None,
             importance=rate_importance(
-                statement, lemma_counts, is_emphasized=bool(emphasized_terms)
+                statement,
+                lemma_counts,
+                is_emphasized=bool(emphasized_terms),
+                has_subject_term=bool(key_term and key_term.is_subject_term),
             ),
             is_repeatable=is_repeatable_statement(statement, is_sensitive=is_sensitive),
             sequence_index=statement.sequence_index,
+            doubt=statement.doubt,
         )
 
     return tuple(map(build_fact, statements, emphasized_term_lists, key_terms))

@@ -12,8 +12,6 @@ from earmark.engine.notes.english.lexicon import (
     is_technical_word,
     is_unknown_word,
 )
-from earmark.engine.notes.english.phrases import Shape
-from earmark.engine.notes.english.references import find_dangling_reference
 from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.statement import Statement
 from earmark.engine.notes.types import FactKind, Span
@@ -30,17 +28,15 @@ MAX_COMFORTABLE_WORD_COUNT = 14
 MAX_BARE_WORD_COUNT = 4
 MIN_MAIN_TERM_COUNT = 3
 MIN_IMPORTANCE = 0.05
+DOUBT_WEIGHT = 1.5
+TYPICAL_DOUBT = 0.1
 
+LONG_WORD_PATTERN = regex.compile(r"\b\p{Ll}{4,}\b")
 EMPHASIS_PATTERN = regex.compile(
     r"(\*\*|__|==)(?P<term>[^\s*_=][^\n]{0,200}?)\1|<(b|u|strong|mark)>(?P<term>[^<\n]{1,200})<"
     r"|(?<![\w*])\*(?P<term>\p{L}[^*\n]{1,40})(?<! )\*(?!\w)|(?P<term>\b\p{Lu}{6,}\b)"
     r"|(?P<term>)(?:!!|[⭐❗‼🔥★]|(?i:\b(?:important|nb|key point|remember)[:!]))"
 )
-WORKED_EXAMPLE_PATTERN = regex.compile(
-    r"(?i)^(?:example|exercise|problem) \d|^(?:worked|deriv\w+|proof)\b"
-)
-VAGUE_SUBJECT_PATTERN = regex.compile(r"(?:[Tt]he|[Ee]ach|[Bb]oth|[Aa]nother) \p{Ll}+")
-CONVERSATIONAL_PATTERN = regex.compile(r"(?i)\b(?:we|you|your|our|(?-i:us)|really|stuff|loads)\b")
 
 
 class EmphasisIndex:
@@ -72,7 +68,7 @@ def count_lemmas(statements: Sequence[Statement]) -> Counter[str]:
 
 
 def rate_importance(
-    statement: Statement, lemma_counts: Counter[str], *, is_emphasized: bool
+    statement: Statement, lemma_counts: Counter[str], *, is_emphasized: bool, has_subject_term: bool
 ) -> float:
     """Return a value between MIN_IMPORTANCE and 1."""
     text = statement.text
@@ -95,35 +91,9 @@ def rate_importance(
         + 0.15 * has_number
         + 0.04 * min(2, len(technical_lemmas))
         + 0.04 * min(2, sum(lemma_counts[lemma] > 1 for lemma in technical_lemmas))
-        - _rate_obscurity(statement)
+        - 0.15 * (not has_subject_term)
+        - 0.1 * sum(map(is_unknown_word, LONG_WORD_PATTERN.findall(text)))
+        - DOUBT_WEIGHT * (statement.doubt - TYPICAL_DOUBT)
         - 0.01 * max(0, count_words(text) - MAX_COMFORTABLE_WORD_COUNT)
     )
     return round(min(1.0, max(MIN_IMPORTANCE, importance)), 3)
-
-
-def _rate_obscurity(statement: Statement) -> float:
-    """Sum the signs that `statement` will not make sense to a listener who has no notes."""
-    text, phrase, context = statement.text, statement.phrase, statement.context
-    is_plain = statement.kind is FactKind.STATEMENT
-    is_fragment = is_plain and not statement.tested_term and phrase.shape is not Shape.CLAUSE
-    has_no_subject = is_fragment and not context.subject
-    # "The value" may be one that an earlier sentence introduced.
-    has_vague_subject = (
-        is_plain
-        and VAGUE_SUBJECT_PATTERN.fullmatch(phrase.subject)
-        and not is_technical_word(phrase.subject)
-    )
-    unknown_words = [
-        word for word in regex.findall(r"\b\p{Ll}{4,}\b", text) if is_unknown_word(word)
-    ]
-    return (
-        0.4 * any(WORKED_EXAMPLE_PATTERN.search(label.text) for label in context.labels)
-        + 0.2 * bool(is_plain and CONVERSATIONAL_PATTERN.search(text))
-        + 0.2 * bool(is_plain and find_dangling_reference(phrase))
-        + 0.15 * max(0, text.count(": ") - 1)
-        + 0.05 * len(regex.findall(r"\p{L} [-–—] \p{L}", text))
-        + 0.05 * is_fragment
-        + 0.1 * has_no_subject
-        + 0.1 * bool(has_vague_subject)
-        + 0.1 * len(unknown_words)
-    )

@@ -45,6 +45,7 @@ class Fact:
     importance: float
     is_repeatable: bool  # False when it must not become a chorus, hook or echo.
     sequence_index: int | None = None  # Equal for the steps of one ordered list.
+    doubt: float = 0.0  # The probability that it makes no sense alone.
 
 
 @dataclass(frozen=True)

@@ -34,6 +34,13 @@ NUMBERING_PATTERN = regex.compile(
 QUALIFIER_PATTERN = regex.compile(r"(?i)\b(?:if|when|unless|not?|never|cannot|would)\b|n't\b")
 SYNONYM_PATTERN = regex.compile(r" \(\p{L}\p{Ll}{4,}\)$")
 TOPIC_QUESTION_PATTERN = regex.compile(r"(?i)^what (?:is|are) (?!it\b|they\b|the )(?:an? )?")
+# A day since 2020 as a heading is when the notes were taken, and not when their events happened.
+LESSON_DATE_PATTERN = regex.compile(
+    r"(?:\p{L}+day,? )?(?:\p{L}{3,9}\.? \d\d?\w{0,2},?|\d\d?\w{0,2} \p{L}{3,9}\.?,?) 20[2-9]\d"
+    r"|\d\d?[./]\d\d?[./](?:20)?[2-9]\d|20[2-9]\d-\d\d-\d\d"
+)
+# The number of an exam question: "s18 32 Q5.c".
+REFERENCE_CODE_PATTERN = regex.compile(r"[msw]\d\d \d\d(?: [\w.]{1,8}){0,3}")
 HEADING_SEPARATOR_PATTERN = regex.compile(r": | [-–—|] (?!\d)")
 
 
@@ -123,6 +130,10 @@ def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_inline: 
     name = TOPIC_QUESTION_PATTERN.sub("", name.strip(" :;-–—.!"))
     if name in FALSE_LABELS or DOUBTFUL_HEADINGS.occurs_in(name):
         return replace(context, is_doubtful=True)
+    if REFERENCE_CODE_PATTERN.fullmatch(name) or (
+        not is_inline and LESSON_DATE_PATTERN.fullmatch(name)
+    ):
+        return context
     name = _remove_generic_words(name if is_inline else SYNONYM_PATTERN.sub("", name))
     if not name or name in DESCRIPTIVE_ASPECTS or (name in SCHOOL_SUBJECTS and not is_inline):
         return context

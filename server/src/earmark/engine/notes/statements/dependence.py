@@ -15,7 +15,6 @@ from earmark.engine.notes.statements.labels import Dependence, Role
 MIN_TELEGRAPHIC_WORD_COUNT = 3
 MAX_GENERIC_WORD_COUNT = 8
 MAX_COMMON_SUBJECT_WORD_COUNT = 14
-MAX_BARE_SUBJECT_WORD_COUNT = 20
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
 TOPIC_NOUNS = WordList("topic_nouns", "person_nouns")
 ARTICLE_PATTERN = regex.compile(r"(?i)(?:the|an?) ")
@@ -44,7 +43,7 @@ def assess_dependence(phrase: Phrase, context: Context) -> Dependence:
     is_long = count_words(phrase.text) > MAX_GENERIC_WORD_COUNT
     if (
         is_long
-        and not is_attributed
+        and not (is_attributed or phrase.subject.startswith(("The ", "the ")))
         and context.labels
         and count_words(context.labels[-1].text) > 3
     ):
@@ -87,10 +86,11 @@ def _is_generic(phrase: Phrase, subject_nouns: Sequence[Token]) -> bool:
     word_count = count_words(phrase.text)
     if word_count <= MAX_GENERIC_WORD_COUNT:
         return not is_name(phrase.subject) or is_plural_phrase(phrase.subject)
-    if is_technical or _has_name(subject_nouns):
+    if _has_name(subject_nouns):
         return False
-    is_bare = is_definite and len(subject_nouns) == 1
-    return word_count <= (MAX_BARE_SUBJECT_WORD_COUNT if is_bare else MAX_COMMON_SUBJECT_WORD_COUNT)
+    # "The anode" may be that of one process, however long its sentence is.
+    is_particular = is_definite and " of " not in phrase.subject
+    return is_particular or (not is_technical and word_count <= MAX_COMMON_SUBJECT_WORD_COUNT)
 
 
 def _has_name(tokens: Sequence[Token]) -> bool:

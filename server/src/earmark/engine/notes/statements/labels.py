@@ -18,6 +18,7 @@ from earmark.engine.notes.english.references import has_personal_title, is_name
 from earmark.engine.notes.english.word_lists import WordList
 
 MAX_OPTIONAL_LABEL_WORD_COUNT = 4
+MAX_CONTRAST_LABEL_WORD_COUNT = 5
 MAX_OUTER_LABEL_WORD_COUNT = 8
 STEM_LENGTH = 8  # Equates "metabolism" and "metabolic".
 MAX_UNANCHORED_WORD_COUNT = 5  # "Walls: thick" is too short to identify what it describes.
@@ -110,7 +111,7 @@ def _is_helpful(label: Label, dependence: Dependence, *, is_first: bool) -> bool
             if label.is_contrasted or label.role is not Role.TOPIC
             else MAX_OPTIONAL_LABEL_WORD_COUNT
         )
-    is_short = word_count <= MAX_OPTIONAL_LABEL_WORD_COUNT
+    is_short = word_count <= MAX_CONTRAST_LABEL_WORD_COUNT
     return dependence is Dependence.GENERIC and label.is_contrasted and is_short
 
 

@@ -29,6 +29,7 @@ class Statement:
     person: str = ""  # The person who was most recently a subject in this section.
     follows_term: bool = False  # It says more about the term of the statement before it.
     defect: Defect | None = None
+    doubt: float = 0.0  # The probability that it makes no sense alone.
     is_denial: bool = False
     sequence_index: int | None = None
 

@@ -16,7 +16,7 @@ from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.characters import CROSS, TICK
 from earmark.engine.notes.layout.lines import Table
 from earmark.engine.notes.layout.source_text import SourceText
-from earmark.engine.notes.statements.context import Context, enter_inline_label
+from earmark.engine.notes.statements.context import Context, enter_inline_label, release_lead_in
 from earmark.engine.notes.statements.defects import MAX_LENGTH, find_defect
 from earmark.engine.notes.statements.labels import Dependence, Label, Role, add_labels
 from earmark.engine.notes.statements.phrasing import (
@@ -47,7 +47,7 @@ GREEK_LETTER_NAMES = {"alpha", "beta", "gamma"}
 def read_table(reader: SentenceReader, table: Table, context: Context) -> None:
     labels = tuple(
         label
-        for label in context.labels
+        for label in release_lead_in(context).labels
         if label.is_required or count_words(label.text) <= MAX_CAPTION_WORD_COUNT
     )
     context = replace(context, labels=labels)

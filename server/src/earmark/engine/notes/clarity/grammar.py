@@ -1,0 +1,104 @@
+"""Signs that a statement is incomplete or garbled."""
+
+import regex
+
+from earmark.engine.notes.clarity.evidence import Evidence
+from earmark.engine.notes.english.lexicon import count_words
+from earmark.engine.notes.english.phrases import SUBORDINATORS, Shape
+
+MAX_SHORT_WORD_COUNT = 4
+MIN_DEFINITION_WORD_COUNT = 5
+OPEN_END_PATTERN = regex.compile(
+    r"(?r)(?: (?:the|an?|and|or|but|that|which|because|where|its|their|than|if|when)|=)$"
+)
+GOVERNING_END_PATTERN = regex.compile(r"(?r) (?:of|by|with|as|to|in|is|are|was|were|will)$")
+# After one of these a sentence can end on a preposition or verb: "what it is made of".
+STRANDING_PATTERN = regex.compile(r"\b(?:what|which|who|where|how|that|than|it|they|you|to \w+) ")
+OPEN_START_PATTERN = regex.compile(
+    r"(?i)(?:where \S{1,3} (?:is|are|and|=)|because|since|which|thus|hence|therefore|similarly"
+    r"|whereas|else|meaning|hinting|suggesting|(?:and|or|but|so|then|like) (?!that))\b"
+)
+STRAY_SYMBOL_PATTERN = regex.compile(
+    r"^[,;:>∴)\]]|: ?> ?\d\)?$|;;|;:|[;:,] [-–] | >$|> >|\p{Han}|_\([^()\w]\)|//|[♂♀⊛⋯]"
+)
+ENUMERATOR_PATTERN = regex.compile(r"(?<![^\s])\w\)")
+REPEATED_WORDS_PATTERN = regex.compile(r"\b((?:\p{L}+ ){5,})\1")
+CLAUSE_LINK_PATTERN = regex.compile(r"[,.;:–—(→=“+/?]| - ")
+LATE_CAPITAL_PATTERN = regex.compile(r"\b\p{Ll}+ (?:If|When|They|This|These|There) \p{Ll}")
+RELATION_PATTERN = regex.compile(r"[\d=→:]| [-–] ")
+
+
+def ends_unfinished(evidence: Evidence) -> bool:
+    text = evidence.text
+    is_governing = GOVERNING_END_PATTERN.search(text) and not STRANDING_PATTERN.search(text)
+    is_variable = text.endswith(" a") and "=" in text
+    return bool(is_governing or OPEN_END_PATTERN.search(text)) and not is_variable
+
+
+def starts_unfinished(evidence: Evidence) -> bool:
+    """Detect the second half of a sentence: "where c is the speed of light"."""
+    text = evidence.phrase.text
+    is_continued = evidence.statement.sequence_index is not None or "?" in evidence.prefix
+    has_main_clause = evidence.is_clause and text.lower().startswith(("because", "since"))
+    return bool(OPEN_START_PATTERN.match(text)) and not (is_continued or has_main_clause)
+
+
+def has_stray_symbol(evidence: Evidence) -> bool:
+    return STRAY_SYMBOL_PATTERN.search(evidence.unquoted_text) is not None
+
+
+def has_unpaired_bracket(evidence: Evidence) -> bool:
+    text = evidence.text
+    is_open = text.count("(") > text.count(")") or text.count("“") > text.count("”")
+    return is_open or ENUMERATOR_PATTERN.sub("", text).count(")") > text.count("(")
+
+
+def repeats_words(evidence: Evidence) -> bool:
+    return REPEATED_WORDS_PATTERN.search(evidence.unquoted_text) is not None
+
+
+def has_unlinked_clauses(evidence: Evidence) -> bool:
+    """Detect more verbs than the conjunctions, pronouns and punctuation can account for."""
+    tokens = [token for token in evidence.phrase.tokens if not token.is_enclosed]
+    verb_count = sum(token.is_finite_verb for token in tokens)
+    link_count = len(CLAUSE_LINK_PATTERN.findall(evidence.phrase.text)) + sum(
+        token.tag in {"CC", "PRP"} or token.text in SUBORDINATORS or token.text in {"as", "so"}
+        for token in tokens
+    )
+    has_late_capital = LATE_CAPITAL_PATTERN.search(evidence.unquoted_text) is not None
+    return verb_count > link_count + 1 or has_late_capital
+
+
+def is_unlabelled_fragment(evidence: Evidence) -> bool:
+    is_complete = evidence.phrase.shape is Shape.INSTRUCTION or RELATION_PATTERN.search(
+        evidence.text
+    )
+    return evidence.is_fragment and not (evidence.prefix or is_complete)
+
+
+def is_bare_heading(evidence: Evidence) -> bool:
+    """Detect a few words that name a topic, alone or under a heading: "Waves: Doppler effect"."""
+    labels = evidence.sung_labels
+    is_answer = evidence.statement.tested_term or (labels and labels[-1].is_required)
+    return (
+        evidence.phrase.shape is Shape.NOUN_PHRASE
+        and evidence.word_count <= MAX_SHORT_WORD_COUNT
+        and not (evidence.is_clause or is_answer or RELATION_PATTERN.search(evidence.phrase.text))
+        and "," not in evidence.phrase.text
+    )
+
+
+def is_subordinate_clause(evidence: Evidence) -> bool:
+    is_answer = evidence.statement.tested_term or "?" in evidence.prefix
+    return evidence.phrase.shape is Shape.ADVERBIAL and not is_answer
+
+
+def is_very_short(evidence: Evidence) -> bool:
+    is_short_clause = (
+        evidence.phrase.shape is Shape.CLAUSE and evidence.word_count <= MAX_SHORT_WORD_COUNT
+    )
+    return is_short_clause or count_words(evidence.text) <= MAX_SHORT_WORD_COUNT
+
+
+def is_full_definition(evidence: Evidence) -> bool:
+    return bool(evidence.statement.tested_term) and evidence.word_count >= MIN_DEFINITION_WORD_COUNT

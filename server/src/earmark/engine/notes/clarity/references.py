@@ -1,0 +1,77 @@
+"""Signs that a statement refers to something that the listener has not heard."""
+
+import regex
+
+from earmark.engine.notes.clarity.evidence import Evidence
+from earmark.engine.notes.english.lexicon import get_content_lemmas, is_technical_word
+from earmark.engine.notes.english.phrases import get_head_noun
+
+DEMONSTRATIVE_PATTERN = regex.compile(
+    r"(?i)\b(?:this|these|those(?! (?:who|that|with|which|in|of|\w+ed)\b)|such an?(?! way))"
+    r" \p{L}+(?: \p{L}+)?"
+)
+CLAUSE_BREAK_PATTERN = regex.compile(r"[.;,–] | - | and ")
+CONTRASTIVE_SUBJECT_PATTERN = regex.compile(
+    r"(?:[Tt]he (?:first|second|third|next|same|other|remaining|actual|one|two|three|four|rest"
+    r"|resulting|former|latter)|[Ss]ame|[Aa]nother|[Bb]oth|(?:[Aa]ll o|O)ther)"
+    r"(?: \p{Ll}+){0,2}(?: and \p{Ll}+ \p{Ll}+)?(?<! law| stage| step)"
+)
+POINTER_PATTERN = regex.compile(
+    r"(?i)\b(?:at the time|th(?:is|at) (?:time|way|point|case|stage)|the next (?:day|year|morning)"
+    r"|the same (?:thing|manner)|earlier$|aforementioned|(?:process|equation|information|formula) "
+    r"(?:above|below)|following (?:equation|formula|diagram|table)|as seen on the"
+    r"|the (?:two|three|four)(?= (?:is|are|were|have)\b|$)|(?:do|does|did|don't do) (?:it|the same)"
+    r"|the (?:diagram|flowchart)|as a result$|(?:using|by) the (?:equation|formula)$)\b"
+)
+SEQUEL_PATTERN = regex.compile(r"(?i)(?:[\w'-]+,? ){0,4}(?:then|now|again|however|therefore)\b")
+DEFINITE_SUBJECT_PATTERN = regex.compile(r"(?:[Tt]he|Each|Some)(?: \p{Ll}+){1,2}")
+VARIABLE_PATTERN = regex.compile(
+    r"(?<![\w'’°(/.-]|\d |[Vv]itamin |[Tt]ype |[Gg]roup )[b-zB-HJ-Z](?![\w'’.)/-])"
+)
+
+
+def has_loose_demonstrative(evidence: Evidence) -> bool:
+    """Detect "these states" in a first clause that has not named states."""
+    text = evidence.unquoted_text
+    match = DEMONSTRATIVE_PATTERN.search(text)
+    if not match:
+        return False
+    earlier_text = text[: match.start()]
+    is_named = get_content_lemmas(match[0]) & get_content_lemmas(earlier_text)
+    return not is_named and not CLAUSE_BREAK_PATTERN.search(earlier_text, len(evidence.prefix))
+
+
+def has_contrastive_subject(evidence: Evidence) -> bool:
+    """Detect a subject picked from a set that came before: "the second triglyceride"."""
+    subject = evidence.phrase.subject
+    is_first = evidence.phrase.text.startswith(subject)
+    return is_first and CONTRASTIVE_SUBJECT_PATTERN.fullmatch(subject) is not None
+
+
+def points_elsewhere(evidence: Evidence) -> bool:
+    return POINTER_PATTERN.search(evidence.unquoted_text) is not None
+
+
+def continues_story(evidence: Evidence) -> bool:
+    is_step = evidence.statement.sequence_index is not None
+    return not is_step and SEQUEL_PATTERN.match(evidence.phrase.text) is not None
+
+
+def has_definite_subject(evidence: Evidence) -> bool:
+    """Detect "the bank" or "the offer", which only an earlier sentence identifies."""
+    subject = evidence.phrase.subject
+    return (
+        DEFINITE_SUBJECT_PATTERN.fullmatch(subject) is not None
+        and not get_content_lemmas(subject) & evidence.topic_lemmas
+        and not is_technical_word(get_head_noun(subject))
+    )
+
+
+def has_undefined_variable(evidence: Evidence) -> bool:
+    return "=" not in evidence.text and VARIABLE_PATTERN.search(evidence.unquoted_text) is not None
+
+
+def has_topic_subject(evidence: Evidence) -> bool:
+    headings = " ".join(label.text for label in evidence.statement.context.labels)
+    known_lemmas = evidence.topic_lemmas | get_content_lemmas(headings)
+    return bool(get_content_lemmas(evidence.phrase.subject) & known_lemmas)
