@@ -17,7 +17,7 @@ from earmark.engine.notes.terms.glossary import find_subject_terms, normalize_te
 from earmark.engine.notes.terms.noun_phrases import find_phrase_candidates
 from earmark.engine.notes.terms.numbers import find_number_candidates
 from earmark.engine.notes.terms.quotations import find_long_quotations, find_quotation_candidates
-from earmark.engine.notes.terms.scoring import CandidateScorer, NotesUsage, collect_stems
+from earmark.engine.notes.terms.scoring import CandidateScorer, NotesUsage, list_stems
 from earmark.engine.notes.terms.structure import find_structure_candidates
 from earmark.engine.notes.terms.termhood import MIN_TERM_SCORE, Vocabulary
 from earmark.engine.notes.terms.types import Candidate, CandidateKind, KeyTerm
@@ -26,8 +26,7 @@ from earmark.engine.notes.types import FactKind
 
 MIN_DEFINITION_WORD_COUNT = 4
 MAX_OWN_TERM_WORD_COUNT = 3
-FALLBACK_SCORE = -5.0
-LABEL_PENALTY = 2.5
+LABEL_PENALTY = 3.0
 QUOTATION_PENALTY = 1.5
 ACRONYM_PATTERN = regex.compile(r" \((\p{Lu})\p{L}{0,4}(?<!\p{Ll}{2})\)")
 
@@ -49,29 +48,43 @@ def choose_key_terms(
     statements: Sequence[Statement], emphasized_terms: Sequence[Sequence[str]], topic: str | None
 ) -> list[KeyTerm | None]:
     """Return a key term for each of `statements`. `emphasized_terms` has one entry for each."""
-    word_lists = [split_words(statement.text) for statement in statements]
+    word_lists = [split_words(statement.text, statement.phrase) for statement in statements]
     vocabulary = _build_vocabulary(statements, word_lists, emphasized_terms)
     usage = NotesUsage(
         fact_count=len(statements),
-        fact_counts_by_stem=Counter(stem for words in word_lists for stem in collect_stems(words)),
-        topic_stems=collect_stems(split_words(topic or "")),
+        fact_counts_by_stem=Counter(stem for words in word_lists for stem in {*list_stems(words)}),
+        topic_stems=set(list_stems(split_words(topic or ""))),
     )
-    key_terms: list[KeyTerm | None] = []
-    for statement, words, emphasized in zip(statements, word_lists, emphasized_terms, strict=True):
-        scorer = CandidateScorer(statement.text, words, emphasized, usage)
-        candidates = [
-            candidate
-            for candidate in _find_candidates(statement, words, emphasized, vocabulary)
-            if _leaves_prompt(candidate, words)
-        ]
-        best = max(candidates, key=scorer.score_candidate, default=None)
-        if best is None:
-            key_terms.append(None)
-            continue
-        span = best.start, _skip_acronym(statement.text, best)
-        key_terms.append(KeyTerm(span, scorer.score_candidate(best) >= MIN_TERM_SCORE))
-        usage.blank_counts[frozenset(scorer.get_stems(best))] += 1
-    return key_terms
+    return [
+        _choose_key_term(statement, words, terms, vocabulary, usage)
+        for statement, words, terms in zip(statements, word_lists, emphasized_terms, strict=True)
+    ]
+
+
+def _choose_key_term(
+    statement: Statement,
+    words: Sequence[Word],
+    emphasized_terms: Sequence[str],
+    vocabulary: Vocabulary,
+    usage: NotesUsage,
+) -> KeyTerm | None:
+    visible_words = [word for word in words if word.text[0].isalnum()]
+    if not visible_words:
+        return None
+    first_word, last_word = visible_words[0], visible_words[-1]
+    scorer = CandidateScorer(statement.text, words, emphasized_terms, usage)
+    scores = {
+        candidate: scorer.score_candidate(candidate)
+        for candidate in _find_candidates(statement, words, emphasized_terms, vocabulary)
+        if candidate.start >= first_word.end or candidate.end <= last_word.start
+    }
+    if not scores:
+        # A fact that is all blank would give no card.
+        return KeyTerm((last_word.start, last_word.end), is_subject_term=False)
+    best = max(scores, key=scores.__getitem__)
+    scorer.record_blank(best)
+    span = best.start, _skip_acronym(statement.text, best)
+    return KeyTerm(span, is_subject_term=scores[best] >= MIN_TERM_SCORE)
 
 
 def _is_full_definition(statement: Statement) -> bool:
@@ -125,27 +138,12 @@ def _find_candidates(
         *find_quotation_candidates(text, words),
         *find_phrase_candidates(words, vocabulary),
         *find_contrast_candidates(words, vocabulary),
-        *_find_fallback_candidates(words),
     ):
         is_quoted = candidate.kind is not CandidateKind.QUOTED_WORDS and any(
             candidate.overlaps(*span) for span in quotations
         )
         penalty = LABEL_PENALTY * (candidate.start < label_end) + QUOTATION_PENALTY * is_quoted
         yield replace(candidate, score=candidate.score - penalty) if penalty else candidate
-
-
-def _find_fallback_candidates(words: Sequence[Word]) -> Iterator[Candidate]:
-    """Every sung fact is a card, even one that is a single term."""
-    for word in (*words[:1], *words[-1:]):
-        if word.text[0].isalnum():
-            yield Candidate(word.start, word.end, CandidateKind.PHRASE, FALLBACK_SCORE)
-
-
-def _leaves_prompt(candidate: Candidate, words: Sequence[Word]) -> bool:
-    """A fact that is all blank would give no card."""
-    return any(
-        word.text[0].isalnum() and not candidate.overlaps(word.start, word.end) for word in words
-    )
 
 
 def _skip_acronym(text: str, candidate: Candidate) -> int:

@@ -11,6 +11,7 @@ COLOUR_SCORE = 4.8
 TREND_SCORE = 4.7
 PREDICATE_SCORE = 4.1
 TERM_MODIFIER_SCORE = 2.9
+NOUN_CONTEXT_TAGS = {"DT", "JJ", "IN", "CC", "TO"}  # After these, "rise" is a noun or a purpose.
 RESULT_WORDS = {"turns", "turn", "goes", "is", "are", "to", "becomes", "burns", "a", ":", "→"}
 
 
@@ -29,8 +30,8 @@ def _rate_contrast(
     if word.key in load_word_list("colours") and previous_word.text in RESULT_WORDS:
         return COLOUR_SCORE
     is_predicate = next_word is None or not (next_word.is_content_word or next_word.tag == "DT")
-    if word.key in load_word_list("trend_words") and previous_word.tag not in {"DT", "JJ", "IN"}:
-        return TREND_SCORE if is_predicate else PREDICATE_SCORE - 0.5
+    if word.key in load_word_list("trend_words") and previous_word.tag not in NOUN_CONTEXT_TAGS:
+        return TREND_SCORE if is_predicate else PREDICATE_SCORE - 0.6
     if word.key not in load_word_list("polar_adjectives"):
         return 0
     if next_word is None or is_predicate:

@@ -25,7 +25,9 @@ EXPRESSION = rf"{OPERAND}(?: [+−×÷/±] [^\s,;:]+)*(?<!\.)(?![^\s,;:.])"
 INLINE_RESULT_PATTERN = regex.compile(rf"(?<=[=≈⇌∝] ){EXPRESSION}")
 EXPRESSION_PATTERN = regex.compile(rf"(?<![^\s,]){EXPRESSION}")
 # Subscripts, charges, bonds, operators and Greek letters tell a formula from a word or a number.
-SYMBOL_PATTERN = regex.compile(r"[₀-₉ₙ⁺⁻²³√^=×÷\p{Greek}]|\p{Lu}\p{Ll}?\d|\p{Lu}[-≡]\p{Lu}\b|\w\(")
+SYMBOL_PATTERN = regex.compile(
+    r"[₀-₉ₙ⁺⁻²³√^=×÷\p{Greek}]|\p{Lu}\p{Ll}?\d|\p{Lu}[-≡]\p{Lu}\b|(?<!\S)-[CON]\p{Lu}|\w\("
+)
 
 
 def find_formula_candidates(text: str, *, is_equation: bool) -> Iterator[Candidate]:

@@ -16,7 +16,7 @@ SPELLING_RULES = [
     for pattern, replacement in (
         (r"['’]s?(?!\w)", ""),
         (r"ies\b", "y"),
-        (r"es\b(?:(?<=[cs]hes)|(?<=sses)|(?<=xes))", ""),
+        (r"es\b(?:(?<=[cs]hes)|(?<=sses)|(?<=xes)|(?<=\w{3}oes))", ""),
         (r"s\b(?<=\w\w[^\Ws]s)", ""),
         (r"z(?<=[iy]z)", "s"),
         (r"our(?<=\w{3}our)", "or"),

@@ -9,12 +9,12 @@ from earmark.engine.notes.english.lexicon import get_word_classes, is_plural_nou
 from earmark.engine.notes.english.tokens import NOTE_VERBS
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.terms.glossary import load_word_list
+from earmark.engine.notes.terms.names import find_name_lengths, is_name
 from earmark.engine.notes.terms.termhood import (
     COMPOUND_TERM_SCORE,
     MIN_TERM_SCORE,
     NAME_SCORE,
     Vocabulary,
-    is_name,
 )
 from earmark.engine.notes.terms.types import Candidate, CandidateKind
 from earmark.engine.notes.terms.words import Word
@@ -22,11 +22,9 @@ from earmark.engine.notes.terms.words import Word
 MAX_TERM_WORD_COUNT = 5
 MAX_COMPOUND_WORD_COUNT = 4
 MIN_MODIFIER_SCORE = 2.3
+VERB_SUFFIXES = ("izes", "ises")
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
 CLASSIFYING_SUFFIX_PATTERN = regex.compile(r"(?:al|ic|ar|[ao]ry|an)$")
-# Words are written as N (capitalised), o ("of"), t ("the"), p (a particle), I (an initial) and ".".
-NAME_PATTERN = regex.compile(r"N(?:(?:ot?|t|p|I\.?)?N|I(?!\.?N))+")
-NAME_SYMBOLS = {"of": "o", "the": "t", "de": "p", "da": "p", "von": "p", "van": "p", ".": "."}
 
 
 @dataclass(frozen=True)
@@ -51,18 +49,14 @@ def find_phrase_candidates(words: Sequence[Word], vocabulary: Vocabulary) -> Ite
 
 
 def _split_units(words: Sequence[Word], vocabulary: Vocabulary) -> Iterator[Unit]:
-    symbols = "".join(map(_get_name_symbol, words))
+    name_lengths = find_name_lengths(words)
     index = 0
     while index < len(words):
         term_length = _match_term(words[index : index + MAX_TERM_WORD_COUNT], vocabulary)
-        name = NAME_PATTERN.match(symbols, index, index + MAX_TERM_WORD_COUNT + 1)
-        if (
-            name
-            and len(name[0]) > term_length
-            and (term_length == 1 or name[0][term_length] == "N")
-        ):
-            name_words = words[index : name.end()]
-            unit = Unit(name_words, _rate_name(name_words, vocabulary), is_name=True)
+        if name_lengths.get(index, 0) > term_length:
+            name = words[index : index + name_lengths[index]]
+            has_article = index > 0 and words[index - 1].key == "the"
+            unit = Unit(name, _rate_name(name, vocabulary, has_article=has_article), is_name=True)
         elif term_length > 1:
             unit = Unit(words[index : index + term_length], COMPOUND_TERM_SCORE)
         else:
@@ -73,27 +67,21 @@ def _split_units(words: Sequence[Word], vocabulary: Vocabulary) -> Iterator[Unit
         index += len(unit.words)
 
 
-def _get_name_symbol(word: Word) -> str:
-    if not word.text[0].isupper():
-        return NAME_SYMBOLS.get(word.text, "x")
-    if len(word.text) == 1:
-        return "x" if word.is_initial else "I"
-    opens_sentence = word.is_initial and not (word.is_noun or word.tag == "JJ" or is_name(word))
-    return "N" if word.is_content_word and not opens_sentence else "x"
-
-
 def _match_term(words: Sequence[Word], vocabulary: Vocabulary) -> int:
     """Return the word count of the longest glossary entry that starts `words`, or 1."""
+    if not words[0].text[0].isalnum():
+        return 1
     keys = [word.key for word in words]
     lengths = range(len(keys), 1, -1)
     return next((length for length in lengths if " ".join(keys[:length]) in vocabulary), 1)
 
 
-def _rate_name(words: Sequence[Word], vocabulary: Vocabulary) -> float:
+def _rate_name(words: Sequence[Word], vocabulary: Vocabulary, *, has_article: bool) -> float:
+    """Without an article, capitalised common words are more often a title than a name."""
     best_score = max(vocabulary.rate_word(word) for word in words if word.is_content_word)
-    if vocabulary.is_generic(words[0].key) or words[0].key in load_word_list("descriptive_words"):
-        return best_score - 0.5
-    return max(NAME_SCORE - 0.3, best_score + 0.4)
+    if has_article or any(map(is_name, words)):
+        return max(NAME_SCORE, best_score + 0.4)
+    return max(MIN_MODIFIER_SCORE, best_score)
 
 
 def _continues_compound(compound: Sequence[Unit], unit: Unit, vocabulary: Vocabulary) -> bool:
@@ -101,13 +89,13 @@ def _continues_compound(compound: Sequence[Unit], unit: Unit, vocabulary: Vocabu
     word_count = sum(len(item.words) for item in (*compound, unit))
     if word_count > MAX_COMPOUND_WORD_COUNT or not word.is_content_word:
         return False
-    if unit.is_name and not compound[-1].is_name:
+    if unit.is_name and not compound[-1].is_name and unit.words[0].key not in vocabulary:
         return False
     if previous.is_possessive:
         return previous.text[0].isupper() and word.key in load_word_list("eponymous_nouns")
     if not _is_modifier(compound[-1], vocabulary):
         return False
-    return _is_head(unit) or (not previous.is_noun and _is_modifier(unit, vocabulary))
+    return _is_head(unit, vocabulary) or (not previous.is_noun and _is_modifier(unit, vocabulary))
 
 
 def _is_modifier(unit: Unit, vocabulary: Vocabulary) -> bool:
@@ -119,6 +107,8 @@ def _is_modifier(unit: Unit, vocabulary: Vocabulary) -> bool:
         return False
     if word.is_noun:
         return not is_plural_noun(word.text) and not vocabulary.is_generic(word.key)
+    if word.key in load_word_list("classifying_adjectives"):
+        return True
     if word.is_verb:
         return word.tag == "VBN" and unit.score >= MIN_TERM_SCORE
     is_classifying = unit.score >= MIN_MODIFIER_SCORE or CLASSIFYING_SUFFIX_PATTERN.search(
@@ -127,10 +117,12 @@ def _is_modifier(unit: Unit, vocabulary: Vocabulary) -> bool:
     return word.tag.startswith(("JJ", "NN")) and bool(is_classifying)
 
 
-def _is_head(unit: Unit) -> bool:
+def _is_head(unit: Unit, vocabulary: Vocabulary) -> bool:
     word = unit.words[-1]
-    is_verb_form = is_usually_verb(word.text) or word.text in NOTE_VERBS
-    is_likely_verb = is_verb_form and unit.score < MIN_TERM_SCORE
+    is_verb_form = is_usually_verb(word.text) or word.text in NOTE_VERBS or word.text[-3:] == "ing"
+    is_likely_verb = (is_verb_form and word.key not in vocabulary) or word.text.endswith(
+        VERB_SUFFIXES
+    )
     return len(unit.words) > 1 or (word.is_noun and not is_likely_verb)
 
 
@@ -139,7 +131,7 @@ def _build_candidates(
 ) -> Iterator[Candidate]:
     head = compound[-1]
     last_word = head.words[-1]
-    score = max(unit.score for unit in compound) + 0.3 * (len(compound) > 1)
+    score = max(unit.score for unit in compound) + 0.4 * (len(compound) > 1)
     if len(head.words) == 1 and not last_word.is_noun and not head.is_name:
         score -= _rate_non_noun_penalty(last_word, next_unit, vocabulary)
     if len(compound) > 1 and vocabulary.is_generic(last_word.key):

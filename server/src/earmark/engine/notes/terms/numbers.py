@@ -32,12 +32,15 @@ UNIT_SYMBOL = (
     r"|bn|k)[⁻¹²³\d]*"
 )
 QUANTITY_PATTERN = regex.compile(
-    rf"(?<![^\s(<>~≈])(?:(?P<number>{NUMBER}(?:(?:[-–]| to | ± | [-–] ){NUMBER})?)"
+    rf"(?<![^\s(<>~≈])(?:(?P<number>(?<=[Bb]etween ){NUMBER}(?:{UNIT_SYMBOL})? and {NUMBER}"
+    rf"|{NUMBER}(?:(?:[-–]| to | ± | [-–] ){NUMBER})?)"
     rf"(?P<symbol> ?{UNIT_SYMBOL}(?:[/. ]{UNIT_SYMBOL})*|[x×])?"
     r"|(?P<number>(?i:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|twenty|half)"
     r"(?:[ -](?:third|quarter|fifth|tenth|twelfth)s?)?))(?![^\s,.;:)?!”]|[.,:]\d)"
 )
 NEXT_WORD_PATTERN = regex.compile(r" (per cent|\p{L}+)")
+# The items that follow can be counted: "two types of wave: transverse and longitudinal".
+ENUMERATED_COUNT_PATTERN = regex.compile(r"(?: [^\s.:]+){1,5}(?::|, \S+ and )")
 SMALL_COUNT_PATTERN = regex.compile(r"\d|\p{L}+")
 # A chapter and verse, a time of day or an operand.
 REFERENCE_PATTERN = regex.compile(r"\d+:\d\d\b|(?<=[+−×÷*] )|\S+ [+−×÷*] ")
@@ -87,4 +90,6 @@ def _rate_quantity(text: str, match: regex.Match[str], *, has_unit: bool) -> flo
         ("the ", "The ", "these ", "between "), 0, match.start()
     ):
         return INCIDENTAL_COUNT_SCORE
+    if ENUMERATED_COUNT_PATTERN.match(text, match.end()):
+        return BARE_NUMBER_SCORE
     return SMALL_COUNT_SCORE if NEXT_WORD_PATTERN.match(text, match.end()) else BARE_NUMBER_SCORE

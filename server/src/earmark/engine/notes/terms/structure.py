@@ -5,8 +5,9 @@ from itertools import pairwise
 
 import regex
 
-from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
+from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas, is_only_verb
 from earmark.engine.notes.english.phrases import Shape
+from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.statement import Statement
 from earmark.engine.notes.terms.glossary import load_word_list
 from earmark.engine.notes.terms.noun_phrases import MAX_TERM_WORD_COUNT
@@ -20,6 +21,10 @@ MARKED_TERM_SCORE = 3.2
 MIN_DEFINED_TERM_SCORE = 3.0
 DEFINITION_BONUS = 3.0
 DESCRIPTION_BONUS = 0.8
+MIN_DESCRIBED_TERM_SCORE = 3.6
+SHORT_DESCRIPTION_PENALTY = 0.6
+MIN_LABEL_TERM_SCORE = 2.0
+MAX_LIST_LABEL_SCORE = 4.2
 MAX_LABEL_SCORE = 3.6
 MIN_DESCRIPTION_LEMMA_COUNT = 3
 
@@ -31,6 +36,8 @@ DEFINING_VERB_PATTERN = regex.compile(
     r"(?: \([^()]*\))?:? "
     r"(?:(?:is|are|was|were) (?:an?|the|when|where|how|what|defined)|means?|refers?) "
 )
+ITEM_LIST_PATTERN = regex.compile(r": (?:(?:[^\s,]+ ){0,2}[^\s,]+, ){2,}(?:[^\s,]+ ){0,3}[^\s,]+")
+GLOSS_PATTERN = regex.compile(r": (?:the|an?|when|where) (?:[^\s,]+ ){3}")
 TERM_CONNECTIVES = {"of", "the", "per", "(", ")", ".", "’", "'"}
 
 
@@ -59,11 +66,13 @@ def find_structure_candidates(
 
 
 def _get_answer(statement: Statement) -> str:
+    """Return the answer to a question or the value of a table cell, or an empty string."""
     if statement.kind is FactKind.QUESTION_AND_ANSWER:
         return "" if statement.phrase.verb else statement.sentence
-    is_cell = statement.kind is not FactKind.DEFINITION and statement.context.subject == ""
-    is_value = statement.tested_term.lower() == statement.phrase.text.lower()
-    return statement.tested_term if is_value or is_cell else ""
+    if statement.kind is FactKind.DEFINITION or not statement.tested_term:
+        return ""
+    is_cell = statement.context.role is Role.ASPECT
+    return statement.phrase.text if is_cell else ""
 
 
 def _locate_term(text: str, words: Sequence[Word], term: str) -> Sequence[Word]:
@@ -96,6 +105,12 @@ def _is_nominal(term: Sequence[Word], vocabulary: Vocabulary) -> bool:
             for word in term
         )
         and any(word.is_content_word and not vocabulary.is_generic(word.key) for word in term)
+        and not (
+            len(term) > 1
+            and any(
+                is_only_verb(word.text) and not word.text.endswith(("ed", "ing")) for word in term
+            )
+        )
         and not (len(term) > 2 and any(word.tag in {"VB", "VBZ", "VBD", "MD"} for word in term))
     )
 
@@ -114,25 +129,34 @@ def _rate_subject(
     """The subject is a fair question only if the rest of the fact says enough to identify it."""
     start, end = term[0].start, term[-1].end
     description = statement.text[end:]
-    lemma_count = len(get_content_lemmas(description))
+    is_identified = len(get_content_lemmas(description)) >= MIN_DESCRIPTION_LEMMA_COUNT
     score = _rate_term(term, vocabulary)
-    is_verbless = statement.phrase.shape in {Shape.NOUN_PHRASE, Shape.ADVERBIAL}
-    has_defining_verb = DEFINING_VERB_PATTERN.match(description) is not None
-    if is_defined and (
-        has_defining_verb or (is_verbless and lemma_count >= MIN_DESCRIPTION_LEMMA_COUNT)
-    ):
-        score = max(score, MIN_DEFINED_TERM_SCORE) + DEFINITION_BONUS
-        return Candidate(start, end, CandidateKind.DEFINED_TERM, score)
-    if is_defined and lemma_count >= MIN_DESCRIPTION_LEMMA_COUNT:
-        score = max(score, MIN_DEFINED_TERM_SCORE + 0.8) + DESCRIPTION_BONUS
-        return Candidate(start, end, CandidateKind.DEFINED_TERM, score)
-    if is_defined or _is_word_pair(statement):
-        return Candidate(start, end, CandidateKind.DEFINED_TERM, score - 0.3)
-    is_contrasted = any(label.is_contrasted for label in statement.context.labels[-1:])
-    is_identified = is_contrasted and lemma_count >= MIN_DESCRIPTION_LEMMA_COUNT
-    return Candidate(
-        start, end, CandidateKind.LABEL, min(score, MAX_LABEL_SCORE) - (not is_identified)
-    )
+    kind = CandidateKind.DEFINED_TERM
+    # A common word before a colon is more often a category than a term: "Jobs: many were lost".
+    is_category = len(term) == 1 and score < MIN_LABEL_TERM_SCORE and description.startswith(":")
+    if ITEM_LIST_PATTERN.fullmatch(description):
+        score = min(score, MAX_LIST_LABEL_SCORE)  # The items identify it, but not each other.
+    elif _has_definition(statement, description, is_defined=is_defined):
+        score = (score if is_category else max(score, MIN_DEFINED_TERM_SCORE)) + DEFINITION_BONUS
+    elif is_defined and is_identified:
+        score = (score if is_category else max(score, MIN_DESCRIBED_TERM_SCORE)) + DESCRIPTION_BONUS
+    elif is_defined or _is_word_pair(statement):
+        score -= SHORT_DESCRIPTION_PENALTY
+    else:
+        is_contrasted = any(label.is_contrasted for label in statement.context.labels[-1:])
+        kind = CandidateKind.LABEL
+        score = min(score, MAX_LABEL_SCORE) - (0 if is_contrasted and is_identified else 1)
+    return Candidate(start, end, kind, score)
+
+
+def _has_definition(statement: Statement, description: str, *, is_defined: bool) -> bool:
+    if DEFINING_VERB_PATTERN.match(description):
+        return is_defined
+    if statement.phrase.shape not in {Shape.NOUN_PHRASE, Shape.ADVERBIAL}:
+        return False
+    if is_defined:
+        return len(get_content_lemmas(description)) >= MIN_DESCRIPTION_LEMMA_COUNT
+    return GLOSS_PATTERN.match(description) is not None
 
 
 def _is_word_pair(statement: Statement) -> bool:

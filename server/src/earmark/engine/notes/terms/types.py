@@ -32,4 +32,4 @@ class Candidate:
 @dataclass(frozen=True)
 class KeyTerm:
     span: Span
-    is_subject_term: bool  # False when the fact has only everyday words to blank.
+    is_subject_term: bool  # False when no term of the fact makes a fair question.

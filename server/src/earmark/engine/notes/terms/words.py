@@ -1,22 +1,22 @@
 """The words of a fact, with their glossary keys and parts of speech."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 import regex
 
 from earmark.engine.notes.english.lexicon import FUNCTION_WORDS, get_word_classes
-from earmark.engine.notes.english.phrases import analyze_phrase
+from earmark.engine.notes.english.phrases import Phrase, analyze_phrase
 from earmark.engine.notes.terms.glossary import normalize_term
 
-# The tagger was trained on sentences, so labels and sentences are tagged separately.
-SEGMENT_PATTERN = regex.compile(r"\S.*?(?:(?=: )|\?(?= )|(?<=\w\w)(?=\. \p{Lu})|$)(?P<end>[:.]?)")
-
+# The tagger was trained on sentences, so each label and sentence is tagged separately.
+SEGMENT_PATTERN = regex.compile(r"[:.](?= )|\S.*?(?:(?=: )|\?(?= )|(?<=\w\w)(?=\. \p{Lu})|$)")
 # The apostrophe of "Hooke's" or "charter'd", or the letters after it.
 ENDING_PATTERN = regex.compile(r"(?<=\w)['’]\p{L}|(?<=\w['’])\p{L}")
+OPENING_MARKS = {".", "?", "“", "/"}
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, slots=True)
 class Word:
     """A word, number or punctuation mark. A possessive ending is part of its word."""
 
@@ -25,18 +25,15 @@ class Word:
     tag: str
     start: int
     end: int
-    is_initial: bool  # First in a sentence or quotation, where a capital does not mark a name.
-
-    @property
-    def is_content_word(self) -> bool:
-        is_acronym = len(self.text) > 1 and self.text.isupper()
-        is_function_word = self.text in FUNCTION_WORDS and not is_acronym
-        return self.text[0].isalpha() and len(self.text) > 1 and not is_function_word
+    is_content_word: bool
+    is_initial: bool  # First in a sentence or a line of verse, where a capital marks no name.
 
     @property
     def is_noun(self) -> bool:
+        if not self.tag.startswith("NN"):
+            return False
         word_classes = get_word_classes(self.text)
-        return self.tag.startswith("NN") and (not word_classes or "NOUN" in word_classes)
+        return not word_classes or "NOUN" in word_classes
 
     @property
     def is_verb(self) -> bool:
@@ -47,28 +44,47 @@ class Word:
         return self.text.endswith(("'s", "’s"))
 
 
-def split_words(text: str) -> list[Word]:
+def split_words(text: str, body: Phrase | None = None) -> list[Word]:
+    """`body` is a part of `text` that is already tagged."""
     words: list[Word] = []
-    for word in _tag_segments(text):
-        if words and words[-1].end == word.start and ENDING_PATTERN.match(text, word.start):
-            whole_word = text[words[-1].start : word.end]
-            key = normalize_term(whole_word)
-            words[-1] = replace(words[-1], text=whole_word, key=key, end=word.end)
-        else:
-            words.append(word)
+    is_initial = True
+    for start, end, tag in _tag_tokens(text, body):
+        if words and words[-1].end == start and ENDING_PATTERN.match(text, start):
+            stem = words.pop()
+            words.append(_build_word(text, stem.start, end, stem.tag, is_initial=stem.is_initial))
+            continue
+        word = _build_word(text, start, end, tag, is_initial=is_initial)
+        words.append(word)
+        is_initial = word.text in OPENING_MARKS or (is_initial and not word.text[0].isalpha())
     return words
 
 
-def _tag_segments(text: str) -> Iterator[Word]:
-    for segment in SEGMENT_PATTERN.finditer(text):
-        offset, end = segment.start(), segment.start("end")
-        phrase = analyze_phrase(text[offset:end])
-        is_initial = offset == 0 or text[offset - 2] != ":"
+def _build_word(text: str, start: int, end: int, tag: str, *, is_initial: bool) -> Word:
+    spelling = text[start:end]
+    is_word = len(spelling) > 1 and spelling[0].isalpha()
+    is_content_word = is_word and (spelling.isupper() or spelling not in FUNCTION_WORDS)
+    return Word(spelling, normalize_term(spelling), tag, start, end, is_content_word, is_initial)
+
+
+def _tag_tokens(text: str, body: Phrase | None) -> Iterator[tuple[int, int, str]]:
+    for offset, phrase in _split_phrases(text, body):
         for token in phrase.tokens:
             # The tagger takes the verb of a phrase that has no subject for a noun.
             tag = "VB" if token is phrase.verb else token.tag
-            key = normalize_term(token.text)
-            yield Word(token.text, key, tag, offset + token.start, offset + token.end, is_initial)
-            is_initial = token.text in "“/" or (is_initial and not token.text.isalpha())
-        if mark := segment["end"]:
-            yield Word(mark, mark, mark, end, end + 1, is_initial=False)
+            yield offset + token.start, offset + token.end, tag
+
+
+def _split_phrases(text: str, body: Phrase | None) -> Iterator[tuple[int, Phrase]]:
+    # The first letter of `body` may have changed case.
+    body_start = text.rfind(body.text[1:]) - 1 if body and body.text[1:] else -1
+    if body is None or body_start < 0:
+        yield from _analyze_segments(text, 0, len(text))
+        return
+    yield from _analyze_segments(text, 0, body_start)
+    yield body_start, body
+    yield from _analyze_segments(text, body_start + len(body.text), len(text))
+
+
+def _analyze_segments(text: str, start: int, end: int) -> Iterator[tuple[int, Phrase]]:
+    for segment in SEGMENT_PATTERN.finditer(text, start, end):
+        yield segment.start(), analyze_phrase(segment[0].rstrip())

@@ -1,0 +1,50 @@
+import pytest
+
+from tests.support.key_terms import get_key_terms
+
+
+@pytest.mark.parametrize(
+    ("notes", "expected_term"),
+    [
+        ("Many couples in the country were fined under the one child policy", "one child policy"),
+        ("Thousands of Haitians later caught cholera", "cholera"),
+        ("Symbols: the old lighthouse on the cliff", "lighthouse"),
+    ],
+)
+def test_generic_noun_is_not_blanked(notes, expected_term):
+    assert get_key_terms(notes) == [expected_term]
+
+
+def test_example_is_not_blanked():
+    assert get_key_terms("Most enzymes, such as catalase, work best when warm") == ["enzymes"]
+
+
+def test_item_of_a_list_is_not_blanked():
+    notes = "Chloroplasts, vacuoles and ribosomes all sit in the cytoplasm"
+
+    assert get_key_terms(notes) == ["cytoplasm"]
+
+
+def test_term_that_the_card_gives_away_is_not_blanked():
+    assert get_key_terms("A catalyst catalyses the breakdown of starch") == ["starch"]
+
+
+def test_blank_covers_the_acronym_of_its_term():
+    notes = "Gross domestic product (GDP) is the value of everything that a country makes"
+
+    assert get_key_terms(notes) == ["Gross domestic product (GDP)"]
+
+
+def test_meaning_of_a_symbol_is_blanked():
+    assert get_key_terms("The green light across the bay symbolises hope") == ["hope"]
+
+
+def test_topic_is_blanked_only_in_its_definition():
+    notes = (
+        "# Mitosis\n"
+        "Mitosis is a division that makes identical cells.\n"
+        "Mitosis is followed by cytokinesis.\n"
+        "Mitosis is needed for growth."
+    )
+
+    assert get_key_terms(notes) == ["Mitosis", "cytokinesis", "growth"]
