@@ -22,7 +22,6 @@ from earmark.engine.notes.terms.words import Word
 MAX_TERM_WORD_COUNT = 5
 MAX_COMPOUND_WORD_COUNT = 4
 MIN_MODIFIER_SCORE = 2.3
-VERB_SUFFIXES = ("izes", "ises")
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
 CLASSIFYING_SUFFIX_PATTERN = regex.compile(r"(?:al|ic|ar|[ao]ry|an)$")
 
@@ -119,10 +118,10 @@ def _is_modifier(unit: Unit, vocabulary: Vocabulary) -> bool:
 
 def _is_head(unit: Unit, vocabulary: Vocabulary) -> bool:
     word = unit.words[-1]
-    is_verb_form = is_usually_verb(word.text) or word.text in NOTE_VERBS or word.text[-3:] == "ing"
-    is_likely_verb = (is_verb_form and word.key not in vocabulary) or word.text.endswith(
-        VERB_SUFFIXES
+    is_verb_form = (
+        is_usually_verb(word.text) or word.text in NOTE_VERBS or word.text.endswith("ing")
     )
+    is_likely_verb = is_verb_form and word.key not in vocabulary
     return len(unit.words) > 1 or (word.is_noun and not is_likely_verb)
 
 

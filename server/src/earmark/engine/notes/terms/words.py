@@ -13,6 +13,7 @@ from earmark.engine.notes.terms.glossary import normalize_term
 SEGMENT_PATTERN = regex.compile(r"[:.](?= )|\S.*?(?:(?=: )|\?(?= )|(?<=\w\w)(?=\. \p{Lu})|$)")
 # The apostrophe of "Hooke's" or "charter'd", or the letters after it.
 ENDING_PATTERN = regex.compile(r"(?<=\w)['’]\p{L}|(?<=\w['’])\p{L}")
+VERB_SUFFIXES = ("izes", "ises")
 OPENING_MARKS = {".", "?", "“", "/"}
 
 
@@ -33,7 +34,7 @@ class Word:
         if not self.tag.startswith("NN"):
             return False
         word_classes = get_word_classes(self.text)
-        return not word_classes or "NOUN" in word_classes
+        return "NOUN" in word_classes if word_classes else not self.text.endswith(VERB_SUFFIXES)
 
     @property
     def is_verb(self) -> bool:
