@@ -99,3 +99,9 @@ def test_date_of_a_lesson_is_not_sung_as_the_date_of_its_facts():
     assert read_facts("# Sept. 30, 2024", "- Prices signal what is scarce") == [
         "Prices signal what is scarce"
     ]
+
+
+def test_unclear_sentence_does_not_remove_the_one_that_it_follows():
+    assert read_facts(f"{CLEAR_FACT}. This can be shown using the following equation.") == [
+        CLEAR_FACT
+    ]

@@ -12,6 +12,7 @@ from dataclasses import replace
 from earmark.engine.notes.clarity import exercises, grammar, labels, references
 from earmark.engine.notes.clarity.evidence import Evidence
 from earmark.engine.notes.english.lexicon import get_content_lemmas
+from earmark.engine.notes.statements.defects import check_final_text
 from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.types import Span
 
@@ -67,8 +68,19 @@ def assess_statements(statements: Sequence[Statement], topic: str | None) -> lis
         section = statement.context.heading_spans
         evidence = Evidence(statement, section_counts[section], topic_lemmas)
         section_counts[section] += 1
-        assessed.append(statement if statement.defect else _assess_statement(evidence))
+        assessed += _assess_sentences(evidence)
     return assessed
+
+
+def _assess_sentences(evidence: Evidence) -> list[Statement]:
+    """An unclear sentence does not take with it the earlier one that it was joined to."""
+    statement = evidence.statement if evidence.statement.defect else _assess_statement(evidence)
+    first = statement.unjoined
+    if statement.defect is not Defect.NEEDS_CONTEXT or not first:
+        return [statement]
+    spans = tuple(span for span in statement.source_spans if span not in first.source_spans)
+    last = [replace(statement, source_spans=spans)] if spans else []
+    return _assess_sentences(replace(evidence, statement=check_final_text(first))) + last
 
 
 def _assess_statement(evidence: Evidence) -> Statement:

@@ -35,6 +35,7 @@ QUANTITY_PATTERN = regex.compile(
     r"(?i)(?:(?:about|over|only|nearly) )?(?:[£$€]?\d|(?:no one|none|many|most|some|all|half)\b)"
 )
 ADJECTIVE_SUFFIX_PATTERN = regex.compile(r"\p{L}{6,}(?:ic|ous)")
+PURPOSE_PATTERN = regex.compile(r"[Tt]o [^,]+, (\w+) ")  # "To find the mean, add ..."
 QUOTATION_PATTERN = regex.compile(r"“[^“”]+”")
 
 
@@ -72,6 +73,8 @@ def analyze_phrase(text: str) -> Phrase:
         return Phrase(text, Shape.QUESTION, all_tokens)
     if _is_equation(text, has_verb=verb_index is not None):
         return Phrase(text, Shape.EQUATION, all_tokens)
+    if (purpose := PURPOSE_PATTERN.match(text)) and purpose[1] in INSTRUCTION_VERBS:
+        return Phrase(text, Shape.INSTRUCTION, all_tokens)
     if verb := _find_leading_verb(tokens, verb_index):
         shape = Shape.INSTRUCTION if _is_instruction(text, verb) else Shape.PREDICATE
         return Phrase(text, shape, all_tokens, verb=verb)

@@ -72,12 +72,12 @@ def mark_final_defects(statements: Sequence[Statement]) -> list[Statement]:
         if statement.context.heading_spans in calculations
         and not statement.tested_term
         and WORDLESS_PATTERN.fullmatch(statement.phrase.text)
-        else _check_final_text(statement)
+        else check_final_text(statement)
         for statement in statements
     ]
 
 
-def _check_final_text(statement: Statement) -> Statement:
+def check_final_text(statement: Statement) -> Statement:
     """Labels can add length or debris to a sentence that had neither."""
     if statement.defect in {None, Defect.NEEDS_CONTEXT, Defect.TOO_LONG} and has_debris(
         statement.text

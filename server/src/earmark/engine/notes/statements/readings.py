@@ -56,7 +56,13 @@ def join_to_previous(phrase: Phrase, position: Position) -> Reading | None:
         suffix = f". {capitalize_initial(phrase.text)}"
     sentence = previous.sentence + suffix
     # With two sentences in the statement, no single subject is the referent of the next pronoun.
-    joined = replace(previous, text=previous.text + suffix, sentence=sentence, subject="")
+    joined = replace(
+        previous,
+        text=previous.text + suffix,
+        sentence=sentence,
+        subject="",
+        unjoined=previous if suffix.startswith(".") else None,
+    )
     return Reading(replace(joined, phrase=analyze_phrase(sentence)), replaces_previous=True)
 
 

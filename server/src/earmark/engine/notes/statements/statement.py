@@ -28,6 +28,7 @@ class Statement:
     tested_term: str = ""  # The term that the layout singles out: a defined term, an answer.
     person: str = ""  # The person who was most recently a subject in this section.
     follows_term: bool = False  # It says more about the term of the statement before it.
+    unjoined: "Statement | None" = None  # The statement before a later sentence was joined to it.
     defect: Defect | None = None
     doubt: float = 0.0  # The probability that it makes no sense alone.
     is_denial: bool = False
