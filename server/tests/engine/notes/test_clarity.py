@@ -1,6 +1,7 @@
 import pytest
 
 from earmark.engine.notes.parser import parse_notes
+from earmark.engine.notes.types import UnusableNotesError
 from tests.support.facts import read_facts
 
 CLEAR_FACT = "Copper conducts electricity"
@@ -105,3 +106,8 @@ def test_unclear_sentence_does_not_remove_the_one_that_it_follows():
     assert read_facts(f"{CLEAR_FACT}. This can be shown using the following equation.") == [
         CLEAR_FACT
     ]
+
+
+def test_table_of_contents_is_refused():
+    with pytest.raises(UnusableNotesError, match="no_facts"):
+        parse_notes("# Sampling\n## Random sampling\n## Quota sampling\n## Stratified sampling")

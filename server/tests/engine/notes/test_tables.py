@@ -140,3 +140,14 @@ def test_column_of_the_students_progress_is_dropped():
     )
 
     assert not any("onfident" in fact for fact in facts)
+
+
+def test_attribute_between_two_compared_columns_names_its_row():
+    facts = read_facts(
+        "| Deep rock | | Surface rock |", "|-|-|-|", "| large | crystal size | small |"
+    )
+
+    assert facts == [
+        "The crystal size of deep rock is large",
+        "The crystal size of surface rock is small",
+    ]

@@ -17,7 +17,7 @@ from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.types import Span
 
 MAX_READABLE_DOUBT = 0.5
-BASE_LOG_ODDS = -2.0
+BASE_LOG_ODDS = -2.1
 DECISIVE = 3.5
 
 SIGN_WEIGHTS: dict[Callable[[Evidence], bool], float] = {
@@ -40,12 +40,15 @@ SIGN_WEIGHTS: dict[Callable[[Evidence], bool], float] = {
     references.has_definite_subject: 0.5,
     references.has_topic_subject: -0.6,
     labels.has_symbol_label: DECISIVE,
-    labels.has_many_colons: 0.9,
+    labels.has_numbered_label: 1.2,
+    labels.has_many_colons: 1.2,
+    labels.echoes_label: 1.0,
     labels.has_distant_label: 0.9,
     labels.has_no_layout: 0.7,
     labels.drops_topic: 0.7,
     labels.has_vague_label: 0.4,
     labels.has_subjectless_label: 0.4,
+    labels.is_fragment_under_heading: 0.3,
     exercises.is_under_exercise: DECISIVE,
     exercises.has_calculation: DECISIVE,
     exercises.is_word_problem: DECISIVE,
@@ -55,6 +58,7 @@ SIGN_WEIGHTS: dict[Callable[[Evidence], bool], float] = {
     exercises.sets_task: DECISIVE,
     exercises.has_chatter: 1.9,
     exercises.has_no_word: 1.7,
+    exercises.is_unnamed_algebra: 1.5,
     exercises.is_conversational: 0.4,
 }
 

@@ -21,6 +21,7 @@ EXAMPLE_HEADING_PATTERN = regex.compile(
 )
 MATHEMATICS_PATTERN = regex.compile(r"[=≈<>]|\d ?[×÷+−/]|[×÷+−] ?\d|(?<![\w'’])[nxy](?![\w'’-])")
 TASK_START_PATTERN = regex.compile(r"(?i)(?:^|[:,.] )(?:now |then |first,? )?")
+ASSUMPTION_PATTERN = regex.compile(r"(?i)(?:now )?let \S+ (?:=|be) ")
 NUMBER = r"(?<![\p{L}\d_])\d[\d.,]*+(?![⁻⁰-⁹¹²³^])"
 CALCULATION_PATTERN = regex.compile(
     rf"{NUMBER}\S{{0,3}} [×÷+−/x] \(?{NUMBER}.* = |= \(?-?{NUMBER}\S{{0,2}} ?[×÷+−] ?\(?{NUMBER}"
@@ -31,12 +32,13 @@ RESULT_PATTERN = regex.compile(
     rf"|^[−-]?{NUMBER} = [−-]?[\d.]*\p{{L}}$"
 )
 WORD_PROBLEM_PATTERN = regex.compile(
-    r"(?:An? |\d[\d.]* \w+ of ).*\d ?(?:m|kg|N|J|g|V|Hz|m/s|cm|mol|W|Ω)\b"
+    r"(?:An? |\p{Lu}\p{Ll}+ \w+s an? |\d[\d.]* \w+ of ).*\d ?(?:m|kg|N|J|g|V|Hz|m/s|cm|mol|W|Ω)\b"
     r".*\d ?(?:m|kg|N|J|g|V|A|Hz|m/s|cm|mol|s|W|Ω)\b"
 )
 WORD_PATTERN = regex.compile(r"\p{L}\p{Ll}{2}|\p{Lu}{3}|[=→⇌]")
 CODE_PATTERN = regex.compile(
     r"\b\p{Ll}{3,}\p{Lu}\p{Ll}{2,}\b(?![A-Z])|\b(?:push|pop|print|input|range|len|new)\(|\w\.\p{Ll}{2,}\("
+    r"|INNER JOIN|(?i:^select) .* FROM "
     r"|^(?:public|private|end|def|return|endif|endwhile|import)(?: \S+){0,2}$| [!+]= "
 )
 SECOND_PERSON_PATTERN = regex.compile(r"(?i)\byour?\b")
@@ -63,8 +65,12 @@ def sets_task(evidence: Evidence) -> bool:
     is_method = text.startswith("To ") or any(
         ORDERED_HEADINGS.occurs_in(label.text) for label in labels
     )
-    return not is_method and any(
-        TASK_VERBS.pattern.match(text, start.end()) for start in TASK_START_PATTERN.finditer(text)
+    return bool(ASSUMPTION_PATTERN.match(text)) or (
+        not is_method
+        and any(
+            TASK_VERBS.pattern.match(text, start.end())
+            for start in TASK_START_PATTERN.finditer(text)
+        )
     )
 
 
@@ -89,7 +95,7 @@ def has_no_word(evidence: Evidence) -> bool:
 
 
 def has_code(evidence: Evidence) -> bool:
-    return CODE_PATTERN.search(evidence.phrase.text) is not None
+    return CODE_PATTERN.search(evidence.text) is not None
 
 
 def is_conversational(evidence: Evidence) -> bool:
@@ -103,3 +109,11 @@ def has_chatter(evidence: Evidence) -> bool:
 
 def announces_list(evidence: Evidence) -> bool:
     return ANNOUNCEMENT_PATTERN.search(evidence.text) is not None
+
+
+def is_unnamed_algebra(evidence: Evidence) -> bool:
+    """Detect a line of a derivation: an equation with several brackets and no word or label."""
+    text = evidence.text
+    return (
+        "=" in text and text.count("(") > 1 and not regex.search(r"\p{L}{4}|sin|cos|tan|log", text)
+    )

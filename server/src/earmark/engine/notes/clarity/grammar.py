@@ -9,17 +9,19 @@ from earmark.engine.notes.english.phrases import SUBORDINATORS, Shape
 MAX_SHORT_WORD_COUNT = 4
 MIN_DEFINITION_WORD_COUNT = 5
 OPEN_END_PATTERN = regex.compile(
-    r"(?r)(?: (?:the|an?|and|or|but|that|which|because|where|its|their|than|if|when)|=)$"
+    r"(?r)(?: (?:the|an?|and|or|but|that|which|because|its|their|than|if|[Ww]he[nr]e?"
+    r"|[Hh]owever|is then)|[=/])$"
 )
 GOVERNING_END_PATTERN = regex.compile(r"(?r) (?:of|by|with|as|to|in|is|are|was|were|will)$")
 # After one of these a sentence can end on a preposition or verb: "what it is made of".
 STRANDING_PATTERN = regex.compile(r"\b(?:what|which|who|where|how|that|than|it|they|you|to \w+) ")
 OPEN_START_PATTERN = regex.compile(
-    r"(?i)(?:where \S{1,3} (?:is|are|and|=)|because|since|which|thus|hence|therefore|similarly"
+    r"(?i)(?:where \S{1,5} (?:is|are|and|=)|because|since|which|thus|hence|therefore|similarly"
     r"|whereas|else|meaning|hinting|suggesting|(?:and|or|but|so|then|like) (?!that))\b"
 )
 STRAY_SYMBOL_PATTERN = regex.compile(
-    r"^[,;:>∴)\]]|: ?> ?\d\)?$|;;|;:|[;:,] [-–] | >$|> >|\p{Han}|_\([^()\w]\)|//|[♂♀⊛⋯]"
+    r"^[,;:>∴)\]]|(?:^|: )(?:\.\.\.|…|\([^()]*\)$)|: ?> ?\d(?:\)|$)|\b(?:of|to|by|on): \p{Lu}|"
+    r";;|;:|[;:,] [-–] | >$|> >|\p{Han}|_\([^()\w]\)|//|[♂♀⊛⋯]"
 )
 ENUMERATOR_PATTERN = regex.compile(r"(?<![^\s])\w\)")
 REPEATED_WORDS_PATTERN = regex.compile(r"\b((?:\p{L}+ ){5,})\1")

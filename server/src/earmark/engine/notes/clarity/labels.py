@@ -3,6 +3,7 @@
 import regex
 
 from earmark.engine.notes.clarity.evidence import Evidence
+from earmark.engine.notes.clarity.grammar import is_bare_heading
 from earmark.engine.notes.english.lexicon import (
     get_content_lemmas,
     get_word_classes,
@@ -13,6 +14,7 @@ from earmark.engine.notes.statements.labels import Role
 
 MAX_NEAR_SECTION_INDEX = 4
 SUBJECTLESS_SHAPES = {Shape.PREDICATE, Shape.INSTRUCTION, Shape.ADJECTIVE}
+NUMBERED_LABEL_PATTERN = regex.compile(r"(?i)(?:step|option|level|person|part|case|point) \w")
 SYMBOL_LABEL_PATTERN = regex.compile(r"(?:\p{L}\)?|Q\d+)(?:$|[,:] )|[^,:]*=")
 
 
@@ -47,7 +49,9 @@ def has_symbol_label(evidence: Evidence) -> bool:
 
 
 def has_many_colons(evidence: Evidence) -> bool:
-    return evidence.unquoted_text.count(": ") > 1
+    """A colon after a whole sentence is easy to follow, and is not counted."""
+    sentence_count = sum(label.role is Role.STATEMENT for label in evidence.sung_labels)
+    return evidence.unquoted_text.count(": ") - min(1, sentence_count) > 1
 
 
 def has_distant_label(evidence: Evidence) -> bool:
@@ -58,3 +62,20 @@ def has_distant_label(evidence: Evidence) -> bool:
 
 def has_no_layout(evidence: Evidence) -> bool:
     return evidence.statement.context.is_flat
+
+
+def echoes_label(evidence: Evidence) -> bool:
+    """Detect two terms of one list: "Angle of incidence: angle of reflection"."""
+    words = set(evidence.phrase.text.lower().split()) - {"of", "the", "and"}
+    return is_bare_heading(evidence) and not words.isdisjoint(evidence.prefix.lower().split())
+
+
+def has_numbered_label(evidence: Evidence) -> bool:
+    """Detect "Option 2: ..." or "Step 5: ...", which do not say of what."""
+    return NUMBERED_LABEL_PATTERN.fullmatch(evidence.prefix) is not None
+
+
+def is_fragment_under_heading(evidence: Evidence) -> bool:
+    labels = evidence.sung_labels
+    is_answer = evidence.statement.tested_term or not labels or labels[-1].is_required
+    return evidence.is_fragment and not is_answer

@@ -57,6 +57,8 @@ SYMBOL_REPLACEMENTS = tuple(
             r"(?<=\b[Ii]t)s(?= (?:an?|the|not|against|in|called|because|when|too|made|used)\b)",
             "'s",
         ),
+        (r"(?i)^ex(?=[:.] )", "Example"),
+        (r"(?i)^dis(?=:|$)", "Disadvantage"),
         (r"(?i)\b(the|an) \1\b", r"\1"),
         (r"\( ?\)|(?<=\() | (?=[),.;](?:\s|$))|(?<=[!?])[!?]+", ""),
     )

@@ -62,7 +62,7 @@ def phrase_statement(phrase: Phrase, context: Context, *, needs_label: bool = Fa
         is_short = count_words(sentence) <= MAX_SHORT_SENTENCE_WORD_COUNT
         dependence = Dependence.GENERIC if is_short and term else Dependence.NONE
     elif not (sentence := _join_to_date(phrase, context)):
-        sentence, labels = _format_body(phrase), context.labels
+        sentence, labels = format_operators(phrase), context.labels
         if term and phrase.shape is Shape.ADJECTIVE:
             labels, term = (*labels[:-1], replace(labels[-1], is_fragment=True)), ""
     defines_subject = is_defining_clause(phrase) and not term
@@ -232,7 +232,7 @@ def _join_to_date(phrase: Phrase, context: Context) -> str | None:
     return f"{preposition} {date}, {lowercase_initial(phrase.text)}"
 
 
-def _format_body(phrase: Phrase) -> str:
+def format_operators(phrase: Phrase) -> str:
     if phrase.shape is not Shape.EQUATION:
         return regex.sub(
             r"(?<=^(?i:more|less|fewer|\w+er) [^=]+) = (?=[^=]+$)", " means ", phrase.text

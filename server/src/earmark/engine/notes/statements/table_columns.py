@@ -58,6 +58,8 @@ def find_name_column(table: Table) -> int | None:
     header = [cell.text.rstrip(".:") for cell in table.header]
     if not header or not header[0]:
         return 0
+    if len(header) == 3 and not header[1]:
+        return 1  # The attributes stand between the two things compared.
     if len(header) == 1 or LIST_COLUMNS.starts_text(header[0]) or header[0].lower() == "for":
         return None
     if are_compared_topics(*header[:2]):

@@ -55,7 +55,9 @@ def read_table(reader: SentenceReader, table: Table, context: Context) -> None:
     header = [_clean_cell(cell) for cell in table.header]
     name_index = find_name_column(table)
     corner = "".join(header[name_index or 0 :][:1])
-    is_transposed = name_index == 0 and has_attribute_rows(header)
+    is_transposed = (
+        has_attribute_rows(header) if name_index == 0 else name_index == 1 and not corner
+    )
     row_names = Counter(
         row[name_index].text
         for row in table.rows
@@ -100,8 +102,10 @@ def _clean_cell(cell: SourceText) -> str:
 
 
 def _name_row(name: str, corner: str) -> str:
-    if not corner or DATE_PATTERN.fullmatch(name):
+    if DATE_PATTERN.fullmatch(name):
         return name
+    if len(corner) <= 1:
+        return "" if name.isdigit() else name  # A number alone is a trial value.
     if era := regex.fullmatch(r"(?i)year \((AD|BCE?|CE)\)", corner):
         return f"{name} {era[1]}"
     is_modifier = "ADJ" in get_word_classes(name) and corner in CLASSIFIED_NOUNS

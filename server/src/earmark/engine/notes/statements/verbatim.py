@@ -10,9 +10,11 @@ from earmark.engine.notes.english.language import has_english_word
 from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import analyze_phrase
 from earmark.engine.notes.english.shorthand import expand_shorthand
+from earmark.engine.notes.layout.headings import is_section_heading
 from earmark.engine.notes.layout.lines import Line
 from earmark.engine.notes.statements.context import Context
 from earmark.engine.notes.statements.defects import has_debris, is_too_long
+from earmark.engine.notes.statements.phrasing import format_operators
 from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.types import FactKind
 
@@ -38,16 +40,19 @@ def is_mostly_fragments(statements: Sequence[Statement], lines: Sequence[Line]) 
 
 def read_verbatim(lines: Sequence[Line]) -> list[Statement]:
     """The chunks form one sequence, so that a song never skips from one to a later one."""
+    if 2 * sum(map(is_section_heading, lines)) > len(lines) > 1:
+        return []  # A table of contents.
     statements = []
     for line in lines:
         for chunk in CHUNK_PATTERN.finditer(line.text):
             text = "" if is_too_long(chunk[0]) else expand_shorthand(chunk[0]).rstrip(".,;:! ")
             is_readable = has_english_word(text) and not has_debris(text)
+            phrase = analyze_phrase(text)
             statements.append(
                 Statement(
-                    capitalize_initial(text),
+                    capitalize_initial(format_operators(phrase)),
                     text,
-                    analyze_phrase(text),
+                    phrase,
                     Context(),
                     line.content[chunk.start() : chunk.end()].spans,
                     kind=FactKind.STEP,
