@@ -4,7 +4,7 @@ import regex
 
 from earmark.engine.notes.clarity.evidence import Evidence
 from earmark.engine.notes.english.lexicon import get_content_lemmas, is_technical_word
-from earmark.engine.notes.english.phrases import get_head_noun
+from earmark.engine.notes.english.phrases import SUBORDINATORS, get_head_noun
 
 DEMONSTRATIVE_PATTERN = regex.compile(
     r"(?i)\b(?:this|these|those(?! (?:who|that|with|which|in|of|\w+ed)\b)|such an?(?! way))"
@@ -23,7 +23,7 @@ POINTER_PATTERN = regex.compile(
     r"|the (?:two|three|four)(?= (?:is|are|were|have)\b|$)|(?:do|does|did|don't do) (?:it|the same)"
     r"|the (?:diagram|flowchart)|as a result$|(?:using|by) the (?:equation|formula)$)\b"
 )
-SEQUEL_PATTERN = regex.compile(r"(?i)(?:[\w'-]+,? ){0,4}(?:then|now|again|however|therefore)\b")
+SEQUEL_ADVERBS = {"then", "now", "again", "however", "therefore"}
 DEFINITE_SUBJECT_PATTERN = regex.compile(r"(?:[Tt]he|Each|Some)(?: \p{Ll}+){1,2}")
 VARIABLE_PATTERN = regex.compile(
     r"(?<![\w'’°(/.-]|\d |[Vv]itamin |[Tt]ype |[Gg]roup )[b-zB-HJ-Z](?![\w'’.)/-])"
@@ -53,8 +53,15 @@ def points_elsewhere(evidence: Evidence) -> bool:
 
 
 def continues_story(evidence: Evidence) -> bool:
-    is_step = evidence.statement.sequence_index is not None
-    return not is_step and SEQUEL_PATTERN.match(evidence.phrase.text) is not None
+    """Detect "the bank then failed", with the adverb before or straight after the main verb."""
+    phrase = evidence.phrase
+    if evidence.statement.sequence_index is not None or not phrase.verb:
+        return False
+    is_conditional = phrase.tokens[0].text in SUBORDINATORS
+    return not is_conditional and any(
+        token.text.lower() in SEQUEL_ADVERBS and token.start <= phrase.verb.end + 1
+        for token in phrase.tokens
+    )
 
 
 def has_definite_subject(evidence: Evidence) -> bool:
