@@ -12,6 +12,7 @@ from earmark.engine.notes.english.phrases import DESCRIPTIVE_ADJECTIVES, Shape
 from earmark.engine.notes.statements.dependence import is_defining_clause
 from earmark.engine.notes.statements.statement import Statement
 from earmark.engine.notes.terms.contrasts import find_contrast_candidates
+from earmark.engine.notes.terms.cues import LIST_PATTERN
 from earmark.engine.notes.terms.formulas import find_formula_candidates
 from earmark.engine.notes.terms.glossary import find_subject_terms, normalize_term
 from earmark.engine.notes.terms.noun_phrases import find_phrase_candidates
@@ -19,14 +20,16 @@ from earmark.engine.notes.terms.numbers import find_number_candidates
 from earmark.engine.notes.terms.quotations import find_long_quotations, find_quotation_candidates
 from earmark.engine.notes.terms.scoring import CandidateScorer, NotesUsage, list_stems
 from earmark.engine.notes.terms.structure import find_structure_candidates
-from earmark.engine.notes.terms.termhood import MIN_TERM_SCORE, Vocabulary
+from earmark.engine.notes.terms.termhood import Vocabulary
 from earmark.engine.notes.terms.types import Candidate, CandidateKind, KeyTerm
 from earmark.engine.notes.terms.words import Word, split_words
 from earmark.engine.notes.types import FactKind
 
 MIN_DEFINITION_WORD_COUNT = 4
 MAX_OWN_TERM_WORD_COUNT = 3
+UNTESTABLE_SCORE, TESTABLE_SCORE = 1.8, 4.4
 LABEL_PENALTY = 3.0
+LIST_LABEL_PENALTY = 0.5
 QUOTATION_PENALTY = 1.5
 ACRONYM_PATTERN = regex.compile(r" \((\p{Lu})\p{L}{0,4}(?<!\p{Ll}{2})\)")
 
@@ -80,11 +83,12 @@ def _choose_key_term(
     }
     if not scores:
         # A fact that is all blank would give no card.
-        return KeyTerm((last_word.start, last_word.end), is_subject_term=False)
+        return KeyTerm((last_word.start, last_word.end), testability=0)
     best = max(scores, key=scores.__getitem__)
     scorer.record_blank(best)
     span = best.start, _skip_acronym(statement.text, best)
-    return KeyTerm(span, is_subject_term=scores[best] >= MIN_TERM_SCORE)
+    ratio = (scores[best] - UNTESTABLE_SCORE) / (TESTABLE_SCORE - UNTESTABLE_SCORE)
+    return KeyTerm(span, testability=min(1.0, max(0.0, ratio)))
 
 
 def _is_full_definition(statement: Statement) -> bool:
@@ -131,6 +135,9 @@ def _find_candidates(
     text = statement.text
     yield from find_structure_candidates(statement, words, emphasized_terms, vocabulary)
     label_end = max(0, text.lower().rfind(statement.sentence.lower()))
+    # The items of a list identify their label, but not each other.
+    is_list = LIST_PATTERN.fullmatch(text, label_end) is not None
+    label_penalty = LIST_LABEL_PENALTY if is_list else LABEL_PENALTY
     quotations = find_long_quotations(text)
     for candidate in (
         *find_formula_candidates(text, is_equation=statement.phrase.shape is Shape.EQUATION),
@@ -142,7 +149,7 @@ def _find_candidates(
         is_quoted = candidate.kind is not CandidateKind.QUOTED_WORDS and any(
             candidate.overlaps(*span) for span in quotations
         )
-        penalty = LABEL_PENALTY * (candidate.start < label_end) + QUOTATION_PENALTY * is_quoted
+        penalty = label_penalty * (candidate.start < label_end) + QUOTATION_PENALTY * is_quoted
         yield replace(candidate, score=candidate.score - penalty) if penalty else candidate
 
 

@@ -10,7 +10,7 @@ from earmark.engine.notes.terms.words import Word
 COLOUR_SCORE = 4.8
 TREND_SCORE = 4.7
 PREDICATE_SCORE = 4.1
-TERM_MODIFIER_SCORE = 2.9
+TERM_MODIFIER_SCORE = 3.3
 NOUN_CONTEXT_TAGS = {"DT", "JJ", "IN", "CC", "TO"}  # After these, "rise" is a noun or a purpose.
 RESULT_WORDS = {"turns", "turn", "goes", "is", "are", "to", "becomes", "burns", "a", ":", "→"}
 

@@ -7,6 +7,7 @@ from earmark.engine.notes.terms.types import Candidate, CandidateKind
 NAMING_BONUS = 3.5
 INTERPRETATION_BONUS = 1.5
 DEFINED_SUBJECT_BONUS = 1.5
+COMPLEMENT_BONUS = 0.8
 RELATION_BONUS = 0.5
 END_FOCUS_BONUS = 0.4
 EXAMPLE_PENALTY = 2.0
@@ -26,8 +27,9 @@ INTERPRETATION_PATTERN = regex.compile(
 )
 RELATION_PATTERN = regex.compile(
     r"\b(?:by|into|due to|(?:leads?|led) to|(?:made|consists?) of|(?:found|stored|occurs?) in"
-    r"|(?:produce|form|release|cause|contain|make|secrete|need)s?) (?:the |an? )?"
+    r"|(?:produce|form|release|cause|contain|make|secrete|need)s?) (?:the |an? )?|→ "
 )
+COMPLEMENT_PATTERN = regex.compile(r"\b(?:is|are|was|were|be|becomes?|became) (?=\S+(?: \S+)?$)")
 CLAUSE_START_PATTERN = regex.compile(r"(?:^|[:.] )(?:[Tt]he |[Aa]n? )?")
 # This starts where the candidate ends.
 DEFINITION_PATTERN = regex.compile(
@@ -35,7 +37,7 @@ DEFINITION_PATTERN = regex.compile(
     r"(?:(?:is|are) (?:the|an?|its|when|where|defined|equal)|means|refers) "
 )
 
-ITEM = r"(?:[^\s,.;:]++ ){0,2}[^\s,.;:]++"
+ITEM = r"(?:[^\s,.;:]++ ){0,3}[^\s,.;:]++"
 CONJUNCTION = r"(?:,? (?:and|or|\+|&) )"
 LIST_PATTERN = regex.compile(
     rf"(?<!\S){ITEM}(?:(?:, {ITEM})+{CONJUNCTION}{ITEM}|(?:, {ITEM}){{2,}})"
@@ -59,6 +61,7 @@ class CueIndex:
             match.end(): bonus
             for pattern, bonus in (
                 (RELATION_PATTERN, RELATION_BONUS),
+                (COMPLEMENT_PATTERN, COMPLEMENT_BONUS),
                 (INTERPRETATION_PATTERN, INTERPRETATION_BONUS),
                 (NAMING_PATTERN, NAMING_BONUS),
             )

@@ -14,6 +14,7 @@ MAX_COUNTED_REUSE = 2
 
 EMPHASIS_BONUS = 1.5
 GIVEAWAY_PENALTY = 3.0
+REPETITION_PENALTY = 1.8
 TOPIC_PENALTY = 2.0
 RECURRENCE_PENALTY = 2.5
 REUSE_PENALTY = 0.6
@@ -82,6 +83,11 @@ class CandidateScorer:
             term in other and 2 * len(term) >= len(other) for other in self._emphasized_terms
         )
 
+    def _is_repeated_exactly(self, candidate: Candidate, first_stem: str) -> bool:
+        """The card blanks every exact repetition, which is awkward but gives nothing away."""
+        count = self._text.lower().count(self._text[candidate.start : candidate.end].lower())
+        return count == self._stem_counts[first_stem] > 1
+
     def _rate_predictability(self, candidate: Candidate) -> float:
         """The card, the topic or the other cards may give the answer away."""
         if candidate.kind in EXACT_KINDS or not (own_stems := self._list_stems(candidate)):
@@ -92,7 +98,12 @@ class CandidateScorer:
         if candidate.kind is CandidateKind.DEFINED_TERM:
             # A definition often reuses the words of a compound: "pair production".
             return penalty + GIVEAWAY_PENALTY * (shown_count == len(stems)) / len(stems) ** 2
-        penalty += GIVEAWAY_PENALTY * (shown_count / len(stems)) ** 2
+        if self._is_repeated_exactly(candidate, own_stems[0]):
+            penalty += REPETITION_PENALTY
+        else:
+            penalty += GIVEAWAY_PENALTY * (shown_count / len(stems)) ** 2
         if candidate.kind is CandidateKind.CONTRAST:
             return penalty
+        if candidate.kind is CandidateKind.LABEL:
+            return penalty + TOPIC_PENALTY * (stems <= self._usage.topic_stems)
         return penalty + self._usage.rate_familiarity(stems)

@@ -7,6 +7,7 @@ import regex
 
 from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas, is_only_verb
 from earmark.engine.notes.english.phrases import Shape
+from earmark.engine.notes.statements.context import Context
 from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.statement import Statement
 from earmark.engine.notes.terms.glossary import load_word_list
@@ -25,11 +26,13 @@ MIN_DESCRIBED_TERM_SCORE = 3.6
 SHORT_DESCRIPTION_PENALTY = 0.6
 MIN_LABEL_TERM_SCORE = 2.0
 MAX_LIST_LABEL_SCORE = 4.2
+MIN_CONTRASTED_LABEL_SCORE = 2.9
 MAX_LABEL_SCORE = 3.6
 MIN_DESCRIPTION_LEMMA_COUNT = 3
+MAX_PAIRED_WORD_COUNT = 3
 
 ARTICLE_PATTERN = regex.compile(
-    r"^(?:(?i:(?:in |at )?(?:the|an?)) (?!and|or)|\W+ |\d (?=\p{Lu}\p{Ll}))"
+    r"^(?:(?i:(?:in |at )?(?:the|an?)) (?!and|or)(?:word |term )?|\W+ |\d (?=\p{Lu}\p{Ll}))"
 )
 TRAILING_BRACKET_PATTERN = regex.compile(r" \([^()]*\)$")
 DEFINING_VERB_PATTERN = regex.compile(
@@ -51,7 +54,7 @@ def find_structure_candidates(
     if answer := _locate_term(text, words, _get_answer(statement)):
         yield Candidate(answer[0].start, answer[-1].end, CandidateKind.ANSWER, ANSWER_SCORE)
     is_defined = statement.kind is FactKind.DEFINITION and bool(statement.tested_term)
-    subject = statement.tested_term if is_defined else statement.context.subject
+    subject = statement.tested_term if is_defined else _get_subject(statement.context)
     body_start = text.lower().rfind(statement.phrase.text.lower())
     leading_words = [word for word in words if word.start <= body_start + len(subject)]
     term = _locate_term(text, leading_words, TRAILING_BRACKET_PATTERN.sub("", subject))
@@ -73,6 +76,12 @@ def _get_answer(statement: Statement) -> str:
         return ""
     is_cell = statement.context.role is Role.ASPECT
     return statement.phrase.text if is_cell else ""
+
+
+def _get_subject(context: Context) -> str:
+    """An adjective can head a section too: "Destructive", under "Plate margins"."""
+    heading = context.labels[-1].text if context.role is Role.TOPIC else ""
+    return context.subject or (heading if count_words(heading) == 1 else "")
 
 
 def _locate_term(text: str, words: Sequence[Word], term: str) -> Sequence[Word]:
@@ -145,7 +154,10 @@ def _rate_subject(
     else:
         is_contrasted = any(label.is_contrasted for label in statement.context.labels[-1:])
         kind = CandidateKind.LABEL
-        score = min(score, MAX_LABEL_SCORE) - (0 if is_contrasted and is_identified else 1)
+        if is_contrasted and is_identified and not is_category:
+            score = min(max(score, MIN_CONTRASTED_LABEL_SCORE), MAX_LABEL_SCORE)
+        else:
+            score = min(score, MAX_LABEL_SCORE) - SHORT_DESCRIPTION_PENALTY
     return Candidate(start, end, kind, score)
 
 
@@ -162,7 +174,7 @@ def _has_definition(statement: Statement, description: str, *, is_defined: bool)
 def _is_word_pair(statement: Statement) -> bool:
     """Either side of "ubiquitous: everywhere" identifies the other, so the rarer one is tested."""
     has_inline_label = any(label.is_required for label in statement.context.labels[-1:])
-    return has_inline_label and count_words(statement.phrase.text) == 1
+    return has_inline_label and count_words(statement.phrase.text) <= MAX_PAIRED_WORD_COUNT
 
 
 def _join_keys(words: Sequence[Word]) -> str:

@@ -5,10 +5,11 @@ from functools import lru_cache
 
 from earmark.engine.notes.english.lexicon import (
     SCIENTIFIC_WORD_PATTERN,
+    get_content_lemmas,
     get_word_classes,
     get_zipf_frequency,
 )
-from earmark.engine.notes.terms.glossary import load_glossary, load_word_list
+from earmark.engine.notes.terms.glossary import load_glossary, load_word_list, normalize_term
 from earmark.engine.notes.terms.names import MIN_REAL_WORD_ZIPF, is_name
 from earmark.engine.notes.terms.words import Word
 
@@ -16,7 +17,7 @@ COMPOUND_TERM_SCORE = 5.0
 SUBJECT_TERM_SCORE = 3.2
 TECHNICAL_WORD_SCORE = 3.9
 NAME_SCORE = 4.0
-PEOPLE_SCORE = 2.0  # "Germans" is seldom the point of a sentence.
+INCIDENTAL_NAME_SCORE = 2.0  # "Germans" is seldom the point of a sentence.
 OTHER_SUBJECT_TERM_SCORE = 1.5
 GENERIC_TERM_SCORE = 2.4  # "Element" and "function" are terms, but more often filler.
 EVERYDAY_WORD_SCORE = 0.5
@@ -24,6 +25,7 @@ GENERIC_NOUN_SCORE = -0.5
 MIN_TERM_SCORE = 3.1
 
 COMMON_ZIPF, RARE_ZIPF = 5.0, 3.0
+MIN_INFLECTED_TERM_RARITY = 0.7  # "Vetoed" is a form of a term, but "forced" is not.
 MAX_TECHNICAL_ZIPF = 3.4
 MIN_TECHNICAL_WORD_LENGTH = 5  # Shorter words outside the dictionary are usually shorthand.
 
@@ -44,19 +46,25 @@ class Vocabulary:
     def rate_word(self, word: Word) -> float:
         if self.is_generic(word.key):
             return GENERIC_NOUN_SCORE
-        if word.key in load_word_list("peoples"):
-            return PEOPLE_SCORE
+        if word.key in load_word_list("incidental_names"):
+            return INCIDENTAL_NAME_SCORE
         rarity = rate_rarity(word.text)
         if word.key in load_word_list("generic_nouns"):
             return GENERIC_TERM_SCORE
         if word.key in self.subject_terms or word.key in self.own_terms:
             return SUBJECT_TERM_SCORE + 1.7 * rarity
+        if word.is_verb and rarity > MIN_INFLECTED_TERM_RARITY and self._has_lemma(word):
+            return SUBJECT_TERM_SCORE + rarity
         if is_name(word):
             return NAME_SCORE - 0.7 + rarity
         if _is_technical(word):
             return TECHNICAL_WORD_SCORE
         base_score = OTHER_SUBJECT_TERM_SCORE if word.key in self else EVERYDAY_WORD_SCORE
         return base_score + 1.9 * rarity
+
+    def _has_lemma(self, word: Word) -> bool:
+        lemmas = get_content_lemmas(word.text)
+        return any(normalize_term(lemma) in self.subject_terms for lemma in lemmas)
 
 
 @lru_cache(maxsize=4096)

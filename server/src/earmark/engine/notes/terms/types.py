@@ -32,4 +32,8 @@ class Candidate:
 @dataclass(frozen=True)
 class KeyTerm:
     span: Span
-    is_subject_term: bool  # False when no term of the fact makes a fair question.
+    testability: float  # From 0 for an everyday word to 1 for a term that the fact determines.
+
+    @property
+    def is_subject_term(self) -> bool:
+        return self.testability >= 0.5
