@@ -20,14 +20,13 @@ from earmark.engine.notes.terms.numbers import find_number_candidates
 from earmark.engine.notes.terms.quotations import find_long_quotations, find_quotation_candidates
 from earmark.engine.notes.terms.scoring import CandidateScorer, NotesUsage, list_stems
 from earmark.engine.notes.terms.structure import find_structure_candidates
-from earmark.engine.notes.terms.termhood import Vocabulary
+from earmark.engine.notes.terms.termhood import MIN_TERM_SCORE, Vocabulary
 from earmark.engine.notes.terms.types import Candidate, CandidateKind, KeyTerm
 from earmark.engine.notes.terms.words import Word, split_words
 from earmark.engine.notes.types import FactKind
 
 MIN_DEFINITION_WORD_COUNT = 4
 MAX_OWN_TERM_WORD_COUNT = 3
-UNTESTABLE_SCORE, TESTABLE_SCORE = 1.8, 4.4
 LABEL_PENALTY = 3.0
 LIST_LABEL_PENALTY = 0.5
 QUOTATION_PENALTY = 1.5
@@ -83,12 +82,11 @@ def _choose_key_term(
     }
     if not scores:
         # A fact that is all blank would give no card.
-        return KeyTerm((last_word.start, last_word.end), testability=0)
+        return KeyTerm((last_word.start, last_word.end), is_subject_term=False)
     best = max(scores, key=scores.__getitem__)
     scorer.record_blank(best)
     span = best.start, _skip_acronym(statement.text, best)
-    ratio = (scores[best] - UNTESTABLE_SCORE) / (TESTABLE_SCORE - UNTESTABLE_SCORE)
-    return KeyTerm(span, testability=min(1.0, max(0.0, ratio)))
+    return KeyTerm(span, is_subject_term=scores[best] >= MIN_TERM_SCORE)
 
 
 def _is_full_definition(statement: Statement) -> bool:

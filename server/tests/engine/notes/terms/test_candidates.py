@@ -10,6 +10,7 @@ from tests.support.key_terms import get_key_terms
         ("Farmers on the slopes are worried about soil erosion", "soil erosion"),
         ("The old treaty was replaced by the Peace of Westphalia", "Peace of Westphalia"),
         ("The trolley obeys Hooke's law for a while", "Hooke's law"),
+        ("His first novel was “The Sound and the Fury”", "The Sound and the Fury"),
         ("Crowds in the square cheered Louis XVI", "Louis XVI"),
         ("Wealthy people kept a servant regardless", "servant"),
         ("On cold nights the water vapour crystallises", "water vapour"),
@@ -29,6 +30,7 @@ def test_blank_is_a_whole_term(notes, expected_term):
         ("Most of the mills were built in the 19th century", "19th century"),
         ("The town was rebuilt between 1921 and 1924", "1921 and 1924"),
         ("An insect has six legs", "six"),
+        ("The last switch was marked 450v", "450v"),
     ],
 )
 def test_blank_is_a_whole_date_or_quantity(notes, expected_term):

@@ -34,7 +34,7 @@ UNIT_SYMBOL = (
 QUANTITY_PATTERN = regex.compile(
     rf"(?<![^\s(<>~≈])(?:(?P<number>(?<=[Bb]etween ){NUMBER}(?:{UNIT_SYMBOL})? and {NUMBER}"
     rf"|{NUMBER}(?:(?:[-–]| to | ± | [-–] ){NUMBER})?)"
-    rf"(?P<symbol> ?{UNIT_SYMBOL}(?:[/. ]{UNIT_SYMBOL})*|[x×])?"
+    rf"(?P<symbol> ?{UNIT_SYMBOL}(?:[/. ]{UNIT_SYMBOL})*|[x×vwjn])?"
     r"|(?P<number>(?i:one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|twenty|half)"
     r"(?:[ -](?:third|quarter|fifth|tenth|twelfth)s?)?))(?![^\s,.;:)?!”]|[.,:]\d)"
 )
@@ -56,7 +56,8 @@ def find_number_candidates(text: str) -> Iterator[Candidate]:
         end = _skip_unit_words(text, match.end())
         has_unit = bool(match["symbol"]) or end > match.end() or match[0][0] in "£$€"
         is_date_part = any(date.overlaps(*match.span()) for date in dates)
-        if has_unit or not (is_date_part or _is_identifier(text, match)):
+        is_measurement = has_unit and match["symbol"] != "x"
+        if is_measurement or not (is_date_part or _is_identifier(text, match)):
             score = _rate_quantity(text, match, has_unit=has_unit)
             yield Candidate(match.start(), end, CandidateKind.NUMBER, score)
 

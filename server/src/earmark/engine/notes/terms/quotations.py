@@ -15,6 +15,7 @@ MAX_WHOLE_QUOTATION_WORD_COUNT = 3
 QUOTED_PHRASE_SCORE = 5.2
 QUOTED_WORD_SCORE = 3.4
 IMAGERY_BONUS = 1.8
+TITLE_PATTERN = regex.compile(r"(?:(?:\p{Lu}\S+|of|the|and|in) ){1,5}\p{Lu}\S+")
 QUOTATION_PATTERN = regex.compile(r"(?<=“)[^“”]+?(?=[,.!?]*”)")
 
 
@@ -23,7 +24,7 @@ def find_long_quotations(text: str) -> list[Span]:
     return [
         match.span()
         for match in QUOTATION_PATTERN.finditer(text)
-        if count_words(match[0]) > MAX_WHOLE_QUOTATION_WORD_COUNT
+        if not _is_blanked_whole(match[0])
     ]
 
 
@@ -35,14 +36,18 @@ def find_quotation_candidates(text: str, words: Sequence[Word]) -> Iterator[Cand
             if match.start() <= word.start < match.end()
             if word.is_content_word and word.key not in load_word_list("archaic_words")
         ]
-        word_count = count_words(match[0])
-        if word_count > MAX_WHOLE_QUOTATION_WORD_COUNT:
+        if not _is_blanked_whole(match[0]):
             for word in quoted_words:
                 yield Candidate(word.start, word.end, CandidateKind.QUOTED_WORDS, _rate_word(word))
         elif quoted_words:
             # One quoted word is often only a figure of speech.
-            score = QUOTED_PHRASE_SCORE if word_count > 1 else _rate_word(quoted_words[0]) - 0.5
+            score = QUOTED_PHRASE_SCORE if " " in match[0] else _rate_word(quoted_words[0]) - 0.5
             yield Candidate(*match.span(), CandidateKind.QUOTED_WORDS, score)
+
+
+def _is_blanked_whole(quotation: str) -> bool:
+    is_short = count_words(quotation) <= MAX_WHOLE_QUOTATION_WORD_COUNT
+    return is_short or TITLE_PATTERN.fullmatch(quotation) is not None
 
 
 def _rate_word(word: Word) -> float:

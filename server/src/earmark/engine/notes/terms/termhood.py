@@ -26,8 +26,10 @@ MIN_TERM_SCORE = 3.1
 
 COMMON_ZIPF, RARE_ZIPF = 5.0, 3.0
 MIN_INFLECTED_TERM_RARITY = 0.7  # "Vetoed" is a form of a term, but "forced" is not.
-MAX_TECHNICAL_ZIPF = 3.4
+MAX_TECHNICAL_ZIPF = 3.3
 MIN_TECHNICAL_WORD_LENGTH = 5  # Shorter words outside the dictionary are usually shorthand.
+TECHNICAL_SUFFIXES = ("ism", "ist", "ology", "cracy", "archy", "graph", "sphere", "itis", "emia")
+INFLECTIONAL_SUFFIXES = ("ed", "ing", "ly")
 
 
 @dataclass(frozen=True)
@@ -77,12 +79,10 @@ def rate_rarity(word: str) -> float:
 def _is_technical(word: Word) -> bool:
     """The dictionary has general English, so a real word outside it is technical or a name."""
     text = word.text
-    if len(text) < MIN_TECHNICAL_WORD_LENGTH or not text.isalpha() or text.endswith("ly"):
+    if len(text) < MIN_TECHNICAL_WORD_LENGTH or not text.isalpha():
         return False
     zipf_frequency = get_zipf_frequency(text)
-    if not get_word_classes(text) and not text.endswith(("ed", "ing")):
-        return (
-            zipf_frequency >= MIN_REAL_WORD_ZIPF
-            or SCIENTIFIC_WORD_PATTERN.fullmatch(text) is not None
-        )
-    return zipf_frequency < MAX_TECHNICAL_ZIPF and bool(SCIENTIFIC_WORD_PATTERN.fullmatch(text))
+    if SCIENTIFIC_WORD_PATTERN.fullmatch(text) or word.key.endswith(TECHNICAL_SUFFIXES):
+        return zipf_frequency < MAX_TECHNICAL_ZIPF or not get_word_classes(text)
+    is_listed = bool(get_word_classes(text)) or text.endswith(INFLECTIONAL_SUFFIXES)
+    return not is_listed and zipf_frequency >= MIN_REAL_WORD_ZIPF

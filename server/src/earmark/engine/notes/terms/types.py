@@ -32,8 +32,4 @@ class Candidate:
 @dataclass(frozen=True)
 class KeyTerm:
     span: Span
-    testability: float  # From 0 for an everyday word to 1 for a term that the fact determines.
-
-    @property
-    def is_subject_term(self) -> bool:
-        return self.testability >= 0.5
+    is_subject_term: bool  # False when no term of the fact makes a fair question.
