@@ -88,3 +88,9 @@ def test_no_candidate_line_ends_one_word_after_a_label():
     lines = collect_possible_lines("Wave frequency: number of waves that pass a point each second")
 
     assert "Wave frequency: number" not in lines
+
+
+def test_line_breaks_at_a_spaced_hyphen():
+    divisions = list_divisions("Factory workers check every stage - faults are discovered early on")
+
+    assert divisions[0] == ["Factory workers check every stage –", "faults are discovered early on"]

@@ -1,3 +1,4 @@
+from dataclasses import replace
 from itertools import pairwise, product
 
 import pytest
@@ -11,6 +12,7 @@ from earmark.engine.lyrics.types import LineRole, SectionKind
 from earmark.engine.lyrics.writer import SongLyricWriter
 from earmark.engine.notes.types import FactKind, UnusableNotesError, UnusableNotesReason
 from earmark.engine.options import MAX_DURATION_SECONDS, Genre, LengthOption, SongOptions
+from earmark.engine.screening.screener import TextScreener
 from tests.engine.lyrics.builders import build_fact, list_lines, write_song
 
 FACTS = [
@@ -304,7 +306,19 @@ def test_any_text_gives_verses_and_a_chorus_or_a_named_refusal(parts, title):
         assert {s.kind for s in lyrics.sections} >= {SectionKind.VERSE, SectionKind.CHORUS}
 
 
-def test_doubtful_fact_is_not_sung_while_better_facts_are_omitted():
-    facts = [build_fact("Now get y", importance=0.1), *MANY_FACTS]
+def test_doubtful_fact_stays_out_of_the_chorus():
+    facts = [replace(fact, doubt=0.5 * ("nsulin" in fact.text)) for fact in FACTS]
 
-    assert 0 not in list_verse_fact_indexes(write_song(facts))
+    chorus = list_choruses(write_song(facts, title="Glucose"))[0]
+
+    assert not any("nsulin" in line.text for line in chorus.lines)
+
+
+@pytest.mark.parametrize("genre", Genre)
+def test_lyrics_pass_screening_when_their_notes_do(genre):
+    notes = "Gunpowder is made of charcoal and sulfur\nDynamite was patented in 1867\n"
+    options = SongOptions("Explosives", genre, LengthOption.STANDARD, seed=0)
+
+    texts = list_texts(SongLyricWriter().write_lyrics(notes, options))
+
+    assert not TextScreener().screen_text(notes + "\n".join(texts)).is_blocked

@@ -49,7 +49,9 @@ def _compute_break_cost(phrase: Phrase, index: int) -> float:
     starts_verse_line = (
         left.depth and right.core.istitle() and right.tag in PROCLITIC_TAGS - {"POS"}
     )
-    if left.suffix.endswith(VERSE_LINE_MARK) or starts_verse_line:
+    if left.suffix.endswith(VERSE_LINE_MARK):
+        return SENTENCE_COST if left.depth else FORMULA_COST  # Outside a quotation, it is "or".
+    if starts_verse_line:
         return SENTENCE_COST
     is_abbreviation = ABBREVIATION_PATTERN.fullmatch(left.core + left.suffix) is not None
     if is_abbreviation and (right.tag in ("NNP", "CD") or right.core.islower()):

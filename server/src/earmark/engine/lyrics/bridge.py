@@ -16,12 +16,13 @@ from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
 
 EXCHANGE_VALUE = 6.0
 PRIORITY_WEIGHT = 2.0
+DOUBT_WEIGHT = 12.0
 KEY_TERM_ANSWER_BONUS = 1.0
 REPEATED_FACT_COST = 2.0  # The chorus sings the fact, or a verse has already asked about it.
 LINE_COST = 0.6
 RHYME_WEIGHT_RATIO = 0.7  # A good question matters more here than in a verse.
 SHORTLIST_LENGTH = 8
-MAX_PROMPT_COUNT = 3  # For each fact.
+MAX_EXCHANGE_COUNT = 3  # For each fact.
 
 
 class _SungExchange(NamedTuple):
@@ -65,11 +66,11 @@ class BridgeSearch:
         self, statement: Statement, max_line_count: int
     ) -> _SungExchange | None:
         if statement not in self._exchanges:
-            prompts = sorted(self._question_bank.list_prompts(statement), key=lambda p: p.cost)
+            bank = self._question_bank
+            candidates = bank.list_questions(statement) + bank.list_prompts(statement)
             exchanges = [
                 sung_exchange
-                for exchange in self._question_bank.list_questions(statement)
-                + prompts[:MAX_PROMPT_COUNT]
+                for exchange in sorted(candidates, key=lambda item: item.cost)[:MAX_EXCHANGE_COUNT]
                 for sung_exchange in self._phrase_exchange(statement, exchange)
             ]
             self._exchanges[statement] = sorted(exchanges, key=_get_score, reverse=True)
@@ -84,6 +85,7 @@ class BridgeSearch:
             answer = capitalize_phrase(answer) if is_plain else build_answer(exchange, metre)
         answer_cost, answer_lines = _divide_long_phrase(answer, metre)[0]
         value = EXCHANGE_VALUE + PRIORITY_WEIGHT * statement.priority
+        value -= DOUBT_WEIGHT * statement.fact.doubt
         value += KEY_TERM_ANSWER_BONUS * answer[-1].is_key_term
         for division in _divide_long_phrase(capitalize_phrase(exchange.question), metre):
             lines = (

@@ -54,6 +54,7 @@ WHOLE_TOPIC_BONUS = 2.0
 TOPIC_SUBJECT_BONUS = 2.0
 DEPENDENT_FACT_COST = 4.5
 FRAGMENT_COST = 2.5
+DOUBT_WEIGHT = 20.0
 CLUTTER_COST = 1.5  # For each bracket, example or further sentence.
 DEFINING_BONUS = 2.0
 STUTTER_COST = 3.0  # The hook, then a line that starts with the same words.
@@ -143,6 +144,7 @@ def _compute_value(statement: Statement, topic: Phrase) -> float:
         + TOPIC_SUBJECT_BONUS * bool(topic_stems & collect_stems(statement.phrase[:2]))
         + DEFINING_BONUS * is_defining
         - DEPENDENT_FACT_COST * (has_context_label or body[0].is_in("pronouns"))
+        - DOUBT_WEIGHT * statement.fact.doubt
         - FRAGMENT_COST * is_fragment
         - CLUTTER_COST * _count_clutter(statement)
     )

@@ -10,7 +10,7 @@ from earmark.engine.lyrics.syntax import (
     count_finite_verbs,
     detach_phrase,
     extract_key_term,
-    has_certain_verb,
+    has_key_term,
     has_negation,
     has_word_in,
     is_noun_phrase,
@@ -19,7 +19,6 @@ from earmark.engine.lyrics.syntax import (
     is_technical_phrase,
     is_verb,
     is_year,
-    split_subject,
 )
 from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, count_syllables, join_phrases
 from earmark.engine.notes.types import FactKind
@@ -97,11 +96,10 @@ def _is_asserted(preceding: Phrase) -> bool:
 
 
 def _find_subject(statement: Statement) -> Phrase:
-    """Return the term that `statement` is about. A label outranks the grammatical subject."""
-    subject = statement.label
-    if not subject and has_certain_verb(statement.body):
-        subject = split_subject(statement.body)[0]
-    is_term = any(token.is_key_term for token in subject) or is_technical_phrase(subject)
+    """Return the term that `statement` is about."""
+    subject = statement.subject
+    is_heading = len(statement.label) > 1
+    is_term = has_key_term(subject) or (is_technical_phrase(subject) and not is_heading)
     subject = detach_phrase(subject)
     return subject if is_term and _is_chantable(subject) and not is_year(subject[-1]) else ()
 

@@ -6,6 +6,7 @@ from itertools import accumulate, pairwise
 from typing import NamedTuple
 
 from earmark.engine.lyrics.boundaries import (
+    CLAUSE_COST,
     PHRASE_COST,
     PUNCTUATION_COST,
     SENTENCE_COST,
@@ -14,10 +15,10 @@ from earmark.engine.lyrics.boundaries import (
 from earmark.engine.lyrics.styles import Metre
 from earmark.engine.lyrics.tokens import VERSE_LINE_MARK, Phrase
 
-DIVISION_COUNT = 10
+DIVISION_COUNT = 14
 # These bound how much sense, and how much sense and metre together, a rhyme can cost.
 MAX_SENSE_COST_ABOVE_BEST = 1.9
-MAX_COST_ABOVE_BEST = 3.3
+MAX_COST_ABOVE_BEST = 5.0
 MAX_OVERFLOW_SYLLABLE_COUNT = 10
 LENGTH_DEVIATION_WEIGHT = 5.0
 OVERFLOW_COST_PER_SYLLABLE = 1.0
@@ -27,6 +28,7 @@ LONE_WORD_COST = 4.0
 PUNCTUATION_STRADDLE_COST = 1.2
 STUB_COST = 2.5  # A line ends just after a comma or label, as in "Clock speed: number".
 MAX_STUB_WORD_COUNT = 2
+WEAK_STRADDLE_COST = 0.7
 CLAUSE_STRADDLE_COST = 3.0
 INLINE_ANSWER_COST = 6.0  # An answer needs its own line, so that there is time to recall it.
 
@@ -117,6 +119,8 @@ def _compute_coherence_cost(break_costs: Sequence[float]) -> float:
         is_open_start, is_open_end = first_cost >= PHRASE_COST, last_cost >= PHRASE_COST
         has_stub = is_open_end and min(inner_costs[-MAX_STUB_WORD_COUNT:]) <= PUNCTUATION_COST
         return PUNCTUATION_STRADDLE_COST * (is_open_start + is_open_end) + STUB_COST * has_stub
+    if inner_cost <= CLAUSE_COST:
+        return WEAK_STRADDLE_COST * ((first_cost > PHRASE_COST) + (last_cost > PHRASE_COST))
     return 0.0
 
 

@@ -25,7 +25,8 @@ from earmark.engine.lyrics.tokens import (
 from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
 
 REARRANGEMENT_COST = 1.1  # The student's own order wins unless another reads or rhymes better.
-CALL_AND_RESPONSE_COST = 1.6
+CALL_AND_RESPONSE_COST = 1.2
+CALL_AND_RESPONSE_ECHO_WEIGHT = 1.5  # A genre with few echoes also asks few questions.
 FLUENCY_WEIGHT = 1.0
 
 
@@ -55,7 +56,7 @@ def list_verse_phrasings(
     return [
         *phrasings,
         *_add_echoes(statement, phrasings, style),
-        *_divide_wordings(statement, _list_call_and_response_wordings(questions, metre), metre),
+        *_divide_wordings(statement, _list_call_and_response_wordings(questions, style), metre),
     ]
 
 
@@ -116,12 +117,16 @@ def _list_declarative_wordings(statement: Statement, style: LyricStyle) -> list[
     return wordings
 
 
-def _list_call_and_response_wordings(questions: Sequence[Exchange], metre: Metre) -> list[_Wording]:
+def _list_call_and_response_wordings(
+    questions: Sequence[Exchange], style: LyricStyle
+) -> list[_Wording]:
     """Only a natural question may replace the statement of a fact."""
+    metre = style.metres[SectionKind.VERSE]
+    cost = CALL_AND_RESPONSE_COST + CALL_AND_RESPONSE_ECHO_WEIGHT * style.echo_cost
     return [
         _Wording(
             capitalize_phrase(exchange.question) + build_answer(exchange, metre),
-            CALL_AND_RESPONSE_COST + exchange.cost,
+            cost + exchange.cost,
         )
         for exchange in questions
         if exchange.cost <= LONGER_WORDING_COST
@@ -131,7 +136,9 @@ def _list_call_and_response_wordings(questions: Sequence[Exchange], metre: Metre
 
 def build_answer(exchange: Exchange, metre: Metre) -> Phrase:
     """A short key term is sung twice."""
-    if exchange.answer[-1].is_key_term and not has_negation(exchange.question):
+    if all(
+        token.is_key_term or token.tag == "DT" for token in exchange.answer
+    ) and not has_negation(exchange.question):
         return double_short_phrase(exchange.answer, metre)
     return capitalize_phrase(exchange.answer)
 

@@ -29,7 +29,7 @@ SHORT_NOTES_WORDS_PER_SECOND = 1.0  # About 800 characters for a Standard song.
 SHORTLIST_SYLLABLES_PER_SECOND = 4.0
 MIN_VERSE_SYLLABLE_COUNT = 45  # With fewer, the verses also sing the facts of the chorus.
 MAX_LINE_COST = 24.0
-BISECTION_STEP_COUNT = 8
+BISECTION_STEP_COUNT = 7
 MAX_FILL_ATTEMPT_COUNT = 6
 
 Sections = tuple[LyricSection, ...]

@@ -8,6 +8,7 @@ from earmark.engine.lyrics.questions import Exchange, can_ask_about
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.syntax import (
     count_finite_verbs,
+    has_key_term,
     is_noun_phrase,
     is_verb,
     split_label,
@@ -42,7 +43,7 @@ def _prompt_with_label(statement: Statement) -> Iterator[Exchange]:
     """Ask "Uses of starch?", and answer with what follows the label."""
     label, body = statement.label, statement.body
     is_name = is_noun_phrase(label) and not is_verb(label[0])
-    is_term = any(token.is_key_term for token in label) or len(label) > 1
+    is_term = has_key_term(label) or len(label) > 1
     if is_name and is_term and count_syllables(label) <= MAX_LABEL_SYLLABLE_COUNT:
         cost = LABEL_PROMPT_COST * (1 + bool(split_label(body)[0]))
         yield Exchange(set_final_mark(label, "?"), body, cost, opening=label)
@@ -58,11 +59,12 @@ def _prompt_for_completion(statement: Statement) -> Iterator[Exchange]:
         call, response = phrase[:index], phrase[index:]
         is_inside_list = response[0].tag == "CC" and not count_finite_verbs(response)
         is_last_sentence = not any(map(_ends_sentence, phrase[index - 1 : -1]))
-        if break_costs[index] > TIGHT_COST or is_inside_list or not is_last_sentence:
+        is_aside = response[0].prefix.startswith("(")
+        if break_costs[index] > TIGHT_COST or is_inside_list or is_aside or not is_last_sentence:
             continue
         if count_syllables(response) <= MAX_RESPONSE_SYLLABLE_COUNT:
             cost = QUOTATION_PROMPT_COST if is_quotation else COMPLETION_PROMPT_COST
-            cost += MISSED_KEY_TERM_COST * (not any(token.is_key_term for token in response))
+            cost += MISSED_KEY_TERM_COST * (not has_key_term(response))
             cost += BARE_SUBJECT_COST * (index <= subject_length)
             yield Exchange(_mark_pause(call), response, cost + break_costs[index], opening=call)
 

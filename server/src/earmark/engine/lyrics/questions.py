@@ -9,8 +9,11 @@ from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.syntax import (
     PREPOSITION_TAGS,
     count_finite_verbs,
+    detach_phrase,
     has_certain_verb,
     has_inner_punctuation,
+    has_key_term,
+    has_mathematics,
     has_negation,
     has_word_in,
     is_noun,
@@ -32,11 +35,14 @@ from earmark.engine.lyrics.tokens import (
     decapitalize_phrase,
     set_final_mark,
 )
+from earmark.engine.notes.english.lexicon import get_verb_tags
 from earmark.engine.notes.types import FactKind
 
 LONGER_WORDING_COST = 0.6
 LABELLED_QUESTION_COST = 1.5
 IN_PLACE_QUESTION_COST = 2.5
+MAX_LABEL_TOKEN_COUNT = 3
+MAX_DESCRIPTION_TOKEN_COUNT = 10
 MIN_DEFINITE_TOKEN_COUNT = 4
 MIN_CLASS_TOKEN_COUNT = 7  # A shorter "is a…" seldom describes only one thing.
 MASS_NOUN_SUFFIXES = ("tion", "sion", "sis", "ism", "ing", "ity", "ance", "ogy", "energy")
@@ -64,14 +70,18 @@ def list_questions(statement: Statement) -> list[Exchange]:
     label, body = statement.label, statement.body
     if not can_ask_about(statement) or has_negation(label):
         return []
+    if any(has_word_in(statement.phrase, name) for name in ("unasked_terms", "unchanted_terms")):
+        return []  # "What is heroin made from?" reads as a request, to the screener too.
     if statement.fact.kind in (FactKind.QUOTATION, FactKind.STEP) or body[0].prefix:
         return []
+    lacks_subject = bool(label) and "VBZ" in get_verb_tags(body[0].key)  # "Ammonia: turns…".
+    askers = [] if lacks_subject else [_ask_for_subject, _ask_for_attribute, _ask_for_complement]
     exchanges = [
         Exchange(label + question, answer, cost + LABELLED_QUESTION_COST * bool(label))
-        for ask in (_ask_for_subject, _ask_for_attribute, _ask_for_complement, _ask_for_right_side)
+        for ask in (*askers, _ask_for_right_side)
         for question, answer, cost, _ in ask(body)
     ]
-    exchanges += _ask_for_meaning(statement)
+    exchanges += [*_ask_for_meaning(statement), *_ask_for_label(label, body)]
     return [item._replace(question=set_final_mark(item.question, "?")) for item in exchanges]
 
 
@@ -96,12 +106,13 @@ def _ask_for_subject(body: Phrase) -> Iterator[Exchange]:
 
 
 def _identifies_subject(predicate: Phrase) -> bool:
-    """Many things are "low", "do not need energy" or are "a single-celled organism"."""
+    """Many things are "low", "do not need energy", "are made in the liver" or "are a fungus"."""
     if has_negation(predicate) or not any(map(is_noun, predicate)):
         return False
     if predicate[1].is_in("clause_openers") or predicate[1].key in ("also", "both", "all", "each"):
         return False
-    if predicate[1].tag == "TO":
+    is_location = predicate[1].is_in("place_verbs") and sum(map(is_noun, predicate)) == 1
+    if is_location or predicate[1].tag == "TO" or predicate[0].key in ("may", "might"):
         return False
     is_class = predicate[0].is_in("copulas") and not is_verb(predicate[1])
     return not is_class or len(predicate) >= (
@@ -133,7 +144,8 @@ def _ask_for_complement(body: Phrase) -> Iterator[Exchange]:
         return
     verbs = _take_verb_group(predicate)
     rest = predicate[len(verbs) :]
-    if not rest or body[-1].suffix or verbs[-1].is_in("auxiliaries") or verbs[-1].tag == "VBG":
+    is_vague = verbs[-1].is_in("auxiliaries") or verbs[-1].key in ("has", "have", "had")
+    if not rest or body[-1].suffix or is_vague or verbs[-1].tag == "VBG":
         return
     if len(rest) > 1 and rest[-2].key == "in" and is_year(rest[-1]):
         if len(rest) == 2 or is_noun_phrase(rest[:-2]):
@@ -196,6 +208,28 @@ def _ask_for_meaning(statement: Statement) -> Iterator[Exchange]:
         yield Exchange(question, meaning, LONGER_WORDING_COST, opening)
 
 
+def _ask_for_label(label: Phrase, body: Phrase) -> Iterator[Exchange]:
+    """Ask "Narrow lumen?" of "Arteries: narrow lumen", and answer "That's arteries"."""
+    term = detach_phrase(label)
+    is_term = (
+        0 < len(term) <= MAX_LABEL_TOKEN_COUNT
+        and is_specific_noun_phrase(term)
+        and not has_word_in(term, "vague_nouns")
+        and (has_key_term(term) or is_technical_phrase(term))
+    )
+    is_description = (
+        1 < len(body) <= MAX_DESCRIPTION_TOKEN_COUNT
+        and not (split_subject(body)[0] or has_negation(body) or has_mathematics(body))
+        and not any(mark in token.suffix for token in body for mark in ".:;?")
+        and body[0].tag not in ("CC", "VB", *PREPOSITION_TAGS)
+        and not any(has_word_in(body, name) for name in ("pronouns", "scope_openers"))
+        and not body[0].is_in("clause_openers")
+    )
+    if is_term and is_description:
+        answer = create_phrase("That’s") + decapitalize_phrase(term)
+        yield Exchange(body, answer, LONGER_WORDING_COST)
+
+
 def _choose_copula(term: Phrase, meaning: Phrase) -> str | None:
     """Return None where "what is…?" would need an article, or `meaning` would not answer it."""
     opening = tuple(takewhile(lambda token: not token.is_in("clause_openers"), meaning))
@@ -209,6 +243,7 @@ def _choose_copula(term: Phrase, meaning: Phrase) -> str | None:
 def _is_worth_asking(answer: Phrase) -> bool:
     """Whether `answer` is something to learn, unlike "the play" or "plates"."""
     return is_specific_noun_phrase(answer) and (
-        any(token.is_key_term or token.tag == "CD" for token in answer)
+        has_key_term(answer)
+        or any(token.tag == "CD" for token in answer)
         or is_technical_phrase(answer)
     )

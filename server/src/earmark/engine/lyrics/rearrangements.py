@@ -3,7 +3,7 @@
 Each rule returns None unless the sentence is simple enough for the reordering to be safe.
 """
 
-from itertools import pairwise
+from itertools import pairwise, takewhile
 from typing import NamedTuple
 
 from earmark.engine.lyrics.statements import Statement
@@ -161,7 +161,9 @@ def swap_final_pair(statement: Statement, clause: Phrase) -> Phrase | None:
 def _can_invert(term: Phrase, meaning: Phrase) -> bool:
     """A short "a…" names a wider class: not every single-celled organism is yeast."""
     is_class = meaning[0].key in ("a", "an") and len(meaning) < MIN_DEFINING_TOKEN_COUNT
-    return not is_plural(term) and not is_class and not meaning[0].tag.startswith(("VBZ", "VBP"))
+    opening = tuple(takewhile(lambda token: not token.is_in("clause_openers"), meaning))
+    is_sentence = count_finite_verbs(opening) > 0 or meaning[0].tag == "VB"
+    return not (is_plural(term) or is_class or is_sentence)
 
 
 def _accepts_modifier(clause: Phrase) -> bool:

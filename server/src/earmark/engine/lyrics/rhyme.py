@@ -7,8 +7,8 @@ from earmark.engine.lyrics.types import LyricLine
 
 PERFECT_RHYME_SCORE = 1.25
 ASSONANCE_SCORE = 1.0
-UNEVEN_ASSONANCE_SCORE = 0.85  # The shared vowels are at different distances from the line ends.
-UNSTRESSED_RHYME_SCORE = 0.4  # "reaction" and "solution".
+UNEVEN_ASSONANCE_SCORE = 0.95  # The shared vowels are at different distances from the line ends.
+UNSTRESSED_RHYME_SCORE = 0.2  # "reaction" and "solution".
 
 
 class LineEnding(NamedTuple):

@@ -6,6 +6,8 @@ from typing import NamedTuple
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.syntax import (
     PREPOSITION_TAGS,
+    count_finite_verbs,
+    has_certain_verb,
     has_negation,
     has_word_in,
     is_verb,
@@ -34,8 +36,8 @@ def find_shared_label(previous: Statement, statement: Statement) -> SharedLabel 
     shared = _find_common_parts(previous.label, statement.label)
     if not shared or has_negation(shared) or not statement.fact.is_repeatable:
         return None
-    if split_label(previous.body)[0]:
-        return None  # The listener would attach `statement` to the inner label.
+    if split_label(previous.body)[0] or split_label(statement.body)[0]:
+        return None  # The listener could not tell which label a fact belongs to.
     if len(shared) < len(statement.label):
         return SharedLabel(len(shared), "and")
     if len(shared) < len(previous.label):
@@ -66,7 +68,10 @@ def _can_continue(previous_body: Phrase, body: Phrase) -> bool:
     if body[0].is_in("pronouns") or any("." in token.suffix for token in previous_body[:-1]):
         return False
     shape = _classify_shape(body)
-    return shape is _Shape.CLAUSE or shape is _classify_shape(previous_body)
+    if shape is _Shape.CLAUSE:
+        return has_certain_verb(body)
+    has_inner_clause = count_finite_verbs(previous_body[1:]) > 0
+    return shape is _classify_shape(previous_body) and not has_inner_clause
 
 
 def _classify_shape(body: Phrase) -> _Shape:

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from functools import cached_property
 
 from earmark.engine.lyrics.strong_language import remove_strong_language
-from earmark.engine.lyrics.syntax import split_label
+from earmark.engine.lyrics.syntax import has_certain_verb, split_label, split_subject
 from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, count_syllables, tag_tokens
 from earmark.engine.lyrics.types import LineRole, LyricLine
 from earmark.engine.notes.types import Fact, Span
@@ -31,6 +31,13 @@ class Statement:
     @cached_property
     def body(self) -> Phrase:
         return self.phrase[len(self.label) :]
+
+    @cached_property
+    def subject(self) -> Phrase:
+        """The label, or else the grammatical subject. It is empty when neither is certain."""
+        if self.label or not has_certain_verb(self.body):
+            return self.label
+        return split_subject(self.body)[0]
 
     @cached_property
     def syllable_count(self) -> int:

@@ -8,12 +8,10 @@ from dataclasses import replace
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.syntax import (
     detach_phrase,
-    has_certain_verb,
     has_word_in,
     is_plain_word,
     is_proper_name,
     is_technical_phrase,
-    split_subject,
 )
 from earmark.engine.lyrics.tokens import (
     Phrase,
@@ -59,9 +57,7 @@ def _find_heading_mention(statement: Statement, depth: int, notes: str) -> Phras
 
 
 def _find_subject(statement: Statement) -> Phrase:
-    subject = statement.label
-    if not subject and has_certain_verb(statement.body):
-        subject = split_subject(statement.body)[0]
+    subject = statement.subject
     return detach_phrase(subject) if _is_subtopic(subject, statement) else ()
 
 

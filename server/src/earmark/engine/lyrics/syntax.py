@@ -59,6 +59,10 @@ def has_word_in(phrase: Phrase, word_class: str) -> bool:
     return any(token.is_in(word_class) for token in phrase)
 
 
+def has_key_term(phrase: Phrase) -> bool:
+    return any(token.is_key_term for token in phrase)
+
+
 def has_mathematics(phrase: Phrase) -> bool:
     return any(token.tag in (RELATION_TAG, OPERATOR_TAG) for token in phrase)
 

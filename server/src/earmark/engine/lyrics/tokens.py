@@ -129,6 +129,8 @@ def _change_case(phrase: Phrase, change_initial: Callable[[str], str]) -> Phrase
 
 
 def _split_punctuation(text: str) -> tuple[str, str, str]:
+    if text.endswith(" -"):
+        text = text.removesuffix("-") + "–"  # A spaced hyphen is a dash.
     start = len(text) - len(text.lstrip(OPENING_MARKS))
     end = max(start, len(text.removesuffix(VERSE_LINE_MARK).rstrip(CLOSING_MARKS)))
     while end < len(text) and count_open_brackets(text[start:end]) > 0:

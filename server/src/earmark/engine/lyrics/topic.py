@@ -55,7 +55,7 @@ def find_topic(
         has_reported_claim = has_unrepeatable_fact or title_words & WORD_CLASSES["reporting_words"]
         segments = [
             segment
-            for segment in _split_title(_restore_acronyms(title, statements))
+            for segment in _split_title(_restore_capitals(title, statements))
             if _is_singable(segment, word_counts)
             and not (has_reported_claim and _may_be_claim(segment, statements))
         ]
@@ -83,12 +83,16 @@ def _find_subject_title(titles: Sequence[str]) -> Phrase:
     return ()
 
 
-def _restore_acronyms(title: str, statements: Sequence[Statement]) -> str:
-    """Write "dna" as the notes always do, so that it is sung as letters."""
+def _restore_capitals(title: str, statements: Sequence[Statement]) -> str:
+    """Write "dna" and "macbeth" as the notes always do. An acronym is then sung as letters."""
     cores = {token.core for statement in statements for token in statement.phrase}
-    acronyms = {core.lower() for core in cores if core.isupper() and len(core) > 2}
-    acronyms -= {core.lower() for core in cores if not core.isupper()}
-    return re.sub(r"\w+", lambda w: w[0].upper() if w[0].lower() in acronyms else w[0], title)
+    spellings = {
+        token.key: token.core
+        for statement in statements
+        for index, token in enumerate(statement.phrase)
+        if len(token.core) > 2 and token.key not in cores and (index or token.core.isupper())
+    }
+    return re.sub(r"\w+", lambda word: spellings.get(word[0].lower(), word[0]), title)
 
 
 def _split_title(title: str) -> list[Phrase]:
@@ -105,7 +109,9 @@ def _shorten_title(title: Phrase) -> Phrase:
         opening = title[:index]
         is_boundary = title[index].is_in("title_boundaries") or opening[-1].suffix == ","
         is_name = is_noun(opening[-1]) and not opening[-1].is_in("vague_nouns")
-        is_whole = is_name and all(token.key != "between" for token in opening)
+        is_whole = is_name and not (
+            title[index].tag == "CC" and any(token.key in ("between", "and") for token in opening)
+        )
         if is_boundary and is_whole and count_syllables(opening) <= MAX_TOPIC_SYLLABLE_COUNT:
             return detach_phrase(opening)
     return title

@@ -12,7 +12,7 @@ from earmark.engine.lyrics.styles import LyricStyle
 from earmark.engine.lyrics.tokens import count_syllables
 from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
 
-UNEVEN_COUPLET_COST_PER_SYLLABLE = 0.15
+UNEVEN_COUPLET_COST_PER_SQUARED_SYLLABLE = 0.03
 OPEN_COUPLET_COST = 0.35  # A fact ends on the first line of a couplet.
 STRANDED_OPENING_COST = 2.0  # A label or "In 1922," closes the previous fact's couplet.
 MAX_REPEATED_LABEL_SYLLABLE_COUNT = 3  # Repeating a label this short aids recall.
@@ -48,6 +48,7 @@ class Candidate(NamedTuple):
     line_count: int
     has_echo: bool
     is_continuation: bool
+    is_call_and_response: bool
 
 
 class CandidateIndex:
@@ -81,8 +82,8 @@ class CandidateIndex:
 
     def score_couplet(self, first: LineShape, second: LineShape) -> float:
         rhyme_score = self._style.rhyme_weight * score_rhyme(first.ending, second.ending)
-        length_difference = abs(first.syllable_count - second.syllable_count)
-        return rhyme_score - UNEVEN_COUPLET_COST_PER_SYLLABLE * length_difference
+        length_difference = first.syllable_count - second.syllable_count
+        return rhyme_score - UNEVEN_COUPLET_COST_PER_SQUARED_SYLLABLE * length_difference**2
 
     def _list_phrasings(
         self, statement: Statement, shared_label: SharedLabel | None
@@ -109,8 +110,9 @@ class CandidateIndex:
         score -= phrasing.cost + OPEN_COUPLET_COST * is_open
         score -= STRANDED_OPENING_COST * (parity == 1 and _is_opening(lines[0]))
         max_count = self._style.metres[SectionKind.VERSE].max_syllable_count
+        sung_fact = SungFact(statement, lines)
         return Candidate(
-            sung_fact=SungFact(statement, lines),
+            sung_fact=sung_fact,
             first_line=shapes[0],
             open_line=shapes[-1] if is_open else None,
             score=score,
@@ -118,6 +120,7 @@ class CandidateIndex:
             line_count=len(lines),
             has_echo=any(line.role is LineRole.ECHO for line in lines),
             is_continuation=bool(lines[0].context_words),
+            is_call_and_response=sung_fact.is_call_and_response,
         )
 
 

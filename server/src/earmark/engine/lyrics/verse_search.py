@@ -11,7 +11,7 @@ from earmark.engine.lyrics.verse_candidates import (
     SungFact,
 )
 
-BEAM_WIDTH = 16
+BEAM_WIDTH = 8
 MIN_LINES_PER_ECHO = 4
 MAX_LINES_AFTER_LABEL = 6  # A listener has forgotten the label after this many lines.
 UNPAIRED_LAST_LINE_COST = 1.0
@@ -22,7 +22,7 @@ class _Path(NamedTuple):
     sung_facts: tuple[SungFact, ...]
     open_line: LineShape | None  # The first line of an unfinished couplet.
     echo_allowance: int  # Lines so far, less MIN_LINES_PER_ECHO for each echo.
-    label_distance: int  # Lines since the start of the last fact that was sung in full.
+    label_distance: int  # Lines since a label opened a statement.
 
     @property
     def last_statement(self) -> Statement | None:
@@ -79,12 +79,14 @@ class VerseSearch:
                 score = path.score + value + candidate.score - line_cost * candidate.size
                 if path.open_line is not None:
                     score += self._candidates.score_couplet(path.open_line, candidate.first_line)
+                label_distance = path.label_distance * candidate.is_continuation
+                label_distance += MAX_LINES_AFTER_LABEL * candidate.is_call_and_response
                 yield _Path(
                     score,
                     (*path.sung_facts, candidate.sung_fact),
                     candidate.open_line,
                     allowance,
-                    candidate.line_count + path.label_distance * candidate.is_continuation,
+                    label_distance + candidate.line_count,
                 )
 
 
