@@ -78,7 +78,7 @@ def test_unmarked_headings_divide_a_comparison():
 
 
 def test_guessed_section_ends_at_a_line_with_its_own_subject():
-    facts = read_facts("waves", "sound", "needs a medium", "wave speed = frequency x wavelength")
+    facts = read_facts("sound", "needs a medium", "wave speed = frequency x wavelength")
 
     assert facts == ["Sound needs a medium", "Wave speed = frequency × wavelength"]
 

@@ -2,76 +2,46 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from enum import IntEnum
 
 import regex
 
-from earmark.engine.notes.english.dates import is_numbered_part
 from earmark.engine.notes.english.lead_ins import ends_mid_sentence
-from earmark.engine.notes.english.word_lists import WordList
-from earmark.engine.notes.layout.lines import Line
+from earmark.engine.notes.layout.guessed_sections import guess_sections
+from earmark.engine.notes.layout.lines import InferredLevel, Line
 from earmark.engine.notes.layout.plain_titles import (
-    ASPECT_MODIFIERS,
     SEPARATOR_PATTERN,
-    is_aspect_name,
-    is_plain_title,
+    choose_heading_level,
     is_title_like,
-    starts_group,
 )
 
 INTRODUCTION_PATTERN = regex.compile(
     r"(?:[:?]|:-|\.\.\.|…)$|^Q\d*[:.)](?!.*A:)|^(?i:define)(?: \w+){1,3}$"
 )
-QUALIFYING_WORDS = WordList(
-    "reporting_words",
-    "doubtful_headings",
-    "skipped_headings",
-    "stances",
-    "condition_words",
-)
-BELIEF_HOLDERS = WordList("belief_holders")
 SUBTITLE_PATTERN = regex.compile(r"(?:\p{Lu}\p{Ll}+\b ?){3}")
-
-
-class InferredLevel(IntEnum):
-    """These continue Markdown's levels 1 to 6."""
-
-    TITLE = 7
-    SECTION = 8
-    TOPIC = 9
-    ASPECT = 10
-    MODIFIER = 11
-    LEAD_IN = 12
+TITLE_SEPARATOR_PATTERN = regex.compile(r"(?::| [–—-]) (?=\p{Lu})")
 
 
 def infer_headings(lines: Sequence[Line]) -> list[Line]:
-    has_marked_headings = sum(line.heading_level is not None for line in lines) > 1
-    levels: list[InferredLevel | None] = [None] * len(lines)
-    heading_index = None
-    for index, line in enumerate(lines[:-1]):
-        next_line = lines[index + 1]
-        may_be_title = not has_marked_headings or starts_group(line, next_line)
-        if line.is_plain and (
-            _introduces_list(line, next_line)
-            or (may_be_title and is_plain_title(lines, index, heading_index))
-        ):
-            levels[index] = _choose_level(line.text)
-        if levels[index] or line.heading_level:
-            heading_index = index
-    return [
-        replace(
-            line,
-            heading_level=_promote_level(levels, index),
-            is_guessed_heading=_is_guessed(lines, index),
-        )
-        if levels[index]
+    """Layout identifies a heading where it can, and wording elsewhere."""
+    marked_lines = [
+        replace(line, heading_level=_choose_level(line.text))
+        if line.is_plain and _is_heading_by_layout(lines, index)
         else line
         for index, line in enumerate(lines)
     ]
+    guessed_lines = guess_sections(marked_lines)
+    return [_promote_level(guessed_lines, index) for index in range(len(guessed_lines))]
 
 
 def is_section_heading(line: Line) -> bool:
     return line.heading_level not in {None, InferredLevel.LEAD_IN}
+
+
+def _is_heading_by_layout(lines: Sequence[Line], index: int) -> bool:
+    if index + 1 == len(lines):
+        return False
+    line, next_line = lines[index], lines[index + 1]
+    return _introduces_list(line, next_line) or (index == 0 and _is_title(line, next_line))
 
 
 def _introduces_list(line: Line, next_line: Line) -> bool:
@@ -85,36 +55,43 @@ def _introduces_list(line: Line, next_line: Line) -> bool:
     return bool(has_children or is_subtitle) and is_title_like(line.text)
 
 
-def _is_guessed(lines: Sequence[Line], index: int) -> bool:
-    """A heading that changes the meaning of its items keeps them, however it was found."""
-    line, next_line = lines[index], lines[index + 1]
-    starts_first_group = index == 0 and any(other.follows_blank_line for other in lines[2:])
-    has_layout = _introduces_list(line, next_line) or line.follows_blank_line or starts_first_group
-    is_qualifier = (
-        is_aspect_name(line.text)
-        or is_numbered_part(line.text)
-        or QUALIFYING_WORDS.occurs_in(line.text)
-        or line.text in BELIEF_HOLDERS
-    )
-    return not (has_layout or is_qualifier or next_line.text.endswith("."))
+def _is_title(first_line: Line, next_line: Line) -> bool:
+    """The first line is read as "Title: Subtitle" unless it starts a glossary."""
+    if not is_title_like(first_line.text):
+        return False
+    separator = SEPARATOR_PATTERN.search(first_line.text)
+    if not separator:
+        return next_line.follows_blank_line
+    starts_glossary = not next_line.follows_blank_line and separator[0] in next_line.text[:33]
+    return not starts_glossary and TITLE_SEPARATOR_PATTERN.search(first_line.text) is not None
 
 
 def _choose_level(text: str) -> InferredLevel:
     name = text.rstrip(":- ")
     if not is_title_like(name) or ends_mid_sentence(name) or INTRODUCTION_PATTERN.match(name):
         return InferredLevel.LEAD_IN
-    if name in ASPECT_MODIFIERS:
-        return InferredLevel.MODIFIER
-    if is_aspect_name(name.partition(" (")[0]):
-        return InferredLevel.ASPECT
-    return InferredLevel.TITLE if name.isupper() and len(name) > 5 else InferredLevel.TOPIC
+    return choose_heading_level(name)
 
 
-def _promote_level(levels: Sequence[InferredLevel | None], index: int) -> InferredLevel | None:
+def _promote_level(lines: Sequence[Line], index: int) -> Line:
     """A heading directly above another of its own rank or higher contains that heading."""
-    level, next_level = levels[index], levels[index + 1]
-    if index == 0 and level is InferredLevel.TOPIC and levels.count(level) == 1:
-        return InferredLevel.TITLE
-    if not level or not next_level or next_level > level or level is InferredLevel.LEAD_IN:
-        return level
-    return InferredLevel.TITLE if index == 0 else min(level, InferredLevel.SECTION)
+    line = lines[index]
+    level = line.heading_level
+    if not isinstance(level, InferredLevel) or level is InferredLevel.LEAD_IN:
+        return line
+    next_level = lines[index + 1].heading_level if index + 1 < len(lines) else None
+    is_above_heading = isinstance(next_level, InferredLevel) and next_level <= level
+    if index > 0:
+        return (
+            replace(line, heading_level=min(level, InferredLevel.SECTION))
+            if is_above_heading
+            else line
+        )
+    is_only_topic = level is InferredLevel.TOPIC and all(
+        other.heading_level is not level or other.text == line.text for other in lines
+    )
+    return (
+        replace(line, heading_level=InferredLevel.TITLE)
+        if is_above_heading or is_only_topic
+        else line
+    )

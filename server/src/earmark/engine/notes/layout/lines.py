@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field, replace
-from enum import Enum, auto
+from enum import Enum, IntEnum, auto
 from itertools import groupby, pairwise
 
 import regex
@@ -14,6 +14,17 @@ from earmark.engine.notes.layout.source_text import SourceText
 TAB_WIDTH = 4
 MIN_ALIGNED_ROW_COUNT = 3
 BOLD_HEADING_LEVEL = 8
+
+
+class InferredLevel(IntEnum):
+    """The levels of headings with no markup, which continue Markdown's levels 1 to 6."""
+
+    TITLE = 7
+    SECTION = 8
+    TOPIC = 9
+    ASPECT = 10
+    MODIFIER = 11
+    LEAD_IN = 12
 
 
 class MarkerStyle(Enum):
@@ -42,6 +53,7 @@ class Line:
     heading_level: int | None = None
     is_guessed_heading: bool = False  # Only its wording suggests that it is a heading.
     is_ambiguous: bool = False  # It may be a heading, or need one that could not be identified.
+    is_independent: bool = False  # Its wording suggests that it is about no heading.
     follows_blank_line: bool = False
     is_verse: bool = False
     table: Table | None = None

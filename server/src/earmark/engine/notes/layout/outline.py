@@ -7,9 +7,15 @@ import regex
 from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase
 from earmark.engine.notes.english.word_lists import WordList
-from earmark.engine.notes.layout.guessed_sections import trim_guessed_sections
-from earmark.engine.notes.layout.headings import InferredLevel, infer_headings, is_section_heading
-from earmark.engine.notes.layout.lines import BOLD_HEADING_LEVEL, Block, Line, MarkerStyle
+from earmark.engine.notes.layout.guessed_sections import has_open_end
+from earmark.engine.notes.layout.headings import infer_headings, is_section_heading
+from earmark.engine.notes.layout.lines import (
+    BOLD_HEADING_LEVEL,
+    Block,
+    InferredLevel,
+    Line,
+    MarkerStyle,
+)
 from earmark.engine.notes.layout.plain_titles import (
     MAX_ANALYZED_LENGTH,
     SEPARATOR_PATTERN,
@@ -38,13 +44,15 @@ def build_outline(lines: Sequence[Line]) -> list[Block]:
         block = Block(line)
         (ancestors[-1].children if ancestors else roots).append(block)
         ancestors.append(block)
-    return list(trim_guessed_sections(roots))
+    return roots
 
 
 def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
     """Return whether the last of `ancestors` is the parent of `line`."""
     parent = ancestors[-1].line
     if parent.table or parent.is_verse or parent.text.startswith(ELISION_MARK):
+        return False
+    if parent.is_ambiguous or (line.is_independent and has_open_end(parent)):
         return False
     is_aligned = abs(line.indent - parent.indent) <= INDENT_TOLERANCE
     if any(_is_marked_heading(side, is_aligned=is_aligned) for side in (parent, line)):
