@@ -11,6 +11,7 @@ from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import DESCRIPTIVE_ADJECTIVES, Shape
 from earmark.engine.notes.statements.dependence import is_defining_clause
 from earmark.engine.notes.statements.statement import Statement
+from earmark.engine.notes.terms.answers import find_answer_candidates
 from earmark.engine.notes.terms.contrasts import find_contrast_candidates
 from earmark.engine.notes.terms.cues import LIST_PATTERN
 from earmark.engine.notes.terms.formulas import find_formula_candidates
@@ -19,7 +20,7 @@ from earmark.engine.notes.terms.noun_phrases import find_phrase_candidates
 from earmark.engine.notes.terms.numbers import find_number_candidates
 from earmark.engine.notes.terms.quotations import find_long_quotations, find_quotation_candidates
 from earmark.engine.notes.terms.scoring import CandidateScorer, NotesUsage, list_stems
-from earmark.engine.notes.terms.structure import find_structure_candidates
+from earmark.engine.notes.terms.subjects import find_emphasis_candidates, find_subject_candidates
 from earmark.engine.notes.terms.termhood import MIN_TERM_SCORE, Vocabulary
 from earmark.engine.notes.terms.types import Candidate, CandidateKind, KeyTerm
 from earmark.engine.notes.terms.words import Word, split_words
@@ -73,6 +74,7 @@ def _choose_key_term(
     visible_words = [word for word in words if word.text[0].isalnum()]
     if not visible_words:
         return None
+    # A fact that is all blank would give no card, so one of these two words must stay visible.
     first_word, last_word = visible_words[0], visible_words[-1]
     scorer = CandidateScorer(statement.text, words, emphasized_terms, usage)
     scores = {
@@ -81,7 +83,6 @@ def _choose_key_term(
         if candidate.start >= first_word.end or candidate.end <= last_word.start
     }
     if not scores:
-        # A fact that is all blank would give no card.
         return KeyTerm((last_word.start, last_word.end), is_subject_term=False)
     best = max(scores, key=scores.__getitem__)
     scorer.record_blank(best)
@@ -131,7 +132,9 @@ def _find_candidates(
     vocabulary: Vocabulary,
 ) -> Iterator[Candidate]:
     text = statement.text
-    yield from find_structure_candidates(statement, words, emphasized_terms, vocabulary)
+    yield from find_answer_candidates(statement, words)
+    yield from find_subject_candidates(statement, words, vocabulary)
+    yield from find_emphasis_candidates(statement, words, emphasized_terms, vocabulary)
     label_end = max(0, text.lower().rfind(statement.sentence.lower()))
     # The items of a list identify their label, but not each other.
     is_list = LIST_PATTERN.fullmatch(text, label_end) is not None

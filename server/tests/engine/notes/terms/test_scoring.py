@@ -25,6 +25,22 @@ def test_item_of_a_list_is_not_blanked():
     assert get_key_terms(notes) == ["cytoplasm"]
 
 
+def test_comma_after_an_opening_clause_does_not_start_a_list():
+    notes = "After a long run, lactic acid builds and hurts the legs"
+
+    assert get_key_terms(notes) == ["lactic acid"]
+
+
+def test_wordy_cell_is_tested_by_its_term():
+    notes = "Disease\tTreatment\nCholera\ta short course of antibiotics"
+
+    assert get_key_terms(notes) == ["antibiotics"]
+
+
+def test_speaker_of_a_quotation_is_not_blanked():
+    assert get_key_terms("Banquo: “the instruments of darkness tell us things”") == ["darkness"]
+
+
 def test_term_that_the_card_gives_away_is_not_blanked():
     assert get_key_terms("A catalyst catalyses the breakdown of starch") == ["starch"]
 

@@ -10,6 +10,7 @@ from earmark.engine.notes.terms.words import Word
 COLOUR_SCORE = 4.8
 TREND_SCORE = 4.7
 PREDICATE_SCORE = 4.1
+TRANSITIVE_TREND_SCORE = 3.5
 TERM_MODIFIER_SCORE = 3.3
 NOUN_CONTEXT_TAGS = {"DT", "JJ", "IN", "CC", "TO"}  # After these, "rise" is a noun or a purpose.
 RESULT_WORDS = {"turns", "turn", "goes", "is", "are", "to", "becomes", "burns", "a", ":", "→"}
@@ -31,7 +32,7 @@ def _rate_contrast(
         return COLOUR_SCORE
     is_predicate = next_word is None or not (next_word.is_content_word or next_word.tag == "DT")
     if word.key in load_word_list("trend_words") and previous_word.tag not in NOUN_CONTEXT_TAGS:
-        return TREND_SCORE if is_predicate else PREDICATE_SCORE - 0.6
+        return TREND_SCORE if is_predicate else TRANSITIVE_TREND_SCORE
     if word.key not in load_word_list("polar_adjectives"):
         return 0
     if next_word is None or is_predicate:

@@ -10,7 +10,7 @@ DEFINED_SUBJECT_BONUS = 1.5
 COMPLEMENT_BONUS = 0.8
 RELATION_BONUS = 0.5
 END_FOCUS_BONUS = 0.4
-EXAMPLE_PENALTY = 2.0
+EXAMPLE_PENALTY = 2.6
 LIST_PENALTY = 1.6
 BRACKET_PENALTY = 1.4
 PAIR_PENALTY = 0.6
@@ -44,7 +44,12 @@ LIST_PATTERN = regex.compile(
 )
 PAIR_PATTERN = regex.compile(rf"(?<!\S)\S+{CONJUNCTION}\S+|(?<=: ){ITEM}, {ITEM}$")
 EXAMPLE_PATTERN = regex.compile(
-    r"\b(?:such as|[Ff]or example|for instance|including|(?<=, )like)\b[^.;)]*"
+    r"\b(?:such as|[Ff]or example|for instance|including|(?<=, )like)\b"
+    r".*?(?=[.;)]|, (?:is|are|was|were|can|have|has|which|but|so) |$)"
+)
+# The comma after an opening clause does not start a list.
+OPENING_CLAUSE_PATTERN = regex.compile(
+    r"(?<=^|: )(?i:when|if|as|since|because|although|during|after|before|in|at|for|to) [^,:]+, "
 )
 BRACKET_PATTERN = regex.compile(r" \([^()]*\)")
 LATER_SENTENCES_PATTERN = regex.compile(r"(?<=\w\w)\. \p{Lu}.*")
@@ -74,9 +79,15 @@ class CueIndex:
             (BRACKET_PATTERN, BRACKET_PENALTY),
             (LATER_SENTENCES_PATTERN, LATER_SENTENCE_PENALTY),
         )
-        self._lists = _find_regions(
-            text, (LIST_PATTERN, LIST_PENALTY), (PAIR_PATTERN, PAIR_PENALTY)
-        )
+        opening_clause = OPENING_CLAUSE_PATTERN.search(text)
+        self._lists = [
+            *_find_regions(text, (PAIR_PATTERN, PAIR_PENALTY)),
+            *_find_regions(
+                text,
+                (LIST_PATTERN, LIST_PENALTY),
+                start=opening_clause.end() if opening_clause else 0,
+            ),
+        ]
 
     def rate_candidate(self, candidate: Candidate) -> float:
         score = self._bonuses_by_start.get(candidate.start, 0.0)
@@ -100,10 +111,10 @@ class CueIndex:
 
 
 def _find_regions(
-    text: str, *penalized_patterns: tuple[regex.Pattern[str], float]
+    text: str, *penalized_patterns: tuple[regex.Pattern[str], float], start: int = 0
 ) -> list[tuple[int, int, float]]:
     return [
         (*match.span(), penalty)
         for pattern, penalty in penalized_patterns
-        for match in pattern.finditer(text)
+        for match in pattern.finditer(text, start)
     ]

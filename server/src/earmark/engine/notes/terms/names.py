@@ -12,8 +12,9 @@ MIN_REAL_WORD_ZIPF = 1.2  # Rarer words are usually misspellings.
 MAX_NAME_ZIPF = 5.4
 MAX_NAME_WORD_COUNT = 6
 PARTICLES = {"de", "da", "del", "von", "van", "bin", "’", "'"}
-# One symbol for each word: N (capitalised), I (an initial), o ("of"), t ("the") or p (a particle).
-NAME_PATTERN = re.compile(r"N(?:(?:ot?|t|p|I\.?)?N|I(?!\.?N))+")
+# One symbol for each word: N (capitalised), M (a name after "the"), I (an initial), o ("of"),
+# t ("the") or p (a particle). An epithet is a common word: "Peter the Great".
+NAME_PATTERN = re.compile(r"[NM](?:(?:o|t|p|I\.?)?N|ot[NM]|I(?!\.?N))+")
 
 
 def is_name(word: Word) -> bool:
@@ -40,6 +41,8 @@ def _get_symbol(previous_word: Word, word: Word) -> str:
         # "Treaty of Rome" and "Joan of Arc" are names, and "Wife of Tom" is not.
         is_head = previous_word.key in load_word_list("name_heads") or is_name(previous_word)
         return "o" if is_head else "x"
+    if previous_word.text == "the" and is_name(word):
+        return "M"
     if not word.text[0].isupper():
         return "p" if word.text in PARTICLES else {"the": "t", ".": "."}.get(word.text, "x")
     if len(word.text) == 1:

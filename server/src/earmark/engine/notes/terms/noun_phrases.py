@@ -3,8 +3,6 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
-import regex
-
 from earmark.engine.notes.english.lexicon import get_word_classes, is_plural_noun, is_usually_verb
 from earmark.engine.notes.english.tokens import NOTE_VERBS
 from earmark.engine.notes.english.word_lists import WordList
@@ -13,17 +11,24 @@ from earmark.engine.notes.terms.names import find_name_lengths, is_name
 from earmark.engine.notes.terms.termhood import (
     COMPOUND_TERM_SCORE,
     MIN_TERM_SCORE,
-    NAME_SCORE,
     Vocabulary,
 )
 from earmark.engine.notes.terms.types import Candidate, CandidateKind
-from earmark.engine.notes.terms.words import Word
+from earmark.engine.notes.terms.words import MAX_TERM_WORD_COUNT, Word
 
-MAX_TERM_WORD_COUNT = 5
 MAX_COMPOUND_WORD_COUNT = 4
+MIN_FULL_NAME_SCORE = 4.0
 MIN_MODIFIER_SCORE = 2.3
+MIN_HEAD_SCORE = 0.9
+COMPOUND_BONUS = 0.4
+PART_PENALTY = 1.8
+POSSESSIVE_PENALTY = 1.5
+NON_NOUN_TERM_PENALTY = 0.5
+NON_NOUN_PENALTY = 1.2
+NOUN_AS_VERB_PENALTY = 1.5
+MODIFIER_PENALTY = 2.0
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
-CLASSIFYING_SUFFIX_PATTERN = regex.compile(r"(?:al|ic|ar|[ao]ry|an)$")
+CLASSIFYING_SUFFIXES = ("al", "ic", "ar", "ary", "ory", "an")
 
 
 @dataclass(frozen=True)
@@ -79,7 +84,7 @@ def _rate_name(words: Sequence[Word], vocabulary: Vocabulary, *, has_article: bo
     """Without an article, capitalised common words are more often a title than a name."""
     best_score = max(vocabulary.rate_word(word) for word in words if word.is_content_word)
     if has_article or any(map(is_name, words)):
-        return max(NAME_SCORE, best_score + 0.4)
+        return max(MIN_FULL_NAME_SCORE, best_score + COMPOUND_BONUS)
     return max(MIN_MODIFIER_SCORE, best_score)
 
 
@@ -110,10 +115,8 @@ def _is_modifier(unit: Unit, vocabulary: Vocabulary) -> bool:
         return True
     if word.is_verb:
         return word.tag == "VBN" and unit.score >= MIN_TERM_SCORE
-    is_classifying = unit.score >= MIN_MODIFIER_SCORE or CLASSIFYING_SUFFIX_PATTERN.search(
-        word.text
-    )
-    return word.tag.startswith(("JJ", "NN")) and bool(is_classifying)
+    is_classifying = unit.score >= MIN_MODIFIER_SCORE or word.text.endswith(CLASSIFYING_SUFFIXES)
+    return word.tag.startswith(("JJ", "NN")) and is_classifying
 
 
 def _is_head(unit: Unit, vocabulary: Vocabulary) -> bool:
@@ -130,22 +133,32 @@ def _build_candidates(
 ) -> Iterator[Candidate]:
     head = compound[-1]
     last_word = head.words[-1]
-    score = max(unit.score for unit in compound) + 0.4 * (len(compound) > 1)
+    score = max(unit.score for unit in compound) - POSSESSIVE_PENALTY * last_word.is_possessive
     if len(head.words) == 1 and not last_word.is_noun and not head.is_name:
         score -= _rate_non_noun_penalty(last_word, next_unit, vocabulary)
-    if len(compound) > 1 and vocabulary.is_generic(last_word.key):
-        score -= 0.9
-    score -= 1.5 * last_word.is_possessive
-    kind = CandidateKind.NAME if head.is_name else CandidateKind.PHRASE
-    yield Candidate(compound[0].words[0].start, last_word.end, kind, score)
-    # A part is the better blank only when the rest of the compound recurs in the notes.
-    for unit in compound if len(compound) > 1 else ():
-        yield Candidate(unit.words[0].start, unit.words[-1].end, kind, unit.score - 1.5)
+    if len(compound) == 1:
+        yield _build_candidate(compound, score)
+        return
+    # "Nitrate ions" is a better term than "nitrate supplies".
+    has_term_head = head.score >= MIN_HEAD_SCORE or compound[0].words[-1].is_possessive
+    yield _build_candidate(compound, score + (COMPOUND_BONUS if has_term_head else -COMPOUND_BONUS))
+    # A part wins only if the rest of the compound is given away, or recurs in the notes.
+    for unit in compound:
+        yield _build_candidate([unit], unit.score - PART_PENALTY)
+
+
+def _build_candidate(units: Sequence[Unit], score: float) -> Candidate:
+    kind = CandidateKind.NAME if units[-1].is_name else CandidateKind.PHRASE
+    return Candidate(units[0].words[0].start, units[-1].words[-1].end, kind, score)
 
 
 def _rate_non_noun_penalty(word: Word, next_unit: Unit | None, vocabulary: Vocabulary) -> float:
     modifies_next_word = next_unit is not None and next_unit.words[0].is_content_word
     if word.key in vocabulary:
         is_noun_as_verb = word.is_verb and "NOUN" in get_word_classes(word.text)
-        return 1.5 if is_noun_as_verb and modifies_next_word else 0.5
-    return 2.0 if modifies_next_word or word.tag == "RB" else 1.2
+        return (
+            NOUN_AS_VERB_PENALTY
+            if is_noun_as_verb and modifies_next_word
+            else NON_NOUN_TERM_PENALTY
+        )
+    return MODIFIER_PENALTY if modifies_next_word or word.tag == "RB" else NON_NOUN_PENALTY

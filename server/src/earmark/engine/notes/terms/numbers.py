@@ -5,6 +5,7 @@ from collections.abc import Iterator
 import regex
 
 from earmark.engine.notes.english.dates import SCOPE_NOUNS
+from earmark.engine.notes.english.lexicon import FUNCTION_WORDS
 from earmark.engine.notes.terms.glossary import load_word_list, normalize_term
 from earmark.engine.notes.terms.types import Candidate, CandidateKind
 
@@ -12,7 +13,7 @@ DATE_SCORE = 5.6
 QUANTITY_SCORE = 5.8
 COUNT_SCORE = 5.2
 SMALL_COUNT_SCORE = 4.3
-BARE_NUMBER_SCORE = 2.8
+BARE_NUMBER_SCORE = 2.5
 INCIDENTAL_COUNT_SCORE = 1.5
 
 MONTH = (
@@ -93,4 +94,6 @@ def _rate_quantity(text: str, match: regex.Match[str], *, has_unit: bool) -> flo
         return INCIDENTAL_COUNT_SCORE
     if ENUMERATED_COUNT_PATTERN.match(text, match.end()):
         return BARE_NUMBER_SCORE
-    return SMALL_COUNT_SCORE if NEXT_WORD_PATTERN.match(text, match.end()) else BARE_NUMBER_SCORE
+    next_word = NEXT_WORD_PATTERN.match(text, match.end())
+    is_count = next_word is not None and next_word[1] not in FUNCTION_WORDS
+    return SMALL_COUNT_SCORE if is_count else BARE_NUMBER_SCORE

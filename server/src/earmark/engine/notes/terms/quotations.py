@@ -15,6 +15,12 @@ MAX_WHOLE_QUOTATION_WORD_COUNT = 3
 QUOTED_PHRASE_SCORE = 5.2
 QUOTED_WORD_SCORE = 3.4
 IMAGERY_BONUS = 1.8
+RARITY_BONUS = 1.2
+NOUN_BONUS = 0.4
+MODIFIER_PENALTY = 1.5
+GENERIC_NOUN_PENALTY = 1.0
+NAME_PENALTY = 0.6
+SCARE_QUOTE_PENALTY = 0.5  # One quoted word is often only a figure of speech.
 TITLE_PATTERN = regex.compile(r"(?:(?:\p{Lu}\S+|of|the|and|in) ){1,5}\p{Lu}\S+")
 QUOTATION_PATTERN = regex.compile(r"(?<=“)[^“”]+?(?=[,.!?]*”)")
 
@@ -40,8 +46,8 @@ def find_quotation_candidates(text: str, words: Sequence[Word]) -> Iterator[Cand
             for word in quoted_words:
                 yield Candidate(word.start, word.end, CandidateKind.QUOTED_WORDS, _rate_word(word))
         elif quoted_words:
-            # One quoted word is often only a figure of speech.
-            score = QUOTED_PHRASE_SCORE if " " in match[0] else _rate_word(quoted_words[0]) - 0.5
+            word_score = _rate_word(quoted_words[0]) - SCARE_QUOTE_PENALTY
+            score = QUOTED_PHRASE_SCORE if " " in match[0] else word_score
             yield Candidate(*match.span(), CandidateKind.QUOTED_WORDS, score)
 
 
@@ -57,9 +63,9 @@ def _rate_word(word: Word) -> float:
     return (
         QUOTED_WORD_SCORE
         + IMAGERY_BONUS * is_image
-        + 1.2 * rate_rarity(word.text)
-        + 0.4 * word.is_noun
-        - 1.0 * (word.key in load_word_list("generic_nouns"))
-        - 0.8 * (word.tag == "RB" or word.is_possessive)
-        - 0.6 * (not is_dictionary_word and not is_image)
+        + RARITY_BONUS * rate_rarity(word.text)
+        + NOUN_BONUS * word.is_noun
+        - GENERIC_NOUN_PENALTY * (word.key in load_word_list("generic_nouns"))
+        - MODIFIER_PENALTY * (word.tag == "RB" or word.is_possessive)
+        - NAME_PENALTY * (not is_dictionary_word and not is_image)
     )

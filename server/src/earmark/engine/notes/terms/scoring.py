@@ -14,7 +14,7 @@ MAX_COUNTED_REUSE = 2
 
 EMPHASIS_BONUS = 1.5
 GIVEAWAY_PENALTY = 3.0
-REPETITION_PENALTY = 1.8
+REPETITION_PENALTY = 2.0
 TOPIC_PENALTY = 2.0
 RECURRENCE_PENALTY = 2.5
 REUSE_PENALTY = 0.6
@@ -99,10 +99,10 @@ class CandidateScorer:
             # A definition often reuses the words of a compound: "pair production".
             return penalty + GIVEAWAY_PENALTY * (shown_count == len(stems)) / len(stems) ** 2
         if self._is_repeated_exactly(candidate, own_stems[0]):
-            penalty += REPETITION_PENALTY
+            penalty += REPETITION_PENALTY * (self._stem_counts[own_stems[0]] - 1)
         else:
             penalty += GIVEAWAY_PENALTY * (shown_count / len(stems)) ** 2
-        if candidate.kind is CandidateKind.CONTRAST:
+        if candidate.kind in {CandidateKind.CONTRAST, CandidateKind.QUOTED_WORDS}:
             return penalty
         if candidate.kind is CandidateKind.LABEL:
             return penalty + TOPIC_PENALTY * (stems <= self._usage.topic_stems)

@@ -13,14 +13,17 @@ from earmark.engine.notes.terms.glossary import load_glossary, load_word_list, n
 from earmark.engine.notes.terms.names import MIN_REAL_WORD_ZIPF, is_name
 from earmark.engine.notes.terms.words import Word
 
+# The scores of a common word and of a rare word of each kind.
+SUBJECT_TERM_SCORES = (3.2, 4.9)
+INFLECTED_TERM_SCORES = (3.2, 4.2)
+NAME_SCORES = (3.3, 4.3)
+OTHER_SUBJECT_TERM_SCORES = (1.5, 3.4)
+EVERYDAY_WORD_SCORES = (0.5, 2.4)
+
 COMPOUND_TERM_SCORE = 5.0
-SUBJECT_TERM_SCORE = 3.2
 TECHNICAL_WORD_SCORE = 3.9
-NAME_SCORE = 4.0
 INCIDENTAL_NAME_SCORE = 2.0  # "Germans" is seldom the point of a sentence.
-OTHER_SUBJECT_TERM_SCORE = 1.5
 GENERIC_TERM_SCORE = 2.4  # "Element" and "function" are terms, but more often filler.
-EVERYDAY_WORD_SCORE = 0.5
 GENERIC_NOUN_SCORE = -0.5
 MIN_TERM_SCORE = 3.1
 
@@ -50,19 +53,22 @@ class Vocabulary:
             return GENERIC_NOUN_SCORE
         if word.key in load_word_list("incidental_names"):
             return INCIDENTAL_NAME_SCORE
-        rarity = rate_rarity(word.text)
         if word.key in load_word_list("generic_nouns"):
             return GENERIC_TERM_SCORE
+        rarity = rate_rarity(word.text)
         if word.key in self.subject_terms or word.key in self.own_terms:
-            return SUBJECT_TERM_SCORE + 1.7 * rarity
-        if word.is_verb and rarity > MIN_INFLECTED_TERM_RARITY and self._has_lemma(word):
-            return SUBJECT_TERM_SCORE + rarity
-        if is_name(word):
-            return NAME_SCORE - 0.7 + rarity
-        if _is_technical(word):
+            common_score, rare_score = SUBJECT_TERM_SCORES
+        elif word.is_verb and rarity > MIN_INFLECTED_TERM_RARITY and self._has_lemma(word):
+            common_score, rare_score = INFLECTED_TERM_SCORES
+        elif is_name(word):
+            common_score, rare_score = NAME_SCORES
+        elif _is_technical(word):
             return TECHNICAL_WORD_SCORE
-        base_score = OTHER_SUBJECT_TERM_SCORE if word.key in self else EVERYDAY_WORD_SCORE
-        return base_score + 1.9 * rarity
+        elif word.key in self:
+            common_score, rare_score = OTHER_SUBJECT_TERM_SCORES
+        else:
+            common_score, rare_score = EVERYDAY_WORD_SCORES
+        return common_score + rarity * (rare_score - common_score)
 
     def _has_lemma(self, word: Word) -> bool:
         lemmas = get_content_lemmas(word.text)

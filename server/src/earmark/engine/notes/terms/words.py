@@ -1,18 +1,23 @@
 """The words of a fact, with their glossary keys and parts of speech."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
 import regex
 
-from earmark.engine.notes.english.lexicon import FUNCTION_WORDS, get_word_classes
+from earmark.engine.notes.english.lexicon import FUNCTION_WORDS, count_words, get_word_classes
 from earmark.engine.notes.english.phrases import Phrase, analyze_phrase
 from earmark.engine.notes.terms.glossary import normalize_term
+
+MAX_TERM_WORD_COUNT = 5
 
 # The tagger was trained on sentences, so each label and sentence is tagged separately.
 SEGMENT_PATTERN = regex.compile(r"[:.](?= )|\S.*?(?:(?=: )|\?(?= )|(?<=\w\w)(?=\. \p{Lu})|$)")
 # The apostrophe of "Hooke's" or "charter'd", or the letters after it.
 ENDING_PATTERN = regex.compile(r"(?<=\w)['’]\p{L}|(?<=\w['’])\p{L}")
+ARTICLE_PATTERN = regex.compile(
+    r"^(?:(?i:(?:in |at )?(?:the|an?)) (?!and|or)(?:word |term )?|\W+ |\d (?=\p{Lu}\p{Ll}))"
+)
 VERB_SUFFIXES = ("izes", "ises")
 OPENING_MARKS = {".", "?", "“", "/"}
 
@@ -58,6 +63,23 @@ def split_words(text: str, body: Phrase | None = None) -> list[Word]:
         words.append(word)
         is_initial = word.text in OPENING_MARKS or (is_initial and not word.text[0].isalpha())
     return words
+
+
+def locate_term(text: str, words: Sequence[Word], term: str) -> Sequence[Word]:
+    """Return the words of the last occurrence of `term`, or nothing if it is too long to blank."""
+    bare_term = ARTICLE_PATTERN.sub("", term.strip(" .,:;!?“”")).lower()
+    if not 0 < count_words(bare_term) <= MAX_TERM_WORD_COUNT:
+        return ()
+    ends = {word.end for word in words}
+    for word in reversed(words):
+        end = word.start + len(bare_term)
+        if end in ends and text[word.start : end].lower() == bare_term:
+            return [other for other in words if word.start <= other.start < end]
+    return ()
+
+
+def join_keys(words: Sequence[Word]) -> str:
+    return " ".join(word.key for word in words)
 
 
 def _build_word(text: str, start: int, end: int, tag: str, *, is_initial: bool) -> Word:
