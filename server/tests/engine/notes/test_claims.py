@@ -107,3 +107,12 @@ def test_only_human_suffering_is_sensitive(notes, is_sensitive):
 )
 def test_symbol_in_brackets_is_not_a_verdict(notes):
     assert read_facts(notes) == [notes]
+
+
+def test_claim_before_a_rebuttal_is_denied():
+    facts = read_facts("Plants only respire at night. This is wrong: plants respire all the time.")
+
+    assert facts == [
+        "It is not true that plants only respire at night",
+        "Plants respire all the time",
+    ]

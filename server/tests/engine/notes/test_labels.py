@@ -52,3 +52,19 @@ def test_syllabus_point_gives_the_fact_that_it_states():
     assert read_facts("State that HIV infection may lead to AIDS") == [
         "HIV infection may lead to AIDS"
     ]
+
+
+def test_reminder_above_a_list_is_not_its_label():
+    facts = read_facts(
+        "# pe mock tues", "## Slow twitch", "- lots of myoglobin", "- rich blood supply"
+    )
+
+    assert not any("mock" in fact for fact in facts)
+
+
+def test_subtitle_is_not_sung_without_its_title():
+    facts = read_facts(
+        "# Ozymandias - Shelley", "- the statue is broken", "# London", "- the streets are mapped"
+    )
+
+    assert facts[0] == "Ozymandias, Shelley: the statue is broken"

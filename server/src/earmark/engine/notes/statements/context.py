@@ -4,10 +4,12 @@ from dataclasses import dataclass, replace
 
 import regex
 
+from earmark.engine.notes.english.asides import is_aside
 from earmark.engine.notes.english.casing import capitalize_initial
 from earmark.engine.notes.english.dates import is_numbered_part
 from earmark.engine.notes.english.lexicon import count_words, get_content_lemmas
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase, get_head_noun
+from earmark.engine.notes.english.tokens import AUXILIARIES
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.statements.labels import Label, Role, is_prompt_heading
 from earmark.engine.notes.types import Span
@@ -131,7 +133,7 @@ def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_inline: 
     if name in FALSE_LABELS or DOUBTFUL_HEADINGS.occurs_in(name):
         return replace(context, is_doubtful=True)
     if REFERENCE_CODE_PATTERN.fullmatch(name) or (
-        not is_inline and LESSON_DATE_PATTERN.fullmatch(name)
+        not is_inline and (LESSON_DATE_PATTERN.fullmatch(name) or is_aside(name))
     ):
         return context
     name = _remove_generic_words(name if is_inline else SYNONYM_PATTERN.sub("", name))
@@ -206,8 +208,10 @@ def _can_be_subject(name: str) -> bool:
 def _is_description(name: str) -> bool:
     """Detect a label that describes its heading: "thin walls", in "thin walls - short path"."""
     phrase = analyze_phrase(name)
-    if " " not in name:
+    if " " not in name or phrase.shape is Shape.ADJECTIVE:
         return phrase.shape is Shape.ADJECTIVE
+    if AUXILIARIES.starts_text(name):
+        return True
     return (
         phrase.shape is not Shape.NOUN_PHRASE and count_words(name) > 2
     ) or DESCRIPTIVE_ADJECTIVES.occurs_in(name)

@@ -98,7 +98,9 @@ def _select_labels(body: str, labels: Sequence[Label], dependence: Dependence) -
         is_needed = label.is_required or _is_helpful(label, dependence, is_first=not selected)
         if is_needed and not is_mentioned:
             selected.insert(0, label)
-        if is_needed or is_mentioned or dependence is Dependence.FRAGMENT:
+        if is_needed and not is_mentioned and label.is_fragment and not label.is_required:
+            dependence = Dependence.FRAGMENT
+        elif is_needed or is_mentioned or dependence is Dependence.FRAGMENT:
             dependence = _reduce_dependence(dependence, label, text)
     return selected
 

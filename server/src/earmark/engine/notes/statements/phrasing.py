@@ -42,6 +42,7 @@ MAX_EQUATED_WORD_COUNT = 2
 ACTIVE_PAST_VERBS = WordList("active_past_verbs")
 # These may be passive even before a noun: "elected President".
 NAMING_PARTICIPLES = WordList("naming_participles", "passive_participles")
+NON_NOUN_OPENERS = WordList("auxiliaries", "prepositions", "particles")
 QUANTITY_NOUNS = WordList("quantity_nouns")
 SINGULAR_AUXILIARIES = {"is", "was", "has", "does"}
 PLURAL_AUXILIARIES = {"are", "were", "have", "do"}
@@ -139,9 +140,9 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
         return f"{context.labels[-2].text} was {body}" if has_personal_title(subject) else None
     if not context.labels[-1].is_required and not _can_describe_heading(phrase, subject):
         return None
+    is_noun = _is_noun_subject(subject)
     if agrees_with_subject(phrase, subject):
-        has_auxiliary = body.split()[0] in AUXILIARIES
-        is_safe = has_auxiliary or (_is_noun_subject(subject) and _has_certain_verb(phrase))
+        is_safe = body.split()[0] in AUXILIARIES or (is_noun and _has_certain_verb(phrase))
         return f"{subject} {body[0].lower()}{body[1:]}" if is_safe else None
     if (
         context.is_equated
@@ -151,7 +152,11 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
         return f"{subject} means {body}"
     # The tense of a copula is unknown for a person or an event.
     is_dated = has_personal_title(subject) or regex.search(r"\d{4}", subject + body)
-    if is_dated or not _is_complement(phrase, context, is_inline=is_inline):
+    if (
+        is_dated
+        or not (is_noun or context.is_equated)
+        or not _is_complement(phrase, context, is_inline=is_inline)
+    ):
         is_equation = context.is_equated and count_words(body) <= MAX_EQUATED_WORD_COUNT
         return f"{subject} = {phrase.text}" if is_equation else None
     return f"{subject} {choose_copula(subject)} {body}"
@@ -165,9 +170,9 @@ def _is_noun_subject(label: str) -> bool:
         "NOUN" not in last_word_classes or ADJECTIVE_ENDING_PATTERN.search(label)
     )
     has_verb = len(tokens) > 1 and (
-        tokens[0].text in AUXILIARIES or _is_finite_form(tokens[0].text)
+        tokens[0].text in NON_NOUN_OPENERS or _is_finite_form(tokens[0].text)
     )
-    has_pronoun = any(token.tag == "PRP" for token in tokens)
+    has_pronoun = any(token.text in {"me", "us", "you", "I", "it"} for token in tokens)
     return not (is_adjective or has_verb or has_pronoun or label in CHANGE_NOUNS)
 
 

@@ -40,8 +40,8 @@ def is_mostly_fragments(statements: Sequence[Statement], lines: Sequence[Line]) 
 
 def read_verbatim(lines: Sequence[Line]) -> list[Statement]:
     """The chunks form one sequence, so that a song never skips from one to a later one."""
-    if 2 * sum(map(is_section_heading, lines)) > len(lines) > 1:
-        return []  # A table of contents.
+    if _is_table_of_contents(lines):
+        return []
     statements = []
     for line in lines:
         for chunk in CHUNK_PATTERN.finditer(line.text):
@@ -61,3 +61,9 @@ def read_verbatim(lines: Sequence[Line]) -> list[Statement]:
                 )
             )
     return statements
+
+
+def _is_table_of_contents(lines: Sequence[Line]) -> bool:
+    heading_word_count = sum(count_words(line.text) for line in lines if is_section_heading(line))
+    word_count = sum(count_words(line.text) for line in lines)
+    return len(lines) > 1 and 2 * heading_word_count > word_count

@@ -11,6 +11,11 @@ from earmark.engine.notes.statements.statement import Defect, Statement
 
 FALSE_LABELS = WordList("false_labels")
 VERDICTS = WordList("false_labels", "true_labels")
+REBUTTAL_PATTERN = regex.compile(
+    r"(?i)(?:but )?(?:this|that)(?: is|'s) (?:\w+ly )?"
+    r"(?:wrong|false|incorrect|untrue|not true|a myth|a (?:common )?misconception)"
+    r"(?:$|[:,] | [-–—] )"
+)
 SEPARATOR_PATTERN = regex.compile(r"\)?(?:$| ?[:,] | [-–—→] | (?=\(|because))|(?<=[✓✗]) ?")
 
 
@@ -28,6 +33,8 @@ def find_verdict(text: str, *, is_expected: bool) -> Verdict | None:
         return None  # A leading cross marks a weakness as often as a false claim.
     if is_expected and text.rstrip(")").upper() in {"T", "F"}:
         return Verdict(text[0].upper() == "T", "", introduces_claim=False)
+    if rebuttal := REBUTTAL_PATTERN.match(text):
+        return Verdict(False, text[rebuttal.end() :], introduces_claim=False)
     word = VERDICTS.pattern.match(text)
     separator = SEPARATOR_PATTERN.match(text, word.end()) if word else None
     if not word or not separator:
