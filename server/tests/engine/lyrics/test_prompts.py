@@ -30,3 +30,11 @@ def test_sentence_pauses_before_the_phrase_with_its_key_term():
 
 def test_reported_view_gives_no_prompt():
     assert list_prompts(build_statement("Ptolemy believed that the Sun orbits the {Earth}")) == []
+
+
+def test_prompt_does_not_pause_inside_a_list():
+    prompts = list_prompts(build_statement("The alloy contains copper, zinc and {nickel}"))
+
+    shortest_answer = min((prompt.answer for prompt in prompts), key=len)
+
+    assert "copper, zinc and nickel" in format_phrase(shortest_answer)

@@ -31,3 +31,10 @@ def test_list_is_not_cut_short_when_there_are_too_many_subjects():
 
 def test_aspects_of_one_subject_are_not_listed():
     assert build_list_text(["Causes", "Impacts", "Responses"]) == ""
+
+
+def test_question_words_are_not_listed():
+    texts = ["What is an ion? A charged atom", "Why is neon inert? A full shell", "Argon is a gas"]
+    statements = [build_statement(text) for text in texts]
+
+    assert build_subtopic_list(statements, notes="") == ()

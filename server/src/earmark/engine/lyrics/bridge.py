@@ -20,7 +20,6 @@ DOUBT_WEIGHT = 12.0
 KEY_TERM_ANSWER_BONUS = 1.0
 REPEATED_FACT_COST = 2.0  # The chorus sings the fact, or a verse has already asked about it.
 LINE_COST = 0.6
-RHYME_WEIGHT_RATIO = 0.7  # A good question matters more here than in a verse.
 SHORTLIST_LENGTH = 8
 MAX_EXCHANGE_COUNT = 3  # For each fact.
 
@@ -93,9 +92,7 @@ class BridgeSearch:
                 *(statement.build_line(line, LineRole.ANSWER) for line in answer_lines),
             )
             cost = exchange.cost + division.cost + answer_cost + LINE_COST * len(lines)
-            rhyme_score = (
-                RHYME_WEIGHT_RATIO * self._style.rhyme_weight * min(score_couplets(lines), 1.0)
-            )
+            rhyme_score = self._style.rhyme_weight * min(score_couplets(lines), 1.0)
             yield _SungExchange(lines, value + rhyme_score - cost)
 
 

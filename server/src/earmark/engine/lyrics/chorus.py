@@ -30,9 +30,9 @@ PATTERN_COSTS: dict[Pattern, float] = {
     ("hook", "subtopics", "hook", "subtopics"): 5.0,
     (1, "hook", "repeat", "hook"): 3.5,
     ("hook", 1, "hook", "repeat"): 3.5,
+    (4, "hook"): 4.0,
     ("hook", 2): 4.5,
     ("hook", 1): 5.5,
-    ("hook", 4, "hook"): 12.0,
     ("hook", "hook"): 16.0,
 }
 # The topic is named once, like a heading, and never chanted.
@@ -49,16 +49,20 @@ SHORTLIST_LENGTH = 10
 MAX_FACT_LINE_COUNT = 4
 FACT_VALUE = 1.0
 PRIORITY_WEIGHT = 9.0
-TOPIC_MENTION_BONUS = 3.0
+TOPIC_MENTION_BONUS = 4.0
 WHOLE_TOPIC_BONUS = 2.0
 TOPIC_SUBJECT_BONUS = 2.0
 DEPENDENT_FACT_COST = 4.5
 FRAGMENT_COST = 2.5
 DOUBT_WEIGHT = 20.0
 CLUTTER_COST = 1.5  # For each bracket, example or further sentence.
+OTHER_SUBJECT_COST = (
+    1.5  # Beside the hook, a fact about something else seems to be about the topic.
+)
+OPENING_FACT_BONUS = 2.5
+ROOT_LENGTH = 7
 DEFINING_BONUS = 2.0
 STUTTER_COST = 3.0  # The hook, then a line that starts with the same words.
-RHYME_WEIGHT_RATIO = 0.8  # Which fact is repeated matters more here than in a verse.
 
 
 class ChorusSearch:
@@ -124,16 +128,16 @@ class ChorusSearch:
 
     def _score_rhymes(self, lines: Sequence[LyricLine]) -> float:
         """A second rhyme adds less than the first, so that two cannot displace the main fact."""
-        return RHYME_WEIGHT_RATIO * self._style.rhyme_weight * math.sqrt(score_couplets(lines))
+        return self._style.rhyme_weight * math.sqrt(score_couplets(lines))
 
 
 def _compute_value(statement: Statement, topic: Phrase) -> float:
     """The best fact is a short, whole sentence that says what the topic is."""
     label, body = statement.label, statement.body
-    topic_stems = collect_stems(topic)
-    shared_stems = topic_stems & collect_stems(statement.phrase)
+    topic_stems = _collect_roots(topic)
+    shared_stems = topic_stems & _collect_roots(statement.phrase)
     definition = split_definition(statement)
-    is_defining = definition is not None and bool(topic_stems & collect_stems(definition[0]))
+    is_defining = definition is not None and bool(topic_stems & _collect_roots(definition[0]))
     has_context_label = not all(token.is_key_term for token in label)
     is_fragment = not (definition or split_subject(body)[0] or has_mathematics(body))
     return (
@@ -141,13 +145,20 @@ def _compute_value(statement: Statement, topic: Phrase) -> float:
         + PRIORITY_WEIGHT * statement.priority
         + TOPIC_MENTION_BONUS * bool(shared_stems)
         + WHOLE_TOPIC_BONUS * (shared_stems == topic_stems)
-        + TOPIC_SUBJECT_BONUS * bool(topic_stems & collect_stems(statement.phrase[:2]))
+        + TOPIC_SUBJECT_BONUS * bool(topic_stems & _collect_roots(statement.phrase[:2]))
         + DEFINING_BONUS * is_defining
         - DEPENDENT_FACT_COST * (has_context_label or body[0].is_in("pronouns"))
+        + OPENING_FACT_BONUS / (1 + statement.fact_index)
+        - OTHER_SUBJECT_COST * (bool(label or definition) and not shared_stems)
         - DOUBT_WEIGHT * statement.fact.doubt
         - FRAGMENT_COST * is_fragment
         - CLUTTER_COST * _count_clutter(statement)
     )
+
+
+def _collect_roots(phrase: Phrase) -> set[str]:
+    """Give "radioactive" and "radioactivity" the same root."""
+    return {stem[:ROOT_LENGTH] for stem in collect_stems(phrase)}
 
 
 def _count_clutter(statement: Statement) -> int:

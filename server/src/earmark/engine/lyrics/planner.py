@@ -11,6 +11,7 @@ from earmark.engine.lyrics.chorus import ChorusSearch
 from earmark.engine.lyrics.form import FORMS, Lines, arrange_sections, join_lines, split_verses
 from earmark.engine.lyrics.hooks import Hook
 from earmark.engine.lyrics.question_bank import QuestionBank
+from earmark.engine.lyrics.rhyme import score_couplets
 from earmark.engine.lyrics.selection import (
     compute_value,
     list_earlier_steps,
@@ -31,6 +32,7 @@ MIN_VERSE_SYLLABLE_COUNT = 45  # With fewer, the verses also sing the facts of t
 MAX_LINE_COST = 24.0
 BISECTION_STEP_COUNT = 7
 MAX_FILL_ATTEMPT_COUNT = 6
+MIN_FILL_RATIO = 0.9
 
 Sections = tuple[LyricSection, ...]
 
@@ -134,10 +136,20 @@ class SongPlanner:
         for candidate in candidates[:MAX_FILL_ATTEMPT_COUNT]:
             statements = [item for item in shortlist if item in selected or item is candidate]
             facts = self._verse_search.phrase_all(statements, DENSEST.verse_line_cost)
-            if fuller_sections := self._arrange_within_limit(outline, facts):
+            fuller_sections = self._arrange_within_limit(outline, facts)
+            if fuller_sections and self._is_improvement(outline, fuller_sections, sections):
                 sections = fuller_sections
                 selected.add(candidate)
         return sections
+
+    def _is_improvement(
+        self, outline: _Outline, fuller: Sections, current: Sections | None
+    ) -> bool:
+        """One more fact can shift every later couplet. A nearly full song keeps its rhymes."""
+        if current is None or _score_rhymes(fuller) >= _score_rhymes(current):
+            return True
+        seconds = estimate_duration_seconds(current, self._genre, outline.density.pacing)
+        return seconds < MIN_FILL_RATIO * self._max_seconds
 
     def _build_outline(self, density: Density) -> _Outline:
         chorus_lines = self._chorus_search.write_chorus(density.chorus_line_cost)
@@ -194,3 +206,7 @@ class SongPlanner:
         )
         seconds = estimate_duration_seconds(sections, self._genre, outline.density.pacing)
         return sections if seconds <= self._max_seconds else None
+
+
+def _score_rhymes(sections: Sections) -> float:
+    return sum(score_couplets(section.lines) for section in sections)

@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from dataclasses import replace
 
-from earmark.engine.lyrics.boundaries import TIGHT_COST, compute_break_costs
+from earmark.engine.lyrics.boundaries import CLAUSE_COST, TIGHT_COST, compute_break_costs
 from earmark.engine.lyrics.questions import Exchange, can_ask_about
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.syntax import (
@@ -26,7 +26,9 @@ from earmark.engine.notes.types import FactKind
 LABEL_PROMPT_COST = 3.5
 QUOTATION_PROMPT_COST = 2.0
 COMPLETION_PROMPT_COST = 8.0  # Exceeds the reward for a rhyme, so a real question always wins.
-MISSED_KEY_TERM_COST = 2.0
+MISSED_KEY_TERM_COST = 3.0
+LONG_PROMPT_COST_PER_SYLLABLE = 0.3
+MAX_FREE_SYLLABLE_COUNT = 24
 BARE_SUBJECT_COST = 3.0  # "The liver…" could go on in many ways.
 MIN_CALL_TOKEN_COUNT = 2
 MAX_LABEL_SYLLABLE_COUNT = 12
@@ -54,10 +56,13 @@ def _prompt_for_completion(statement: Statement) -> Iterator[Exchange]:
     phrase = statement.phrase
     is_quotation = statement.fact.kind is FactKind.QUOTATION
     subject_length = len(statement.label) + len(split_subject(statement.body)[0])
+    excess_count = max(0, statement.syllable_count - MAX_FREE_SYLLABLE_COUNT)
     break_costs = compute_break_costs(phrase)
     for index in range(len(statement.label) + MIN_CALL_TOKEN_COUNT, len(phrase)):
         call, response = phrase[:index], phrase[index:]
-        is_inside_list = response[0].tag == "CC" and not count_finite_verbs(response)
+        is_joint = response[0].tag == "CC" or (call[-1].suffix == "," and not is_quotation)
+        starts_clause = break_costs[index] <= CLAUSE_COST and count_finite_verbs(response) > 0
+        is_inside_list = is_joint and not starts_clause
         is_last_sentence = not any(map(_ends_sentence, phrase[index - 1 : -1]))
         is_aside = response[0].prefix.startswith("(")
         if break_costs[index] > TIGHT_COST or is_inside_list or is_aside or not is_last_sentence:
@@ -65,6 +70,7 @@ def _prompt_for_completion(statement: Statement) -> Iterator[Exchange]:
         if count_syllables(response) <= MAX_RESPONSE_SYLLABLE_COUNT:
             cost = QUOTATION_PROMPT_COST if is_quotation else COMPLETION_PROMPT_COST
             cost += MISSED_KEY_TERM_COST * (not has_key_term(response))
+            cost += LONG_PROMPT_COST_PER_SYLLABLE * excess_count
             cost += BARE_SUBJECT_COST * (index <= subject_length)
             yield Exchange(_mark_pause(call), response, cost + break_costs[index], opening=call)
 

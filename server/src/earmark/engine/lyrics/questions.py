@@ -81,7 +81,7 @@ def list_questions(statement: Statement) -> list[Exchange]:
         for ask in (*askers, _ask_for_right_side)
         for question, answer, cost, _ in ask(body)
     ]
-    exchanges += [*_ask_for_meaning(statement), *_ask_for_label(label, body)]
+    exchanges += [*_ask_for_meaning(statement), *_ask_for_label(statement)]
     return [item._replace(question=set_final_mark(item.question, "?")) for item in exchanges]
 
 
@@ -112,7 +112,7 @@ def _identifies_subject(predicate: Phrase) -> bool:
     if predicate[1].is_in("clause_openers") or predicate[1].key in ("also", "both", "all", "each"):
         return False
     is_location = predicate[1].is_in("place_verbs") and sum(map(is_noun, predicate)) == 1
-    if is_location or predicate[1].tag == "TO" or predicate[0].key in ("may", "might"):
+    if is_location or predicate[1].key in ("to", "of") or predicate[0].key in ("may", "might"):
         return False
     is_class = predicate[0].is_in("copulas") and not is_verb(predicate[1])
     return not is_class or len(predicate) >= (
@@ -208,14 +208,15 @@ def _ask_for_meaning(statement: Statement) -> Iterator[Exchange]:
         yield Exchange(question, meaning, LONGER_WORDING_COST, opening)
 
 
-def _ask_for_label(label: Phrase, body: Phrase) -> Iterator[Exchange]:
-    """Ask "Narrow lumen?" of "Arteries: narrow lumen", and answer "That's arteries"."""
-    term = detach_phrase(label)
+def _ask_for_label(statement: Statement) -> Iterator[Exchange]:
+    """Ask "Hollow tubes?" of "Xylem: hollow tubes", and answer "That's xylem"."""
+    term, body = detach_phrase(statement.label), statement.body
     is_term = (
         0 < len(term) <= MAX_LABEL_TOKEN_COUNT
         and is_specific_noun_phrase(term)
         and not has_word_in(term, "vague_nouns")
         and (has_key_term(term) or is_technical_phrase(term))
+        and (statement.fact.kind is FactKind.DEFINITION or not is_plural(term))  # Not "incentives".
     )
     is_description = (
         1 < len(body) <= MAX_DESCRIPTION_TOKEN_COUNT

@@ -20,6 +20,7 @@ from earmark.engine.lyrics.tokens import (
     decapitalize_phrase,
     join_phrases,
 )
+from earmark.engine.notes.types import FactKind
 
 MAX_HEADING_DEPTH = 2
 MAX_SUBTOPIC_COUNT = 4
@@ -68,7 +69,8 @@ def _is_subtopic(phrase: Phrase, statement: Statement) -> bool:
         0 < len(phrase) <= MAX_SUBTOPIC_WORD_COUNT
         and statement.fact.is_repeatable
         and all(is_plain_word(token) or token.core.isupper() for token in phrase)
-        and all(token.tag not in ("DT", "CD", "IN") for token in phrase)
+        and all(token.tag.startswith(("NN", "JJ", "VB")) for token in phrase)
+        and statement.fact.kind is not FactKind.QUESTION_AND_ANSWER
         and not any(has_word_in(phrase, name) for name in excluded_classes)
     )
 
