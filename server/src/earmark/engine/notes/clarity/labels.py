@@ -3,7 +3,6 @@
 import regex
 
 from earmark.engine.notes.clarity.evidence import Evidence
-from earmark.engine.notes.clarity.grammar import is_bare_heading
 from earmark.engine.notes.english.lexicon import (
     get_content_lemmas,
     get_word_classes,
@@ -62,12 +61,6 @@ def has_distant_label(evidence: Evidence) -> bool:
 
 def has_no_layout(evidence: Evidence) -> bool:
     return evidence.statement.context.is_flat
-
-
-def echoes_label(evidence: Evidence) -> bool:
-    """Detect two terms of one list: "Angle of incidence: angle of reflection"."""
-    words = set(evidence.phrase.text.lower().split()) - {"of", "the", "and"}
-    return is_bare_heading(evidence) and not words.isdisjoint(evidence.prefix.lower().split())
 
 
 def has_numbered_label(evidence: Evidence) -> bool:
