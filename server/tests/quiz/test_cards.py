@@ -39,6 +39,15 @@ def test_card_starts_with_the_label_that_its_line_does_not_repeat():
     assert format_prompt(card) == "Against: hospices relieve ___"
 
 
+def test_card_drops_the_connective_after_its_label():
+    label = build_lyric_line("Against:", key_index=None)
+    line = replace(build_lyric_line("also hospices relieve pain"), context_words=label.words)
+
+    [card] = build_section_cards([line])
+
+    assert format_prompt(card) == "Against: hospices relieve ___"
+
+
 def test_repeated_chorus_gives_one_card():
     chorus = [build_lyric_line("Ribosomes make proteins")]
 

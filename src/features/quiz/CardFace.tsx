@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { QuizCard, SongSummary } from '../../api/generated';
 import { Artwork, Text, useAnnouncement } from '../../components';
 import { getSubjectAccent, SPACING, useSizeClass } from '../../theme';
-import { containsKeyTerm, groupWords } from './cardText';
+import { containsKeyTerm, groupWords, splitPunctuation } from './cardText';
 
 interface CardFaceProps {
   card: QuizCard;
@@ -31,6 +31,31 @@ export function CardFace({ card, song, isRevealed }: CardFaceProps) {
     .map(({ text, isKeyTerm }) => (isKeyTerm && !isRevealed ? 'blank' : text))
     .join(' ');
   useAnnouncement(spokenText);
+
+  function renderKeyTerm(text: string) {
+    const { prefix, term, suffix } = splitPunctuation(text);
+    return (
+      <>
+        {prefix}
+        {isRevealed ? (
+          <Text
+            testID="key-term"
+            variant={variant}
+            color="onAccent"
+            style={{ backgroundColor: accent }}
+          >
+            {term}
+          </Text>
+        ) : (
+          <Text variant={variant} style={styles.blank}>
+            {BLANK}
+          </Text>
+        )}
+        {suffix}
+      </>
+    );
+  }
+
   return (
     <View testID="quiz-card" style={styles.card}>
       <View style={styles.song}>
@@ -53,22 +78,7 @@ export function CardFace({ card, song, isRevealed }: CardFaceProps) {
         {groups.map(({ text, isKeyTerm }, index) => (
           <Fragment key={index}>
             {index > 0 && ' '}
-            {!isKeyTerm && text}
-            {isKeyTerm && !isRevealed && (
-              <Text variant={variant} style={styles.blank}>
-                {BLANK}
-              </Text>
-            )}
-            {isKeyTerm && isRevealed && (
-              <Text
-                testID="key-term"
-                variant={variant}
-                color="onAccent"
-                style={{ backgroundColor: accent }}
-              >
-                {text}
-              </Text>
-            )}
+            {isKeyTerm ? renderKeyTerm(text) : text}
           </Fragment>
         ))}
       </Text>

@@ -3,6 +3,7 @@ import type { QuizCardWord } from '../../api/generated';
 // Long enough to be specific, and short enough to match other forms of a word.
 const STEM_LENGTH = 4;
 const TOKEN_SEPARATOR_PATTERN = /[\s"'‘’“”(),.:;!?/–-]+/;
+const PUNCTUATED_TERM_PATTERN = /^(“?)(.+?)([”,.:;?]*(?: [–→])?)$/;
 
 /** Joins neighbouring words of the same kind, so that a term of several words is one blank. */
 export function groupWords(words: QuizCardWord[]): QuizCardWord[] {
@@ -16,6 +17,13 @@ export function groupWords(words: QuizCardWord[]): QuizCardWord[] {
     }
   }
   return groups;
+}
+
+/** Separates the sentence's punctuation from a key term, so that a blank does not hide it. */
+export function splitPunctuation(text: string) {
+  const [, prefix = '', term = text, suffix = ''] =
+    text.match(PUNCTUATED_TERM_PATTERN) ?? [];
+  return { prefix, term, suffix };
 }
 
 function getStems(text: string): string[] {

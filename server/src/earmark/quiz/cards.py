@@ -12,6 +12,7 @@ from earmark.quiz.models import Card
 from earmark.quiz.schemas import QuizCardWord
 from earmark.songs.search import normalize_search_text
 
+CONNECTIVES = {"also", "and"}
 TOKEN_PATTERN = regex.compile(r"\d+\.\d+|[\p{Letter}\p{Number}]+")
 # Reduces a singular and its plural to one stem: virus and viruses, antibody and antibodies.
 PLURAL_SUFFIX_PATTERN = regex.compile(r"(?<=\p{Letter}{3})(?:ies|y|[es]+)$")
@@ -58,12 +59,18 @@ def mark_every_occurrence(words: Sequence[LyricWord]) -> list[QuizCardWord]:
     ]
 
 
+def join_label(label: Sequence[LyricWord], sung_words: Sequence[LyricWord]) -> list[LyricWord]:
+    """Drop the "also" that links a fact to the one before it, which the card does not show."""
+    has_connective = bool(label) and sung_words[0].text.lower() in CONNECTIVES
+    return [*label, *sung_words[has_connective:]]
+
+
 def build_cards(song_id: UUID, lines: Sequence[TimedLine]) -> list[Card]:
     cards = []
     for indexes in find_statements(lines):
         first_line = lines[indexes[0]]
         sung_words = [word for index in indexes for word in lines[index].line.words]
-        words = mark_every_occurrence([*first_line.line.context_words, *sung_words])
+        words = mark_every_occurrence(join_label(first_line.line.context_words, sung_words))
         blank_count = sum(word.is_key_term for word in words)
         if 0 < blank_count < len(words):
             cards.append(

@@ -49,6 +49,12 @@ it('shows the key term nowhere before the reveal, title included', async () => {
   expect(screen.getByTestId('quiz-card')).toHaveTextContent('Biology matters');
 });
 
+it('shows the punctuation beside a blank', async () => {
+  await renderQuiz([buildCard('Water:')]);
+
+  expect(screen.getByLabelText('blank matters')).toHaveTextContent(': matters');
+});
+
 it('shows the key term after the reveal', async () => {
   await renderQuiz([buildCard('Water')]);
 

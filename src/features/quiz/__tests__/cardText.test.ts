@@ -1,4 +1,4 @@
-import { containsKeyTerm, groupWords } from '../cardText';
+import { containsKeyTerm, groupWords, splitPunctuation } from '../cardText';
 
 it('joins the words of a key term into one group', () => {
   const words = [
@@ -12,6 +12,16 @@ it('joins the words of a key term into one group', () => {
     'Active transport',
     'needs energy',
   ]);
+});
+
+it.each([
+  ['Osmosis:', { prefix: '', term: 'Osmosis', suffix: ':' }],
+  ['“evil”,', { prefix: '“', term: 'evil', suffix: '”,' }],
+  ['serfs –', { prefix: '', term: 'serfs', suffix: ' –' }],
+  ['3.14', { prefix: '', term: '3.14', suffix: '' }],
+  ['O(n)', { prefix: '', term: 'O(n)', suffix: '' }],
+])('separates only sentence punctuation from %s', (text, expected) => {
+  expect(splitPunctuation(text)).toEqual(expected);
 });
 
 it.each([
