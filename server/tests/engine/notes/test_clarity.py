@@ -111,3 +111,9 @@ def test_unclear_sentence_does_not_remove_the_one_that_it_follows():
 def test_table_of_contents_is_refused():
     with pytest.raises(UnusableNotesError, match="no_facts"):
         parse_notes("# Sampling\n## Random sampling\n## Quota sampling\n## Stratified sampling")
+
+
+def test_hateful_claim_without_its_holder_is_left_out():
+    assert read_beside_clear_fact("# Removal", "Cherokees are inferior to settlers.") == [
+        CLEAR_FACT
+    ]

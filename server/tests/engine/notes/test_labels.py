@@ -68,3 +68,37 @@ def test_subtitle_is_not_sung_without_its_title():
     )
 
     assert facts[0] == "Ozymandias, Shelley: the statue is broken"
+
+
+def test_equality_of_two_quantities_keeps_its_sign():
+    assert read_facts("angle of incidence = angle of reflection") == [
+        "Angle of incidence = angle of reflection"
+    ]
+
+
+def test_dash_between_two_quantities_is_not_a_label():
+    assert read_facts("# Net trade", "- exports - imports") == ["Net trade: exports - imports"]
+
+
+def test_stance_replaces_the_stance_that_it_is_nested_under():
+    facts = read_facts(
+        "# Flow production", "- Advantages", "  - Disadvantages", "    - machinery is expensive"
+    )
+
+    assert facts == ["Disadvantages of flow production: machinery is expensive"]
+
+
+def test_condition_keeps_the_question_that_it_answers():
+    facts = read_facts(
+        "## When does the method fail?", "- The graph oscillates.", "- The gradient is zero."
+    )
+
+    assert facts[0] == "When does the method fail? The graph oscillates"
+
+
+def test_trait_keeps_the_part_of_the_play_that_it_belongs_to():
+    facts = read_facts(
+        "# Macbeth", "## Beginning of the play, before the murder", "- loyal and brave"
+    )
+
+    assert facts == ["Macbeth, beginning of the play, before the murder: loyal and brave"]

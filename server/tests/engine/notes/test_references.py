@@ -73,3 +73,9 @@ def test_comparison_heading_is_not_a_referent():
     assert read_facts("Lady Macbeth vs Macbeth", "- She is stronger at first") == [
         "Lady Macbeth versus Macbeth: she is stronger at first"
     ]
+
+
+def test_pronoun_after_a_noun_of_its_own_clause_is_not_replaced():
+    facts = read_facts("# Alkanes", "- The position of a side group they contain is numbered")
+
+    assert "group alkanes contain" not in facts[0]

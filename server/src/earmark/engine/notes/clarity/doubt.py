@@ -33,6 +33,7 @@ SIGN_WEIGHTS: dict[Callable[[Evidence], bool], float] = {
     grammar.is_very_short: 0.4,
     grammar.is_full_definition: -0.6,
     references.has_contrastive_subject: DECISIVE,
+    references.has_unattributed_slur: DECISIVE,
     references.points_elsewhere: DECISIVE,
     references.has_loose_demonstrative: 1.0,
     references.continues_story: 0.5,
@@ -57,7 +58,7 @@ SIGN_WEIGHTS: dict[Callable[[Evidence], bool], float] = {
     exercises.sets_task: DECISIVE,
     exercises.has_chatter: 2.0,
     exercises.has_no_word: 1.7,
-    exercises.is_unnamed_algebra: 1.5,
+    exercises.is_unnamed_algebra: 2.0,
     exercises.is_conversational: 0.4,
 }
 

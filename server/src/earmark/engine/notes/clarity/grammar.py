@@ -20,7 +20,7 @@ OPEN_START_PATTERN = regex.compile(
     r"|whereas|else|meaning|hinting|suggesting|(?:and|or|but|so|then|like) (?!that))\b"
 )
 STRAY_SYMBOL_PATTERN = regex.compile(
-    r"^[,;:>∴)\]]|(?:^|: )(?:\.\.\.|…|\([^()]*\)$)|: ?> ?\d(?:\)|$)|\b(?:of|to|by|on): \p{Lu}|"
+    r"^[,;:>∴)\]–]|(?:^|: )(?:\.\.\.|…|\([^()]*\)$)|: ?> ?\d(?:\)|$)|\b(?:of|to|by|on): \p{Lu}|"
     r";;|;:|[;:,] [-–] | >$|> >|\p{Han}|_\([^()\w]\)|//|[♂♀⊛⋯]"
 )
 ENUMERATOR_PATTERN = regex.compile(r"(?<![^\s])\w\)")

@@ -4,8 +4,16 @@ import regex
 
 from earmark.engine.notes.clarity.evidence import Evidence
 from earmark.engine.notes.english.lexicon import get_content_lemmas, is_technical_word
-from earmark.engine.notes.english.phrases import SUBORDINATORS, get_head_noun
+from earmark.engine.notes.english.phrases import SUBORDINATORS, get_head_noun, is_plural_phrase
+from earmark.engine.notes.english.references import is_name
+from earmark.engine.notes.english.word_lists import WordList
 
+PROTECTED_GROUPS = WordList("protected_groups")
+REPORTING_WORDS = WordList("reporting_words")
+SLUR_PATTERN = regex.compile(
+    r"\b(?:(?:are|were) (?:\w+ly |all )?(?P<insult>inferior|subhuman|vermin|parasites|savages|evil)"
+    r"|want(?:ed)? to (?:kill|poison|destroy)|poison(?:ed)? the wells)\b"
+)
 DEMONSTRATIVE_PATTERN = regex.compile(
     r"(?i)\b(?:this|these|those(?! (?:who|that|with|which|in|of|\w+ed)\b)|such an?(?! way))"
     r" \p{L}+(?: \p{L}+)?"
@@ -82,3 +90,13 @@ def has_topic_subject(evidence: Evidence) -> bool:
     headings = " ".join(label.text for label in evidence.statement.context.labels)
     known_lemmas = evidence.topic_lemmas | get_content_lemmas(headings)
     return bool(get_content_lemmas(evidence.phrase.subject) & known_lemmas)
+
+
+def has_unattributed_slur(evidence: Evidence) -> bool:
+    """Detect a hateful claim that only its heading or an earlier line shows to be reported."""
+    slur = SLUR_PATTERN.search(evidence.unquoted_text)
+    if not slur or REPORTING_WORDS.occurs_in(evidence.text[: slur.start()]):
+        return False
+    subject = evidence.phrase.subject
+    is_people = is_name(subject) and is_plural_phrase(subject) and slur["insult"]
+    return bool(is_people) or PROTECTED_GROUPS.occurs_in(subject)

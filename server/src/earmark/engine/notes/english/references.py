@@ -169,6 +169,11 @@ def replace_pronoun(phrase: Phrase, pronoun: Token, referent: str) -> str | None
     before, after = phrase.text[: pronoun.start], phrase.text[pronoun.end :]
     if count_words(before) > MAX_PRECEDING_WORD_COUNT:
         return None  # Its referent is more likely to be among those words.
+    clause_start = before.rfind(",") + 1
+    if pronoun.text.lower() not in PERSON_PRONOUNS and any(
+        token.is_noun and clause_start <= token.start < pronoun.start for token in phrase.tokens
+    ):
+        return None  # A noun of its own clause is a likelier referent.
     next_tokens = [token for token in phrase.tokens if token.start >= pronoun.end][:2]
     word = pronoun.text.lower()
     if word in {"its", "their", "his", "her"} and pronoun.start == 0:
@@ -194,7 +199,7 @@ def replace_demonstrative(phrase: Phrase, demonstrative: Token, referent: str) -
     noun = regex.match(r" (\p{L}+)", phrase.text[demonstrative.end :])
     if not noun or not referent or demonstrative.text.lower() not in DEMONSTRATIVES:
         return None
-    is_specific = len(get_content_lemmas(referent)) > 1
+    is_specific = len(get_content_lemmas(referent)) > 1 and not regex.match(r"(?i)an? ", referent)
     if get_head_noun(referent).lower() != noun[1].lower() or not is_specific:
         return None
     before, after = (

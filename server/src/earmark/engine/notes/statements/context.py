@@ -1,6 +1,7 @@
 """What the headings above a passage say about it."""
 
 from dataclasses import dataclass, replace
+from itertools import takewhile
 
 import regex
 
@@ -43,6 +44,10 @@ LESSON_DATE_PATTERN = regex.compile(
 )
 # The number of an exam question: "s18 32 Q5.c".
 REFERENCE_CODE_PATTERN = regex.compile(r"[msw]\d\d \d\d(?: [\w.]{1,8}){0,3}")
+SCOPE_PATTERN = regex.compile(
+    r"(?i)else if |(?:the )?(?:beginning|start|middle|end) of (?:the )?"
+    r"(?:play|novel|novella|poem|story)"
+)
 HEADING_SEPARATOR_PATTERN = regex.compile(r": | [-–—|] (?!\d)")
 
 
@@ -153,11 +158,19 @@ def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_inline: 
     is_nested = context.is_listed if is_inline else bool(context.subject)
     if role is Role.TOPIC and is_nested and _is_description(name):
         return context.add_label(replace(label, is_fragment=True))
+    if name in STANCES:
+        context = _leave_stance(context)
     if role is not Role.TOPIC:
         return context.add_label(label, context.subject)
     if name in BELIEF_HOLDERS and (context.labels or not is_inline):
         return replace(context, is_reported=True).add_label(replace(label, is_fragment=True), name)
     return context.add_label(label, name if _can_be_subject(name) else "")
+
+
+def _leave_stance(context: Context) -> Context:
+    """A stance ends at the next, however they are indented: "Advantages", then "Disadvantages"."""
+    labels = takewhile(lambda label: label.text not in STANCES, context.labels)
+    return replace(context, labels=tuple(labels))
 
 
 def _remove_generic_words(name: str) -> str:
@@ -191,7 +204,8 @@ def _classify_name(name: str) -> Role:
     is_adverbial = (
         regex.match(r"(?i)(?!of |to )\w+ ", name) and analyze_phrase(name).shape is Shape.ADVERBIAL
     )
-    return Role.SCOPE if is_adverbial or is_numbered_part(name) else Role.TOPIC
+    is_scope = is_adverbial or is_numbered_part(name) or SCOPE_PATTERN.match(name)
+    return Role.SCOPE if is_scope else Role.TOPIC
 
 
 def _can_be_subject(name: str) -> bool:

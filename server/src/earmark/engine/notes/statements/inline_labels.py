@@ -87,4 +87,6 @@ def _is_operator(left: str, separator: str, right: str) -> bool:
         is_symbol = regex.match(r"\p{L}\p{N}? (?:is|gives)\b", operand)
         return bool(equals_sign or is_symbol) or not regex.search(r"\p{L}{3}", operand)
     is_subtraction = QUANTITY_NOUNS.occurs_in(left) and QUANTITY_NOUNS.occurs_in(operand)
-    return bool(equals_sign) and is_subtraction and not OPERATOR_PATTERN.search(result)
+    if not equals_sign:
+        return is_subtraction and max(count_words(left), count_words(right)) <= MAX_TERM_WORD_COUNT
+    return is_subtraction and not OPERATOR_PATTERN.search(result)

@@ -78,6 +78,13 @@ def _read_blocks(reader: SentenceReader, blocks: Sequence[Block], context: Conte
             and not block.line.indent
             and not block.line.text.endswith("."),
         )
+        if (
+            index > 0
+            and block.line.is_plain
+            and not block.line.indent
+            and block.line.text.endswith(".")
+        ):
+            step_context = release_lead_in(step_context)  # Prose has resumed after the list.
         block_context = enter_marker(step_context, block, is_signed=is_signed)
         if block.line.table:
             read_table(reader, block.line.table, block_context)

@@ -157,7 +157,10 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
         or not (is_noun or context.is_equated)
         or not _is_complement(phrase, context, is_inline=is_inline)
     ):
-        is_equation = context.is_equated and count_words(body) <= MAX_EQUATED_WORD_COUNT
+        is_parallel = body.split()[0] == subject.split()[0].lower()
+        is_equation = context.is_equated and (
+            is_parallel or count_words(body) <= MAX_EQUATED_WORD_COUNT
+        )
         return f"{subject} = {phrase.text}" if is_equation else None
     return f"{subject} {choose_copula(subject)} {body}"
 

@@ -21,6 +21,10 @@ QUESTION_SUBJECT_PATTERN = regex.compile(
     r"(?i)(?:who|what) (?:is|are|was|were) (?!(?:it|its|he|his|she|her|they|their|this)\b)"
     r"((?:the |an? )?[\w-]+(?: [\w-]+)?)\?"
 )
+# The answers to these are conditions or their outcomes, and are false without the question.
+CONDITIONAL_QUESTION_PATTERN = regex.compile(
+    r"(?i)when (?:do|does|is|are|can|should|will) |what (?:if|happens (?:if|when)) "
+)
 RHETORICAL_PATTERN = regex.compile(r"(?i)^(?:but|or|and)\b.*\?$|\bright\?$")
 
 
@@ -48,7 +52,9 @@ def enter_question(question: str, context: Context, outer_context: Context) -> C
 def release_questions(context: Context) -> Context:
     """Keep the questions of `context` only for the answers that are fragments."""
     labels = (
-        replace(label, is_required=False) if label.role is Role.QUESTION else label
+        replace(label, is_required=CONDITIONAL_QUESTION_PATTERN.match(label.text) is not None)
+        if label.role is Role.QUESTION
+        else label
         for label in context.labels
     )
     return replace(context, labels=tuple(labels))
