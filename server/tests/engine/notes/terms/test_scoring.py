@@ -41,6 +41,12 @@ def test_speaker_of_a_quotation_is_not_blanked():
     assert get_key_terms("Banquo: “the instruments of darkness tell us things”") == ["darkness"]
 
 
+def test_cell_beside_a_quotation_is_not_blanked():
+    notes = "Quote\tSpeaker\n“the instruments of darkness tell us things”\tBanquo"
+
+    assert get_key_terms(notes) == ["darkness"]
+
+
 def test_term_that_the_card_gives_away_is_not_blanked():
     assert get_key_terms("A catalyst catalyses the breakdown of starch") == ["starch"]
 

@@ -26,7 +26,7 @@ def _get_answer(statement: Statement) -> str:
     if statement.kind is FactKind.QUESTION_AND_ANSWER:
         return "" if statement.phrase.verb else statement.sentence
     is_cell = (
-        statement.kind is not FactKind.DEFINITION
+        statement.kind not in {FactKind.DEFINITION, FactKind.QUOTATION}
         and statement.tested_term
         and statement.context.role is Role.ASPECT
     )

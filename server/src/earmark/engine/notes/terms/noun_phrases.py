@@ -140,7 +140,8 @@ def _build_candidates(
         yield _build_candidate(compound, score)
         return
     # "Nitrate ions" is a better term than "nitrate supplies".
-    has_term_head = head.score >= MIN_HEAD_SCORE or compound[0].words[-1].is_possessive
+    min_head_score = MIN_TERM_SCORE if compound[0].is_name else MIN_HEAD_SCORE
+    has_term_head = head.score >= min_head_score or compound[0].words[-1].is_possessive
     yield _build_candidate(compound, score + (COMPOUND_BONUS if has_term_head else -COMPOUND_BONUS))
     # A part wins only if the rest of the compound is given away, or recurs in the notes.
     for unit in compound:
