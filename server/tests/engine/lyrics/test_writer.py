@@ -219,6 +219,15 @@ def test_bridge_asks_and_then_answers():
     assert (lines[0].role, lines[-1].role) == (LineRole.QUESTION, LineRole.ANSWER)
 
 
+@pytest.mark.parametrize("genre", Genre)
+def test_bridge_does_not_repeat_the_question_of_a_verse(genre):
+    lyrics = write_song(FACTS, genre=genre)
+
+    questions = [text for text in list_texts(lyrics) if text.endswith("?")]
+
+    assert len(set(questions)) == len(questions)
+
+
 def test_bridge_asks_only_about_facts_already_sung():
     *earlier_sections, bridge, _ = write_song(MANY_FACTS).sections
 

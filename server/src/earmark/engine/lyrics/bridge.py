@@ -1,6 +1,6 @@
 """Chooses the questions and answers of the bridge."""
 
-from collections.abc import Collection, Iterator, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from itertools import combinations
 from typing import NamedTuple
 
@@ -18,7 +18,6 @@ EXCHANGE_VALUE = 6.0
 PRIORITY_WEIGHT = 2.0
 DOUBT_WEIGHT = 12.0
 KEY_TERM_ANSWER_BONUS = 1.0
-REPEATED_FACT_COST = 2.0  # The chorus sings the fact, or a verse has already asked about it.
 LINE_COST = 0.6
 SHORTLIST_LENGTH = 8
 MAX_EXCHANGE_COUNT = 3  # For each fact.
@@ -38,14 +37,17 @@ class BridgeSearch:
         self._exchanges: dict[Statement, list[_SungExchange]] = {}
 
     def write_bridge(
-        self, statements: Sequence[Statement], repeated: Collection[Statement], max_line_count: int
+        self,
+        statements: Sequence[Statement],
+        repetition_costs: Mapping[Statement, float],
+        max_line_count: int,
     ) -> tuple[LyricLine, ...]:
-        """Ask about some of `statements`, preferably not those in `repeated`.
+        """Ask about some of `statements`, preferably not those with a repetition cost.
 
         The result is empty when none makes a question of at most `max_line_count` lines.
         """
         exchanges = [
-            exchange._replace(score=exchange.score - REPEATED_FACT_COST * (statement in repeated))
+            exchange._replace(score=exchange.score - repetition_costs.get(statement, 0.0))
             for statement in statements
             if (exchange := self._find_best_exchange(statement, max_line_count))
         ]

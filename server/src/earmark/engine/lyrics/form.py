@@ -11,6 +11,7 @@ from earmark.engine.options import LengthOption
 
 MIN_VERSE_LINE_COUNT = 3
 TYPICAL_VERSE_LINE_COUNT = 10
+SHORT_VERSE_COST = 4.0
 SPLIT_COUPLET_COST = 2.5
 SAME_HEADING_COST = 2.0
 SHARED_LABEL_COST = 1.5
@@ -87,6 +88,8 @@ def _find_verse_end(sung_facts: Sequence[SungFact], verse_count: int) -> int | N
     def compute_cost(index: int) -> float:
         return (
             abs(offsets[index] - offsets[-1] / verse_count)
+            + SHORT_VERSE_COST
+            * (min(offsets[index], offsets[-1] - offsets[index]) < MIN_VERSE_LINE_COUNT)
             + SPLIT_COUPLET_COST * (offsets[index] % 2)
             + SAME_HEADING_COST * (headings[index - 1] == headings[index])
             + SHARED_LABEL_COST * bool(sung_facts[index].lines[0].context_words)

@@ -33,6 +33,8 @@ MAX_LINE_COST = 24.0
 BISECTION_STEP_COUNT = 7
 MAX_FILL_ATTEMPT_COUNT = 6
 MIN_FILL_RATIO = 0.9
+CHORUS_FACT_BRIDGE_COST = 2.0
+ASKED_FACT_BRIDGE_COST = 8.0  # The bridge would repeat the question of a verse.
 
 Sections = tuple[LyricSection, ...]
 
@@ -184,9 +186,11 @@ class SongPlanner:
         sung = list(
             dict.fromkeys([*outline.chorus_statements, *(fact.statement for fact in facts)])
         )
-        asked = {fact.statement for fact in facts if fact.is_call_and_response}
-        repeated = asked.union(outline.chorus_statements)
-        return self._bridge_search.write_bridge(sung, repeated, max_line_count)
+        costs = dict.fromkeys(outline.chorus_statements, CHORUS_FACT_BRIDGE_COST)
+        costs |= {
+            fact.statement: ASKED_FACT_BRIDGE_COST for fact in facts if fact.is_call_and_response
+        }
+        return self._bridge_search.write_bridge(sung, costs, max_line_count)
 
     def _arrange_within_limit(
         self, outline: _Outline, facts: Sequence[SungFact]
