@@ -55,7 +55,7 @@ TOPIC_SUBJECT_BONUS = 2.0
 DEPENDENT_FACT_COST = 4.5
 FRAGMENT_COST = 2.5
 DOUBT_WEIGHT = 20.0
-CLUTTER_COST = 1.5  # For each bracket, example or further sentence.
+INTERRUPTION_COST = 1.5  # For each bracket, example or further sentence.
 OTHER_SUBJECT_COST = (
     1.5  # Beside the hook, a fact about something else seems to be about the topic.
 )
@@ -152,7 +152,7 @@ def _compute_value(statement: Statement, topic: Phrase) -> float:
         - OTHER_SUBJECT_COST * (bool(label or definition) and not shared_stems)
         - DOUBT_WEIGHT * statement.fact.doubt
         - FRAGMENT_COST * is_fragment
-        - CLUTTER_COST * _count_clutter(statement)
+        - INTERRUPTION_COST * _count_interruptions(statement)
     )
 
 
@@ -161,7 +161,7 @@ def _collect_roots(phrase: Phrase) -> set[str]:
     return {stem[:ROOT_LENGTH] for stem in collect_stems(phrase)}
 
 
-def _count_clutter(statement: Statement) -> int:
+def _count_interruptions(statement: Statement) -> int:
     marks = "".join(token.prefix + token.suffix for token in statement.body[:-1])
     has_example = any(token.key in ("example", "such", "etc") for token in statement.body)
     label_part_count = sum("," in token.suffix for token in statement.label)

@@ -60,9 +60,9 @@ def _prompt_for_completion(statement: Statement) -> Iterator[Exchange]:
     break_costs = compute_break_costs(phrase)
     for index in range(len(statement.label) + MIN_CALL_TOKEN_COUNT, len(phrase)):
         call, response = phrase[:index], phrase[index:]
-        is_joint = response[0].tag == "CC" or (call[-1].suffix == "," and not is_quotation)
+        is_coordination = response[0].tag == "CC" or (call[-1].suffix == "," and not is_quotation)
         starts_clause = break_costs[index] <= CLAUSE_COST and count_finite_verbs(response) > 0
-        is_inside_list = is_joint and not starts_clause
+        is_inside_list = is_coordination and not starts_clause
         is_last_sentence = not any(map(_ends_sentence, phrase[index - 1 : -1]))
         is_aside = response[0].prefix.startswith("(")
         if break_costs[index] > TIGHT_COST or is_inside_list or is_aside or not is_last_sentence:

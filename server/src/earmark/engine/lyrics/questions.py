@@ -75,11 +75,11 @@ def list_questions(statement: Statement) -> list[Exchange]:
     if statement.fact.kind in (FactKind.QUOTATION, FactKind.STEP) or body[0].prefix:
         return []
     lacks_subject = bool(label) and "VBZ" in get_verb_tags(body[0].key)  # "Ammonia: turns…".
-    askers = [] if lacks_subject else [_ask_for_subject, _ask_for_attribute, _ask_for_complement]
+    builders = [] if lacks_subject else [_ask_for_subject, _ask_for_attribute, _ask_for_complement]
     exchanges = [
         Exchange(label + question, answer, cost + LABELLED_QUESTION_COST * bool(label))
-        for ask in (*askers, _ask_for_right_side)
-        for question, answer, cost, _ in ask(body)
+        for build in (*builders, _ask_for_right_side)
+        for question, answer, cost, _ in build(body)
     ]
     exchanges += [*_ask_for_meaning(statement), *_ask_for_label(statement)]
     return [item._replace(question=set_final_mark(item.question, "?")) for item in exchanges]
@@ -111,7 +111,7 @@ def _identifies_subject(predicate: Phrase) -> bool:
         return False
     if predicate[1].is_in("clause_openers") or predicate[1].key in ("also", "both", "all", "each"):
         return False
-    is_location = predicate[1].is_in("place_verbs") and sum(map(is_noun, predicate)) == 1
+    is_location = predicate[1].is_in("locative_verbs") and sum(map(is_noun, predicate)) == 1
     if is_location or predicate[1].key in ("to", "of") or predicate[0].key in ("may", "might"):
         return False
     is_class = predicate[0].is_in("copulas") and not is_verb(predicate[1])
@@ -155,7 +155,7 @@ def _ask_for_complement(body: Phrase) -> Iterator[Exchange]:
     answer = rest[len(preposition) :]
     if not _is_worth_asking(answer) or may_be_person(answer):
         return
-    if rest[0].is_in("place_prepositions") and verbs[-1].is_in("place_verbs"):
+    if rest[0].is_in("locative_prepositions") and verbs[-1].is_in("locative_verbs"):
         yield _build_question("where", subject, verbs, rest)
     elif not preposition or rest[0].is_in("strandable_prepositions") or verbs[-1].key == "measured":
         yield _build_question("what", subject, verbs + preposition, answer)

@@ -27,7 +27,7 @@ from earmark.engine.speech.transcription import transcribe_text
 MAX_TOPIC_SYLLABLE_COUNT = 13
 MAX_SUBJECT_TITLE_WORD_COUNT = 3
 MIN_CENTRAL_TERM_RATIO = 0.2  # The share of facts that mention the term.
-MIN_UMBRELLA_TERM_RATIO = 0.5
+MIN_COVERING_TERM_RATIO = 0.5
 SEGMENT_SEPARATOR_PATTERN = regex.compile(
     r"\s[-–—/]+\s|:\s|\sby\s(?=\p{Lu})|[^\p{Latin}\p{N}\s'’&,.:/–-]+"
 )
@@ -64,7 +64,7 @@ def find_topic(
     term = find_central_term(statements)
     relevance = _score_relevance(term, word_counts) / max(len(statements), 1)
     is_one_of_them = not collect_stems(term).isdisjoint(token.stem for token in subtopics)
-    if subtopics and (is_one_of_them or relevance < MIN_UMBRELLA_TERM_RATIO):
+    if subtopics and (is_one_of_them or relevance < MIN_COVERING_TERM_RATIO):
         return subtopics
     if relevance < MIN_CENTRAL_TERM_RATIO:
         term = _find_subject_title(titles) or term
