@@ -21,3 +21,9 @@ def test_long_sequence_is_cut_after_its_first_steps():
     indexes = list(preselect_facts(steps, max_seconds=150))
 
     assert indexes == list(range(53))
+
+
+def test_fact_without_a_subject_term_is_dropped_when_clear_facts_fill_the_song():
+    vague_fact = replace(CLEAR_FACT, doubt=0.1, has_subject_term=False)
+
+    assert 0 not in preselect_facts([vague_fact, *[CLEAR_FACT] * 20], max_seconds=150)

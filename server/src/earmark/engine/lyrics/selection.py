@@ -1,5 +1,6 @@
 """Ranks facts by what they teach for the time that they take to sing."""
 
+import math
 from collections.abc import Sequence
 from dataclasses import replace
 
@@ -13,8 +14,10 @@ from earmark.engine.lyrics.syntax import (
 from earmark.engine.lyrics.tokens import Phrase, count_syllables
 from earmark.engine.notes.types import Fact, FactKind
 
-MIN_WORDS_PER_SECOND, MAX_WORDS_PER_SECOND = 1.0, 3.5
-MAX_CLEAR_DOUBT = 0.2
+MIN_WORDS_PER_SECOND, MAX_WORDS_PER_SECOND = 0.75, 3.5
+SHORT_NOTES_WORDS_PER_SECOND = 1.2
+MAX_CLEAR_WEAKNESS = 0.2
+NO_TERM_WEAKNESS = 0.15
 OPENING_FACT_COUNT = 5
 MAX_COUNTED_FACT_WORD_COUNT = 40  # A fact too long to sing must not use up the allowance.
 
@@ -36,16 +39,19 @@ LENGTH_EXPONENT = 0.7  # A fact of twice the length teaches less than twice as m
 def preselect_facts(facts: Sequence[Fact], max_seconds: int) -> dict[int, Fact]:
     """Map indexes to the facts worth analysing: up to about three songs' worth of clear ones.
 
-    Doubtful facts are added, least doubtful first, only while there is less than one song's worth.
+    Weak facts are added, least weak first, only to fill one song. Short notes keep all of theirs.
     """
+    weaknesses = [fact.doubt + NO_TERM_WEAKNESS * (not fact.has_subject_term) for fact in facts]
+    is_short = sum(map(_count_fact_words, facts)) <= SHORT_NOTES_WORDS_PER_SECOND * max_seconds
+    min_word_count = math.inf if is_short else MIN_WORDS_PER_SECOND * max_seconds
     clear_indexes = sorted(
-        (index for index, fact in enumerate(facts) if fact.doubt <= MAX_CLEAR_DOUBT),
+        (index for index, weakness in enumerate(weaknesses) if weakness <= MAX_CLEAR_WEAKNESS),
         key=lambda index: (index >= OPENING_FACT_COUNT, -facts[index].importance),
     )
-    indexes_by_doubt = sorted(range(len(facts)), key=lambda index: facts[index].doubt)
+    indexes_by_weakness = sorted(range(len(facts)), key=weaknesses.__getitem__)
     selected: dict[int, Fact] = {}
     _extend_selection(selected, facts, clear_indexes, MAX_WORDS_PER_SECOND * max_seconds)
-    _extend_selection(selected, facts, indexes_by_doubt, MIN_WORDS_PER_SECOND * max_seconds)
+    _extend_selection(selected, facts, indexes_by_weakness, min_word_count)
     return dict(sorted(selected.items()))
 
 

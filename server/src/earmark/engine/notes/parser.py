@@ -112,6 +112,7 @@ def _build_facts(
     def build_fact(
         statement: Statement, emphasized_terms: Sequence[str], key_term: KeyTerm | None
     ) -> Fact:
+        has_subject_term = bool(key_term and key_term.is_subject_term)
         return Fact(
             text=statement.text,
             kind=statement.kind,
@@ -121,10 +122,11 @@ def _build_facts(
                 statement,
                 lemma_counts,
                 is_emphasized=bool(emphasized_terms),
-                has_subject_term=bool(key_term and key_term.is_subject_term),
+                has_subject_term=has_subject_term,
             ),
             is_repeatable=is_repeatable_statement(statement, is_sensitive=is_sensitive),
             sequence_index=statement.sequence_index,
+            has_subject_term=has_subject_term,
             doubt=statement.doubt,
         )
 

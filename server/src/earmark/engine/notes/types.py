@@ -45,6 +45,7 @@ class Fact:
     importance: float
     is_repeatable: bool  # False when it must not become a chorus, hook or echo.
     sequence_index: int | None = None  # Equal for the steps of one ordered list.
+    has_subject_term: bool = True  # False when its key term would make a poor question.
     doubt: float = 0.0  # The probability that it makes no sense alone.
 
 

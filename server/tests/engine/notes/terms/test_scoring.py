@@ -70,3 +70,17 @@ def test_topic_is_blanked_only_in_its_definition():
     )
 
     assert get_key_terms(notes) == ["Mitosis", "cytokinesis", "growth"]
+
+
+def test_misspelt_word_is_not_blanked():
+    assert get_key_terms("Two goods that people use togather are complements.") == ["complements"]
+
+
+def test_title_of_a_section_is_not_blanked():
+    notes = "Identifying specific ions: using precipitation to show what a solution holds"
+
+    assert get_key_terms(notes) == ["precipitation"]
+
+
+def test_condition_over_an_arrow_is_not_part_of_the_products():
+    assert get_key_terms("2AgCl → (sunlight) 2Ag + Cl₂") == ["2Ag + Cl₂"]

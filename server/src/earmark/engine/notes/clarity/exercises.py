@@ -9,6 +9,7 @@ from earmark.engine.notes.english.word_lists import WordList
 TASK_VERBS = WordList("task_verbs")
 OBJECTIVE_OPENERS = WordList("objective_openers")
 ORDERED_HEADINGS = WordList("ordered_headings")
+CASUAL_WORDS = WordList("casual_words")
 CHATTER_WORDS = WordList("chatter_words")
 
 EXERCISE_HEADING_PATTERN = regex.compile(
@@ -101,6 +102,10 @@ def has_code(evidence: Evidence) -> bool:
 def is_conversational(evidence: Evidence) -> bool:
     text = evidence.unquoted_text
     return bool(SECOND_PERSON_PATTERN.search(text) or FIRST_PERSON_PATTERN.search(text))
+
+
+def has_casual_word(evidence: Evidence) -> bool:
+    return CASUAL_WORDS.occurs_in(evidence.unquoted_text)
 
 
 def has_chatter(evidence: Evidence) -> bool:

@@ -13,7 +13,7 @@ EXPRESSION_SCORE = 4.5
 MAX_RESULT_WORD_COUNT = 11
 
 RESULT_PATTERN = regex.compile(
-    r"(?<=[=≈→⇌∝] )[^=≈→⇌∝]+?"
+    r"(?<=[=≈→⇌∝] |[→⇌] \(\p{L}+\) )(?!(?<=[→⇌] )\(\p{L}+\) )[^=≈→⇌∝]+?"
     r"(?=$|[,.;] | (?:where|on|for|since|when|if|that|so|which|because|and \S+ =) "
     r"|(?<![+−×÷/]) \(\p{L}{3,}[ )])"
 )

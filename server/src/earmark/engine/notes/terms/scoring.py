@@ -5,6 +5,7 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 
 from earmark.engine.notes.terms.cues import CueIndex
+from earmark.engine.notes.terms.termhood import is_misspelt
 from earmark.engine.notes.terms.types import Candidate, CandidateKind
 from earmark.engine.notes.terms.words import Word
 
@@ -14,10 +15,11 @@ MAX_COUNTED_REUSE = 2
 
 EMPHASIS_BONUS = 1.5
 GIVEAWAY_PENALTY = 3.0
-REPETITION_PENALTY = 2.0
+REPETITION_PENALTY = 3.0
 TOPIC_PENALTY = 2.0
 RECURRENCE_PENALTY = 2.5
 REUSE_PENALTY = 0.6
+MISSPELLING_PENALTY = 2.5
 
 EXACT_KINDS = {CandidateKind.FORMULA, CandidateKind.NUMBER}
 
@@ -67,6 +69,7 @@ class CandidateScorer:
             + self._cues.rate_candidate(candidate)
             + EMPHASIS_BONUS * self._is_emphasized(candidate)
             - self._rate_predictability(candidate)
+            - MISSPELLING_PENALTY * self._has_misspelling(candidate)
         )
 
     def record_blank(self, candidate: Candidate) -> None:
@@ -75,6 +78,11 @@ class CandidateScorer:
     def _list_stems(self, candidate: Candidate) -> list[str]:
         start, end = candidate.start, candidate.end
         return list_stems([word for word in self._words if start < word.end and word.start < end])
+
+    def _has_misspelling(self, candidate: Candidate) -> bool:
+        return candidate.kind is CandidateKind.PHRASE and any(
+            is_misspelt(word) for word in self._words if candidate.overlaps(word.start, word.end)
+        )
 
     def _is_emphasized(self, candidate: Candidate) -> bool:
         """A mark on a whole clause does not single out any of its words."""
@@ -95,10 +103,11 @@ class CandidateScorer:
         stems = frozenset(own_stems)
         shown_count = sum(self._stem_counts[stem] > own_stems.count(stem) for stem in stems)
         penalty = REUSE_PENALTY * min(MAX_COUNTED_REUSE, self._usage.blank_counts[stems])
-        if candidate.kind is CandidateKind.DEFINED_TERM:
+        is_repeated = self._is_repeated_exactly(candidate, own_stems[0])
+        if candidate.kind is CandidateKind.DEFINED_TERM and not is_repeated:
             # A definition often reuses the words of a compound: "pair production".
             return penalty + GIVEAWAY_PENALTY * (shown_count == len(stems)) / len(stems) ** 2
-        if self._is_repeated_exactly(candidate, own_stems[0]):
+        if is_repeated:
             penalty += REPETITION_PENALTY * (self._stem_counts[own_stems[0]] - 1)
         else:
             penalty += GIVEAWAY_PENALTY * (shown_count / len(stems)) ** 2

@@ -35,7 +35,7 @@ DEFINING_VERB_PATTERN = regex.compile(
     r"(?: \([^()]*\))?:? "
     r"(?:(?:is|are|was|were) (?:an?|the|when|where|how|what|defined)|means?|refers?) "
 )
-ITEM_LIST_PATTERN = regex.compile(r": (?:(?:[^\s,]+ ){0,2}[^\s,]+, ){2,}(?:[^\s,]+ ){0,3}[^\s,]+")
+ITEM_LIST_PATTERN = regex.compile(r": (?:(?:[^\s,]+ ){0,3}[^\s,]+, ){2,}(?:[^\s,]+ ){0,3}[^\s,]+")
 GLOSS_PATTERN = regex.compile(r": (?:the|an?|when|where) (?:[^\s,]+ ){3}")
 VERB_TAGS = {"VB", "VBZ", "VBD", "MD"}
 TERM_CONNECTIVES = {"of", "the", "per", "(", ")", ".", "’", "'"}
@@ -107,12 +107,25 @@ def _is_description(term: Sequence[Word]) -> bool:
     return len(term) > 2 and any(word.tag in VERB_TAGS for word in term)
 
 
+def _is_section_title(term: Sequence[Word], vocabulary: Vocabulary) -> bool:
+    """Detect "Safety considerations" or "Naming molecules", which only organise notes."""
+    if len(term) == 1 or join_keys(term) in vocabulary.subject_terms:
+        return False
+    is_activity = term[0].text.endswith("ing") and term[-1].text.endswith("s")
+    head = _find_head(term)
+    is_aspect = head.text.endswith("s") or head is term[0]
+    return is_activity or (is_aspect and vocabulary.is_generic(head.key))
+
+
+def _find_head(term: Sequence[Word]) -> Word:
+    return next((word for word, next_word in pairwise(term) if next_word.key == "of"), term[-1])
+
+
 def _rate_term(term: Sequence[Word], vocabulary: Vocabulary) -> float:
     if len(term) > 1 and join_keys(term) in vocabulary.subject_terms:
         return COMPOUND_TERM_SCORE
     score = max((vocabulary.rate_word(word) for word in term if word.is_content_word), default=0)
-    head = next((word for word, next_word in pairwise(term) if next_word.key == "of"), term[-1])
-    return score - GENERIC_HEAD_PENALTY * vocabulary.is_generic(head.key)
+    return score - GENERIC_HEAD_PENALTY * vocabulary.is_generic(_find_head(term).key)
 
 
 def _rate_subject(
@@ -126,7 +139,9 @@ def _rate_subject(
     kind = CandidateKind.DEFINED_TERM
     # A common word before a colon is more often a category than a term: "Jobs: many were lost".
     is_category = len(term) == 1 and score < MIN_LABEL_TERM_SCORE and description.startswith(":")
-    if ITEM_LIST_PATTERN.fullmatch(description):
+    if _is_section_title(term, vocabulary):
+        kind, score = CandidateKind.LABEL, min(score, MIN_LABEL_TERM_SCORE)
+    elif ITEM_LIST_PATTERN.fullmatch(description):
         score = min(score, MAX_LIST_LABEL_SCORE)  # The items identify it, but not each other.
     elif _has_definition(statement, description, is_defined=is_defined):
         score = (score if is_category else max(score, MIN_DEFINED_TERM_SCORE)) + DEFINITION_BONUS

@@ -30,6 +30,7 @@ MIN_TERM_SCORE = 3.1
 COMMON_ZIPF, RARE_ZIPF = 5.0, 3.0
 MIN_INFLECTED_TERM_RARITY = 0.7  # "Vetoed" is a form of a term, but "forced" is not.
 MAX_TECHNICAL_ZIPF = 3.3
+MAX_MISSPELLING_ZIPF = 1.6
 MIN_TECHNICAL_WORD_LENGTH = 5  # Shorter words outside the dictionary are usually shorthand.
 TECHNICAL_SUFFIXES = ("ism", "ist", "ology", "cracy", "archy", "graph", "sphere", "itis", "emia")
 INFLECTIONAL_SUFFIXES = ("ed", "ing", "ly")
@@ -92,3 +93,12 @@ def _is_technical(word: Word) -> bool:
         return zipf_frequency < MAX_TECHNICAL_ZIPF or not get_word_classes(text)
     is_listed = bool(get_word_classes(text)) or text.endswith(INFLECTIONAL_SUFFIXES)
     return not is_listed and zipf_frequency >= MIN_REAL_WORD_ZIPF
+
+
+def is_misspelt(word: Word) -> bool:
+    """Detect a word that is in no dictionary and is hardly ever written: "togather"."""
+    text = word.text.lower()
+    if len(text) < MIN_TECHNICAL_WORD_LENGTH or not text.isalpha() or word.key in load_glossary():
+        return False
+    is_rare = not get_word_classes(text) and get_zipf_frequency(text) < MAX_MISSPELLING_ZIPF
+    return is_rare and not SCIENTIFIC_WORD_PATTERN.fullmatch(text) and word.text.islower()
