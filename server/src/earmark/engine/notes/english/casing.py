@@ -8,13 +8,18 @@ LOWER_CASE_WORD_PATTERN = regex.compile(r"\b\p{Ll}+\b")
 CAPITALIZED_WORD_PATTERN = regex.compile(
     r"(?:\p{Lu}\p{Ll}+(?:'\p{Ll}+)?|A(?= \p{L}{2})(?! (?:and|or|is|to|pairs)\b))\b"
 )
+CAPITALIZABLE_WORD_PATTERN = regex.compile(
+    r"(?:\p{Ll}{2,}(?=[ ,:'/?-]|$)|a(?= \p{L}{2}))(?! [=×÷+−])"
+)
+LONG_WORD_PATTERN = regex.compile(r"\p{Ll}{4,}")
+NAME_CONTINUATION_PATTERN = regex.compile(r"(?: of(?: the)?|,| and)?[ -]\p{Lu}\p{Ll}")
 
 
 def capitalize_initial(text: str) -> str:
     """Symbols such as "pH", "mRNA", "v" and "sin(x)" keep their case."""
-    is_word = regex.match(r"(?:\p{Ll}{2,}(?=[ ,:'/?-]|$)|a(?= \p{L}{2}))(?! [=×÷+−])", text)
+    is_word = CAPITALIZABLE_WORD_PATTERN.match(text)
     first_word = text.split(" ", 1)[0]
-    is_long_word = regex.fullmatch(r"\p{Ll}{4,}", first_word)
+    is_long_word = LONG_WORD_PATTERN.fullmatch(first_word)
     return text[0].upper() + text[1:] if is_word or is_long_word else text
 
 
@@ -24,7 +29,7 @@ def lowercase_initial(text: str) -> str:
     if not word or not is_common_word(word[0]):
         return text
     is_function_word = word[0] in FUNCTION_WORDS
-    starts_name = regex.match(r"(?: of(?: the)?|,| and)?[ -]\p{Lu}\p{Ll}", text[word.end() :])
+    starts_name = NAME_CONTINUATION_PATTERN.match(text[word.end() :])
     is_element_symbol = len(word[0]) == 2 and not regex.match(
         r" [\p{L}\d“]|, \p{Ll}", text[word.end() :]
     )

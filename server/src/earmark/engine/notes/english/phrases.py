@@ -37,6 +37,10 @@ QUANTITY_PATTERN = regex.compile(
 ADJECTIVE_SUFFIX_PATTERN = regex.compile(r"\p{L}{6,}(?:ic|ous)")
 PURPOSE_PATTERN = regex.compile(r"[Tt]o [^,]+, (\w+) ")  # "To find the mean, add ..."
 QUOTATION_PATTERN = regex.compile(r"“[^“”]+”")
+BRACKETED_TEXT_PATTERN = regex.compile(r"\([^()]*\)")
+LONG_WORD_PATTERN = regex.compile(r"\p{Ll}{4,}")
+BRACKETED_ASIDE_PATTERN = regex.compile(r" ?\([^()]*\)")
+NOUN_PHRASE_TAG_PATTERN = regex.compile(r"NN|JJ|DT|CD|IN|CC|POS|VB[GN]")
 
 
 class Shape(Enum):
@@ -85,7 +89,7 @@ def analyze_phrase(text: str) -> Phrase:
 
 
 def get_head_noun(noun_phrase: str) -> str:
-    words = regex.sub(r" ?\([^()]*\)", "", noun_phrase).split()
+    words = BRACKETED_ASIDE_PATTERN.sub("", noun_phrase).split()
     end = next((index for index, word in enumerate(words) if index and word in PREPOSITIONS), None)
     return words[:end][-1] if words else ""
 
@@ -112,9 +116,9 @@ def _is_instruction(text: str, verb: Token) -> bool:
 
 
 def _is_equation(text: str, *, has_verb: bool) -> bool:
-    if not RELATION_PATTERN.search(regex.sub(r"\([^()]*\)", "", text)):
+    if not RELATION_PATTERN.search(BRACKETED_TEXT_PATTERN.sub("", text)):
         return False
-    if len(regex.findall(r"\p{Ll}{4,}", text)) == 0:
+    if len(LONG_WORD_PATTERN.findall(text)) == 0:
         return True
     return not has_verb and bool(OPERATOR_PATTERN.search(text) or regex.search(r"= \W?\d", text))
 
@@ -193,7 +197,7 @@ def _extract_subject(text: str, tokens: Sequence[Token]) -> str:
     if not 0 < len(tokens) <= MAX_SUBJECT_TOKEN_COUNT or tokens[0].text in PREPOSITIONS:
         return ""
     is_noun_phrase = any(token.is_noun or token.tag == "VBG" for token in tokens) and all(
-        regex.match(r"NN|JJ|DT|CD|IN|CC|POS|VB[GN]", token.tag)
+        NOUN_PHRASE_TAG_PATTERN.match(token.tag)
         and token.text not in SUBORDINATORS
         and token.text.lower() not in {"no", "this", "that", "these", "neither"}
         for token in tokens

@@ -49,6 +49,7 @@ CLAUSE_BOUNDARY_PATTERN = regex.compile(
     r"(?:\([^()]{0,300}\)|“[^“”]{0,600}”|\"[^\"]{0,600}\")(*SKIP)(*FAIL)"
     r"|[;:] |, (?:and|whereas|while) |, | and "
 )
+LEADING_OPERATOR_PATTERN = regex.compile(r"[+×÷=)→]|->")
 
 
 def split_sentences(block: SourceText) -> list[SourceText]:
@@ -67,7 +68,7 @@ def split_sentences(block: SourceText) -> list[SourceText]:
 def _can_start_sentence(text: str, index: int) -> bool:
     """sentencex also splits a formula, at an ellipsis or at a number before a bracket."""
     follows_sentence = SENTENCE_END_PATTERN.search(text[max(0, index - 12) : index])
-    is_operator = regex.match(r"[+×÷=)→]|->", text[index : index + 2])
+    is_operator = LEADING_OPERATOR_PATTERN.match(text[index : index + 2])
     if INLINE_NUMBER_PATTERN.search(text[max(0, index - MAX_CLAUSE_LENGTH) : index]):
         return False
     return bool(follows_sentence) and not is_operator and not _follows_abbreviation(text, index)

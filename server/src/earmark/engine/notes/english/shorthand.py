@@ -68,6 +68,8 @@ CARET_PATTERN = regex.compile(
 )
 NUMBER_RANGE_PATTERN = regex.compile(r"(?<![\d.,])(\d{1,4}) [-–] (\d{1,4})\b(?![.,]\d)")
 SHOUTED_RUN_PATTERN = regex.compile(r"\b\p{Lu}{2,}(?:'[ST])?(?:,? \p{Lu}+(?:'[ST])?)*\b")
+QUOTATION_PATTERN = regex.compile(r"(“[^“”]*”)")
+MISSING_COMMA_PATTERN = regex.compile(r"(?<=[\w)]) (for example|also known as)\b")
 
 
 @lru_cache(maxsize=LINE_CACHE_SIZE)
@@ -80,7 +82,7 @@ def expand_shorthand(text: str) -> str:
     text = reword_arrows(text)
     if "=" not in text:
         text = NUMBER_RANGE_PATTERN.sub(_close_number_range, text)
-    parts = regex.split(r"(“[^“”]*”)", text)
+    parts = QUOTATION_PATTERN.split(text)
     parts[::2] = [_expand_words(part) for part in parts[::2]]
     return " ".join("".join(parts).split())
 
@@ -103,7 +105,7 @@ def _expand_words(text: str) -> str:
     text = _build_shorthand_pattern().sub(
         _expand_word, SHOUTED_RUN_PATTERN.sub(_lower_shouted_words, text)
     )
-    text = regex.sub(r"(?<=[\w)]) (for example|also known as)\b", r", \1", text)
+    text = MISSING_COMMA_PATTERN.sub(r", \1", text)
     return INTERJECTIONS.pattern.sub("", text)
 
 

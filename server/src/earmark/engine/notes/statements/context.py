@@ -49,6 +49,15 @@ SCOPE_PATTERN = regex.compile(
     r"(?:play|novel|novella|poem|story)"
 )
 HEADING_SEPARATOR_PATTERN = regex.compile(r": | [-–—|] (?!\d)")
+GENERIC_SUFFIX_PATTERN = regex.compile(
+    r"(?i)(?: (?:revision|notes|definition|summary|overview|recap|(?:paper|unit|topic) \d+))+$"
+)
+GENERIC_PREFIX_PATTERN = regex.compile(r"^(?:I?GCSE|AQA|OCR|Edexcel|Key) ")
+NAME_SEPARATOR_PATTERN = regex.compile(r", | and | \+ |/")
+ADVERBIAL_START_PATTERN = regex.compile(r"(?i)(?!of |to )\w+ ")
+NON_SUBJECT_PATTERN = regex.compile(
+    r"^\d{2,} |^\w+ing (?i:the|an?|my|your) |[,=→]| (?:for|to|with|on|by|between|versus) "
+)
 
 
 @dataclass(frozen=True)
@@ -177,12 +186,8 @@ def _remove_generic_words(name: str) -> str:
     remainder = GENERIC_HEADINGS.remove_occurrences(name)
     if remainder != name and not get_content_lemmas(remainder):
         return ""
-    suffixless_name = regex.sub(
-        r"(?i)(?: (?:revision|notes|definition|summary|overview|recap|(?:paper|unit|topic) \d+))+$",
-        "",
-        name,
-    )
-    return regex.sub(r"^(?:I?GCSE|AQA|OCR|Edexcel|Key) ", "", suffixless_name)
+    suffixless_name = GENERIC_SUFFIX_PATTERN.sub("", name)
+    return GENERIC_PREFIX_PATTERN.sub("", suffixless_name)
 
 
 def _changes_meaning(name: str) -> bool:
@@ -194,24 +199,22 @@ def _changes_meaning(name: str) -> bool:
 def _classify_name(name: str) -> Role:
     if name in ASPECT_MODIFIERS:
         return Role.MODIFIER
-    parts = regex.split(
-        r", | and | \+ |/", ASPECT_MODIFIERS.remove_occurrences(name.partition(" (")[0])
+    parts = NAME_SEPARATOR_PATTERN.split(
+        ASPECT_MODIFIERS.remove_occurrences(name.partition(" (")[0])
     )
     if name.lower() in {"for", "against"} or all(part in ASPECTS for part in parts):
         return Role.ASPECT
     if is_prompt_heading(name):
         return Role.ASPECT
     is_adverbial = (
-        regex.match(r"(?i)(?!of |to )\w+ ", name) and analyze_phrase(name).shape is Shape.ADVERBIAL
+        ADVERBIAL_START_PATTERN.match(name) and analyze_phrase(name).shape is Shape.ADVERBIAL
     )
     is_scope = is_adverbial or is_numbered_part(name) or SCOPE_PATTERN.match(name)
     return Role.SCOPE if is_scope else Role.TOPIC
 
 
 def _can_be_subject(name: str) -> bool:
-    if count_words(name) > MAX_SUBJECT_WORD_COUNT or regex.search(
-        r"^\d{2,} |^\w+ing (?i:the|an?|my|your) |[,=→]| (?:for|to|with|on|by|between|versus) ", name
-    ):
+    if count_words(name) > MAX_SUBJECT_WORD_COUNT or NON_SUBJECT_PATTERN.search(name):
         return False
     head_noun = get_head_noun(name)
     if head_noun in ASPECTS or head_noun in REPORTING_WORDS or ASPECTS.starts_text(name):

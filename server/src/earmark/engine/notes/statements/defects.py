@@ -33,6 +33,7 @@ INCOMPLETE_PATTERN = regex.compile(
 )
 NARRATION_PATTERN = regex.compile(r"(?i)\b(?:we|you) .*(?<![\w'])[b-z]\b")
 WORDLESS_PATTERN = regex.compile(r"(?i)[\P{L}xy]*")
+SINGABLE_CHARACTER_PATTERN = regex.compile(r"[\p{L}\p{N}\ufffd]")
 
 
 def find_defect(text: str) -> Defect | None:
@@ -42,7 +43,7 @@ def find_defect(text: str) -> Defect | None:
         is_aside(text)
         or text in CONNECTIVES
         or text == "etc"
-        or not regex.search(r"[\p{L}\p{N}\ufffd]", text)
+        or not SINGABLE_CHARACTER_PATTERN.search(text)
     ):
         return Defect.ASIDE
     if has_debris(text) or is_other_language(text):

@@ -24,6 +24,8 @@ DEFINING_VERB_PATTERN = regex.compile(
     r"|means?\b|refers? to\b|is \w+ing \w+ed by\b"
     r"|are (?:\S+ ){1,3}(?:that|which|in which|who)\b"
 )
+INDEFINITE_SUBJECT_PATTERN = regex.compile(r"(?i)^$|^one |other\b")
+WORDED_EQUATION_PATTERN = regex.compile(r"[^=→]*\p{L}{4}|.*→")
 
 
 def assess_dependence(phrase: Phrase, context: Context) -> Dependence:
@@ -62,7 +64,7 @@ def is_telegraphic_statement(phrase: Phrase) -> bool:
 
 
 def _assess_verbless_phrase(phrase: Phrase, context: Context) -> Dependence:
-    if phrase.shape is Shape.EQUATION and regex.match(r"[^=→]*\p{L}{4}|.*→", phrase.text):
+    if phrase.shape is Shape.EQUATION and WORDED_EQUATION_PATTERN.match(phrase.text):
         return Dependence.GENERIC
     # The song has a title of its own, so the notes' title adds nothing to a complete item.
     is_under_title = sum(not label.is_fragment for label in context.labels) <= 1 and all(
@@ -99,6 +101,6 @@ def _has_name(tokens: Sequence[Token]) -> bool:
 
 
 def is_defining_clause(phrase: Phrase) -> bool:
-    if not phrase.verb or regex.search(r"(?i)^$|^one |other\b", phrase.subject):
+    if not phrase.verb or INDEFINITE_SUBJECT_PATTERN.search(phrase.subject):
         return False
     return DEFINING_VERB_PATTERN.match(phrase.text, phrase.verb.start) is not None

@@ -46,6 +46,7 @@ TOPIC_NOUNS = WordList("topic_nouns")
 PROTECTED_GROUPS = WordList("protected_groups")
 HOSTILE_WORDS = WordList("hostile_words")
 PAST_BELIEF_PATTERN = regex.compile(r"^(?:\S+ ){1,6}(?:believed|thought|claimed)\b")
+NUMBER_OR_NAME_PATTERN = regex.compile(r"\d| \p{Lu}")
 
 
 def read_sentence(text: str, position: Position) -> Reading:
@@ -126,7 +127,7 @@ def _read_continued_report(phrase: Phrase, position: Position) -> Reading | None
     if is_hostile and (is_doubtful or REPORTING_WORDS.occurs_in(previous.sentence)):
         return leave_out(phrase, position, Defect.DOUBTFUL)
     follows_belief = is_doubtful or PAST_BELIEF_PATTERN.search(previous.sentence)
-    is_event = regex.search(r"\d| \p{Lu}", phrase.text) or find_dangling_reference(phrase)
+    is_event = NUMBER_OR_NAME_PATTERN.search(phrase.text) or find_dangling_reference(phrase)
     if position.continues_block and follows_belief and not is_event:
         return join_to_previous(phrase, position) or leave_out(phrase, position, Defect.DOUBTFUL)
     return None

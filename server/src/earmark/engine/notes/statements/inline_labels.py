@@ -26,6 +26,8 @@ SEPARATOR_PATTERN = regex.compile(
     r"| ?:[:-]? |(?<=\p{L})::?(?=\p{L})| [-–]+ | ?— ?|(?<=[\p{L}\d)]{2})[-–] (?!and |or )| = "
     r"|(?<=^\p{Lu}\p{L}+(?: v| \p{Lu}[\p{L}.]+){1,3}) → (?=(?:\p{Lu}\S* )?\p{Ll}[^→]*$)"
 )
+NON_LABEL_SYMBOL_PATTERN = regex.compile(r"[“→≠]")
+COMPARATIVE_PATTERN = regex.compile(r"(?i)(?:more|less|fewer|\w+er) \w")
 
 
 def split_inline_label(text: str, context: Context) -> tuple[str, Context]:
@@ -63,7 +65,7 @@ def _is_technical_noun(word: str) -> bool:
 def _is_label(name: str, separator: str, body: str) -> bool:
     if not body or not 0 < count_words(name) <= MAX_LABEL_WORD_COUNT:
         return False
-    if regex.search(r"[“→≠]", name) or CONNECTIVES.starts_text(name):
+    if NON_LABEL_SYMBOL_PATTERN.search(name) or CONNECTIVES.starts_text(name):
         return False
     if ":" not in separator and _is_operator(name, separator, body):
         return False
@@ -75,7 +77,7 @@ def _is_operator(left: str, separator: str, right: str) -> bool:
     if separator == "→":
         return "+" in right or not is_name(left.split()[-1])
     if separator == "=":
-        is_comparison = regex.match(r"(?i)(?:more|less|fewer|\w+er) \w", left)
+        is_comparison = COMPARATIVE_PATTERN.match(left)
         return (
             bool(is_comparison)
             or len(left.split()[-1]) == 1

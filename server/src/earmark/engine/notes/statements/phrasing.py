@@ -52,6 +52,11 @@ THEME_PATTERN = regex.compile(r"(?i) and |\d{4}|^\p{L}{3,}ing \p{L}+s$")
 ADJECTIVE_ENDING_PATTERN = regex.compile(r"(?:al|ic|ive|ary|ous)$")
 # These nouns need no article, so "term: a ..." can become "term is a ...".
 MASS_NOUN_PATTERN = regex.compile(r"(?:ion|ism|sis|ity|ing|nce|ncy|acy|ogy|ment|ure)$")
+DASH_BESIDE_WORD_PATTERN = regex.compile(r"\p{Ll}{4,} [-–] |[-–] \p{Ll}{4,}")
+SPACED_DASH_PATTERN = regex.compile(r" [-–] ")
+TIMES_LETTER_PATTERN = regex.compile(
+    r"(?<=[\w)½²³%](?<!\b(?:sin|cos|tan|log|ln|of|for|and))) x (?=[\w(])"
+)
 
 
 def phrase_statement(phrase: Phrase, context: Context, *, needs_label: bool = False) -> Statement:
@@ -245,12 +250,10 @@ def format_operators(phrase: Phrase) -> str:
         return regex.sub(
             r"(?<=^(?i:more|less|fewer|\w+er) [^=]+) = (?=[^=]+$)", " means ", phrase.text
         )
-    has_words = regex.search(r"\p{Ll}{4,} [-–] |[-–] \p{Ll}{4,}", phrase.text)
+    has_words = DASH_BESIDE_WORD_PATTERN.search(phrase.text)
     is_minus = not has_words or QUANTITY_NOUNS.occurs_in(phrase.text)
-    text = regex.sub(r" [-–] ", " − ", phrase.text) if is_minus else phrase.text
-    return regex.sub(
-        r"(?<=[\w)½²³%](?<!\b(?:sin|cos|tan|log|ln|of|for|and))) x (?=[\w(])", " × ", text
-    )
+    text = SPACED_DASH_PATTERN.sub(" − ", phrase.text) if is_minus else phrase.text
+    return TIMES_LETTER_PATTERN.sub(" × ", text)
 
 
 def _choose_kind(phrase: Phrase, context: Context, text: str, *, is_definition: bool) -> FactKind:

@@ -23,6 +23,8 @@ from earmark.engine.notes.statements.statement import Defect, Statement
 MAX_JOINED_WORD_COUNT = 34
 CONTINUATION_OPENERS = WordList("continuation_openers", "example_openers")
 DETACHABLE_OPENERS = WordList("consequence_openers", "detachable_openers")
+CAPITALIZED_CONJUNCTION_PATTERN = regex.compile(r"(?:AND|OR)\b")
+FRONTED_PHRASE_PATTERN = regex.compile(r"\S+ [^,]+, ")
 
 
 @dataclass(frozen=True)
@@ -33,9 +35,9 @@ class Reading:
 
 def continues_sentence(phrase: Phrase) -> bool:
     """A fronted clause ("Because it is dense, it sinks") is complete, and continues nothing."""
-    if regex.match(r"(?:AND|OR)\b", phrase.text):
+    if CAPITALIZED_CONJUNCTION_PATTERN.match(phrase.text):
         return False
-    is_fronted = phrase.shape is Shape.CLAUSE and regex.match(r"\S+ [^,]+, ", phrase.text)
+    is_fronted = phrase.shape is Shape.CLAUSE and FRONTED_PHRASE_PATTERN.match(phrase.text)
     return DETACHABLE_OPENERS.starts_text(phrase.text) or (
         CONTINUATION_OPENERS.starts_text(phrase.text) and not (is_fronted and phrase.subject)
     )

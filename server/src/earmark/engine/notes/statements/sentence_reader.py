@@ -37,6 +37,8 @@ ANSWER_PREFIX_PATTERN = regex.compile(r"(?i)^(?:(?:a|ans|answer) ?\d*: ?|[-–�
 FINAL_PUNCTUATION_PATTERN = regex.compile(
     r"(?:[.,;:… ]|(?<![\dn)])!|(?<=\p{L}{2})!|(?<=[: ])[-–])+$|[.,](?=”$)"
 )
+CORRECTION_LABEL_PATTERN = regex.compile(r"(?i)(?:fact|reality|truth|correction)\b")
+BRACKETED_SENTENCE_PATTERN = regex.compile(r"^\(([^()]{6,})\)$")
 
 
 @lru_cache(maxsize=LINE_CACHE_SIZE)
@@ -47,7 +49,7 @@ def clean_sentence(text: str) -> str:
     if prefix := QUESTION_PREFIX_PATTERN.match(text):
         return text[prefix.end() :].rstrip("?") + "?"
     text = remove_opener(remove_side_notes(ANSWER_PREFIX_PATTERN.sub("", text)))
-    return FINAL_PUNCTUATION_PATTERN.sub("", regex.sub(r"^\(([^()]{6,})\)$", r"\1", text))
+    return FINAL_PUNCTUATION_PATTERN.sub("", BRACKETED_SENTENCE_PATTERN.sub(r"\1", text))
 
 
 class SentenceReader:
@@ -104,7 +106,7 @@ class SentenceReader:
         if defect := defect or find_defect(body):
             self.leave_out(text, spans, context, defect)
             return context
-        if regex.match(r"(?i)(?:fact|reality|truth|correction)\b", text) and body != text:
+        if CORRECTION_LABEL_PATTERN.match(text) and body != text:
             inner_context = replace(inner_context, is_doubtful=False)
         has_own_topic = inner_context.subject != context.subject
         previous = (

@@ -17,6 +17,7 @@ REBUTTAL_PATTERN = regex.compile(
     r"(?:$|[:,] | [-–—] )"
 )
 SEPARATOR_PATTERN = regex.compile(r"\)?(?:$| ?[:,] | [-–—→] | (?=\(|because))|(?<=[✓✗]) ?")
+LEADING_CROSS_PATTERN = regex.compile(r"✗ ?\S")
 
 
 @dataclass(frozen=True)
@@ -29,7 +30,7 @@ class Verdict:
 def find_verdict(text: str, *, is_expected: bool) -> Verdict | None:
     """T and F are also symbols, so they count only where a verdict `is_expected`."""
     text = text.removeprefix("(")
-    if regex.match(r"✗ ?\S", text):
+    if LEADING_CROSS_PATTERN.match(text):
         return None  # A leading cross marks a weakness as often as a false claim.
     if is_expected and text.rstrip(")").upper() in {"T", "F"}:
         return Verdict(text[0].upper() == "T", "", introduces_claim=False)
