@@ -20,6 +20,10 @@ FACT = "Plants store glucose as starch"
         "![A leaf](leaf.png)\nPlants store glucose as starch\nPage 1 of 2",
         "---\ntags: biology\n---\nPlants store glucose as starch",
         "Plants store glucose as {{c1::starch}}",
+        "Plants store ==**glucose**== as _**starch**_",
+        "> [!note]\n> Plants store glucose as starch",
+        ">1) Plants store glucose as starch",
+        "Plants store glucose[2] as starch.[3][a]",
         "Plants \ufb06ore glu\u00adcose as starch",
         "Plants store glucose as starch\nask miss about the practical\ntest on friday!!",
         "Plants store glucose as starch\n\nHomework\n- Questions about leaves",
@@ -39,6 +43,8 @@ def test_markup_and_asides_are_dropped(notes):
         (r"6.02 \times 10^{23}", "6.02 × 10²³"),
         (r"a^{m+n}", "a^(m + n)"),
         (r"H_2O", "H₂O"),
+        (r"g\space mol^-1", "g mol⁻¹"),
+        (r"\ce{H+ + OH- -> H2O}", "H⁺ + OH⁻ → H₂O"),
         (r"\ce{SO4^2-}", "SO₄²⁻"),
         (r"\SI{9.8}{\metre\per\second\squared}", "9.8 m/s²"),
     ],
@@ -81,3 +87,25 @@ def test_escaped_brackets_are_not_latex():
 )
 def test_shorthand_is_expanded(notes, expected):
     assert read_facts(notes) == [expected]
+
+
+def test_script_attaches_to_the_text_before_its_formula():
+    assert read_facts("CO$_2$ has a volume of 24 dm$^3$") == ["CO₂ has a volume of 24 dm³"]
+
+
+def test_greater_than_sign_is_not_a_quotation_mark():
+    assert read_facts(">70% of the Earth is covered by water")[0].startswith(">70%")
+
+
+def test_callout_title_covers_only_its_body():
+    facts = read_facts(
+        "# Veins", "> [!def] Lumen", "> the space inside a vessel", "", "- have valves"
+    )
+
+    assert facts[-1] == "Veins have valves"
+
+
+def test_numbers_of_counted_headings_are_dropped():
+    facts = read_facts("# 1 Arteries", "# 2 Capillaries", "# 3 Veins", "- have valves")
+
+    assert facts == ["Veins have valves"]

@@ -108,3 +108,68 @@ def test_hard_wrapped_pdf_lines_give_complete_facts():
         "Cations are positive and anions are negative",
         "OIL RIG: oxidation is loss, reduction is gain (of e-)",
     ]
+
+
+def test_wrapped_slide_bullet_keeps_its_date():
+    facts = read_facts(
+        "• The railway from Liverpool opened in", "1830", "• Canals lost their trade"
+    )
+
+    assert facts[0] == "The railway from Liverpool opened in 1830"
+
+
+def test_lower_case_heading_is_not_the_end_of_the_bullet_above():
+    facts = read_facts("arteries", "- carry blood away from the heart", "veins", "- have valves")
+
+    assert facts == ["Arteries carry blood away from the heart", "Veins have valves"]
+
+
+def test_dash_before_a_number_is_a_bullet_among_tight_bullets():
+    facts = read_facts("Aerobic events", "-marathon", "-triathlon", "-5000m run")
+
+    assert facts == ["Aerobic events: marathon, triathlon, 5000m run"]
+
+
+def test_cross_before_a_disadvantage_denies_nothing():
+    facts = read_facts("1. Wind power", "❌ Disadvantages", "❌ Turbines are noisy")
+
+    assert facts == ["Disadvantages of wind power: turbines are noisy"]
+
+
+def test_thumbs_mark_advantages_and_disadvantages():
+    assert read_facts("Coal", "👍 reliable", "👎 releases smoke") == [
+        "Advantage of coal: reliable",
+        "Disadvantage of coal: releases smoke",
+    ]
+
+
+def test_labelled_aspect_after_a_blank_line_keeps_its_heading():
+    facts = read_facts(
+        "Solar power", "Uses light from the sun.", "", "Disadvantages: no output at night"
+    )
+
+    assert facts[-1] == "Disadvantages of solar power: no output at night"
+
+
+def test_slide_number_is_not_part_of_its_title():
+    assert read_facts("Slide 2: Veins", "- have valves") == ["Veins have valves"]
+
+
+def test_definition_between_two_lists_owns_the_second():
+    facts = read_facts(
+        "# Vessels",
+        "Arteries: vessels that leave the heart.",
+        "- thick walls",
+        "Veins: vessels that return to the heart.",
+        "- have valves",
+    )
+
+    assert facts[-1] == "Veins have valves"
+
+
+def test_markdown_lead_in_ends_with_its_list():
+    facts = read_facts(
+        "## Fossil fuels include:", "- coal", "- oil", "", "Wood is a renewable fuel"
+    )
+
+    assert facts[-1] == "Wood is a renewable fuel"

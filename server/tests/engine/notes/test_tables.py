@@ -151,3 +151,23 @@ def test_attribute_between_two_compared_columns_names_its_row():
         "The crystal size of deep rock is large",
         "The crystal size of surface rock is small",
     ]
+
+
+def test_tab_inside_a_quoted_cell_does_not_divide_it():
+    assert read_facts("Metal\tSymbol\tState", 'Iron\tFe\t"grey\tsolid"') == read_facts(
+        "Metal\tSymbol\tState", "Iron\tFe\tgrey solid"
+    )
+
+
+def test_merged_row_name_covers_the_rows_below_it():
+    facts = read_facts("Gland\tHormone\tTarget", "Pancreas\tinsulin\tliver", "\tglucagon\tliver")
+
+    assert facts == read_facts(
+        "Gland\tHormone\tTarget", "Pancreas\tinsulin\tliver", "Pancreas\tglucagon\tliver"
+    )
+
+
+def test_row_names_may_be_in_the_middle_column():
+    facts = read_facts("| Mitosis | | Meiosis |", "|-|-|-|", "| 2 | Daughter cells | 4 |")
+
+    assert facts == ["Mitosis, daughter cells: 2", "Meiosis, daughter cells: 4"]

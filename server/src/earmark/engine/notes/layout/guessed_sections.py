@@ -5,9 +5,7 @@ probable and no line since may be another one. Otherwise it is independent, or e
 """
 
 from collections.abc import Sequence
-from dataclasses import replace
-
-import regex
+from dataclasses import dataclass, replace
 
 from earmark.engine.notes.english.phrases import Phrase, Shape, analyze_phrase, reports_quantity
 from earmark.engine.notes.english.shorthand import expand_shorthand
@@ -17,25 +15,37 @@ from earmark.engine.notes.layout.line_features import is_unmarked
 from earmark.engine.notes.layout.line_roles import RoleProbabilities, predict_roles
 from earmark.engine.notes.layout.lines import InferredLevel, Line
 from earmark.engine.notes.layout.plain_titles import (
+    LABEL_PATTERN,
     MAX_ANALYZED_LENGTH,
     choose_heading_level,
+    has_aspect_label,
     is_aspect_name,
 )
 
-MIN_HEADING_PROBABILITY = 0.58
+MIN_HEADING_PROBABILITY = 0.6
 MIN_POSSIBLE_HEADING_PROBABILITY = 0.28
 NEGLIGIBLE_PROBABILITY = 0.1
 MIN_SECTION_CONFIDENCE = 0.5
 MIN_SENTENCE_WORD_COUNT = 10
 MAX_ITEM_INDEPENDENCE = 0.65
+MAX_PARALLEL_ITEM_INDEPENDENCE = 0.9  # Sibling sections tend to have equal lengths.
 # Without its heading, a belief or a disadvantage would be sung as a plain fact.
 MIN_QUALIFIED_INDEPENDENCE = 0.8
 MIN_SENTENCE_INDEPENDENCE = 0.12
 MIN_STATEMENT_INDEPENDENCE = 0.4
 MIN_FRAGMENT_INDEPENDENCE = 0.7
+COMPLETE_SHAPES = {Shape.CLAUSE, Shape.EQUATION}
 UNSUNG_HEADINGS = WordList("skipped_headings", "doubtful_headings", "working_headings")
 QUALIFYING_WORDS = WordList("reporting_words", "stances", "condition_words", "belief_holders")
-LABEL_PATTERN = regex.compile(r"(.{1,40}?)(?::| [-–—=]) ")
+
+
+@dataclass
+class Section:
+    heading: Line  # It may be only a possible heading, with a confidence of zero.
+    confidence: float  # That the section reaches the current line.
+    item_count: int = 0
+    has_aspects: bool = False
+    is_closed: bool = False  # An independent line has followed it.
 
 
 def guess_sections(lines: Sequence[Line]) -> list[Line]:
@@ -44,14 +54,10 @@ def guess_sections(lines: Sequence[Line]) -> list[Line]:
         return list(lines)
     guesser = SectionGuesser()
     for index, (line, roles) in enumerate(zip(lines, predict_roles(lines), strict=True)):
-        has_children = any(
-            not (other.heading_level or is_unmarked(other))
-            for other in lines[index + 1 : index + 2]
-        )
-        if is_unmarked(line) and not has_children:
-            guesser.add_unmarked_line(
-                line, roles, adjust_heading_probability(lines, index, roles.heading)
-            )
+        next_line = lines[min(index + 1, len(lines) - 1)]
+        if is_unmarked(line) and (is_unmarked(next_line) or next_line.heading_level):
+            probability = adjust_heading_probability(lines, index, roles.heading)
+            guesser.add_unmarked_line(line, roles, probability)
         else:
             guesser.add_marked_line(line)
     return guesser.lines
@@ -64,117 +70,115 @@ def has_open_end(heading: Line) -> bool:
 
 
 class SectionGuesser:
+    """Appends each line to `lines`, in order, with what the lines before it imply."""
+
     def __init__(self) -> None:
         self.lines: list[Line] = []
-        self._heading: Line | None = None  # The latest line that is or may be a heading.
-        self._confidence = 0.0  # That the section of `_heading` reaches the current line.
-        self._topic: Line | None = None  # The heading that a new aspect would belong to.
-        self._has_aspects = False
-        self._has_flat_topic = False  # An earlier topic had items and no aspects.
-        self._is_topic_closed = False
+        self._section: Section | None = None
+        self._topic: Section | None = None  # What a new aspect would be an aspect of.
+        self._has_topic_without_aspects = False
+        self._previous_item_count = 0
 
     def add_marked_line(self, line: Line) -> None:
         if line.heading_level:
             self._open_section(line, confidence=1.0)
         else:
-            self.lines.append(line)
+            self._add_item(line)
 
     def add_unmarked_line(self, line: Line, roles: RoleProbabilities, probability: float) -> None:
         if probability >= MIN_HEADING_PROBABILITY:
             self._add_heading(line, roles, probability)
         elif probability >= MIN_POSSIBLE_HEADING_PROBABILITY:
             self._add_possible_heading(line, roles)
+        elif self._section is None:
+            self.lines.append(replace(line, is_independent=True))
         else:
-            if (
-                probability > NEGLIGIBLE_PROBABILITY
-                and self._heading
-                and has_open_end(self._heading)
-            ):
-                self._confidence *= 1 - probability
-            self._add_statement(line, roles)
+            if probability > NEGLIGIBLE_PROBABILITY and has_open_end(self._section.heading):
+                self._section.confidence *= 1 - probability
+            self._add_statement(line, roles, self._section)
 
     def _add_heading(self, line: Line, roles: RoleProbabilities, probability: float) -> None:
         level = choose_heading_level(line.text)
         if level < InferredLevel.ASPECT and roles.aspect > roles.topic:
             level = InferredLevel.ASPECT
-        if level >= InferredLevel.ASPECT and self._heading:
-            if not self._topic or not self._accepts_aspect():
+        if level >= InferredLevel.ASPECT and self._section:
+            if not self._topic or not self._accepts_aspect(self._topic):
                 self._add_possible_heading(line, roles)
                 return
-            if self._is_topic_closed:
-                self.lines.append(self._topic)
-                self._is_topic_closed = False
-        heading = replace(line, heading_level=level, is_guessed_heading=True)
-        self._open_section(heading, probability)
+            if self._topic.is_closed:
+                self.lines.append(self._topic.heading)
+                self._topic.is_closed = False
+        self._open_section(replace(line, heading_level=level, is_guessed_heading=True), probability)
 
-    def _accepts_aspect(self) -> bool:
+    def _accepts_aspect(self, topic: Section) -> bool:
         """After the last of several characters, "context" is not that character's."""
-        return self._has_aspects or not self._has_flat_topic or self.lines[-1] is self._topic
+        if topic.is_closed:
+            return topic.heading is self.lines[0]
+        return topic.has_aspects or not topic.item_count or not self._has_topic_without_aspects
 
     def _open_section(self, heading: Line, confidence: float) -> None:
-        if int(heading.heading_level or 0) >= InferredLevel.ASPECT:
-            self._has_aspects = True
-            self._topic = self._topic or (None if self._heading else heading)
-        else:
-            had_items = self._topic is not None and self.lines[-1] is not self._topic
-            self._has_flat_topic |= had_items and not (self._has_aspects or self._is_topic_closed)
-            self._topic, self._has_aspects, self._is_topic_closed = heading, False, False
-        self._heading, self._confidence = heading, confidence
+        section = Section(heading, confidence)
+        if self._section is None or int(heading.heading_level or 0) < InferredLevel.ASPECT:
+            if self._topic and self._topic.item_count and not self._topic.has_aspects:
+                self._has_topic_without_aspects = True
+            self._topic = section
+        elif self._topic:
+            self._topic.has_aspects = True
+        is_sibling = self._section and self._section.heading.heading_level == heading.heading_level
+        self._previous_item_count = self._section.item_count if self._section and is_sibling else 0
+        self._section = section
         self.lines.append(heading)
 
     def _add_possible_heading(self, line: Line, roles: RoleProbabilities) -> None:
         if roles.topic > roles.aspect and not is_aspect_name(line.text):
             self._topic = None
-        self._heading, self._confidence = line, 0.0
+        self._section = Section(line, confidence=0.0)
         self.lines.append(replace(line, is_ambiguous=True))
 
-    def _add_statement(self, line: Line, roles: RoleProbabilities) -> None:
-        independence = roles.independent / (roles.independent + roles.item + roles.detail)
-        if self._confidence >= MIN_SECTION_CONFIDENCE and self._is_item(line, independence):
-            self.lines.append(line)
-            return
-        self._confidence = 0.0
-        if self._is_independent(line, roles, independence):
-            self.lines.append(replace(line, is_independent=True))
-            self._close_topic()
-        else:
-            self.lines.append(replace(line, is_ambiguous=True))
+    def _add_item(self, line: Line) -> None:
+        if self._section and not self._section.is_closed:
+            self._section.item_count += 1
+        self.lines.append(line)
 
-    def _is_item(self, line: Line, independence: float) -> bool:
-        assert self._heading is not None  # The confidence is zero until the first heading.
-        if not has_open_end(self._heading) or self._heading.text.rstrip(":") in UNSUNG_HEADINGS:
-            return True
-        label = LABEL_PATTERN.match(line.text)
-        needs_heading = (label and is_aspect_name(label[1])) or reports_quantity(
-            _analyze_line(line)
-        )
-        return independence <= MAX_ITEM_INDEPENDENCE or bool(needs_heading)
-
-    def _is_independent(self, line: Line, roles: RoleProbabilities, independence: float) -> bool:
-        if self._heading is None:
-            return True
-        if self.lines[-1].is_independent:
-            independence += roles.detail
-        elif (
-            QUALIFYING_WORDS.occurs_in(self._heading.text)
-            and _analyze_line(line).shape is not Shape.EQUATION
+    def _add_statement(self, line: Line, roles: RoleProbabilities, section: Section) -> None:
+        is_parallel = section.item_count < self._previous_item_count
+        if section.confidence >= MIN_SECTION_CONFIDENCE and _is_item(
+            line, roles, section.heading, is_parallel=is_parallel
         ):
-            return independence >= MIN_QUALIFIED_INDEPENDENCE
-        if line.text.endswith(".") or len(line.text.split()) >= MIN_SENTENCE_WORD_COUNT:
-            return independence >= MIN_SENTENCE_INDEPENDENCE
-        is_complete = _analyze_line(line).shape in {
-            Shape.CLAUSE,
-            Shape.EQUATION,
-        } or LABEL_PATTERN.match(line.text)
-        return independence >= (
-            MIN_STATEMENT_INDEPENDENCE if is_complete else MIN_FRAGMENT_INDEPENDENCE
-        )
+            self._add_item(line)
+            return
+        section.confidence = 0.0
+        if not _is_independent(line, roles, section.heading, self.lines[-1]):
+            self.lines.append(replace(line, is_ambiguous=True))
+            return
+        self.lines.append(replace(line, is_independent=True))
+        if self._topic and has_open_end(self._topic.heading):
+            self._topic.is_closed = True
 
-    def _close_topic(self) -> None:
-        """Only the notes' title can still own an aspect after an independent line."""
-        if self._topic and has_open_end(self._topic):
-            self._is_topic_closed = True
-            self._topic = self._topic if self._topic is self.lines[0] else None
+
+def _is_item(line: Line, roles: RoleProbabilities, heading: Line, *, is_parallel: bool) -> bool:
+    if not has_open_end(heading) or heading.text.rstrip(":") in UNSUNG_HEADINGS:
+        return True
+    if roles.independence <= MAX_ITEM_INDEPENDENCE or has_aspect_label(line.text):
+        return True
+    if is_parallel and not (line.follows_blank_line or LABEL_PATTERN.match(line.text)):
+        return roles.independence <= MAX_PARALLEL_ITEM_INDEPENDENCE
+    return reports_quantity(_analyze_line(line))
+
+
+def _is_independent(line: Line, roles: RoleProbabilities, heading: Line, previous: Line) -> bool:
+    """Return whether `line` is safe to sing without `heading`, which may be its own."""
+    if has_aspect_label(line.text):
+        return False
+    independence = roles.independence + (roles.detail if previous.is_independent else 0.0)
+    if not previous.is_independent and QUALIFYING_WORDS.occurs_in(heading.text):
+        is_equation = _analyze_line(line).shape is Shape.EQUATION
+        return is_equation or independence >= MIN_QUALIFIED_INDEPENDENCE
+    if line.text.endswith(".") or len(line.text.split()) >= MIN_SENTENCE_WORD_COUNT:
+        return independence >= MIN_SENTENCE_INDEPENDENCE
+    if LABEL_PATTERN.match(line.text) or _analyze_line(line).shape in COMPLETE_SHAPES:
+        return independence >= MIN_STATEMENT_INDEPENDENCE
+    return independence >= MIN_FRAGMENT_INDEPENDENCE
 
 
 def _analyze_line(line: Line) -> Phrase:

@@ -5,15 +5,17 @@ from dataclasses import replace
 
 import regex
 
+from earmark.engine.notes.english.asides import is_aside
 from earmark.engine.notes.english.lead_ins import ends_mid_sentence
 from earmark.engine.notes.layout.guessed_sections import guess_sections
-from earmark.engine.notes.layout.lines import InferredLevel, Line
+from earmark.engine.notes.layout.lines import InferredLevel, Line, MarkerStyle
 from earmark.engine.notes.layout.plain_titles import (
     SEPARATOR_PATTERN,
     choose_heading_level,
     is_title_like,
 )
 
+NUMBERED_STYLES = {MarkerStyle.NUMBER, MarkerStyle.UPPER_ROMAN}
 INTRODUCTION_PATTERN = regex.compile(
     r"(?:[:?]|:-|\.\.\.|…)$|^Q\d*[:.)](?!.*A:)|^(?i:define)(?: \w+){1,3}$"
 )
@@ -23,12 +25,7 @@ TITLE_SEPARATOR_PATTERN = regex.compile(r"(?::| [–—-]) (?=\p{Lu})")
 
 def infer_headings(lines: Sequence[Line]) -> list[Line]:
     """Layout identifies a heading where it can, and wording elsewhere."""
-    marked_lines = [
-        replace(line, heading_level=_choose_level(line.text))
-        if line.is_plain and _is_heading_by_layout(lines, index)
-        else line
-        for index, line in enumerate(lines)
-    ]
+    marked_lines = [_mark_heading(lines, index) for index in range(len(lines))]
     guessed_lines = guess_sections(marked_lines)
     return [_promote_level(guessed_lines, index) for index in range(len(guessed_lines))]
 
@@ -37,19 +34,45 @@ def is_section_heading(line: Line) -> bool:
     return line.heading_level not in {None, InferredLevel.LEAD_IN}
 
 
-def _is_heading_by_layout(lines: Sequence[Line], index: int) -> bool:
+def _mark_heading(lines: Sequence[Line], index: int) -> Line:
+    line = lines[index]
     if index + 1 == len(lines):
-        return False
+        return line
+    if _is_numbered_title(lines, index):
+        level = _choose_level(line.text)
+        return replace(line, heading_level=level, marker="", marker_style=MarkerStyle.NONE)
+    if not line.is_plain or _is_answer(lines, index):
+        return line
+    is_heading = _introduces_list(lines, index) or (index == 0 and _is_title(line, lines[1]))
+    return replace(line, heading_level=_choose_level(line.text)) if is_heading else line
+
+
+def _is_numbered_title(lines: Sequence[Line], index: int) -> bool:
+    """A numbered name above unmarked lines is their heading, unless it ends a list of names."""
     line, next_line = lines[index], lines[index + 1]
-    return _introduces_list(line, next_line) or (index == 0 and _is_title(line, next_line))
+    if line.marker_style not in NUMBERED_STYLES or line.heading_level or not next_line.is_plain:
+        return False
+    ends_list = index > 0 and lines[index - 1].marker_style is line.marker_style
+    is_name = is_title_like(line.text) and not SEPARATOR_PATTERN.search(line.text)
+    is_aligned = next_line.indent == line.indent == 0
+    return is_name and is_aligned and not (ends_list or next_line.follows_blank_line)
 
 
-def _introduces_list(line: Line, next_line: Line) -> bool:
+def _is_answer(lines: Sequence[Line], index: int) -> bool:
+    """Detect a line between a numbered question and the next one."""
+    follows_question = index > 0 and lines[index - 1].marker and lines[index - 1].text[-1] == "?"
+    line = lines[index]
+    return bool(follows_question) and not (line.follows_blank_line or line.text.endswith(":"))
+
+
+def _introduces_list(lines: Sequence[Line], index: int) -> bool:
+    line, next_line = lines[index], lines[index + 1]
     if INTRODUCTION_PATTERN.search(line.text):
         return True
     if ends_mid_sentence(line.text):
-        is_item = is_title_like(next_line.text) and not SEPARATOR_PATTERN.search(line.text)
-        return bool(next_line.marker) or is_item or line.text.endswith("that")
+        has_items = all(is_title_like(other.text) for other in lines[index + 1 : index + 3])
+        is_whole = SEPARATOR_PATTERN.search(line.text) or "→" in line.text
+        return bool(next_line.marker) or (has_items and not is_whole) or line.text.endswith("that")
     has_children = next_line.marker or next_line.table or next_line.indent > line.indent + 1
     is_subtitle = next_line.heading_level and SUBTITLE_PATTERN.match(line.text)
     return bool(has_children or is_subtitle) and is_title_like(line.text)
@@ -57,7 +80,7 @@ def _introduces_list(line: Line, next_line: Line) -> bool:
 
 def _is_title(first_line: Line, next_line: Line) -> bool:
     """The first line is read as "Title: Subtitle" unless it starts a glossary."""
-    if not is_title_like(first_line.text):
+    if not is_title_like(first_line.text) or is_aside(first_line.text):
         return False
     separator = SEPARATOR_PATTERN.search(first_line.text)
     if not separator:

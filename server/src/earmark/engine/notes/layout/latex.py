@@ -22,7 +22,11 @@ STYLE_MACROS = {
 }
 SIZE_MACROS = {"left", "right", "big", "Big", "bigg", "Bigg", "displaystyle", "limits", "!"}
 FUNCTION_MACROS = {"sin", "cos", "tan", "sec", "csc", "cot", "log", "ln", "exp", "max", "min"}
-SYMBOL_OVERRIDES = {"\\": "\n", "cdot": "×", "implies": "⇒", "degree": "°", "lt": "<", "gt": ">"}
+FUNCTION_MACROS |= {"arcsin", "arccos", "arctan"}
+SYMBOL_OVERRIDES = {
+    **{"\\": "\n", "cdot": "×", "implies": "⇒", "degree": "°", "lt": "<", "gt": ">"},
+    **{"space": " ", "%": "%", "ne": "≠", "prime": "′"},
+}
 UNIT_MACROS = {
     **{"femto": "f", "nano": "n", "micro": "μ", "milli": "m", "centi": "c", "deci": "d"},
     **{"kilo": "k", "mega": "M", "giga": "G", "per": "/", "squared": "²", "cubed": "³"},
@@ -39,7 +43,7 @@ UNIT_MACROS = {
 }
 LINE_ENVIRONMENTS = {"align", "aligned", "equation", "gather", "gathered", "split"}
 
-SCRIPT_PATTERN = regex.compile(r" *([_^]) *(?:\{([^{}]*)\}|([^\s{}]))")
+SCRIPT_PATTERN = regex.compile(r" *([_^]) *(?:\{([^{}]*)\}|((?<=\^)−\d|[^\s{}]))")
 PLAIN_GROUP_PATTERN = regex.compile(r"(?<![_^] *)\{([^{}]*)\}")
 # Limits of sums and integrals, and nuclide prescripts, have no one-line form.
 STACKED_SCRIPT_PATTERN = regex.compile(r"(?:^|[∑∏∫+=→]|\{\})\s*[_^](?!\{?[∘°])")
@@ -80,7 +84,7 @@ def format_script(operator: str, content: str) -> str:
     """Write a superscript (`operator` "^") or subscript ("_"), in Unicode where it has glyphs."""
     characters = SCRIPT_CHARACTERS[operator]
     compact = "".join(content.split())
-    if compact in ORDINAL_SUFFIXES:
+    if compact in ORDINAL_SUFFIXES or set(compact) == {"′"}:
         return compact
     if all(character in characters for character in compact):
         return "".join(characters[character] for character in compact)
@@ -174,6 +178,7 @@ def _bracket_unless(pattern: regex.Pattern[str], expression: str) -> str:
 
 def _convert_chemistry(formula: str) -> str:
     """Convert mhchem notation, in which counts and charges need no script operator."""
+    formula = formula.replace("<=>", "⇌").replace("->", "→")
     formula = regex.sub(
         r"\^\{?(\d*[+-])\}?|(?<=[A-Za-z\d)])([+-])(?=[\s(]|$)",
         lambda match: format_script("^", match[1] or match[2]),

@@ -4,6 +4,7 @@ import re
 from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass, replace
 from functools import lru_cache
+from itertools import pairwise
 
 from earmark.engine.notes.english.dates import DATE_PATTERN, is_numbered_part
 from earmark.engine.notes.english.lexicon import (
@@ -27,11 +28,12 @@ from earmark.engine.notes.layout.syllabus_topics import find_topic_groups, has_t
 
 WINDOW_RADIUS = 10
 MAX_TERM_WORD_COUNT = 4
+MAX_GLOSSARY_TERM_WORD_COUNT = 3
 MIN_PROSE_WORD_COUNT = 13
 # Regularisation would otherwise shrink these rare but reliable cues too far.
 STRONG_FEATURES = {
     *("aspect", "distant_sibling", "unlike_heading", "numbered_part"),
-    *("-1:aspect", "-1:distant_sibling", "-1:heading", "heading_count=3"),
+    *("-1:aspect", "-1:distant_sibling", "-1:heading", "heading_count=3", "alternating_term"),
 }
 STRONG_FEATURE_VALUE = 3.0
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
@@ -224,6 +226,17 @@ def _list_repetition_features(summaries: Sequence[LineSummary], index: int) -> I
             yield f"{name}:same_last_word,{summary.is_term}"
         elif any(words[0] == summary.words[0] for words in wordings):
             yield f"{name}:same_first_word,{summary.is_term}"
+    lengths = [
+        len(other.words) or MIN_PROSE_WORD_COUNT
+        for other in summaries[max(0, index - 4) : index + 6]
+    ]
+    is_term = [length <= MAX_GLOSSARY_TERM_WORD_COUNT for length in lengths]
+    if len(is_term) >= 6 and all(first != second for first, second in pairwise(is_term)):
+        yield (
+            "alternating_term"
+            if len(summary.words) <= MAX_GLOSSARY_TERM_WORD_COUNT
+            else "alternating_definition"
+        )
     if index and summary.lemmas & summaries[0].lemmas:
         yield f"shares_title_lemma,{summary.is_term}"
     short_count = sum(0 < len(other.words) <= 2 for other in distant)

@@ -43,6 +43,11 @@ class RoleProbabilities:
     def heading(self) -> float:
         return self.topic + self.aspect
 
+    @property
+    def independence(self) -> float:
+        """The probability that the line is independent, given that it is not a heading."""
+        return self.independent / (self.independent + self.item + self.detail)
+
 
 def predict_roles(lines: Sequence[Line]) -> list[RoleProbabilities]:
     features = build_features(lines)

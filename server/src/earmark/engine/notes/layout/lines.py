@@ -7,12 +7,14 @@ from itertools import groupby, pairwise
 
 import regex
 
+from earmark.engine.notes.layout.boilerplate import remove_boilerplate
 from earmark.engine.notes.layout.characters import normalize_characters
 from earmark.engine.notes.layout.markup import remove_document_markup, remove_line_markup
 from earmark.engine.notes.layout.source_text import SourceText
 
 TAB_WIDTH = 4
 MIN_ALIGNED_ROW_COUNT = 3
+MIN_COUNTED_STEP_COUNT = 2
 BOLD_HEADING_LEVEL = 8
 
 
@@ -34,6 +36,7 @@ class MarkerStyle(Enum):
     THIRD_BULLET = auto()
     NUMBER = auto()
     ROMAN = auto()
+    UPPER_ROMAN = auto()
     LETTER = auto()
     ARROW = auto()
 
@@ -50,6 +53,7 @@ class Line:
     indent: int = 0
     marker: str = ""
     marker_style: MarkerStyle = MarkerStyle.NONE
+    is_marker_tight: bool = False  # No space follows the marker.
     heading_level: int | None = None
     is_guessed_heading: bool = False  # Only its wording suggests that it is a heading.
     is_ambiguous: bool = False  # It may be a heading, or need one that could not be identified.
@@ -86,24 +90,24 @@ MARKERS = {
         r"\(?\d{1,2}[.)](?=\s++(?![−+×÷=] )|$|\p{L}{2})|\d{1,2}(?:\.\d{1,2}){2,3}\.?(?=\s|$)"
     ),
     MarkerStyle.ROMAN: r"\(?(?:i{1,3}|iv|vi{1,3})[.)](?=\s|$)",
+    MarkerStyle.UPPER_ROMAN: r"(?:I{1,3}|IV|VI{0,3}|IX)[.)](?=\s+\**\p{Lu})",
     MarkerStyle.LETTER: r"\(?[a-hA-H]\)(?=\s)|[a-h]\.(?=\s+\D)|[A-D]\.(?=\s+\p{Lu}\p{Ll})",
 }
 NAMED_MARKERS = "|".join(f"(?P<{style.name}>{marker})" for style, marker in MARKERS.items())
 MARKER_PATTERN = regex.compile(rf"(?:{NAMED_MARKERS})\s*(?:\[[ xX]\]\s*)?")
-INDENT_PATTERN = regex.compile(r"(?P<indent>[ \t]*)(?:>(?![ \t]*[\d=])[ \t]*|\\(?: |$))*")
+INDENT_PATTERN = regex.compile(r"(?P<indent>[ \t]*)(?:\\(?: |$))*")
 BARE_NUMBER_PATTERN = regex.compile(r"(?m)(?<=^[ \t]{0,16})\d(?= +(?:\p{Lu}\p{Ll}|A |\|))")
-HEADING_PATTERN = regex.compile(r"(?P<hashes>#{1,6})(?![\d#])\s*")
-HEADING_NUMBER_PATTERN = regex.compile(r"^\d{1,2}[.)] ")
-BOLD_LINE_PATTERN = regex.compile(r"(\*\*|__)(?!.*: \S+(?: \p{Ll}\S*){3})[^*_.=]{1,60}(?<!:)\1")
-RULE_PATTERN = regex.compile(r"(?:[-=_*~—] *){3,}+|(?:```|~~~).*")
-PAGE_FURNITURE_PATTERN = regex.compile(
-    r"(?i)(?:page|pg|p|slide)\.? ?\d+(?: ?(?:of|/) ?\d+)?|[-–] ?\d{1,3} ?[-–]|\d+ \| page"
-    r"|(?:mon|tues|wednes|thurs|fri|satur|sun)day,? (?:\d+\w* \p{L}+|\p{L}+ \d+\w*)(?:,? 20\d\d)?"
-    r"(?: at)?(?: \d\d?:\d\d(?: ?[ap]m)?)?|\d\d?:\d\d(?: ?[ap]m)?|\d\d?[/.]\d\d?[/.](?:20)?[23]\d"
-    r"|(?:©|copyright (?:©|\d)).*"
-    r"|>? ?(?-i:(?:#(?:[a-z]|[A-Z][a-z]+[A-Z]|\w+/)[\w/:-]* ?)++)"
-    r"|sent from my \w+|sep=.|(?:tags|teacher|created|last edited|aliases):.*"
+NUMBERED_SENTENCE_PATTERN = regex.compile(
+    r"(?m)^[ \t]*\d +(?:The|An?|Define|Describe|Explain|Name|State|Give|What|Why|How) "
 )
+HEADING_PATTERN = regex.compile(r"(?P<hashes>#{1,6})(?![\d#])\s*")
+SLIDE_TITLE_PATTERN = regex.compile(r"(?i)\**slide \d+(?::| [-–—]) ")
+HEADING_NUMBER_PATTERN = regex.compile(r"^(?:\d{1,2}|[IVX]{1,4})[.)] (?=\S)")
+BARE_HEADING_NUMBER_PATTERN = regex.compile(r"\d{1,2} (?=\p{Lu})")
+INLINE_BULLET_PATTERN = regex.compile(r"(?<=\p{L}:) [-•](?= \p{L}{2})")
+BOLD_LINE_PATTERN = regex.compile(r"(\*\*|__)(?!.*: \S+(?: \p{Ll}\S*){3})[^*_.=]{1,60}(?<!:)\1")
+FORMULA_PATTERN = regex.compile(r"(?!.*\p{L}{4}).+ = .+")
+RULE_PATTERN = regex.compile(r"(?:[-=_*~—] *){3,}+|(?:```|~~~).*")
 COLUMN_GAP_PATTERN = regex.compile(r"(?<=[\w%)?])  ++(?=\S)")
 UNMARKED_QUESTION_PATTERN = regex.compile(
     r"(?i)(?:(?:wh(?:at|o|y|en|ere)|how) (?:is|are|was|were|can|do|does|did)|how (?:many|much)"
@@ -115,14 +119,9 @@ SPACE_RUN_PATTERN = regex.compile(r" {2,}")
 def split_lines(notes: str) -> list[Line]:
     """Return the lines of `notes` that have content. Tabs inside a line are kept for tables."""
     source = remove_document_markup(normalize_characters(SourceText.from_notes(notes)))
-    raw_lines = [
-        raw_line
-        for raw_line in _punctuate_bare_numbers(source).split_at(regex.compile(r"\n"))
-        if not PAGE_FURNITURE_PATTERN.fullmatch(" ".join(raw_line.text.split()))
-    ]
+    raw_lines = remove_boilerplate(_punctuate_bare_numbers(source).split_at(regex.compile(r"\n")))
     lines = _mark_blank_lines([_parse_line(line) for line in _tabulate_aligned_columns(raw_lines)])
-    lines = _remove_margin(lines)
-    lines = [_remove_decoration(lines, index) for index in range(len(lines))]
+    lines = _remove_heading_numbers(_remove_margin(lines))
     return list(map(_restore_question_mark, lines, [*(line.text for line in lines[1:]), ""]))
 
 
@@ -138,7 +137,7 @@ def split_paragraphs(lines: Sequence[Line]) -> list[list[Line]]:
 def _punctuate_bare_numbers(source: SourceText) -> SourceText:
     """A leading digit is a quantity, unless the lines count up or one continues with "The"."""
     is_counting = "123" in "".join(BARE_NUMBER_PATTERN.findall(source.text))
-    if not is_counting and not regex.search(r"(?m)^[ \t]*\d +(?:The|An?) ", source.text):
+    if not is_counting and not NUMBERED_SENTENCE_PATTERN.search(source.text):
         return source
     return source.replace_matches(BARE_NUMBER_PATTERN, lambda number: f"{number[0]}.")
 
@@ -177,16 +176,29 @@ def _parse_line(raw_line: SourceText) -> Line | None:
     line = Line(content, indent=len(prefix["indent"].expandtabs(TAB_WIDTH)))
     if marker := MARKER_PATTERN.match(content.text):
         style_name = str(marker.lastgroup)
-        line = replace(line, marker=marker[style_name], marker_style=MarkerStyle[style_name])
+        line = replace(
+            line,
+            marker=marker[style_name],
+            marker_style=MarkerStyle[style_name],
+            is_marker_tight=marker[0] == marker[style_name],
+        )
         content = content[marker.end() :]
     if heading := HEADING_PATTERN.match(content.text):
         line = replace(line, heading_level=len(heading["hashes"]))
         content = content[heading.end() :].replace_matches(regex.compile(r" #+$"), "")
+    elif slide_title := SLIDE_TITLE_PATTERN.match(content.text):
+        line, content = (
+            replace(line, heading_level=BOLD_HEADING_LEVEL),
+            content[slide_title.end() :],
+        )
     elif not line.marker and BOLD_LINE_PATTERN.fullmatch(content.text):
         line = replace(line, heading_level=BOLD_HEADING_LEVEL)
     content = remove_line_markup(content).replace_matches(SPACE_RUN_PATTERN, " ").strip_characters()
-    if line.heading_level:
-        content = content.replace_matches(HEADING_NUMBER_PATTERN, "")
+    content = content.replace_matches(
+        HEADING_NUMBER_PATTERN if line.heading_level else INLINE_BULLET_PATTERN, ""
+    )
+    if line.heading_level and FORMULA_PATTERN.fullmatch(content.text):
+        line = replace(line, heading_level=None)  # A large formula does not head what follows.
     return replace(line, content=content) if content else None
 
 
@@ -199,16 +211,18 @@ def _restore_question_mark(line: Line, next_text: str) -> Line:
     return replace(line, content=SourceText.from_parts(parts))
 
 
-def _remove_decoration(lines: Sequence[Line], index: int) -> Line:
-    """An emoji is a bullet only where a neighbouring line starts with the same one."""
-    line = lines[index]
-    neighbor_markers = [other.marker for other in lines[max(0, index - 1) : index + 2]]
-    is_emoji = line.marker_style is MarkerStyle.BULLET and regex.match(
-        r"\p{Extended_Pictographic}", line.marker
-    )
-    if is_emoji and neighbor_markers.count(line.marker) == 1:
-        return replace(line, marker="", marker_style=MarkerStyle.NONE)
-    return line
+def _remove_heading_numbers(lines: Sequence[Line]) -> list[Line]:
+    """A bare number is a quantity ("3 Types of Rock"), unless the headings count up."""
+    matches = [
+        line.heading_level and BARE_HEADING_NUMBER_PATTERN.match(line.text) for line in lines
+    ]
+    numbers = [int(match[0]) for match in matches if match]
+    if sum(second == first + 1 for first, second in pairwise(numbers)) < MIN_COUNTED_STEP_COUNT:
+        return list(lines)
+    return [
+        replace(line, content=line.content[match.end() :]) if match else line
+        for line, match in zip(lines, matches, strict=True)
+    ]
 
 
 def _remove_margin(lines: Sequence[Line]) -> list[Line]:

@@ -4,9 +4,11 @@ from collections.abc import Sequence
 
 import regex
 
+from earmark.engine.notes.english.lead_ins import ends_mid_sentence
 from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase
 from earmark.engine.notes.english.word_lists import WordList
+from earmark.engine.notes.layout.flashcards import join_flashcards
 from earmark.engine.notes.layout.guessed_sections import has_open_end
 from earmark.engine.notes.layout.headings import infer_headings, is_section_heading
 from earmark.engine.notes.layout.lines import (
@@ -16,9 +18,10 @@ from earmark.engine.notes.layout.lines import (
     Line,
     MarkerStyle,
 )
+from earmark.engine.notes.layout.markers import resolve_markers
 from earmark.engine.notes.layout.plain_titles import (
     MAX_ANALYZED_LENGTH,
-    SEPARATOR_PATTERN,
+    has_aspect_label,
     is_title_like,
 )
 from earmark.engine.notes.layout.source_text import ELISION_MARK
@@ -32,13 +35,16 @@ REPORTING_WORDS = WordList("reporting_words")
 SKIPPED_HEADINGS = WordList("skipped_headings")
 STANCES = WordList("stances")
 ANSWER_PATTERN = regex.compile(r"(?i)(?:a|ans|answer)\d*[:.] ")
+TERM_PATTERN = regex.compile(r"(?:[\w/'-]+ ){0,4}[\w'-]+(?::| [-–—=→]| -+>) [^.]*\.$")
 NESTED_BULLET_STYLES = {MarkerStyle.SECOND_BULLET, MarkerStyle.THIRD_BULLET, MarkerStyle.ARROW}
 
 
 def build_outline(lines: Sequence[Line]) -> list[Block]:
     roots: list[Block] = []
     ancestors: list[Block] = []
-    for line in infer_headings(join_wrapped_lines(merge_word_runs(group_tables(lines)))):
+    lines = merge_word_runs(group_tables(resolve_markers(lines)))
+    joined_lines = join_flashcards(join_wrapped_lines(lines))
+    for line in infer_headings(joined_lines):
         while ancestors and (len(ancestors) >= MAX_DEPTH or not _can_contain(ancestors, line)):
             ancestors.pop()
         block = Block(line)
@@ -56,15 +62,21 @@ def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
         return False
     is_aligned = abs(line.indent - parent.indent) <= INDENT_TOLERANCE
     if any(_is_marked_heading(side, is_aligned=is_aligned) for side in (parent, line)):
-        return not parent.marker and _has_higher_level(parent, line)
+        return (
+            not parent.marker
+            and _has_higher_level(parent, line)
+            and not _ends_lead_in(ancestors[-1], line)
+        )
     if line.indent > parent.indent + INDENT_TOLERANCE:
         return True
     if line.indent < parent.indent - INDENT_TOLERANCE and (parent.marker or len(ancestors) > 1):
         return False
     if parent.marker:
         return _can_item_contain(ancestors, line)
+    if line.follows_blank_line and _has_indented_body(ancestors[-1], line):
+        return False
     if line.marker or line.table:
-        is_closed = parent.text.endswith(".") or (
+        is_closed = (parent.text.endswith(".") and not _starts_next_term(ancestors)) or (
             line.follows_blank_line and not parent.heading_level
         )
         resumes_list = (
@@ -79,11 +91,32 @@ def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
     )
 
 
+def _has_indented_body(heading: Block, line: Line) -> bool:
+    if not heading.children or heading.line.heading_level == InferredLevel.TITLE:
+        return False
+    first_line = heading.children[0].line
+    return not first_line.marker and first_line.indent > line.indent + INDENT_TOLERANCE
+
+
+def _starts_next_term(ancestors: Sequence[Block]) -> bool:
+    """A definition between two lists owns the second, which is no longer about the heading."""
+    siblings = ancestors[-2].children if len(ancestors) > 1 else []
+    follows_list = len(siblings) > 1 and bool(siblings[-2].line.marker or siblings[-2].children)
+    text = ancestors[-1].line.text
+    return follows_list and TERM_PATTERN.match(text) is not None and not has_aspect_label(text)
+
+
 def _is_marked_heading(line: Line, *, is_aligned: bool) -> bool:
     """Indentation takes precedence over bold text, but not over a Markdown heading."""
     if line.marker or line.heading_level is None or isinstance(line.heading_level, InferredLevel):
         return False
     return is_aligned or line.heading_level != BOLD_HEADING_LEVEL
+
+
+def _ends_lead_in(heading: Block, line: Line) -> bool:
+    """A Markdown heading such as "The organs include:" introduces only its list."""
+    has_list = bool(heading.children and heading.children[0].line.marker)
+    return has_list and not line.marker and ends_mid_sentence(heading.line.text.rstrip(":"))
 
 
 def _has_higher_level(parent: Line, line: Line) -> bool:
@@ -102,18 +135,13 @@ def _can_item_contain(ancestors: Sequence[Block], line: Line) -> bool:
     siblings = ancestors[-2].children if len(ancestors) > 1 else []
     follows_leaf = len(siblings) > 1 and siblings[-2].line.marker and not siblings[-2].children
     if not line.marker:
-        is_numbered_title = (
-            parent.marker_style is MarkerStyle.NUMBER
-            and is_title_like(parent.text)
-            and not SEPARATOR_PATTERN.search(parent.text)
-            and not follows_leaf
-        )
-        is_heading = parent.heading_level or is_numbered_title or parent.text.endswith((":", "?"))
+        is_heading = parent.heading_level or parent.text.endswith((":", "?"))
         return bool(is_heading) and not is_section_heading(line) and not line.follows_blank_line
     if parent.marker_style in NESTED_BULLET_STYLES and line.marker_style is MarkerStyle.BULLET:
         return False
     if (
         line.follows_blank_line
+        and line.marker_style is not MarkerStyle.ARROW
         and parent.text[-1] not in ":?"
         and (follows_leaf or not is_title_like(parent.text))
     ):
@@ -163,4 +191,6 @@ def _is_open(heading: Block, line: Line) -> bool:
         )
         if is_answered or is_new_paragraph or not is_parallel:
             return False
+    if is_section_heading(heading.line) and has_aspect_label(line.text):
+        return True
     return first_line.follows_blank_line or not line.follows_blank_line

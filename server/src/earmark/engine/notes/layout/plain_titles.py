@@ -22,6 +22,11 @@ DEPENDENT_START_PATTERN = regex.compile(
     r"(?:[Ee]\.?g\.?|[Ss]o|[Bb]ut|bc|[Bb]ecause|[Ii]ts?|[Tt]hey"
     r"|(?i:(?:is|are|does|did|ca|wo)n'?t)) "
 )
+LABEL_PATTERN = regex.compile(r"(.{1,40}?)(?::| [-–—=]) ")
+PLOT_STAGE_PATTERN = regex.compile(
+    r"(?i)(?:(?:at|in|by) (?:the )?)?(?:start|beginning|middle|end) of (?:the )?"
+    r"(?:play|book|novel|novella|story|poem)"
+)
 SEPARATOR_PATTERN = regex.compile(r": | [-–—] |, ")
 
 
@@ -52,9 +57,15 @@ def is_aspect_name(text: str) -> bool:
     }
 
 
+def has_aspect_label(text: str) -> bool:
+    """Detect "Advantages: cheap", which is about the heading above it."""
+    label = LABEL_PATTERN.match(text)
+    return label is not None and is_aspect_name(label[1])
+
+
 def choose_heading_level(name: str) -> InferredLevel:
     if name in ASPECT_MODIFIERS:
         return InferredLevel.MODIFIER
-    if is_aspect_name(name.partition(" (")[0]):
+    if is_aspect_name(name.partition(" (")[0]) or PLOT_STAGE_PATTERN.fullmatch(name):
         return InferredLevel.ASPECT
     return InferredLevel.TITLE if name.isupper() and len(name) > 5 else InferredLevel.TOPIC

@@ -54,6 +54,10 @@ class SourceText:
         spans = self.character_spans + self.character_spans[-1:] * len(suffix)
         return SourceText(self.text + suffix, spans) if self else self
 
+    def prepend_text(self, prefix: str) -> "SourceText":
+        spans = self.character_spans[:1] * len(prefix) + self.character_spans
+        return SourceText(prefix + self.text, spans) if self else self
+
     def strip_characters(self, characters: str = " \t\n") -> "SourceText":
         start = len(self.text) - len(self.text.lstrip(characters))
         return self[start : len(self.text.rstrip(characters))]

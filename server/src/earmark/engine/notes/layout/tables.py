@@ -93,9 +93,25 @@ def _build_table(lines: Sequence[Line], separator: str) -> Table | None:
         rows = _align_tabbed_rows(rows, row_lines)
     if not any(row[:1] and row[0] for row in rows):
         rows = [row[1:] for row in rows]
+    if (
+        len(rows[0]) == 3
+        and all(rows[0][::2])
+        and not rows[0][1]
+        and all(len(row) == 3 for row in rows)
+    ):
+        rows = [(name, left, right) for left, name, right in rows]  # The row names are central.
     if len(row_lines) < len(lines) or _is_header(rows[0], rows[1:]):
-        return Table(rows[0] if any(rows[0]) else (), tuple(rows[1:]))
+        return Table(rows[0] if any(rows[0]) else (), _fill_merged_cells(rows[1:]))
     return Table((), tuple(rows))
+
+
+def _fill_merged_cells(rows: Sequence[Row]) -> tuple[Row, ...]:
+    """A row name that is merged over several rows is pasted in the first of them only."""
+    filled_rows: list[Row] = []
+    for row in rows:
+        is_merged = filled_rows and len(row) > 2 and not row[0] and all(row[1:3])
+        filled_rows.append((*filled_rows[-1][:1], *row[1:]) if is_merged else row)
+    return tuple(filled_rows)
 
 
 def _split_cells(content: SourceText, separator: str) -> Row:

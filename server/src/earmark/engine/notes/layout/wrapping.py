@@ -19,6 +19,7 @@ MIN_FULL_LINE_RATIO = 0.85  # Proportional fonts fit a varying number of charact
 MIN_CONTINUED_LINE_RATIO = 0.75
 MIN_UNHYPHENATED_ZIPF = 1.5
 MAX_QUOTED_LINE_COUNT = 5
+MAX_ITEM_ENDING_WORD_COUNT = 4
 MIN_STANZA_LINE_COUNT = 3
 VERSE_WORD_COUNTS = range(3, 16)
 
@@ -30,6 +31,8 @@ SENTENCE_END_PATTERN = regex.compile(r"[.!?:][\"”’')]*$")
 LOWER_CASE_START_PATTERN = regex.compile(r"\p{Ll}+\b(?! ?[=:])|\([^()]{1,40}\)[.,](?: |$)")
 PROSE_PATTERN = regex.compile(r"[\w)”%]{2}[.?](?: \p{Lu}|$)")
 ENCLOSED_PATTERN = regex.compile(r'\([^()]{0,400}\)|“[^“”]{0,400}”|(?<!\S)"[^"]{0,400}(?<=\S)"')
+STRANDED_PATTERN = regex.compile(r"(?r)\b(?:rid|made|aware|scared|afraid|proud|think|care) of$")
+CAPITALIZED_PATTERN = regex.compile(r"\P{L}*\p{Lu}(?!\p{Lu}+ \p{Ll})")
 ENTRY_START_PATTERN = regex.compile(
     r"(?:[QA]\d*[:.]|[\p{Lu}\d][^.:=–]{0,30}:|\w[^.:=–]{0,30} [=–-]) "
 )
@@ -56,7 +59,9 @@ def _group_wrapped_lines(lines: Sequence[Line], wrap_width: int | None) -> list[
             closing_index = index + _count_enclosed_lines(
                 lines[index : index + MAX_QUOTED_LINE_COUNT]
             )
-        is_wrapped = _is_broken_sentence(line, next_line) or _is_full(line, next_line, wrap_width)
+        is_wrapped = _is_full(line, next_line, wrap_width) or _is_broken_sentence(
+            line, next_line, is_continuation=len(groups[-1]) > 1
+        )
         if index >= closing_index and not is_wrapped:
             groups.append([])
         groups[-1].append(next_line)
@@ -115,28 +120,44 @@ def _is_full(line: Line, next_line: Line, wrap_width: int | None) -> bool:
     return len(line.text) + 1 + len(next_word) > wrap_width * ratio
 
 
-def _is_broken_sentence(line: Line, next_line: Line) -> bool:
+def _is_broken_sentence(line: Line, next_line: Line, *, is_continuation: bool = False) -> bool:
     if not _can_continue(line, next_line):
         return False
     text, next_text = line.text, next_line.text
     last_word = text.split()[-1]
-    is_long = len(text) >= MIN_WRAP_WIDTH
+    is_long = is_continuation or len(text) >= MIN_WRAP_WIDTH
     if regex.search(r"\p{Ll}{2}-$", last_word):
         return True
     if last_word.islower() and last_word in NON_FINAL_WORDS and "=" not in text:
-        return is_long or next_text[0].islower()
+        # In lower-case notes, "of" can end a line: "what it is made of".
+        is_stranded = last_word == "of" and text[0].islower() and STRANDED_PATTERN.search(text)
+        is_name = last_word == "a" and len(text.split()) == 2  # "vitamin a"
+        return (is_long or next_text[0].islower()) and not (is_stranded or is_name)
     # Unpunctuated notes can end a line with a preposition: "energy is passed on".
     is_prose = PROSE_PATTERN.search(f"{text} {next_text}") is not None
     is_unfinished = text.endswith(",") or (last_word.islower() and last_word in RARELY_FINAL_WORDS)
     if not _starts_in_lower_case(next_line):
-        return is_long and is_prose and is_unfinished
+        is_item_end = bool(line.marker) and text[0].isupper() and _is_item_ending(next_line, line)
+        return is_long and is_unfinished and (is_prose or is_item_end)
     if ENTRY_START_PATTERN.match(next_text) and not (is_prose and is_unfinished):
         return False
-    is_hanging = bool(line.marker) and next_line.indent - line.indent <= len(line.marker) + 1
+    offset = next_line.indent - line.indent
+    # After a lower-case item, an unindented lower-case line is as likely to be the next heading.
+    is_hanging = (
+        bool(line.marker)
+        and offset <= len(line.marker) + 1
+        and (offset > 0 or is_unfinished or CAPITALIZED_PATTERN.match(text) is not None)
+    )
     continues_capital = text[0].isupper() and is_unfinished and len(next_text.split()) > 2
     return is_long and (
         is_hanging or continues_capital or next_text.endswith(".") or (is_prose and is_unfinished)
     )
+
+
+def _is_item_ending(line: Line, item: Line) -> bool:
+    """A slide wraps a bullet without indenting the rest, which may be a name or a date."""
+    is_short = len(line.text.split()) <= MAX_ITEM_ENDING_WORD_COUNT
+    return is_short and line.indent <= item.indent + len(item.marker) + 1
 
 
 def _count_enclosed_lines(lines: Sequence[Line]) -> int:

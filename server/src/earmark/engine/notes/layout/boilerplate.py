@@ -1,0 +1,138 @@
+"""Pasted lines that are not notes: page headers, website menus, chatbot greetings."""
+
+import tomllib
+from collections import Counter
+from collections.abc import Iterator, Sequence
+from functools import cache
+from itertools import pairwise, takewhile
+from pathlib import Path
+
+import regex
+
+from earmark.engine.notes.english.dates import DATE_PATTERN
+from earmark.engine.notes.layout.source_text import SourceText
+
+BOILERPLATE_PATH = Path(__file__).with_name("boilerplate.toml")
+MAX_BOILERPLATE_LENGTH = 250
+MAX_LINK_WORD_COUNT = 8
+MAX_HEADER_LINE_COUNT = 6
+MAX_PROMPT_LINE_COUNT = 6
+DECORATION_PATTERN = regex.compile(r"^(?:#{1,6} |[\p{So} ])+|[\p{So} ]+$|\*+")
+TAG_LINE_PATTERN = regex.compile(r"(?:#(?:[a-z]|[A-Z][a-z]+[A-Z]|\w+/)[\w/:-]* ?)++")
+TIME_PATTERN = regex.compile(r"(?i)\d\d?:\d\d(?: ?[ap]m)?")
+BYLINE_PATTERN = regex.compile(r"By \p{Lu}.{1,30}\n.{1,20} 20[12]\d")
+INTRODUCED_TOPIC_PATTERN = regex.compile(
+    r"(?i)\bhere(?:'s| is| are) [^.]{1,70}? (?:on|about|(?<=(?:summary|overview|breakdown) )of)"
+    r" \**(?P<topic>[\w' -]{3,50}?)\**(?: for [^.:]{1,30})?\W*$"
+)
+NUMBER_PATTERN = regex.compile(r"\d{1,3}")
+FOOTER_PATTERN = regex.compile(r"(?P<name>\S+ .*\S) (?P<page>\d{1,3})")
+BULLET_PATTERN = regex.compile(r"[^\w\"“‘'(]")
+
+
+def remove_boilerplate(lines: Sequence[SourceText]) -> list[SourceText]:
+    lines = [*map(_extract_topic, lines[:MAX_HEADER_LINE_COUNT]), *lines[MAX_HEADER_LINE_COUNT:]]
+    texts = [DECORATION_PATTERN.sub("", " ".join(line.text.split())) for line in lines]
+    indexes = [index for index, text in enumerate(texts) if text]
+    filled_texts = [texts[index] for index in indexes]
+    has_bullets = [bool(BULLET_PATTERN.match(lines[index].text.lstrip())) for index in indexes]
+    page_breaks = {*_find_page_numbers(filled_texts), *_find_footers(filled_texts)}
+    removed_positions = {
+        *page_breaks,
+        *_find_running_headers(filled_texts, has_bullets, page_breaks),
+        *_find_listed_lines(filled_texts),
+        *_find_timestamps(filled_texts),
+        *_find_byline(filled_texts),
+        *_find_prompts(filled_texts),
+    }
+    removed_indexes = {indexes[position] for position in removed_positions}
+    return [line for index, line in enumerate(lines) if index not in removed_indexes]
+
+
+def _extract_topic(line: SourceText) -> SourceText:
+    """A chatbot's "Here is a summary of titration:" is often the only title."""
+    match = len(line) <= MAX_BOILERPLATE_LENGTH and INTRODUCED_TOPIC_PATTERN.search(line.text)
+    return line[slice(*match.span("topic"))].prepend_text("# ") if match else line
+
+
+@cache
+def _load_pattern(*group_names: str) -> regex.Pattern[str]:
+    groups = tomllib.loads(BOILERPLATE_PATH.read_text(encoding="utf-8"))
+    patterns = (pattern for name in group_names for pattern in groups[name])
+    return regex.compile("|".join(patterns), regex.IGNORECASE)
+
+
+def _find_listed_lines(texts: Sequence[str]) -> Iterator[int]:
+    pattern = _load_pattern("documents", "lessons", "websites", "chatbots")
+    link_list_pattern = _load_pattern("link_lists")
+    link_list_end = 0
+    for index, text in enumerate(texts):
+        if index < link_list_end or len(text) > MAX_BOILERPLATE_LENGTH:
+            continue
+        if pattern.fullmatch(text) or TAG_LINE_PATTERN.fullmatch(text):
+            yield index
+        elif link_list_pattern.fullmatch(text):
+            links = takewhile(_is_link_text, texts[index + 1 :])
+            link_list_end = index + 1 + len(list(links))
+            yield from range(index, link_list_end)
+
+
+def _is_link_text(text: str) -> bool:
+    return len(text.split()) <= MAX_LINK_WORD_COUNT and not text.endswith(".")
+
+
+def _find_page_numbers(texts: Sequence[str]) -> Iterator[int]:
+    """A number alone is a page number only above a repeated first line."""
+    pattern = _load_pattern("page_numbers")
+    for index, (text, next_text) in enumerate(pairwise([*texts, ""])):
+        if pattern.fullmatch(text) or (NUMBER_PATTERN.fullmatch(text) and next_text == texts[0]):
+            yield index
+
+
+def _find_footers(texts: Sequence[str]) -> Iterator[int]:
+    """The last line is a footer if earlier lines repeat it with lower page numbers."""
+    footer = FOOTER_PATTERN.fullmatch(texts[-1]) if texts else None
+    if not footer:
+        return
+    page = int(footer["page"])
+    page_texts = {f"{footer['name']} {number}" for number in range(page + 1)}
+    if f"{footer['name']} {page - 1}" in texts[:-2]:
+        yield from (index for index, text in enumerate(texts) if text in page_texts)
+
+
+def _find_running_headers(
+    texts: Sequence[str], has_bullets: Sequence[bool], page_breaks: set[int]
+) -> Iterator[int]:
+    """A line that repeats beside page breaks. Above bullets it is their heading, and stays."""
+    edges = {0, *(index + offset for index in page_breaks for offset in (-1, 1))}
+    edge_counts = Counter(text for index, text in enumerate(texts) if index in edges)
+    for index, text in enumerate(texts):
+        heads_bullets = any(has_bullets[index + 1 : index + 2])
+        if index in edges and edge_counts[text] > 1 and not heads_bullets:
+            yield index
+
+
+def _find_timestamps(texts: Sequence[str]) -> Iterator[int]:
+    """OneNote writes the date and the time on two lines below a page's title."""
+    for index, text in enumerate(texts):
+        if TIME_PATTERN.fullmatch(text):
+            yield index
+            if index and DATE_PATTERN.fullmatch(texts[index - 1]):
+                yield index - 1
+
+
+def _find_byline(texts: Sequence[str]) -> Iterator[int]:
+    """Without a recent date below it, "By William Blake" names the author of a set text."""
+    for index, pair in enumerate(pairwise(texts[:MAX_HEADER_LINE_COUNT])):
+        if BYLINE_PATTERN.fullmatch("\n".join(pair)):
+            yield from (index, index + 1)
+
+
+def _find_prompts(texts: Sequence[str]) -> Iterator[int]:
+    """Find what the student typed to a chatbot."""
+    for index, text in enumerate(texts):
+        if text.lower() == "you said:":
+            following = texts[index + 1 : index + 1 + MAX_PROMPT_LINE_COUNT]
+            prompt = list(takewhile(lambda other: not other.endswith(" said:"), following))
+            if len(prompt) < len(following):
+                yield from range(index, index + 1 + len(prompt))
