@@ -86,3 +86,9 @@ def test_equation_to_be_solved_is_not_asked_about():
 
 def test_making_of_a_drug_is_not_asked_about():
     assert list_texts("Heroin is made from {morphine}") == []
+
+
+def test_acronym_is_asked_for_its_expansion_and_not_the_reverse():
+    texts = list_texts("{CPU}: central processing unit", kind=FactKind.DEFINITION)
+
+    assert texts == ["what does CPU mean? central processing unit"]

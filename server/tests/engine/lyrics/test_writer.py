@@ -228,6 +228,14 @@ def test_bridge_does_not_repeat_the_question_of_a_verse(genre):
     assert len(set(questions)) == len(questions)
 
 
+def test_chorus_of_a_grave_topic_does_not_name_it_twice_in_a_row():
+    facts = [build_fact("The Somme offensive began in {1916} and lasted five months"), *FACTS]
+
+    chorus = list_choruses(write_song(facts, "The Somme offensive", is_sensitive=True))[0]
+
+    assert [line.role for line in chorus.lines][-2:] == [LineRole.STATEMENT, LineRole.HOOK]
+
+
 def test_bridge_asks_only_about_facts_already_sung():
     *earlier_sections, bridge, _ = write_song(MANY_FACTS).sections
 

@@ -4,13 +4,14 @@ from collections.abc import Iterator, Mapping, Sequence
 from itertools import combinations
 from typing import NamedTuple
 
+from earmark.engine.lyrics.echoes import double_short_phrase
+from earmark.engine.lyrics.exchanges import Exchange
 from earmark.engine.lyrics.line_breaking import Division, divide_phrase
-from earmark.engine.lyrics.phrasings import build_answer
 from earmark.engine.lyrics.question_bank import QuestionBank
-from earmark.engine.lyrics.questions import Exchange
 from earmark.engine.lyrics.rhyme import score_couplets
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle, Metre
+from earmark.engine.lyrics.syntax import has_negation
 from earmark.engine.lyrics.tokens import Phrase, capitalize_phrase, count_syllables
 from earmark.engine.lyrics.types import LineRole, LyricLine, SectionKind
 
@@ -80,10 +81,7 @@ class BridgeSearch:
 
     def _phrase_exchange(self, statement: Statement, exchange: Exchange) -> Iterator[_SungExchange]:
         metre = self._style.metres[SectionKind.BRIDGE]
-        answer = exchange.answer
-        if exchange.question[-1].suffix.endswith("?"):
-            is_plain = self._style.is_restrained
-            answer = capitalize_phrase(answer) if is_plain else build_answer(exchange, metre)
+        answer = self._build_answer(exchange, metre)
         answer_cost, answer_lines = _divide_long_phrase(answer, metre)[0]
         value = EXCHANGE_VALUE + PRIORITY_WEIGHT * statement.priority
         value -= DOUBT_WEIGHT * statement.fact.doubt
@@ -96,6 +94,16 @@ class BridgeSearch:
             cost = exchange.cost + division.cost + answer_cost + LINE_COST * len(lines)
             rhyme_score = self._style.rhyme_weight * min(score_couplets(lines), 1.0)
             yield _SungExchange(lines, value + rhyme_score - cost)
+
+    def _build_answer(self, exchange: Exchange, metre: Metre) -> Phrase:
+        """A completion continues its sentence, and a short key term is sung twice."""
+        answer = exchange.answer
+        if not exchange.question[-1].suffix.endswith("?"):
+            return answer
+        is_key_term = all(token.is_key_term or token.tag == "DT" for token in answer)
+        if is_key_term and not (self._style.is_restrained or has_negation(exchange.question)):
+            return double_short_phrase(answer, metre)
+        return capitalize_phrase(answer)
 
 
 def _divide_long_phrase(phrase: Phrase, metre: Metre) -> list[Division]:

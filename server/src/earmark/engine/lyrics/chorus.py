@@ -33,9 +33,11 @@ PATTERN_COSTS: dict[Pattern, float] = {
     (4, "hook"): 4.0,
     ("hook", 2): 4.5,
     ("hook", 1): 5.5,
+    ("hook", 5): 9.0,
+    ("hook", 6): 11.0,
     ("hook", "hook"): 16.0,
 }
-# The topic is named once, like a heading, and never chanted.
+# The topic is named once and never chanted.
 RESTRAINED_PATTERN_COSTS: dict[Pattern, float] = {
     ("hook", 3): 0.0,
     ("hook", 1, 2): 0.0,
@@ -43,10 +45,15 @@ RESTRAINED_PATTERN_COSTS: dict[Pattern, float] = {
     ("hook", 2): 2.5,
     ("hook", 1): 4.0,
     ("hook", 4): 6.0,
+    (3, "hook"): 1.0,
+    (2, "hook"): 3.0,
+    (1, "hook"): 4.5,
+    ("hook", 5): 10.0,
     ("hook", "hook"): 16.0,
 }
 SHORTLIST_LENGTH = 10
-MAX_FACT_LINE_COUNT = 4
+MAX_FACT_LINE_COUNT = 6
+TYPICAL_FACT_LINE_COUNT = 4
 FACT_VALUE = 1.0
 PRIORITY_WEIGHT = 9.0
 TOPIC_MENTION_BONUS = 4.0
@@ -75,8 +82,11 @@ class ChorusSearch:
             item for item in statements if _can_be_chorus(item) and item.syllable_count <= max_count
         ]
         self._values = {item.fact_index: _compute_value(item, hook.topic) for item in eligible}
+        typical_count = TYPICAL_FACT_LINE_COUNT * self._metre.target_syllable_count
         shortlist = heapq.nlargest(
-            SHORTLIST_LENGTH, eligible, key=lambda item: self._values[item.fact_index]
+            SHORTLIST_LENGTH,
+            eligible,
+            key=lambda item: (item.syllable_count <= typical_count, self._values[item.fact_index]),
         )
         self._choruses = list(self._list_choruses(self._collect_parts(shortlist)))
 

@@ -4,16 +4,15 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 from typing import NamedTuple
 
-from earmark.engine.lyrics.echoes import double_short_phrase, list_calls, list_echoes
+from earmark.engine.lyrics.echoes import list_calls, list_echoes
+from earmark.engine.lyrics.exchanges import LONGER_WORDING_COST, Exchange
 from earmark.engine.lyrics.fluency import score_fluency
 from earmark.engine.lyrics.line_breaking import divide_phrase
-from earmark.engine.lyrics.questions import LONGER_WORDING_COST, Exchange
 from earmark.engine.lyrics.rearrangements import list_rearrangements
 from earmark.engine.lyrics.rhyme import UNSTRESSED_RHYME_SCORE, get_line_ending, score_couplets
 from earmark.engine.lyrics.shared_labels import SharedLabel
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.styles import LyricStyle, Metre
-from earmark.engine.lyrics.syntax import has_negation
 from earmark.engine.lyrics.tokens import (
     Phrase,
     capitalize_phrase,
@@ -125,22 +124,13 @@ def _list_call_and_response_wordings(
     cost = CALL_AND_RESPONSE_COST + CALL_AND_RESPONSE_ECHO_WEIGHT * style.echo_cost
     return [
         _Wording(
-            capitalize_phrase(exchange.question) + build_answer(exchange, metre),
+            capitalize_phrase(exchange.question) + capitalize_phrase(exchange.answer),
             cost + exchange.cost,
         )
         for exchange in questions
         if exchange.cost <= LONGER_WORDING_COST
         and count_syllables(exchange.question) <= 2 * metre.max_syllable_count
     ]
-
-
-def build_answer(exchange: Exchange, metre: Metre) -> Phrase:
-    """A short key term is sung twice."""
-    if all(
-        token.is_key_term or token.tag == "DT" for token in exchange.answer
-    ) and not has_negation(exchange.question):
-        return double_short_phrase(exchange.answer, metre)
-    return capitalize_phrase(exchange.answer)
 
 
 def _divide_wordings(

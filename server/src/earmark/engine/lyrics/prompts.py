@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from dataclasses import replace
 
 from earmark.engine.lyrics.boundaries import CLAUSE_COST, TIGHT_COST, compute_break_costs
-from earmark.engine.lyrics.questions import Exchange, can_ask_about
+from earmark.engine.lyrics.exchanges import Exchange, can_ask_about
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.syntax import (
     count_finite_verbs,

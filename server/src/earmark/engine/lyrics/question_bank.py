@@ -2,8 +2,9 @@
 
 from collections.abc import Sequence
 
+from earmark.engine.lyrics.exchanges import Exchange
 from earmark.engine.lyrics.prompts import list_prompts
-from earmark.engine.lyrics.questions import Exchange, list_questions
+from earmark.engine.lyrics.questions import list_questions
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.tokens import format_phrase
 from earmark.engine.notes.english.lexicon import get_content_lemmas

@@ -2,23 +2,20 @@
 
 from collections.abc import Iterator
 from itertools import takewhile
-from typing import NamedTuple
 
-from earmark.engine.lyrics.rearrangements import split_attribute, split_definition
+from earmark.engine.lyrics.exchanges import LONGER_WORDING_COST, Exchange, can_ask_about
+from earmark.engine.lyrics.rearrangements import split_attribute
 from earmark.engine.lyrics.statements import Statement
 from earmark.engine.lyrics.syntax import (
     PREPOSITION_TAGS,
     count_finite_verbs,
-    detach_phrase,
     has_certain_verb,
     has_inner_punctuation,
     has_key_term,
-    has_mathematics,
     has_negation,
     has_word_in,
     is_noun,
     is_noun_phrase,
-    is_plural,
     is_simple_clause,
     is_specific_noun_phrase,
     is_technical_phrase,
@@ -27,6 +24,7 @@ from earmark.engine.lyrics.syntax import (
     may_be_person,
     split_subject,
 )
+from earmark.engine.lyrics.term_questions import list_term_questions
 from earmark.engine.lyrics.tokens import (
     RELATION_TAG,
     Phrase,
@@ -38,30 +36,10 @@ from earmark.engine.lyrics.tokens import (
 from earmark.engine.notes.english.lexicon import get_verb_tags
 from earmark.engine.notes.types import FactKind
 
-LONGER_WORDING_COST = 0.6
 LABELLED_QUESTION_COST = 1.5
 IN_PLACE_QUESTION_COST = 2.5
-MAX_LABEL_TOKEN_COUNT = 3
-MAX_DESCRIPTION_TOKEN_COUNT = 10
 MIN_DEFINITE_TOKEN_COUNT = 4
 MIN_CLASS_TOKEN_COUNT = 7  # A shorter "is a…" seldom describes only one thing.
-MASS_NOUN_SUFFIXES = ("tion", "sion", "sis", "ism", "ing", "ity", "ance", "ogy", "energy")
-
-
-class Exchange(NamedTuple):
-    question: Phrase
-    answer: Phrase
-    cost: float = 0.0
-    opening: Phrase = ()  # The start of the fact, when the answer is whatever follows it.
-
-
-def can_ask_about(statement: Statement) -> bool:
-    """An answer is sung by itself, so it must not be somebody's view or need another fact."""
-    return (
-        statement.fact.is_repeatable
-        and statement.antecedent_index is None
-        and not has_word_in(statement.phrase, "reporting_words")
-    )
 
 
 def list_questions(statement: Statement) -> list[Exchange]:
@@ -81,7 +59,7 @@ def list_questions(statement: Statement) -> list[Exchange]:
         for build in (*builders, _ask_for_right_side)
         for question, answer, cost, _ in build(body)
     ]
-    exchanges += [*_ask_for_meaning(statement), *_ask_for_label(statement)]
+    exchanges += list_term_questions(statement)
     return [item._replace(question=set_final_mark(item.question, "?")) for item in exchanges]
 
 
@@ -191,54 +169,6 @@ def _ask_for_right_side(body: Phrase) -> Iterator[Exchange]:
         return  # Outside a reaction, an arrow may mean anything from "causes" to "is".
     if not (has_pause or is_prose or left_side[-1].depth):
         yield Exchange(left_side + create_phrase("what"), right_side, LONGER_WORDING_COST)
-
-
-def _ask_for_meaning(statement: Statement) -> Iterator[Exchange]:
-    """Ask "What is an enzyme?", "What are lianas?" or "What does osmosis mean?"."""
-    definition = split_definition(statement)
-    if definition is None or may_be_person(definition[0]):
-        return
-    term, meaning = decapitalize_phrase(definition[0]), definition[1]
-    opening = statement.phrase[: -len(meaning)]
-    copula = _choose_copula(term, meaning) if statement.label else opening[-1].key
-    if copula in ("is", "are"):
-        yield Exchange(create_phrase(f"what {copula}") + term, meaning, opening=opening)
-    if (statement.label or copula == "means") and term[0].tag != "DT" and not is_plural(term):
-        question = create_phrase("what does") + term + create_phrase("mean")
-        yield Exchange(question, meaning, LONGER_WORDING_COST, opening)
-
-
-def _ask_for_label(statement: Statement) -> Iterator[Exchange]:
-    """Ask "Hollow tubes?" of "Xylem: hollow tubes", and answer "That's xylem"."""
-    term, body = detach_phrase(statement.label), statement.body
-    is_term = (
-        0 < len(term) <= MAX_LABEL_TOKEN_COUNT
-        and is_specific_noun_phrase(term)
-        and not has_word_in(term, "vague_nouns")
-        and (has_key_term(term) or is_technical_phrase(term))
-        and (statement.fact.kind is FactKind.DEFINITION or not is_plural(term))  # Not "incentives".
-    )
-    is_description = (
-        1 < len(body) <= MAX_DESCRIPTION_TOKEN_COUNT
-        and not (split_subject(body)[0] or has_negation(body) or has_mathematics(body))
-        and not any(mark in token.suffix for token in body for mark in ".:;?")
-        and body[0].tag not in ("CC", "VB", *PREPOSITION_TAGS)
-        and not any(has_word_in(body, name) for name in ("pronouns", "scope_openers"))
-        and not body[0].is_in("clause_openers")
-    )
-    if is_term and is_description:
-        answer = create_phrase("That’s") + decapitalize_phrase(term)
-        yield Exchange(body, answer, LONGER_WORDING_COST)
-
-
-def _choose_copula(term: Phrase, meaning: Phrase) -> str | None:
-    """Return None where "what is…?" would need an article, or `meaning` would not answer it."""
-    opening = tuple(takewhile(lambda token: not token.is_in("clause_openers"), meaning))
-    if count_finite_verbs(opening):
-        return None
-    if is_plural(term):
-        return "are"
-    return "is" if term[0].tag == "DT" or term[-1].key.endswith(MASS_NOUN_SUFFIXES) else None
 
 
 def _is_worth_asking(answer: Phrase) -> bool:

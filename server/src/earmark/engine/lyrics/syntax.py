@@ -133,6 +133,13 @@ def is_plural(phrase: Phrase) -> bool:
     return is_plural_noun(phrase[index - 1].core)
 
 
+def is_acronym_of(acronym: Phrase, expansion: Phrase) -> bool:
+    """Whether the letters of `acronym` are, in order, among the initials of `expansion`."""
+    letters = "".join(token.core for token in acronym)
+    initials = (token.key[:1] for token in expansion)
+    return len(letters) > 2 and letters.isupper() and all(c in initials for c in letters.lower())
+
+
 def may_be_person(phrase: Phrase) -> bool:
     head = phrase[-1]
     return head.is_name and not head.core.isupper() and not head.key.endswith(TERM_SUFFIXES)
