@@ -14,7 +14,7 @@ def test_dated_event_heads_its_figures():
         "58 buildings flooded",
     )
 
-    assert facts[2:] == [
+    assert facts[-2:] == [
         "Boscastle flood 2004: no one died",
         "Boscastle flood 2004: 58 buildings flooded",
     ]
@@ -144,3 +144,24 @@ def test_term_heads_the_definition_below_it():
     facts = read_facts("The eye focuses light", "retina", "layer of light receptors")
 
     assert facts[-1] == "Retina: layer of light receptors"
+
+
+def test_belief_is_never_sung_without_its_heading():
+    facts = read_facts(
+        "comets",
+        "made of ice and dust",
+        "what people used to believe",
+        "bad luck",
+        "they brought plague",
+        "kings would die soon after one appeared",
+    )
+
+    assert all("believe" in fact for fact in facts[1:])
+
+
+def test_list_after_a_lead_in_has_no_headings():
+    facts = read_facts(
+        "Rust is caused by:", "", "oxygen", "water", "", "Paint keeps water away from iron."
+    )
+
+    assert facts[0] == "Rust is caused by oxygen, water"

@@ -7,6 +7,7 @@ probable and no line since may be another one. Otherwise it is independent, or e
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
+from earmark.engine.notes.english.lexicon import get_content_lemmas
 from earmark.engine.notes.english.phrases import Phrase, Shape, analyze_phrase, reports_quantity
 from earmark.engine.notes.english.shorthand import expand_shorthand
 from earmark.engine.notes.english.word_lists import WordList
@@ -17,11 +18,13 @@ from earmark.engine.notes.layout.lines import InferredLevel, Line
 from earmark.engine.notes.layout.plain_titles import (
     LABEL_PATTERN,
     MAX_ANALYZED_LENGTH,
+    can_be_heading,
     choose_heading_level,
     has_aspect_label,
     is_aspect_name,
 )
 
+MIN_EVIDENT_HEADING_PROBABILITY = 0.85
 MIN_HEADING_PROBABILITY = 0.6
 MIN_POSSIBLE_HEADING_PROBABILITY = 0.28
 NEGLIGIBLE_PROBABILITY = 0.1
@@ -36,6 +39,7 @@ MIN_STATEMENT_INDEPENDENCE = 0.4
 MIN_FRAGMENT_INDEPENDENCE = 0.7
 COMPLETE_SHAPES = {Shape.CLAUSE, Shape.EQUATION}
 UNSUNG_HEADINGS = WordList("skipped_headings", "doubtful_headings", "working_headings")
+REPORTING_WORDS = WordList("reporting_words")
 QUALIFYING_WORDS = WordList("reporting_words", "stances", "condition_words", "belief_holders")
 
 
@@ -46,11 +50,16 @@ class Section:
     item_count: int = 0
     has_aspects: bool = False
     is_closed: bool = False  # An independent line has followed it.
+    is_qualified: bool = False  # Its items may be beliefs, conditions or disadvantages.
 
 
 def guess_sections(lines: Sequence[Line]) -> list[Line]:
     """Return `lines` with each unmarked one a heading, an item, independent or ambiguous."""
-    if len(lines) < 2 or not any(map(is_unmarked, lines)):
+    unmarked_lines = list(filter(is_unmarked, lines))
+    may_have_sections = any(map(has_open_end, lines)) or any(
+        can_be_heading(line.text) for line in unmarked_lines
+    )
+    if len(lines) < 2 or not (unmarked_lines and may_have_sections):
         return list(lines)
     guesser = SectionGuesser()
     for index, (line, roles) in enumerate(zip(lines, predict_roles(lines), strict=True)):
@@ -86,20 +95,30 @@ class SectionGuesser:
             self._add_item(line)
 
     def add_unmarked_line(self, line: Line, roles: RoleProbabilities, probability: float) -> None:
+        section = self._section
+        if section and probability < MIN_EVIDENT_HEADING_PROBABILITY:
+            if section.confidence and not section.item_count and _is_aspect(section.heading):
+                probability = 0.0  # An aspect has at least one item.
+            elif REPORTING_WORDS.occurs_in(section.heading.text):
+                probability = min(probability, MIN_POSSIBLE_HEADING_PROBABILITY)
         if probability >= MIN_HEADING_PROBABILITY:
             self._add_heading(line, roles, probability)
         elif probability >= MIN_POSSIBLE_HEADING_PROBABILITY:
             self._add_possible_heading(line, roles)
-        elif self._section is None:
+        elif section is None:
             self.lines.append(replace(line, is_independent=True))
         else:
-            if probability > NEGLIGIBLE_PROBABILITY and has_open_end(self._section.heading):
-                self._section.confidence *= 1 - probability
-            self._add_statement(line, roles, self._section)
+            if probability > NEGLIGIBLE_PROBABILITY and has_open_end(section.heading):
+                section.confidence *= 1 - probability
+            self._add_statement(line, roles, section)
 
     def _add_heading(self, line: Line, roles: RoleProbabilities, probability: float) -> None:
         level = choose_heading_level(line.text)
-        if level < InferredLevel.ASPECT and roles.aspect > roles.topic:
+        if (
+            level < InferredLevel.ASPECT
+            and roles.aspect > roles.topic
+            and not self._names_title(line)
+        ):
             level = InferredLevel.ASPECT
         if level >= InferredLevel.ASPECT and self._section:
             if not self._topic or not self._accepts_aspect(self._topic):
@@ -110,6 +129,11 @@ class SectionGuesser:
                 self._topic.is_closed = False
         self._open_section(replace(line, heading_level=level, is_guessed_heading=True), probability)
 
+    def _names_title(self, line: Line) -> bool:
+        """Under "aid", "problems with aid" needs no other topic."""
+        title_lemmas = get_content_lemmas(self.lines[0].text) if self.lines else set()
+        return not title_lemmas.isdisjoint(get_content_lemmas(line.text))
+
     def _accepts_aspect(self, topic: Section) -> bool:
         """After the last of several characters, "context" is not that character's."""
         if topic.is_closed:
@@ -117,8 +141,10 @@ class SectionGuesser:
         return topic.has_aspects or not topic.item_count or not self._has_topic_without_aspects
 
     def _open_section(self, heading: Line, confidence: float) -> None:
-        section = Section(heading, confidence)
-        if self._section is None or int(heading.heading_level or 0) < InferredLevel.ASPECT:
+        section = Section(
+            heading, confidence, is_qualified=QUALIFYING_WORDS.occurs_in(heading.text)
+        )
+        if self._section is None or not _is_aspect(heading):
             if self._topic and self._topic.item_count and not self._topic.has_aspects:
                 self._has_topic_without_aspects = True
             self._topic = section
@@ -130,9 +156,11 @@ class SectionGuesser:
         self.lines.append(heading)
 
     def _add_possible_heading(self, line: Line, roles: RoleProbabilities) -> None:
-        if roles.topic > roles.aspect and not is_aspect_name(line.text):
+        if roles.topic >= MIN_POSSIBLE_HEADING_PROBABILITY and not is_aspect_name(line.text):
             self._topic = None
-        self._section = Section(line, confidence=0.0)
+        was_qualified = self._section is not None and self._section.is_qualified
+        is_qualified = was_qualified or QUALIFYING_WORDS.occurs_in(line.text)
+        self._section = Section(line, confidence=0.0, is_qualified=is_qualified)
         self.lines.append(replace(line, is_ambiguous=True))
 
     def _add_item(self, line: Line) -> None:
@@ -148,12 +176,16 @@ class SectionGuesser:
             self._add_item(line)
             return
         section.confidence = 0.0
-        if not _is_independent(line, roles, section.heading, self.lines[-1]):
+        if not _is_independent(line, roles, section, self.lines[-1]):
             self.lines.append(replace(line, is_ambiguous=True))
             return
         self.lines.append(replace(line, is_independent=True))
         if self._topic and has_open_end(self._topic.heading):
             self._topic.is_closed = True
+
+
+def _is_aspect(heading: Line) -> bool:
+    return (heading.heading_level or 0) >= InferredLevel.ASPECT
 
 
 def _is_item(line: Line, roles: RoleProbabilities, heading: Line, *, is_parallel: bool) -> bool:
@@ -166,12 +198,12 @@ def _is_item(line: Line, roles: RoleProbabilities, heading: Line, *, is_parallel
     return reports_quantity(_analyze_line(line))
 
 
-def _is_independent(line: Line, roles: RoleProbabilities, heading: Line, previous: Line) -> bool:
-    """Return whether `line` is safe to sing without `heading`, which may be its own."""
+def _is_independent(line: Line, roles: RoleProbabilities, section: Section, previous: Line) -> bool:
+    """Return whether `line` is safe to sing outside `section`, which may be its own."""
     if has_aspect_label(line.text):
         return False
     independence = roles.independence + (roles.detail if previous.is_independent else 0.0)
-    if not previous.is_independent and QUALIFYING_WORDS.occurs_in(heading.text):
+    if section.is_qualified and not previous.is_independent:
         is_equation = _analyze_line(line).shape is Shape.EQUATION
         return is_equation or independence >= MIN_QUALIFIED_INDEPENDENCE
     if line.text.endswith(".") or len(line.text.split()) >= MIN_SENTENCE_WORD_COUNT:

@@ -13,6 +13,7 @@ from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.line_features import WH_WORD_PATTERN, YEAR_END_PATTERN
 from earmark.engine.notes.layout.lines import InferredLevel, Line
 from earmark.engine.notes.layout.plain_titles import (
+    BELIEF_HEADING_PATTERN,
     MAX_ANALYZED_LENGTH,
     PLOT_STAGE_PATTERN,
     can_be_heading,
@@ -24,6 +25,7 @@ from earmark.engine.notes.layout.syllabus_topics import find_topic_groups, has_t
 
 MIN_CHECKED_PROBABILITY = 0.1
 MIN_TITLE_PROBABILITY = 0.25  # Most notes start with a title.
+MIN_NAME_PROBABILITY = 0.7
 MIN_NON_ANSWER_PROBABILITY = 0.5
 MIN_COMPARED_PROBABILITY = 0.45
 MAX_SHORT_TITLE_WORD_COUNT = 6
@@ -42,7 +44,8 @@ TITLE_WORD_PATTERN = regex.compile(
 )
 ITEM_OPENING_PATTERN = regex.compile(
     r"(?i)\d\S*%|(?:\p{L}{3,}(?<!\bear|fami|supp|ita|assemb|opo)ly|no|not|only|very|more|less|lots"
-    r"|high|low|good|bad|can|all) "
+    r"|high|low|good|bad|can|all|\w+ but|(?:\w+ed|made|found) (?:in|by|for|to|from|of|at|on)"
+    r"|(?!1\d{3} |20\d\d )\d{3,}) "
 )
 DATED_NAME_PATTERN = regex.compile(r"(?:(?!in |by |from |until |\w+ed )[\p{L}'&.-]+,? ){1,4}\(?")
 
@@ -54,6 +57,8 @@ def adjust_heading_probability(lines: Sequence[Line], index: int, probability: f
         return 1.0
     if not can_be_heading(text) or has_aspect_label(text):
         return 0.0
+    if BELIEF_HEADING_PATTERN.fullmatch(text):
+        return 1.0
     if index == 0:
         return _adjust_title_probability(text, probability)
     if _restarts_aspects(lines, index) or _heads_quantity(lines, index):
@@ -70,10 +75,13 @@ def adjust_heading_probability(lines: Sequence[Line], index: int, probability: f
 def _adjust_title_probability(text: str, probability: float) -> float:
     if is_aside(text):
         return 0.0
-    if TITLE_WORD_PATTERN.search(text) or (is_title_like(text) and YEAR_END_PATTERN.search(text)):
+    is_dated_name = is_title_like(text) and YEAR_END_PATTERN.search(text)
+    if is_dated_name or TITLE_WORD_PATTERN.search(text) or find_topic_groups(text):
         return 1.0 if probability >= MIN_CHECKED_PROBABILITY else probability
     if not is_title_like(text):
-        return probability if WH_WORD_PATTERN.match(text) else 0.0
+        # The tagger reads some names as clauses: "peasants revolt 1381".
+        is_name = _is_term(text) and probability >= MIN_NAME_PROBABILITY
+        return probability if is_name or WH_WORD_PATTERN.match(text) else 0.0
     is_short = len(text.split()) <= MAX_SHORT_TITLE_WORD_COUNT
     return 1.0 if is_short and probability >= MIN_TITLE_PROBABILITY else probability
 
@@ -97,17 +105,19 @@ def _is_list_item(lines: Sequence[Line], index: int) -> bool:
     """Detect one of the short lines after a lead-in such as "limited by:"."""
     previous_lines = lines[max(0, index - MAX_LIST_LENGTH) : index]
     next_lines = lines[index + 1 : index + 2]
-    if not all(_is_term(line) and not line.follows_blank_line for line in next_lines):
+    if not all(_is_term(line.text) and not line.follows_blank_line for line in next_lines):
         return False
-    openers = dropwhile(lambda line: _is_term(line) and line.is_plain, reversed(previous_lines))
+    openers = dropwhile(
+        lambda line: _is_term(line.text) and line.is_plain, reversed(previous_lines)
+    )
     opener = next(openers, None)
     if not opener or opener.heading_level is not InferredLevel.LEAD_IN:
         return False
     return opener is previous_lines[-1] or not lines[index].follows_blank_line
 
 
-def _is_term(line: Line) -> bool:
-    return len(line.text.split()) <= MAX_TERM_WORD_COUNT
+def _is_term(text: str) -> bool:
+    return len(text.split()) <= MAX_TERM_WORD_COUNT
 
 
 def _is_mnemonic(lines: Sequence[Line], index: int) -> bool:

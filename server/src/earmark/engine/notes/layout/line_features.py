@@ -41,7 +41,10 @@ SEPARATOR_PATTERN = re.compile(r"=|: | [-–—] |→|,|“|\+")
 PRONOUN_PATTERN = re.compile(r"(?i)\b(?:it|its|they|them|their|he|his|she|her|this)\b")
 WH_WORD_PATTERN = re.compile(r"(?i)(?:why|how|what|when|where|who|if)\b")
 TIME_WORD_PATTERN = re.compile(r"(?i)\b(?:start|beginning|middle|end|before|during|after|now)\b")
-YEAR_END_PATTERN = re.compile(r"\b(?:1\d|20)\d\d(?:[-–]\d+)?\)?$")
+YEAR_END_PATTERN = re.compile(
+    r"(?i)\b(?:(?:1\d|20)\d\d(?:[-–]\d+)?"
+    r"|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)\w* \d\d)\)?$"
+)
 DIGIT_PATTERN = re.compile(r"\d")
 
 

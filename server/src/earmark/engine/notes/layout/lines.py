@@ -148,7 +148,7 @@ def _mark_blank_lines(lines: Sequence[Line | None]) -> list[Line]:
     gaps = [index - previous_index for previous_index, index in pairwise(indexes)]
     usual_gap = min(gaps, default=0)
     return [
-        replace(line, follows_blank_line=gap > usual_gap)
+        replace(line, follows_blank_line=True) if gap > usual_gap else line
         for line, gap in zip(filter(None, lines), [0, *gaps], strict=False)
     ]
 
@@ -199,7 +199,9 @@ def _parse_line(raw_line: SourceText) -> Line | None:
     )
     if line.heading_level and FORMULA_PATTERN.fullmatch(content.text):
         line = replace(line, heading_level=None)  # A large formula does not head what follows.
-    return replace(line, content=content) if content else None
+    if not content:
+        return None
+    return line if content == line.content else replace(line, content=content)
 
 
 def _restore_question_mark(line: Line, next_text: str) -> Line:
@@ -230,4 +232,6 @@ def _remove_margin(lines: Sequence[Line]) -> list[Line]:
     # Trimming the notes removes the indent of the first line only.
     is_trimmed = len(lines) > 1 and lines[0].marker and min(indents[1:]) < indents[1]
     margin = min(indents[1:] if is_trimmed else indents, default=0)
+    if not margin:
+        return list(lines)
     return [replace(line, indent=max(0, line.indent - margin)) for line in lines]

@@ -27,6 +27,10 @@ PLOT_STAGE_PATTERN = regex.compile(
     r"(?i)(?:(?:at|in|by) (?:the )?)?(?:start|beginning|middle|end) of (?:the )?"
     r"(?:play|book|novel|novella|story|poem)"
 )
+BELIEF_HEADING_PATTERN = regex.compile(
+    r"(?i)(?:what|things) (?:\w+ ){1,3}(?:believed?|thought|think|claimed|blamed)\b.*"
+    r"|(?:\w+ )?(?:beliefs|superstitions|myths|ideas) (?:about|abt|on) .*"
+)
 SEPARATOR_PATTERN = regex.compile(r": | [-–—] |, ")
 
 
@@ -68,4 +72,6 @@ def choose_heading_level(name: str) -> InferredLevel:
         return InferredLevel.MODIFIER
     if is_aspect_name(name.partition(" (")[0]) or PLOT_STAGE_PATTERN.fullmatch(name):
         return InferredLevel.ASPECT
+    if BELIEF_HEADING_PATTERN.fullmatch(name):
+        return InferredLevel.ASPECT  # The next aspect ends it, even when it is the first line.
     return InferredLevel.TITLE if name.isupper() and len(name) > 5 else InferredLevel.TOPIC

@@ -60,7 +60,8 @@ class SourceText:
 
     def strip_characters(self, characters: str = " \t\n") -> "SourceText":
         start = len(self.text) - len(self.text.lstrip(characters))
-        return self[start : len(self.text.rstrip(characters))]
+        end = len(self.text.rstrip(characters))
+        return self if end - start == len(self.text) else self[start:end]
 
     def split_at(self, separator: Pattern[str]) -> list["SourceText"]:
         parts, start = [], 0

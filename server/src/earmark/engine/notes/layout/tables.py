@@ -25,6 +25,7 @@ SEPARATOR_PATTERNS = {
 }
 ALIGNMENT_ROW_PATTERN = regex.compile(r"[|:+ \t-]+")
 DIVIDER_PATTERN = regex.compile(r"(?<=\p{L}{3}\W{0,2})\.? \| (?=\W?\p{L}+ )(?![^(]*\))")
+PAIR_PATTERN = regex.compile(r"[^\t:=?–]*\w ?\t++ ?[\w\"“][^\t]*")
 TAB_RUN_PATTERN = regex.compile(r" ?\t[ \t]*")
 
 
@@ -79,7 +80,9 @@ def _find_separator(line: Line, *, has_pipe_table: bool) -> str | None:
 
 def _replace_separators(line: Line) -> Line:
     """Outside a table, a line's only tab follows a term, and a bar divides two entries."""
-    is_pair = regex.fullmatch(r"[^\t:=?–]*\w ?\t++ ?[\w\"“][^\t]*", line.text)
+    if "\t" not in line.text and "|" not in line.text:
+        return line
+    is_pair = PAIR_PATTERN.fullmatch(line.text)
     content = line.content.replace_matches(TAB_RUN_PATTERN, ": " if is_pair else " ")
     return replace(line, content=content.replace_matches(DIVIDER_PATTERN, ". "))
 

@@ -40,7 +40,7 @@ ENTRY_START_PATTERN = regex.compile(
 
 def join_wrapped_lines(lines: Sequence[Line]) -> list[Line]:
     # A page number can fall in the middle of a wrapped sentence.
-    lines = _remove_page_numbers(lines)
+    lines = _close_page_gaps(_remove_page_numbers(lines))
     wrap_width = _measure_wrap_width(lines)
     joined_lines: list[Line] = []
     for paragraph in split_paragraphs(lines):
@@ -75,6 +75,24 @@ def _remove_page_numbers(lines: Sequence[Line]) -> list[Line]:
         if not (line.is_plain and regex.fullmatch(r"\d{1,2}", line.text))
         or (index > 0 and lines[index - 1].text.endswith(("?", ":", "=")))
     ]
+
+
+def _close_page_gaps(lines: Sequence[Line]) -> list[Line]:
+    """Blank lines around a page break do not end a sentence that continues in lower case."""
+    return [
+        replace(line, follows_blank_line=False)
+        if line.follows_blank_line and previous and _is_split_sentence(previous, line)
+        else line
+        for previous, line in pairwise([None, *lines])
+        if line
+    ]
+
+
+def _is_split_sentence(line: Line, next_line: Line) -> bool:
+    last_word = line.text.split()[-1]
+    is_unfinished = last_word in NON_FINAL_WORDS or last_word in RARELY_FINAL_WORDS
+    is_prose = PROSE_PATTERN.search(next_line.text) is not None
+    return is_unfinished and is_prose and _starts_in_lower_case(next_line)
 
 
 def _measure_wrap_width(lines: Sequence[Line]) -> int | None:
@@ -193,6 +211,8 @@ def _join_verse_lines(lines: Sequence[Line]) -> Line:
 
 
 def _join_lines(lines: Sequence[Line]) -> Line:
+    if len(lines) == 1:
+        return lines[0]
     parts = [_end_line(line.content, next_line.text) for line, next_line in pairwise(lines)]
     return replace(lines[0], content=SourceText.from_parts([*parts, lines[-1].content]))
 
