@@ -21,6 +21,7 @@ FACTS = ["Copper conducts electricity", "Sulfur is a yellow solid"]
         ["Was this article helpful? Yes No"],
         ["Related articles", "Alloys and their uses", "The history of steel", "Is gold rare?"],
         ["You said:", "tell me about sulfur", "ChatGPT said:", "Of course!"],
+        ["Learning objectives", "• Describe the uses of metals", "• Explain what an alloy is"],
         ["Let me know if you need more detail!"],
     ],
 )
@@ -70,3 +71,23 @@ def test_chatbot_introduction_gives_the_title():
     facts = read_facts("Sure! Here's a short summary of **veins**:", "- carry blood to the heart")
 
     assert facts == ["Veins carry blood to the heart"]
+
+
+def test_menu_after_a_closing_line_is_dropped():
+    facts = read_facts(*FACTS, "Would you like me to:", "- add exam questions", "- make flashcards")
+
+    assert facts == FACTS
+
+
+def test_table_of_contents_is_dropped():
+    facts = read_facts(
+        "On this page", "Copper", "Sulfur", "Copper", f"{FACTS[0]}.", "Sulfur", f"{FACTS[1]}."
+    )
+
+    assert facts == FACTS
+
+
+def test_marks_of_an_exam_question_are_not_its_answer():
+    assert read_facts("Which metal is liquid? (1 mark)", "Mercury") == [
+        "Which metal is liquid? Mercury"
+    ]

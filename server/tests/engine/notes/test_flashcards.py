@@ -9,6 +9,8 @@ from tests.support.facts import read_facts
         "Front: What is the unit of force?\nBack: The newton",
         "q - what is the unit of force\na - the newton",
         "Q1) What is the unit of force? A) The newton",
+        "Q. What is the unit of force\nAns. The newton",
+        "FRONT\nWhat is the unit of force?\nBACK\nThe newton",
         "Card 1\nQuestion: What is the unit of force?\nAnswer: The newton",
         "What is the unit of force?::The newton",
         "What is the unit of force? #flashcard\nThe newton",

@@ -173,3 +173,17 @@ def test_markdown_lead_in_ends_with_its_list():
     )
 
     assert facts[-1] == "Wood is a renewable fuel"
+
+
+def test_unindented_dashes_belong_to_the_round_bullet_above():
+    facts = read_facts("Vessels", "• Veins", "– have valves", "• Arteries", "– have thick walls")
+
+    assert facts == ["Veins have valves", "Arteries have thick walls"]
+
+
+def test_sentence_continues_across_a_page_break():
+    facts = read_facts(
+        "Iron is a metal.", "Iron rusts when it is left outside in", "", "Page 2", "", "damp air."
+    )
+
+    assert facts[-1] == "Iron rusts when it is left outside in damp air"

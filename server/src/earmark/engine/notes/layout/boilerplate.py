@@ -16,14 +16,17 @@ BOILERPLATE_PATH = Path(__file__).with_name("boilerplate.toml")
 MAX_BOILERPLATE_LENGTH = 250
 MAX_LINK_WORD_COUNT = 8
 MAX_HEADER_LINE_COUNT = 6
+MAX_CONTENTS_LINE_COUNT = 20
+MAX_TRAILER_LINE_COUNT = 10
 MAX_PROMPT_LINE_COUNT = 6
 DECORATION_PATTERN = regex.compile(r"^(?:#{1,6} |[\p{So} ])+|[\p{So} ]+$|\*+")
 TAG_LINE_PATTERN = regex.compile(r"(?:#(?:[a-z]|[A-Z][a-z]+[A-Z]|\w+/)[\w/:-]* ?)++")
 TIME_PATTERN = regex.compile(r"(?i)\d\d?:\d\d(?: ?[ap]m)?")
 BYLINE_PATTERN = regex.compile(r"By \p{Lu}.{1,30}\n.{1,20} 20[12]\d")
 INTRODUCED_TOPIC_PATTERN = regex.compile(
-    r"(?i)\bhere(?:'s| is| are) [^.]{1,70}? (?:on|about|(?<=(?:summary|overview|breakdown) )of)"
-    r" \**(?P<topic>[\w' -]{3,50}?)\**(?: for [^.:]{1,30})?\W*$"
+    r"(?i)\b(?:here(?:'s| is| are) [^.]{1,70}? (?:on|about|(?<=(?:summary|overview|breakdown) )of)"
+    r"|let's (?:go through|go over|break down|review))"
+    r" \**(?P<topic>(?!it |this )[\w' -]{3,50}?)\**(?: for [^.:]{1,30}| step by step)?\W*$"
 )
 NUMBER_PATTERN = regex.compile(r"\d{1,3}")
 FOOTER_PATTERN = regex.compile(r"(?P<name>\S+ .*\S) (?P<page>\d{1,3})")
@@ -41,6 +44,9 @@ def remove_boilerplate(lines: Sequence[SourceText]) -> list[SourceText]:
         *page_breaks,
         *_find_running_headers(filled_texts, has_bullets, page_breaks),
         *_find_listed_lines(filled_texts),
+        *_find_objectives(filled_texts),
+        *_find_contents(filled_texts),
+        *_find_trailer(filled_texts),
         *_find_timestamps(filled_texts),
         *_find_byline(filled_texts),
         *_find_prompts(filled_texts),
@@ -63,7 +69,9 @@ def _load_pattern(*group_names: str) -> regex.Pattern[str]:
 
 
 def _find_listed_lines(texts: Sequence[str]) -> Iterator[int]:
-    pattern = _load_pattern("documents", "lessons", "websites", "chatbots")
+    pattern = _load_pattern(
+        "documents", "lessons", "websites", "website_endings", "chatbots", "chatbot_endings"
+    )
     link_list_pattern = _load_pattern("link_lists")
     link_list_end = 0
     for index, text in enumerate(texts):
@@ -79,6 +87,38 @@ def _find_listed_lines(texts: Sequence[str]) -> Iterator[int]:
 
 def _is_link_text(text: str) -> bool:
     return len(text.split()) <= MAX_LINK_WORD_COUNT and not text.endswith(".")
+
+
+def _find_trailer(texts: Sequence[str]) -> range:
+    """After a website's or a chatbot's closing line, the short lines that remain are its menu."""
+    pattern = _load_pattern("website_endings", "chatbot_endings")
+    tail = list(
+        takewhile(lambda text: _is_link_text(text) or pattern.fullmatch(text), reversed(texts))
+    )
+    indexes = range(max(1, len(texts) - min(len(tail), MAX_TRAILER_LINE_COUNT)), len(texts))
+    start = next((index for index in indexes if pattern.fullmatch(texts[index])), len(texts))
+    return range(start, len(texts))
+
+
+def _find_objectives(texts: Sequence[str]) -> Iterator[int]:
+    """Without objectives below it, "Objectives" may head the aims of a business or a treaty."""
+    is_in_list = False
+    for index, (text, next_text) in enumerate(pairwise([*texts, ""])):
+        if _load_pattern("objective_lists").fullmatch(text):
+            is_in_list = bool(_load_pattern("objective_lists", "objectives").fullmatch(next_text))
+        elif is_in_list:
+            is_in_list = bool(_load_pattern("objectives").fullmatch(text))
+        if is_in_list:
+            yield index
+
+
+def _find_contents(texts: Sequence[str]) -> Iterator[int]:
+    for index, text in enumerate(texts):
+        if _load_pattern("contents").fullmatch(text):
+            entries = texts[index + 1 : index + 1 + MAX_CONTENTS_LINE_COUNT]
+            entries = list(takewhile(_is_link_text, entries))
+            if entries and entries[0] in entries[1:]:
+                yield from range(index, index + 1 + entries.index(entries[0], 1))
 
 
 def _find_page_numbers(texts: Sequence[str]) -> Iterator[int]:

@@ -9,7 +9,7 @@ from earmark.engine.notes.layout.lines import Line, MarkerStyle
 from earmark.engine.notes.layout.plain_titles import is_title_like
 from earmark.engine.notes.layout.source_text import SourceText
 
-SEPARATOR = r"(?: ?[:)]| [-–=]|-) "
+SEPARATOR = r"(?: ?[:).]| [-–=]|-) "
 FRONT_LABEL_PATTERN = regex.compile(
     rf"(?i)^(?:(?P<is_question>q|question)|front|term|word|side [1a]) ?\d*{SEPARATOR}"
 )
@@ -19,6 +19,7 @@ INLINE_BACK_LABEL_PATTERN = regex.compile(rf"(?i)(?:(?<=[?.]) | [/|] ){BACK_LABE
 PLUGIN_SEPARATOR_PATTERN = regex.compile(
     r"(?:(?P<after_question>(?<=\?))|(?<=[^\s:;])) ?(?::{2,3}|;;) ?(?=[^\s:;])"
 )
+LONE_LABEL_PATTERN = regex.compile(r"(?i)(?:front|back):?|[qa]:")
 OPTION_PATTERN = regex.compile(r"(?i)(?:^| )b[).:] ")
 CARD_NUMBER_PATTERN = regex.compile(r"(?i)(?:flash)?card \d+:?")
 PROMPT_PATTERN = regex.compile(r"(?i)(?:name|give|state|list|define|describe|explain|wh\w+|how) ")
@@ -28,7 +29,7 @@ def join_flashcards(lines: Sequence[Line]) -> list[Line]:
     """Rewrite each card as "term: definition", or as a "Q:" line and an "A:" line."""
     sides = [
         side
-        for line in lines
+        for line in _attach_lone_labels(lines)
         if not CARD_NUMBER_PATTERN.fullmatch(line.text)
         for side in _split_sides(_replace_plugin_separator(line))
     ]
@@ -40,6 +41,22 @@ def join_flashcards(lines: Sequence[Line]) -> list[Line]:
         else:
             joined_lines.append(line)
     return joined_lines
+
+
+def _attach_lone_labels(lines: Sequence[Line]) -> Iterator[Line]:
+    """Put a label that has its own line in front of the next line, unless that is a list item."""
+    texts = {line.text.lower().rstrip(":") for line in lines}
+    has_cards = {"front", "back"} <= texts or any(line.text in {"A:", "a:"} for line in lines)
+    label = None
+    for line in lines:
+        if has_cards and line.is_plain and LONE_LABEL_PATTERN.fullmatch(line.text):
+            label = line
+            continue
+        if label and line.is_plain:
+            parts = [label.content.strip_characters(":").append_text(": "), line.content]
+            line = replace(label, content=SourceText.from_parts(parts))
+        label = None
+        yield line
 
 
 def _replace_plugin_separator(line: Line) -> Line:

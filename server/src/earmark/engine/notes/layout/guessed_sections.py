@@ -64,7 +64,8 @@ def guess_sections(lines: Sequence[Line]) -> list[Line]:
     guesser = SectionGuesser()
     for index, (line, roles) in enumerate(zip(lines, predict_roles(lines), strict=True)):
         next_line = lines[min(index + 1, len(lines) - 1)]
-        if is_unmarked(line) and (is_unmarked(next_line) or next_line.heading_level):
+        has_children = not (is_unmarked(next_line) or next_line.heading_level)
+        if is_unmarked(line) and not (has_children or line.is_ambiguous):
             probability = adjust_heading_probability(lines, index, roles.heading)
             guesser.add_unmarked_line(line, roles, probability)
         else:

@@ -43,6 +43,8 @@ def _mark_heading(lines: Sequence[Line], index: int) -> Line:
         return replace(line, heading_level=level, marker="", marker_style=MarkerStyle.NONE)
     if not line.is_plain or _is_answer(lines, index):
         return line
+    if index == 0 and _is_long_title(line, lines[1]):
+        return replace(line, is_ambiguous=True)  # As a label it would outweigh its facts.
     is_heading = _introduces_list(lines, index) or (index == 0 and _is_title(line, lines[1]))
     return replace(line, heading_level=_choose_level(line.text)) if is_heading else line
 
@@ -87,6 +89,19 @@ def _is_title(first_line: Line, next_line: Line) -> bool:
         return next_line.follows_blank_line
     starts_glossary = not next_line.follows_blank_line and separator[0] in next_line.text[:33]
     return not starts_glossary and TITLE_SEPARATOR_PATTERN.search(first_line.text) is not None
+
+
+def _is_long_title(first_line: Line, next_line: Line) -> bool:
+    """Detect a title and a subtitle that together are too long for a heading."""
+    parts = TITLE_SEPARATOR_PATTERN.split(first_line.text)
+    is_set_apart = next_line.follows_blank_line and not SEPARATOR_PATTERN.search(next_line.text)
+    is_pair = len(parts) == 2 and len(parts[0].split()) > 1 and parts[0].istitle()
+    return (
+        is_set_apart
+        and is_pair
+        and all(map(is_title_like, parts))
+        and not is_title_like(first_line.text)
+    )
 
 
 def _choose_level(text: str) -> InferredLevel:

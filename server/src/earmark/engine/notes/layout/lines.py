@@ -80,7 +80,7 @@ class Block:
 # Word pastes its three bullet levels as Symbol, Courier and Wingdings characters, unindented.
 MARKERS = {
     MarkerStyle.SECOND_BULLET: r"o(?=\s+[^\s=+])|[◦○]",
-    MarkerStyle.THIRD_BULLET: r"[▪■\uf0a7]|§(?=\s+\D)",
+    MarkerStyle.THIRD_BULLET: r"[▪■\uf0a7]|§(?=\s)",
     MarkerStyle.ARROW: r"→|[-=]{1,2}>|[⇒↳]",
     MarkerStyle.BULLET: (
         r"[-*+–—](?=\s|$)|-(?!ve\b)(?=\p{L}{3}|\p{L}{1,2} +\p{L}{2}|[\"“])"
@@ -107,7 +107,7 @@ BARE_HEADING_NUMBER_PATTERN = regex.compile(r"\d{1,2} (?=\p{Lu})")
 INLINE_BULLET_PATTERN = regex.compile(r"(?<=\p{L}:) [-•](?= \p{L}{2})")
 BOLD_LINE_PATTERN = regex.compile(r"(\*\*|__)(?!.*: \S+(?: \p{Ll}\S*){3})[^*_.=]{1,60}(?<!:)\1")
 FORMULA_PATTERN = regex.compile(r"(?!.*\p{L}{4}).+ = .+")
-RULE_PATTERN = regex.compile(r"(?:[-=_*~—] *){3,}+|(?:```|~~~).*")
+RULE_PATTERN = regex.compile(r"(?:[-=_*~—─━] *){3,}+|[⸺⸻]+|(?:```|~~~).*")
 COLUMN_GAP_PATTERN = regex.compile(r"(?<=[\w%)?])  ++(?=\S)")
 UNMARKED_QUESTION_PATTERN = regex.compile(
     r"(?i)(?:(?:wh(?:at|o|y|en|ere)|how) (?:is|are|was|were|can|do|does|did)|how (?:many|much)"

@@ -1,6 +1,6 @@
 """Marks at the start of a line whose meaning depends on the lines around it."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import replace
 
 import regex
@@ -12,13 +12,15 @@ from earmark.engine.notes.layout.lines import Line, MarkerStyle
 TIGHT_DASH_RADIUS = 3
 STANCES = WordList("stances")
 SIGNED_HEADINGS = WordList("stances", "doubtful_headings", "classifying_aspects")
+DASHES = {"-", "–"}
+ROUND_BULLETS = {"•", "●", "*"}
 THUMB_SIGNS = {"👍": "+", "👎": "-"}
 EMOJI_PATTERN = regex.compile(r"\p{Extended_Pictographic}")
 TIGHT_DASH_PATTERN = regex.compile(r"-[\w£$]")
 
 
 def resolve_markers(lines: Sequence[Line]) -> list[Line]:
-    lines = list(_resolve_ticks_and_crosses(lines))
+    lines = list(_nest_second_bullets(_resolve_ticks_and_crosses(lines)))
     return [
         _resolve_dash(lines, index) or _resolve_emoji(lines, index) for index in range(len(lines))
     ]
@@ -39,6 +41,22 @@ def _resolve_ticks_and_crosses(lines: Sequence[Line]) -> Iterator[Line]:
         else:
             is_under_stance = False
             yield line
+
+
+def _nest_second_bullets(lines: Iterable[Line]) -> Iterator[Line]:
+    """A slide pastes its second level as unindented dashes between the bullets of the first."""
+    outer: Line | None = None
+    for line in lines:
+        if (
+            outer
+            and not line.follows_blank_line
+            and line.indent == outer.indent
+            and line.marker in DASHES
+        ):
+            yield replace(line, marker_style=MarkerStyle.SECOND_BULLET)
+            continue
+        outer = line if line.marker in ROUND_BULLETS else None
+        yield line
 
 
 def _resolve_dash(lines: Sequence[Line], index: int) -> Line | None:

@@ -46,6 +46,8 @@ HIDDEN_PATTERN = regex.compile(
     r"|\[(?:citation needed|edit|@\w{1,60})\]|\{\{[%<][^\n]{1,200}?[%>]\}\}|(?<=[^\s\\])\\(?=\n)"
     # Footnote numbers that lost their superscript, and the tags of flashcard plugins.
     r"|(?<=\p{Ll}{4}\.)\d{1,2}(?=[ \t]*(?:\n|\Z)| (?-i:\p{Lu}))| #(?:flash)?cards?\b[\w/-]*"
+    # The marks of an exam question, the suffix of a slide title, and the tick of "✓ Yes".
+    r"| ?[\[(]\d\d? marks?[\])]| ?\(cont(?:\.|'?d|inued)?\)|[✓✗] (?=(?:yes|no) *[|\t\n])"
     # Block identifiers, inline footnotes and emoji short codes.
     r"|(?<!\S)\^(?:[a-z\d-]{4,40}(?=[ \t]*(?:\n|\Z))|\[[^\n]{1,200}?\]++)"
     r"|(?<!\S):[a-z_]{3,30}:(?!\S)"

@@ -91,8 +91,13 @@ def _close_page_gaps(lines: Sequence[Line]) -> list[Line]:
 def _is_split_sentence(line: Line, next_line: Line) -> bool:
     last_word = line.text.split()[-1]
     is_unfinished = last_word in NON_FINAL_WORDS or last_word in RARELY_FINAL_WORDS
-    is_prose = PROSE_PATTERN.search(next_line.text) is not None
-    return is_unfinished and is_prose and _starts_in_lower_case(next_line)
+    is_wrapped = len(line.text) >= MIN_WRAP_WIDTH and _starts_in_lower_case(line)
+    is_prose = PROSE_PATTERN.search(next_line.text) and not SENTENCE_END_PATTERN.search(line.text)
+    return (
+        bool(is_prose)
+        and (is_unfinished or (is_wrapped and "," in line.text))
+        and _starts_in_lower_case(next_line)
+    )
 
 
 def _measure_wrap_width(lines: Sequence[Line]) -> int | None:
@@ -168,7 +173,10 @@ def _is_broken_sentence(line: Line, next_line: Line, *, is_continuation: bool = 
     )
     continues_capital = text[0].isupper() and is_unfinished and len(next_text.split()) > 2
     return is_long and (
-        is_hanging or continues_capital or next_text.endswith(".") or (is_prose and is_unfinished)
+        is_hanging
+        or continues_capital
+        or next_text.endswith(".")
+        or (is_prose and (is_unfinished or is_continuation))
     )
 
 
