@@ -116,3 +116,14 @@ def test_claim_before_a_rebuttal_is_denied():
         "It is not true that plants only respire at night",
         "Plants respire all the time",
     ]
+
+
+def test_answer_to_an_elliptical_question_is_left_out():
+    facts = read_facts(
+        "Q: What is the gradient at a minimum?",
+        "A: zero",
+        "Q: and a maximum?",
+        "A: the gradient is zero too",
+    )
+
+    assert facts == ["What is the gradient at a minimum? Zero"]

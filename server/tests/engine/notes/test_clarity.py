@@ -19,7 +19,7 @@ def get_last_fact(*lines):
     "line",
     [
         "Sheila is a good example of the",
-        "Metal atoms are held together in",
+        "Metal atoms are held together by",
         "# Springs\nWhere k is the spring constant in newtons per metre.",
         "Metals are ranked by how fast they give off by how fast they give off hydrogen.",
     ],
@@ -31,7 +31,6 @@ def test_unfinished_or_garbled_sentence_is_left_out(line):
 @pytest.mark.parametrize(
     "line",
     [
-        "The second sample has three double bonds.",
         "At the time Latin was the language of science.",
         "The speed can be found using the following equation.",
     ],
@@ -61,6 +60,14 @@ def test_exercise_is_left_out(lines):
         "Protein is what muscle is made of",
         "The second law says that force equals mass times acceleration",
         "To find the mean, calculate the total and divide by the count",
+        "Like poles repel each other",
+        "Carrots are rich in vitamin a",
+        "The second world war ended in 1945",
+        "Antigens are markers on the surface of a cell",
+        "In chapter 9 the boys kill Simon",
+        "God gave people free will",
+        "Current isn't used up",
+        "(1 + x)² = 1 + 2x + x²",
         "g = 9.8 N/kg",
         "π = 3.14",
         "1 km = 1000 m",
@@ -73,7 +80,7 @@ def test_fact_that_resembles_an_unclear_one_is_kept(line):
 
 
 def test_unclear_sentence_is_counted_as_left_out():
-    parsed = parse_notes(f"{CLEAR_FACT}.\n\nThe second sample has three double bonds.")
+    parsed = parse_notes(f"{CLEAR_FACT}.\n\nAt the time Latin was the language of science.")
 
     assert len(parsed.unreadable_passages) == 1
 

@@ -171,3 +171,21 @@ def test_row_names_may_be_in_the_middle_column():
     facts = read_facts("| Mitosis | | Meiosis |", "|-|-|-|", "| 2 | Daughter cells | 4 |")
 
     assert facts == ["Mitosis, daughter cells: 2", "Meiosis, daughter cells: 4"]
+
+
+def test_rows_are_the_subjects_when_the_columns_are_aspects():
+    facts = read_facts(
+        "| | Advantages | Disadvantages |", "|-|-|-|", "| Wind | Renewable | Unreliable |"
+    )
+
+    assert facts == ["Wind, advantages: renewable", "Wind, disadvantages: unreliable"]
+
+
+def test_name_that_heads_several_rows_is_kept():
+    facts = read_facts(
+        "Character\tQuote\tTheme",
+        "Macbeth\t“Is this a dagger”\tGuilt",
+        "Macbeth\t“Out, brief candle”\tDespair",
+    )
+
+    assert facts[0] == "Macbeth: “Is this a dagger”"

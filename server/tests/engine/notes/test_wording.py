@@ -97,3 +97,11 @@ def test_bar_divides_the_entries_of_a_line():
 )
 def test_operator_or_abbreviation_does_not_divide_a_fact(notes):
     assert read_facts(notes) == [notes]
+
+
+def test_square_brackets_of_a_concentration_are_kept():
+    assert read_facts("pH = −log[H⁺]") == ["pH = −log[H⁺]"]
+
+
+def test_square_brackets_of_a_closed_interval_are_kept():
+    assert read_facts("The domain is [0, 3]") == ["The domain is [0, 3]"]

@@ -19,7 +19,7 @@ from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.outline_reader import read_outline
 from earmark.engine.notes.statements.sentence_reader import clean_sentence
 from earmark.engine.notes.statements.statement import Defect, Statement
-from earmark.engine.notes.statements.verbatim import is_mostly_fragments, read_verbatim
+from earmark.engine.notes.statements.verbatim import read_verbatim
 from earmark.engine.notes.terms.types import KeyTerm
 from earmark.engine.notes.types import Fact, ParsedNotes, UnusableNotesError, UnusableNotesReason
 
@@ -42,8 +42,6 @@ def parse_notes(notes: str) -> ParsedNotes:
             raise UnusableNotesError(UnusableNotesReason.ONLY_LINKS_OR_IMAGES)
         has_doubtful_passage = any(statement.defect is Defect.DOUBTFUL for statement in statements)
         statements = [] if has_doubtful_passage else read_verbatim(lines)
-    elif is_mostly_fragments(statements, lines):
-        statements = read_verbatim(lines)
     names = find_names(text)
     readable = [
         replace(statement, text=capitalize_names(statement.text, names))

@@ -15,7 +15,7 @@ CHATTER_WORDS = WordList("chatter_words")
 EXERCISE_HEADING_PATTERN = regex.compile(
     r"(?i)(?:worked|exam|practice|sample|summary) "
     r"(?:example|question|problem|practice|solution)s?\b.*"
-    r"|(?:example|exercise|problem|question|task|activity) \d[\d.]*\w?|q\d+\w?|.* task|do now"
+    r"|(?:example|exercise|problem|question|task|activity) \d[\d.]*\w?|q\d+\w?|do now"
 )
 EXAMPLE_HEADING_PATTERN = regex.compile(
     r"(?i)(?:examples?|solution|working|substitution|deriv\w+|proof)\b"
@@ -25,7 +25,8 @@ TASK_START_PATTERN = regex.compile(r"(?i)(?:^|[:,.] )(?:now |then |first,? )?")
 ASSUMPTION_PATTERN = regex.compile(r"(?i)(?:now )?let \S+ (?:=|be) ")
 NUMBER = r"(?<![\p{L}\d_])(?!10[⁻⁰-⁹¹²³^])\d[\d.,]*+"
 CALCULATION_PATTERN = regex.compile(
-    rf"{NUMBER}\S{{0,3}} [×÷+−/x] \(?{NUMBER}.* = |= \(?-?{NUMBER}\S{{0,2}} ?[×÷+−] ?\(?{NUMBER}"
+    rf"{NUMBER}\S{{0,3}} [×÷+−/x] \(?{NUMBER}.* = "
+    rf"|= \(?-?{NUMBER}\S{{0,2}} ?[×÷+−] ?\(?{NUMBER}(?![nxy])"
 )
 RESULT_PATTERN = regex.compile(
     rf"(?:^|∴|[Tt]hen )(?![πegcR])\p{{L}}(?:_\w+)? [=≈] [−-]?{NUMBER}"
@@ -77,7 +78,8 @@ def sets_task(evidence: Evidence) -> bool:
 
 def states_objective(evidence: Evidence) -> bool:
     """Detect a syllabus point or exam advice: "pH: understanding the scale"."""
-    return not evidence.is_clause and OBJECTIVE_OPENERS.starts_text(evidence.phrase.text)
+    is_instruction = not evidence.is_clause and evidence.word_count > 2
+    return is_instruction and OBJECTIVE_OPENERS.starts_text(evidence.phrase.text)
 
 
 def has_calculation(evidence: Evidence) -> bool:

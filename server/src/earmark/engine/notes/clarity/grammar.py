@@ -9,16 +9,20 @@ from earmark.engine.notes.english.phrases import SUBORDINATORS, Shape
 MAX_SHORT_WORD_COUNT = 4
 MIN_DEFINITION_WORD_COUNT = 5
 OPEN_END_PATTERN = regex.compile(
-    r"(?r)(?: (?:the|an?|and|or|but|that|which|because|its|their|than|if|[Ww]he[nr]e?"
+    r"(?r)(?: (?:the|an?|(?<!for )(?:and|or)|but|which|because|its|their|than|if|[Ww]he[nr]e?"
     r"|[Hh]owever|is then)|[=/])$"
 )
-GOVERNING_END_PATTERN = regex.compile(r"(?r) (?:of|by|with|as|to|in|is|are|was|were|will)$")
+LETTER_END_PATTERN = regex.compile(r"(?i)(?:=.*|vitamin|group|type|hepatitis|class|grade) a$")
+GOVERNING_END_PATTERN = regex.compile(r"(?r) (?:of|by|with|is|are|was|were)$")
 # After one of these a sentence can end on a preposition or verb: "what it is made of".
 STRANDING_PATTERN = regex.compile(r"\b(?:what|which|who|where|how|that|than|it|they|you|to \w+) ")
-OPEN_START_PATTERN = regex.compile(
-    r"(?i)(?:where \S{1,5} (?:is|are|and|=)|because|since|which|thus|hence|therefore|similarly"
-    r"|whereas|else|meaning|hinting|suggesting|(?:and|or|but|so|then|like) (?!that))\b"
+RELATIVE_START_PATTERN = regex.compile(
+    r"(?i)(?:where \S{1,5} (?:is|are|and|=)|which|whereas|else) "
 )
+CONNECTIVE_START_PATTERN = regex.compile(
+    r"(?i)(?:because|since|thus|hence|therefore|similarly|meaning|hinting|suggesting|and|or|but) "
+)
+ASKING_LABEL_PATTERN = regex.compile(r"(?i)\?|\b(?:why|reasons?|causes?)\b")
 STRAY_SYMBOL_PATTERN = regex.compile(
     r"^[,;:>∴)\]–]|(?:^|: )(?:\.\.\.|…|\([^()]*\)$)|: ?> ?\d(?:\)|$)|\b(?:of|to|by|on): \p{Lu}|"
     r";;|;:|[;:,] [-–] | >$|> >|\p{Han}|_\([^()\w]\)|//|[♂♀⊛⋯]"
@@ -33,16 +37,19 @@ RELATION_PATTERN = regex.compile(r"[\d=→:]| [-–] ")
 def ends_unfinished(evidence: Evidence) -> bool:
     text = evidence.text
     is_governing = GOVERNING_END_PATTERN.search(text) and not STRANDING_PATTERN.search(text)
-    is_variable = text.endswith(" a") and "=" in text
+    is_variable = LETTER_END_PATTERN.search(text)
     return bool(is_governing or OPEN_END_PATTERN.search(text)) and not is_variable
 
 
 def starts_unfinished(evidence: Evidence) -> bool:
     """Detect the second half of a sentence: "where c is the speed of light"."""
     text = evidence.phrase.text
-    is_continued = evidence.statement.sequence_index is not None or "?" in evidence.prefix
-    has_main_clause = evidence.is_clause and text.lower().startswith(("because", "since"))
-    return bool(OPEN_START_PATTERN.match(text)) and not (is_continued or has_main_clause)
+    if evidence.statement.sequence_index is not None or ASKING_LABEL_PATTERN.search(
+        evidence.prefix
+    ):
+        return False
+    is_fragment = not evidence.is_clause and CONNECTIVE_START_PATTERN.match(text)
+    return bool(is_fragment or RELATIVE_START_PATTERN.match(text))
 
 
 def has_stray_symbol(evidence: Evidence) -> bool:

@@ -14,7 +14,7 @@ from earmark.engine.notes.statements.labels import Role
 MAX_NEAR_SECTION_INDEX = 4
 SUBJECTLESS_SHAPES = {Shape.PREDICATE, Shape.INSTRUCTION, Shape.ADJECTIVE}
 NUMBERED_LABEL_PATTERN = regex.compile(r"(?i)(?:step|option|level|person|part|case|point) \w")
-SYMBOL_LABEL_PATTERN = regex.compile(r"(?:\p{L}\)?|Q\d+)(?:$|[,:] )|[^,:]*=")
+SYMBOL_LABEL_PATTERN = regex.compile(r"(?:\p{L}\)?|Q\d+)(?:$|[,:] )|\S{1,3} =")
 
 
 def drops_topic(evidence: Evidence) -> bool:

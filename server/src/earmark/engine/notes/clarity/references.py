@@ -25,11 +25,14 @@ CONTRASTIVE_SUBJECT_PATTERN = regex.compile(
     r"(?: \p{Ll}+){0,2}(?: and \p{Ll}+ \p{Ll}+)?(?<! law| stage| step)"
 )
 POINTER_PATTERN = regex.compile(
-    r"(?i)\b(?:at the time|th(?:is|at) (?:time|way|point|case|stage)|the next (?:day|year|morning)"
-    r"|the same (?:thing|manner)|earlier$|aforementioned|(?:process|equation|information|formula) "
-    r"(?:above|below)|following (?:equation|formula|diagram|table)|as seen on the"
-    r"|the (?:two|three|four)(?= (?:is|are|were|have)\b|$)|(?:do|does|did|don't do) (?:it|the same)"
-    r"|the (?:diagram|flowchart)|as a result$|(?:using|by) the (?:equation|formula)$)\b"
+    r"(?i)\b(?:the same (?:thing|manner)|earlier$|aforementioned|as seen on the|does the same$"
+    r"|(?:process|equation|information|formula) (?:above|below)|the (?:diagram|flowchart)"
+    r"|following (?:equation|formula|diagram|table)|(?:using|by) the (?:equation|formula)$"
+    r"|the (?:two|three|four)(?= (?:is|are|were|have)\b|$)|^don't do it|as a result$)\b"
+)
+MOMENT_PATTERN = regex.compile(
+    r"(?i)\b(?:at the time(?! of)|th(?:is|at) (?:time|way|point|case|stage)"
+    r"|the next (?:day|year|morning))\b"
 )
 SEQUEL_ADVERBS = {"then", "now", "again", "however", "therefore"}
 DEFINITE_SUBJECT_PATTERN = regex.compile(r"(?:[Tt]he|Each|Some)(?: \p{Ll}+){1,2}")
@@ -57,7 +60,13 @@ def has_contrastive_subject(evidence: Evidence) -> bool:
 
 
 def points_elsewhere(evidence: Evidence) -> bool:
-    return POINTER_PATTERN.search(evidence.unquoted_text) is not None
+    """A label or an earlier clause can say when "at this stage" is, but not what "above" is."""
+    text = evidence.unquoted_text
+    moment = MOMENT_PATTERN.search(text)
+    is_unanchored = (
+        moment and not evidence.prefix and not CLAUSE_BREAK_PATTERN.search(text, 0, moment.start())
+    )
+    return bool(is_unanchored or POINTER_PATTERN.search(text))
 
 
 def continues_story(evidence: Evidence) -> bool:

@@ -47,7 +47,8 @@ SYMBOL_REPLACEMENTS = tuple(
         (r'(?<![^\s(\[:–—-])"(?=\S)', "“"),
         (r'"', "”"),
         (r"(?<![^\s(:])['‘]([^\s'‘’](?:[^'‘’]|(?<=\w)'(?=\w)){2,300})['’](?!\w)", r"“\1”"),
-        (r"\[([^\[\]]*)\]", r"(\1)"),
+        # Other square brackets are notation: a concentration, or a closed interval.
+        (r"\[([^\[\]]*\p{Ll}{3}[^\[\]]*)\]", r"(\1)"),
         (r"(?<=\p{Ll}{4})\(s\)", "s"),
         (r"(?<=\p{Ll}{4}|\p{Lu}{2})\((?=\p{L}\p{Ll}{3})", " ("),
         (r"(?i)\bconc\.?(?= (?:\w+ic )?(?:acid|solution|HCl|H[2₂]SO[4₄]))", "concentrated"),

@@ -20,6 +20,7 @@ from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.tagger import tag_words
 
 FINITE_VERB_TAGS = frozenset({"VBZ", "VBP", "VBD", "MD"})
+NON_FINITE_AUXILIARIES = {"have", "do", "can", "will", "might", "must", "may"}  # Or nouns.
 MIN_SENTENCE_WORD_COUNT = 9
 NOTE_VERBS = WordList("note_verbs")
 AUXILIARIES = WordList("auxiliaries")
@@ -71,7 +72,11 @@ def _correct_tag(words: list[str], tags: list[str], index: int) -> str:
     if not any(map(str.isalpha, word)):
         return "CD" if word[0].isnumeric() else "SYM" if tag[0] in "NVJR" else tag
     if word.islower() and word in AUXILIARIES:
-        is_infinitive = index > 0 and tags[index - 1] in {"TO", "MD", "DT", "POS", "JJ"}
+        is_infinitive = (
+            word in NON_FINITE_AUXILIARIES
+            and index > 0
+            and tags[index - 1] in {"TO", "MD", "DT", "POS", "JJ"}
+        )
         return tag if tag in FINITE_VERB_TAGS or is_infinitive else "MD"
     if word in FUNCTION_WORDS or word.startswith("'"):
         return tag

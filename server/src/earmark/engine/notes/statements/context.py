@@ -31,7 +31,8 @@ BELIEF_HOLDERS = WordList("belief_holders")
 
 NUMBERING_PATTERN = regex.compile(
     r"(?i)^(?:(?:topic|unit|chapter|lesson|section|module|week|paper|part|lecture) \d+[\w.]*"
-    r"|(?:year|theme) \d\d?(?:[/-]\d\d?)?"
+    r"|(?:year|theme|aos|required practical) ?\d\d?(?:[/-]\d\d?)?"
+    r"|(?-i:Theme [A-H])"
     r"|\p{L}?\d+(?:\.\d+)+|\d{1,2}(?=[:.] )|(?-i:[BCP]\d{1,2}(?= \p{L})))(?:[:.]? +|$)"
 )
 QUALIFIER_PATTERN = regex.compile(r"(?i)\b(?:if|when|unless|not?|never|cannot|would)\b|n't\b")
@@ -50,7 +51,8 @@ SCOPE_PATTERN = regex.compile(
 )
 HEADING_SEPARATOR_PATTERN = regex.compile(r": | [-–—|] (?!\d)")
 GENERIC_SUFFIX_PATTERN = regex.compile(
-    r"(?i)(?: (?:revision|notes|definition|summary|overview|recap|(?:paper|unit|topic) \d+))+$"
+    r"(?i)(?: (?:revision|notes|knowledge organiser|definition|summary|overview|recap"
+    r"|(?:paper|unit|topic) \d+))+$"
 )
 GENERIC_PREFIX_PATTERN = regex.compile(r"^(?:I?GCSE|AQA|OCR|Edexcel|Key) ")
 NAME_SEPARATOR_PATTERN = regex.compile(r", | and | \+ |/")
@@ -151,7 +153,11 @@ def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_inline: 
     ):
         return context
     name = _remove_generic_words(name if is_inline else SYNONYM_PATTERN.sub("", name))
-    if not name or name in DESCRIPTIVE_ASPECTS or (name in SCHOOL_SUBJECTS and not is_inline):
+    if (
+        name.lower() in {"", "where"}
+        or name in DESCRIPTIVE_ASPECTS
+        or (name in SCHOOL_SUBJECTS and not is_inline)
+    ):
         return context
     aspect, _, topic = name.partition(" of ")
     if topic and aspect in DESCRIPTIVE_ASPECTS:

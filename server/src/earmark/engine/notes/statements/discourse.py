@@ -53,8 +53,6 @@ def read_sentence(text: str, position: Position) -> Reading:
     phrase = analyze_phrase(text)
     if position.previous and continues_sentence(phrase):
         return _read_continuation(phrase, position, position.previous)
-    if reading := _join_to_bare_term(phrase, position):
-        return reading
     if report := _read_continued_report(phrase, position):
         return report
     has_own_subject = phrase.shape not in {Shape.PREDICATE, Shape.ADJECTIVE, Shape.INSTRUCTION}
@@ -78,16 +76,6 @@ def read_sentence(text: str, position: Position) -> Reading:
     if phrase.shape in {Shape.CLAUSE, Shape.EQUATION, Shape.INSTRUCTION}:
         return Reading(phrase_statement(phrase, position.context))
     return read_fragment(phrase, position)
-
-
-def _join_to_bare_term(phrase: Phrase, position: Position) -> Reading | None:
-    """A word alone on a line may be the heading of the next, so they stay together as typed."""
-    term = position.previous
-    if not term or term.defect is not Defect.NEEDS_CONTEXT or not position.context.is_flat:
-        return None
-    if not (term.text.isalpha() and term.phrase.shape is Shape.NOUN_PHRASE and " " in phrase.text):
-        return None
-    return join_to_previous(phrase, replace(position, previous=replace(term, defect=None)))
 
 
 def _is_elliptical(phrase: Phrase, position: Position) -> bool:

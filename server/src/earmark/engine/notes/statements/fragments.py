@@ -22,6 +22,7 @@ from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.phrasing import (
     agrees_with_subject,
     choose_copula,
+    is_noun_subject,
     phrase_statement,
 )
 from earmark.engine.notes.statements.readings import Reading, join_to_previous, leave_out
@@ -75,6 +76,7 @@ def _has_ambiguous_subject(phrase: Phrase, position: Position, previous: Stateme
     return (
         names_previous_subject
         or (is_later_event and not previous.subject)
+        or has_personal_title(position.context.subject)
         or (is_name(position.context.subject) and not position.context.subject.isupper())
     )
 
@@ -111,7 +113,9 @@ def _describes_previous(phrase: Phrase, position: Position, previous: Statement)
 
 def _join_to_previous_subject(phrase: Phrase, previous: Statement) -> Phrase | None:
     subject, body = previous.subject, phrase.text[0].lower() + phrase.text[1:]
-    if not (previous.tested_term or previous.follows_term):
+    if not (
+        subject and (previous.tested_term or previous.follows_term) and is_noun_subject(subject)
+    ):
         return None
     if agrees_with_subject(phrase, subject):
         return analyze_phrase(f"{subject} {body}")

@@ -18,7 +18,6 @@ from earmark.engine.notes.statements.context import (
     REPORTING_WORDS,
     Context,
     enter_heading,
-    enter_inline_label,
     release_lead_in,
     release_scopes,
 )
@@ -41,7 +40,10 @@ from earmark.engine.notes.statements.phrasing import (
     mark_heading_definition,
     phrase_statement,
 )
-from earmark.engine.notes.statements.questions import is_prompt, release_questions
+from earmark.engine.notes.statements.questions import (
+    is_prompt,
+    release_questions,
+)
 from earmark.engine.notes.statements.sentence_reader import SentenceReader, clean_sentence
 from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.statements.tables import read_table
@@ -115,6 +117,8 @@ def _is_heading(block: Block, context: Context) -> bool:
         return False
     if context.role is Role.QUESTION and not context.labels[-1].text.endswith("?"):
         return text[0:1].islower()  # One part of "Describe:".
+    if line.is_guessed_heading:
+        return True
     phrase = analyze_phrase(text)
     if is_marked:
         is_statement = phrase.shape in {Shape.CLAUSE, Shape.EQUATION} and not is_title_like(text)
@@ -135,13 +139,7 @@ def _read_section(
     context = release_lead_in(context).add_heading_span(block.line.content.span)
     start = len(reader.statements)
     reader.start_section()
-    # A guessed heading may be a fact itself, so it is kept unless it is the title.
-    is_kept = block.line.is_guessed_heading and start > 0 and count_words(heading) > 2
-    context = (
-        enter_inline_label(context, heading)
-        if is_kept
-        else enter_heading(context, heading, is_contrasted=is_contrasted)
-    )
+    context = enter_heading(context, heading, is_contrasted=is_contrasted)
     _read_blocks(
         reader,
         block.children,
@@ -176,7 +174,9 @@ def _read_paragraph(reader: SentenceReader, block: Block, context: Context) -> N
         if is_question:
             reader.leave_out(last_text, sentences[-1].spans, context, Defect.ASIDE)
     elif is_question:
-        _read_answers(reader, block.children, inner_context)
+        # The answer to "And a maximum?" is as incomplete as its question.
+        is_doubtful = inner_context.is_doubtful or last_text.lower().startswith("and ")
+        _read_answers(reader, block.children, replace(inner_context, is_doubtful=is_doubtful))
     elif defines_term and not _introduces_list(block, last_text):
         _read_blocks(reader, block.children, inner_context.add_heading_span(sentences[0].span))
         reader.start_section()

@@ -145,7 +145,13 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
         return f"{context.labels[-2].text} was {body}" if has_personal_title(subject) else None
     if not context.labels[-1].is_required and not _can_describe_heading(phrase, subject):
         return None
-    is_noun = _is_noun_subject(subject)
+    if (
+        context.is_flat
+        and not context.labels[-1].is_required
+        and body.startswith(("can ", "can't "))
+    ):
+        return None  # The subject may be a person: "Transplant", then "can live normally".
+    is_noun = is_noun_subject(subject)
     if agrees_with_subject(phrase, subject):
         is_safe = body.split()[0] in AUXILIARIES or (is_noun and _has_certain_verb(phrase))
         return f"{subject} {body[0].lower()}{body[1:]}" if is_safe else None
@@ -170,7 +176,7 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
     return f"{subject} {choose_copula(subject)} {body}"
 
 
-def _is_noun_subject(label: str) -> bool:
+def is_noun_subject(label: str) -> bool:
     """Labels are also adjectives ("Moral"), predicates ("Have valves") and quoted words."""
     tokens = tag_text(label)
     last_word_classes = get_word_classes(get_head_noun(label))

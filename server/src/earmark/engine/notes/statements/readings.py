@@ -37,6 +37,8 @@ def continues_sentence(phrase: Phrase) -> bool:
     """A fronted clause ("Because it is dense, it sinks") is complete, and continues nothing."""
     if CAPITALIZED_CONJUNCTION_PATTERN.match(phrase.text):
         return False
+    if phrase.shape is Shape.CLAUSE and phrase.text.lower().startswith("like "):
+        return False  # "Like poles repel".
     is_fronted = phrase.shape is Shape.CLAUSE and FRONTED_PHRASE_PATTERN.match(phrase.text)
     return DETACHABLE_OPENERS.starts_text(phrase.text) or (
         CONTINUATION_OPENERS.starts_text(phrase.text) and not (is_fronted and phrase.subject)

@@ -47,7 +47,8 @@ def clean_sentence(text: str) -> str:
         return text
     text = FINAL_PUNCTUATION_PATTERN.sub("", expand_shorthand(text))
     if prefix := QUESTION_PREFIX_PATTERN.match(text):
-        return text[prefix.end() :].rstrip("?") + "?"
+        question = text[prefix.end() :].rstrip("?")
+        return question if is_prompt(question) else f"{question}?"
     text = remove_opener(remove_side_notes(ANSWER_PREFIX_PATTERN.sub("", text)))
     return FINAL_PUNCTUATION_PATTERN.sub("", BRACKETED_SENTENCE_PATTERN.sub(r"\1", text))
 

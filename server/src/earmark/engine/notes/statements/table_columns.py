@@ -18,6 +18,7 @@ ATTRIBUTE_COLUMNS = WordList("attribute_columns")
 LIST_COLUMNS = WordList("stances", "false_labels", "doubtful_headings", "aspect_modifiers")
 KNOWN_COLUMNS = WordList("column_names", "aspects", "definition_columns", "classifying_aspects")
 DESCRIBING_COLUMNS = WordList("descriptive_aspects", "function_columns")
+ATTRIBUTE_NAMES = WordList("aspects", "classifying_aspects", "stances", "quantity_nouns")
 PROGRESS_COLUMNS = WordList("progress_columns")
 TIMELINE_HEADER_PATTERN = regex.compile(r"(?i)(?:date|year|when)s?\|events?\|")
 SYMBOL_HEADER_PATTERN = regex.compile(
@@ -74,14 +75,22 @@ def find_name_column(table: Table) -> int | None:
     return 0 if not is_comparison and (len(header) > 2 or _has_mostly_names(table, 0)) else None
 
 
-def has_attribute_rows(header: Sequence[str]) -> bool:
+def has_attribute_rows(table: Table) -> bool:
     """Return whether the columns name the things compared, and the rows their attributes."""
+    header = [cell.text.rstrip(".:") for cell in table.header]
     if len(header) <= 2:
         return False
+    if not header[0]:
+        return _rate_attributes(_get_column(table, 0)) >= _rate_attributes(header[1:])
     is_wide = len(header) > MAX_ATTRIBUTE_COUNT and not any(
         map(KNOWN_COLUMNS.occurs_in, header[1:])
     )
-    return not header[0] or header[0] in ATTRIBUTE_COLUMNS or is_wide
+    return header[0] in ATTRIBUTE_COLUMNS or is_wide
+
+
+def _rate_attributes(names: Sequence[str]) -> float:
+    """Return the ratio of `names` that are kinds of information, such as "Size" or "Uses"."""
+    return sum(map(ATTRIBUTE_NAMES.occurs_in, names)) / max(1, len(names))
 
 
 def _describes_rows(table: Table, index: int) -> bool:

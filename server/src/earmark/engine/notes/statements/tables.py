@@ -55,9 +55,7 @@ def read_table(reader: SentenceReader, table: Table, context: Context) -> None:
     header = [_clean_cell(cell) for cell in table.header]
     name_index = find_name_column(table)
     corner = "".join(header[name_index or 0 :][:1])
-    is_transposed = (
-        has_attribute_rows(header) if name_index == 0 else name_index == 1 and not corner
-    )
+    is_transposed = has_attribute_rows(table) if name_index == 0 else name_index == 1 and not corner
     row_names = Counter(
         row[name_index].text
         for row in table.rows
@@ -67,8 +65,8 @@ def read_table(reader: SentenceReader, table: Table, context: Context) -> None:
         cells = dict(enumerate(row))
         name_cell = None if name_index is None else cells.pop(name_index, None)
         row_name = _name_row(_clean_cell(name_cell), corner) if name_cell else ""
-        if name_cell and row_names[name_cell.text] > 1 and len(row) > 2:
-            row_name = ""  # A repeated name identifies no row, as in a truth table.
+        if name_cell and row_names[name_cell.text] > 1 and len(name_cell.text) == 1:
+            row_name = ""  # A repeated digit identifies no row, as in a truth table.
         row_context = context.add_heading_span(name_cell.span) if name_cell else context
         for index, cell in cells.items():
             column_name = "".join(header[index : index + 1])
@@ -109,7 +107,7 @@ def _name_row(name: str, corner: str) -> str:
     if era := regex.fullmatch(r"(?i)year \((AD|BCE?|CE)\)", corner):
         return f"{name} {era[1]}"
     is_modifier = "ADJ" in get_word_classes(name) and corner in CLASSIFIED_NOUNS
-    if is_modifier or (name.lower() in GREEK_LETTER_NAMES and corner.lower() != "type"):
+    if corner.lower() != "type" and (is_modifier or name.lower() in GREEK_LETTER_NAMES):
         return f"{name} {corner.split()[-1].lower()}"
     return (
         f"{corner} {name}"

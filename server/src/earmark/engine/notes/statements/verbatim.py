@@ -1,6 +1,5 @@
-"""The last resort for English that gives few or no facts: the student's words, in their order."""
+"""The last resort for English that gives no facts: the student's words, in their order."""
 
-from collections import Counter
 from collections.abc import Sequence
 
 import regex
@@ -18,24 +17,11 @@ from earmark.engine.notes.statements.phrasing import format_operators
 from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.types import FactKind
 
-MAX_FRAGMENT_WORD_COUNT = 8
 # Up to 24 words, ending at punctuation or before a conjunction where there is one.
 CHUNK_PATTERN = regex.compile(
     r"(?:\S++\s){0,23}\S++$|(?:\S++\s){5,23}\S++(?:(?<=[.,;?!])|(?=\s(?:and|but|so|then)\s))"
     r"|(?:\S++\s){0,15}\S++"
 )
-
-
-def is_mostly_fragments(statements: Sequence[Statement], lines: Sequence[Line]) -> bool:
-    """Return whether the notes are bare short lines, most of which make sense only in order."""
-    defects = Counter(statement.defect for statement in statements)
-    return (
-        defects.keys() <= {None, Defect.NEEDS_CONTEXT}
-        and defects[Defect.NEEDS_CONTEXT] > defects[None]
-        and all(
-            line.is_plain and count_words(line.text) <= MAX_FRAGMENT_WORD_COUNT for line in lines
-        )
-    )
 
 
 def read_verbatim(lines: Sequence[Line]) -> list[Statement]:
