@@ -91,3 +91,9 @@ def test_marks_of_an_exam_question_are_not_its_answer():
     assert read_facts("Which metal is liquid? (1 mark)", "Mercury") == [
         "Which metal is liquid? Mercury"
     ]
+
+
+def test_fraction_that_answers_a_question_is_not_a_page_number():
+    assert read_facts("What is 0.75 as a fraction?", "3 / 4") == [
+        "What is 0.75 as a fraction? 3 / 4"
+    ]

@@ -187,3 +187,23 @@ def test_sentence_continues_across_a_page_break():
     )
 
     assert facts[-1] == "Iron rusts when it is left outside in damp air"
+
+
+def test_first_line_with_indented_items_is_not_the_title_of_its_siblings():
+    facts = read_facts("Baroque", "\tDynamics", "\t\tchange suddenly", "Classical", "\tPiano music")
+
+    assert facts[-1] == "Classical: piano music"
+
+
+def test_bulleted_topics_head_the_bullets_between_them():
+    facts = read_facts("- arteries", "- have thick walls", "- veins", "- have valves")
+
+    assert facts == ["Arteries have thick walls", "Veins have valves"]
+
+
+def test_equation_after_a_gap_does_not_continue_the_list_above():
+    facts = read_facts(
+        "Solids", "- hard", "Gases", "- light", "- spread out", "", "- density = mass / volume"
+    )
+
+    assert facts[-1] == "Density = mass / volume"

@@ -125,6 +125,8 @@ def _find_page_numbers(texts: Sequence[str]) -> Iterator[int]:
     """A number alone is a page number only above a repeated first line."""
     pattern = _load_pattern("page_numbers")
     for index, (text, next_text) in enumerate(pairwise([*texts, ""])):
+        if index and texts[index - 1].endswith(("?", "=")) and text[0].isdigit():
+            continue  # "3 / 4" is an answer.
         if pattern.fullmatch(text) or (NUMBER_PATTERN.fullmatch(text) and next_text == texts[0]):
             yield index
 

@@ -9,6 +9,7 @@ from earmark.engine.notes.english.asides import is_aside
 from earmark.engine.notes.english.lead_ins import ends_mid_sentence
 from earmark.engine.notes.layout.guessed_sections import guess_sections
 from earmark.engine.notes.layout.lines import InferredLevel, Line, MarkerStyle
+from earmark.engine.notes.layout.listed_topics import unlist_topics
 from earmark.engine.notes.layout.plain_titles import (
     SEPARATOR_PATTERN,
     choose_heading_level,
@@ -25,6 +26,7 @@ TITLE_SEPARATOR_PATTERN = regex.compile(r"(?::| [–—-]) (?=\p{Lu})")
 
 def infer_headings(lines: Sequence[Line]) -> list[Line]:
     """Layout identifies a heading where it can, and wording elsewhere."""
+    lines = unlist_topics(lines)
     marked_lines = [_mark_heading(lines, index) for index in range(len(lines))]
     guessed_lines = guess_sections(marked_lines)
     return [_promote_level(guessed_lines, index) for index in range(len(guessed_lines))]
@@ -113,23 +115,20 @@ def _choose_level(text: str) -> InferredLevel:
 
 def _promote_level(lines: Sequence[Line], index: int) -> Line:
     """A heading directly above another of its own rank or higher contains that heading."""
-    line = lines[index]
-    level = line.heading_level
-    if not isinstance(level, InferredLevel) or level is InferredLevel.LEAD_IN:
+    line, next_line = lines[index], lines[min(index + 1, len(lines) - 1)]
+    level, next_level = line.heading_level, next_line.heading_level
+    if not isinstance(level, InferredLevel) or level is InferredLevel.LEAD_IN or next_line is line:
         return line
-    next_level = lines[index + 1].heading_level if index + 1 < len(lines) else None
+    if next_line.indent > line.indent + 1 and not next_line.marker:
+        return line  # Indentation shows what it contains.
     is_above_heading = isinstance(next_level, InferredLevel) and next_level <= level
-    if index > 0:
-        return (
-            replace(line, heading_level=min(level, InferredLevel.SECTION))
-            if is_above_heading
-            else line
-        )
-    is_only_topic = level is InferredLevel.TOPIC and all(
-        other.heading_level is not level or other.text == line.text for other in lines
-    )
-    return (
-        replace(line, heading_level=InferredLevel.TITLE)
-        if is_above_heading or is_only_topic
-        else line
-    )
+    if index == 0 and (is_above_heading or _is_only_topic(lines)):
+        return replace(line, heading_level=InferredLevel.TITLE)
+    if is_above_heading:
+        return replace(line, heading_level=min(level, InferredLevel.SECTION))
+    return line
+
+
+def _is_only_topic(lines: Sequence[Line]) -> bool:
+    topics = {line.text for line in lines if line.heading_level is InferredLevel.TOPIC}
+    return topics == {lines[0].text}

@@ -73,7 +73,9 @@ def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
         return False
     if parent.marker:
         return _can_item_contain(ancestors, line)
-    if line.follows_blank_line and _has_indented_body(ancestors[-1], line):
+    if line.follows_blank_line and (
+        _has_indented_body(ancestors[-1], line) or _starts_new_list(ancestors[-1], line)
+    ):
         return False
     if line.marker or line.table:
         is_closed = (parent.text.endswith(".") and not _starts_next_term(ancestors)) or (
@@ -96,6 +98,15 @@ def _has_indented_body(heading: Block, line: Line) -> bool:
         return False
     first_line = heading.children[0].line
     return not first_line.marker and first_line.indent > line.indent + INDENT_TOLERANCE
+
+
+def _starts_new_list(heading: Block, line: Line) -> bool:
+    """After a gap, a definition or an equation does not continue an unmarked heading's list."""
+    level, items = heading.line.heading_level, [child.line for child in heading.children]
+    if not isinstance(level, InferredLevel) or level is InferredLevel.TITLE or len(items) < 2:
+        return False
+    is_definition = line.marker_style is MarkerStyle.BULLET and " = " in line.text
+    return is_definition and not any(item.follows_blank_line or "=" in item.text for item in items)
 
 
 def _starts_next_term(ancestors: Sequence[Block]) -> bool:

@@ -14,6 +14,7 @@ MAX_HEADING_COMMA_COUNT = 3
 MAX_ANALYZED_LENGTH = 200
 ASPECTS = WordList("aspects", "classifying_aspects", "descriptive_aspects", "stances")
 ASPECT_MODIFIERS = WordList("aspect_modifiers")
+STANCES = WordList("stances")
 VERDICTS = WordList("true_labels", "false_labels")
 
 NON_TITLE_PATTERN = regex.compile(r'[=→"“<>?↑↓\ufffd]|[.,;]$')
@@ -71,6 +72,8 @@ def choose_heading_level(name: str) -> InferredLevel:
     if name in ASPECT_MODIFIERS:
         return InferredLevel.MODIFIER
     if is_aspect_name(name.partition(" (")[0]) or PLOT_STAGE_PATTERN.fullmatch(name):
+        return InferredLevel.ASPECT
+    if name.partition(":")[0] in STANCES:
         return InferredLevel.ASPECT
     if BELIEF_HEADING_PATTERN.fullmatch(name):
         return InferredLevel.ASPECT  # The next aspect ends it, even when it is the first line.

@@ -31,6 +31,9 @@ SENTENCE_END_PATTERN = regex.compile(r"[.!?:][\"”’')]*$")
 LOWER_CASE_START_PATTERN = regex.compile(r"\p{Ll}+\b(?! ?[=:])|\([^()]{1,40}\)[.,](?: |$)")
 PROSE_PATTERN = regex.compile(r"[\w)”%]{2}[.?](?: \p{Lu}|$)")
 ENCLOSED_PATTERN = regex.compile(r'\([^()]{0,400}\)|“[^“”]{0,400}”|(?<!\S)"[^"]{0,400}(?<=\S)"')
+PAGE_NUMBER_PATTERN = regex.compile(r"\d{1,2}")
+HYPHEN_END_PATTERN = regex.compile(r"\p{Ll}{2}-$")
+VERSE_LINE_PATTERN = regex.compile(r"\p{Lu}[^\d=→]*")
 STRANDED_PATTERN = regex.compile(r"(?r)\b(?:rid|made|aware|scared|afraid|proud|think|care) of$")
 CAPITALIZED_PATTERN = regex.compile(r"\P{L}*\p{Lu}(?!\p{Lu}+ \p{Ll})")
 ENTRY_START_PATTERN = regex.compile(
@@ -72,7 +75,7 @@ def _remove_page_numbers(lines: Sequence[Line]) -> list[Line]:
     return [
         line
         for index, line in enumerate(lines)
-        if not (line.is_plain and regex.fullmatch(r"\d{1,2}", line.text))
+        if not (line.is_plain and PAGE_NUMBER_PATTERN.fullmatch(line.text))
         or (index > 0 and lines[index - 1].text.endswith(("?", ":", "=")))
     ]
 
@@ -149,7 +152,7 @@ def _is_broken_sentence(line: Line, next_line: Line, *, is_continuation: bool = 
     text, next_text = line.text, next_line.text
     last_word = text.split()[-1]
     is_long = is_continuation or len(text) >= MIN_WRAP_WIDTH
-    if regex.search(r"\p{Ll}{2}-$", last_word):
+    if HYPHEN_END_PATTERN.search(last_word):
         return True
     if last_word.islower() and last_word in NON_FINAL_WORDS and "=" not in text:
         # In lower-case notes, "of" can end a line: "what it is made of".
@@ -201,7 +204,7 @@ def _is_stanza(lines: Sequence[Line], *, follows_stanza: bool) -> bool:
     """Verse capitalises every line, including those that continue a sentence."""
     if len(lines) < MIN_STANZA_LINE_COUNT or not all(
         line.is_plain
-        and regex.fullmatch(r"\p{Lu}[^\d=→]*", line.text)
+        and VERSE_LINE_PATTERN.fullmatch(line.text)
         and len(line.text.split()) in VERSE_WORD_COUNTS
         for line in lines
     ):
