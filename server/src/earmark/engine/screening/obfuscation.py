@@ -28,7 +28,8 @@ def load_homoglyph_table() -> dict[int, str]:
 
 
 def get_word_frequency(word: str) -> float:
-    return float(wordfreq.get_frequency_dict("en").get(word, 0.0))
+    # wordfreq caches by argument list. Naming the default list shares zipf_frequency's dictionary.
+    return float(wordfreq.get_frequency_dict("en", "best").get(word, 0.0))
 
 
 def fold_characters(raw_word: str) -> str:
