@@ -1,3 +1,5 @@
+import pytest
+
 from earmark.engine.notes.parser import parse_notes
 from tests.support.facts import read_facts
 
@@ -102,3 +104,16 @@ def test_trait_keeps_the_part_of_the_play_that_it_belongs_to():
     )
 
     assert facts == ["Macbeth, beginning of the play, before the murder: loyal and brave"]
+
+
+def test_every_item_keeps_the_purpose_above_it():
+    facts = read_facts(
+        "To focus on a near object:", "- the ciliary muscles contract", "- the ligaments loosen"
+    )
+
+    assert facts[1] == "To focus on a near object: the ligaments loosen"
+
+
+@pytest.mark.parametrize("line", ["VpIp = VsIs (if efficient)", "June 1948 - May 1949"])
+def test_symbol_between_two_like_things_is_not_a_label(line):
+    assert read_facts("# Topic X", f"- {line}")[0].endswith(line)

@@ -79,3 +79,15 @@ def test_pronoun_after_a_noun_of_its_own_clause_is_not_replaced():
     facts = read_facts("# Alkanes", "- The position of a side group they contain is numbered")
 
     assert "group alkanes contain" not in facts[0]
+
+
+def test_second_sentence_of_an_answer_stays_with_the_first():
+    assert read_facts(
+        "Q: What does the lantern symbolise?", "A: Hidden age. Mitch tears it off."
+    ) == ["What does the lantern symbolise? Hidden age. Mitch tears it off"]
+
+
+def test_question_about_an_unnamed_thing_is_left_out():
+    assert read_facts("What is potable water? Safe to drink", "Is it pure? No") == [
+        "What is potable water? Safe to drink"
+    ]

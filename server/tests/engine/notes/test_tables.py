@@ -189,3 +189,15 @@ def test_name_that_heads_several_rows_is_kept():
     )
 
     assert facts[0] == "Macbeth: “Is this a dagger”"
+
+
+def test_row_is_named_by_two_columns_when_neither_identifies_it():
+    facts = read_facts(
+        "| ΔH | ΔS | Feasible? |",
+        "|-|-|-|",
+        "| negative | positive | always |",
+        "| negative | negative | at low temperature |",
+        "| positive | negative | never |",
+    )
+
+    assert facts[0] == "ΔH negative and ΔS positive: Feasible? Always"

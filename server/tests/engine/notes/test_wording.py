@@ -105,3 +105,31 @@ def test_square_brackets_of_a_concentration_are_kept():
 
 def test_square_brackets_of_a_closed_interval_are_kept():
     assert read_facts("The domain is [0, 3]") == ["The domain is [0, 3]"]
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [
+        ("till is unsorted n angular", "Till is unsorted and angular"),
+        (
+            "a star is stable cos gravity balances pressure",
+            "A star is stable because gravity balances pressure",
+        ),
+        ("the sum of the first n terms is even", "The sum of the first n terms is even"),
+        ("a common slip is using n instead of n − 1", "A common slip is using n instead of n − 1"),
+        ("sin and cos have a period of 360°", "Sin and cos have a period of 360°"),
+    ],
+)
+def test_shorthand_that_is_also_mathematics_is_read_by_its_neighbours(line, expected):
+    assert read_facts(line) == [expected]
+
+
+def test_modulus_bars_are_not_markup():
+    assert read_facts("The series converges when |r| < 1") == ["The series converges when |r| < 1"]
+
+
+@pytest.mark.parametrize("reminder", ["bring goggles money fri", "use for the 9 marker"])
+def test_reminder_with_no_first_person_is_dropped(reminder):
+    assert read_facts("Lithium burns with a crimson flame.", "", reminder) == [
+        "Lithium burns with a crimson flame"
+    ]

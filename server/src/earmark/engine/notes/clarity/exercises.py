@@ -23,7 +23,7 @@ EXAMPLE_HEADING_PATTERN = regex.compile(
 MATHEMATICS_PATTERN = regex.compile(r"[=≈<>]|\d ?[×÷+−/]|[×÷+−] ?\d|(?<![\w'’])[nxy](?![\w'’-])")
 TASK_START_PATTERN = regex.compile(r"(?i)(?:^|[:,.] )(?:now |then |first,? )?")
 ASSUMPTION_PATTERN = regex.compile(r"(?i)(?:now )?let \S+ (?:=|be) ")
-NUMBER = r"(?<![\p{L}\d_])(?!10[⁻⁰-⁹¹²³^])\d[\d.,]*+"
+NUMBER = r"(?<![\p{L}\d_])(?!10[⁻⁰-⁹¹²³^−])\d[\d.,]*+"
 CALCULATION_PATTERN = regex.compile(
     rf"{NUMBER}\S{{0,3}} [×÷+−/x] \(?{NUMBER}.* = "
     rf"|= \(?-?{NUMBER}\S{{0,2}} ?[×÷+−] ?\(?{NUMBER}(?![nxy])"

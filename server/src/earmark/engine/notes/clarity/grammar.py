@@ -12,7 +12,7 @@ OPEN_END_PATTERN = regex.compile(
     r"(?r)(?: (?:the|an?|(?<!for )(?:and|or)|but|which|because|its|their|than|if|[Ww]he[nr]e?"
     r"|[Hh]owever|is then)|[=/])$"
 )
-LETTER_END_PATTERN = regex.compile(r"(?i)(?:=.*|vitamin|group|type|hepatitis|class|grade) a$")
+LETTER_END_PATTERN = regex.compile(r"(?i)(?:[=+(].*|vitamin|group|type|hepatitis|class|grade) a$")
 GOVERNING_END_PATTERN = regex.compile(r"(?r) (?:of|by|with|is|are|was|were)$")
 # After one of these a sentence can end on a preposition or verb: "what it is made of".
 STRANDING_PATTERN = regex.compile(r"\b(?:what|which|who|where|how|that|than|it|they|you|to \w+) ")
@@ -25,7 +25,7 @@ CONNECTIVE_START_PATTERN = regex.compile(
 ASKING_LABEL_PATTERN = regex.compile(r"(?i)\?|\b(?:why|reasons?|causes?)\b")
 STRAY_SYMBOL_PATTERN = regex.compile(
     r"^[,;:>∴)\]–]|(?:^|: )(?:\.\.\.|…|\([^()]*\)$)|: ?> ?\d(?:\)|$)|\b(?:of|to|by|on): \p{Lu}|"
-    r";;|;:|[;:,] [-–] | >$|> >|\p{Han}|_\([^()\w]\)|//|[♂♀⊛⋯]"
+    r";;|;:|[;:,] [-–] | >$|> >|\p{Han}|_\([=,]\)|//|[♂♀⊛⋯]"
 )
 ENUMERATOR_PATTERN = regex.compile(r"(?<![^\s])\w\)")
 REPEATED_WORDS_PATTERN = regex.compile(r"\b((?:\p{L}+ ){5,})\1")
@@ -111,3 +111,14 @@ def is_very_short(evidence: Evidence) -> bool:
 
 def is_full_definition(evidence: Evidence) -> bool:
     return bool(evidence.statement.tested_term) and evidence.word_count >= MIN_DEFINITION_WORD_COUNT
+
+
+def is_later_step(evidence: Evidence) -> bool:
+    """A step is sung only after the steps before it, which give it its context."""
+    return evidence.statement.context.is_later_step
+
+
+def is_title_line(evidence: Evidence) -> bool:
+    is_first = evidence.section_index == 0 and not evidence.statement.context.heading_spans
+    is_short = count_words(evidence.text) <= MAX_SHORT_WORD_COUNT
+    return is_first and is_short and evidence.is_fragment and not evidence.prefix

@@ -34,6 +34,10 @@ MOMENT_PATTERN = regex.compile(
     r"(?i)\b(?:at the time(?! of)|th(?:is|at) (?:time|way|point|case|stage)"
     r"|the next (?:day|year|morning))\b"
 )
+LOOSE_QUESTION_PATTERN = regex.compile(
+    r"(?:\w+ ){0,2}(?i:is|was|does|did|are|were|do|if) (?:it|they|he|she)\b"
+    r"(?! (?:take|mean|called when|possible|important)\b)[^:]*\?$"
+)
 SEQUEL_ADVERBS = {"then", "now", "again", "however", "therefore"}
 DEFINITE_SUBJECT_PATTERN = regex.compile(r"(?:[Tt]he|Each|Some)(?: \p{Ll}+){1,2}")
 VARIABLE_PATTERN = regex.compile(
@@ -109,3 +113,8 @@ def has_unattributed_slur(evidence: Evidence) -> bool:
     subject = evidence.phrase.subject
     is_people = is_name(subject) and is_plural_phrase(subject) and slur["insult"]
     return bool(is_people) or PROTECTED_GROUPS.occurs_in(subject)
+
+
+def has_loose_question(evidence: Evidence) -> bool:
+    """Detect "Why does it work?" with no heading in front of it."""
+    return LOOSE_QUESTION_PATTERN.match(evidence.prefix) is not None

@@ -19,6 +19,10 @@ DEADLINE = (
     r"(?i:\b(?:test|exam|quiz|mock|due|essay)\b.{0,20}"
     r"\b(?:(?:mon|tues|wednes|thurs|fri)day|mon|tues|weds?|thurs|fri|tomorrow|tmrw?)\b)"
 )
+APPOINTMENT = (
+    r"(?i:\b(?:tmrw|\d+ marker|(?:sir|miss) (?:says|said)|in the mock|mock is)\b|^insert .* here$"
+    r"|\b(?:tues|weds|thurs|fri|(?:to|on|by) (?:sat|mon))(?: p\d| \d+[ap]m)?$)"
+)
 PAGE_REFERENCE = (
     r"(?i:^(?:\w+ ){0,3}(?:pages?|pp?g?)\.? ?\d+(?: ?[-–] ?\d+)?$|\bon (?:page|pg?\.?) ?\d)"
 )
@@ -26,7 +30,9 @@ SYLLABUS_POINT = (
     r"(?i:^(?:we|you) (?:\w+ |don't )?(?:need|have) to"
     r" (?:be able to|know (?:how|about|this|all)\b))"
 )
-PERSONAL_PATTERN = regex.compile(f"{FIRST_PERSON}|{DEADLINE}|{PAGE_REFERENCE}|{SYLLABUS_POINT}")
+PERSONAL_PATTERN = regex.compile(
+    f"{FIRST_PERSON}|{DEADLINE}|{APPOINTMENT}|{PAGE_REFERENCE}|{SYLLABUS_POINT}"
+)
 SIDE_NOTE_PATTERN = regex.compile(
     r"(?| ?\(([^()]{1,120})\)|(?: [-–—←]| <-+) ([^,()–—-]{1,80})$|, ((?:\w+ ){0,3}\w+)$)"
 )

@@ -6,7 +6,8 @@ from earmark.engine.notes.english.lexicon import FUNCTION_WORDS, is_common_word
 
 LOWER_CASE_WORD_PATTERN = regex.compile(r"\b\p{Ll}+\b")
 CAPITALIZED_WORD_PATTERN = regex.compile(
-    r"(?:\p{Lu}\p{Ll}+(?:'\p{Ll}+)?|A(?= \p{L}{2})(?! (?:and|or|is|to|pairs)\b))\b"
+    r"(?:\p{Lu}\p{Ll}+(?:'\p{Ll}+)?|A(?= \p{L}{2})"
+    r"(?! (?:and|or|is|to|pairs|m(?:in|aj)or(?=$|,| (?:in|scale|chord)\b))\b))\b"
 )
 CAPITALIZABLE_WORD_PATTERN = regex.compile(
     r"(?:\p{Ll}{2,}(?=[ ,:'/?-]|$)|a(?= \p{L}{2}))(?! [=×÷+−])"

@@ -44,7 +44,7 @@ EXPLETIVE_IT_PATTERN = regex.compile(
     r"(?:(?:(?:im)?possible|(?:il)?legal|important|necessary|essential|easy|easier|hard|harder"
     r"|difficult|wrong|better|best|(?:un)?likely|a sin|a myth|clear|true|false) (?:to|that|for)"
     r"|(?:thought|believed|said|estimated|known|mentioned|argued) that|(?:only|until) .{1,40} that)"
-    r"|it (?:takes|took) .{1,40} (?:to|for)\b|it (?:rains|snows|seems that)"
+    r"|it (?:takes|took) .{1,40} (?:to(?! be )|for)\b|it (?:rains|snows|seems that)"
 )
 
 

@@ -21,6 +21,18 @@ MIN_SHOUTED_WORD_COUNT = 4
 INTERJECTIONS = WordList("interjections")
 STRESSED_WORDS = WordList("auxiliaries", "leading_adverbs")
 
+# "n" and "cos" are also mathematics, where these words stand beside them.
+AND_PATTERN = (
+    r"(?<=\p{L}{4} )n(?= \p{Ll}{3})"
+    r"(?<!\b(?:where|when|find|each|with|than|number|size|term|power|value|integer|index|order"
+    r"|length|degree|level|times|minus|plus|over|large|small|first|last|base) n)"
+    r"(?! (?:and|are|must|equals|times|minus|plus|over|squared|from|for|type|instead|\w+s)\b)"
+    r"(?<![=<>−+^].*)(?!.*(?:[=<>−+^]|\bn\b))"
+)
+BECAUSE_PATTERN = (
+    r"(?<=\p{L}{3} )(?<!\b(?:sin|and|the|use|for) )cos"
+    r"(?= \p{Ll}{3})(?! (?:rule|graph|and|wave|theta|function|curve|gives|has|for)\b)"
+)
 SYMBOL_REPLACEMENTS = tuple(
     (regex.compile(pattern), replacement)
     for pattern, replacement in (
@@ -52,12 +64,14 @@ SYMBOL_REPLACEMENTS = tuple(
         (r"(?<=\p{Ll}{4})\(s\)", "s"),
         (r"(?<=\p{Ll}{4}|\p{Lu}{2})\((?=\p{L}\p{Ll}{3})", " ("),
         (r"(?i)\bconc\.?(?= (?:\w+ic )?(?:acid|solution|HCl|H[2₂]SO[4₄]))", "concentrated"),
-        (r"(?<=\b(?:more|less|most|very|is|are) )conc\b", "concentrated"),
+        (r"(?<=\b(?:more|less|most|very|too|is|are) )conc\b", "concentrated"),
         (r"(?<=\b(?:is|are|was|were) )v\.?(?= \p{Ll}{3})", "very"),
         (
             r"(?<=\b[Ii]t)s(?= (?:an?|the|not|against|in|called|because|when|too|made|used)\b)",
             "'s",
         ),
+        (AND_PATTERN, "and"),
+        (BECAUSE_PATTERN, "because"),
         (r"(?i)^ex(?=[:.] )", "Example"),
         (r"(?i)^dis(?=:|$)", "Disadvantage"),
         (r"(?i)\b(the|an) \1\b", r"\1"),

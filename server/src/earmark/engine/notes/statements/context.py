@@ -46,7 +46,7 @@ LESSON_DATE_PATTERN = regex.compile(
 # The number of an exam question: "s18 32 Q5.c".
 REFERENCE_CODE_PATTERN = regex.compile(r"[msw]\d\d \d\d(?: [\w.]{1,8}){0,3}")
 SCOPE_PATTERN = regex.compile(
-    r"(?i)else if |(?:the )?(?:beginning|start|middle|end) of (?:the )?"
+    r"(?i)else if |to \w+ \w|(?:the )?(?:beginning|start|middle|end) of (?:the )?"
     r"(?:play|novel|novella|poem|story)"
 )
 HEADING_SEPARATOR_PATTERN = regex.compile(r": | [-–—|] (?!\d)")

@@ -21,6 +21,7 @@ DEBRIS_PATTERN = regex.compile(
     rf"[{UNREADABLE_MARK}\\{{}}`*✓✗←]|\^\^|\^(?![\w(−-])|[²³⁰-⁹]\^|(?<!\w)_|_(?![\w(])|__|\||==|#(?!\d)(?<!C#)"
     r"|</?\p{L}+>|\w\(\)|\p{L}{35}|(\p{L})\1{4}"
 )
+MODULUS_PATTERN = regex.compile(r"\|[^\s|](?:[^|]{0,12}[^\s|])?\|")
 # A line of working that continues, or concludes, one particular calculation.
 WORKING_PATTERN = regex.compile(
     r"^[=≈→+×÷] | [=→+×÷]$"
@@ -58,7 +59,7 @@ def is_too_long(text: str) -> bool:
 
 
 def has_debris(text: str) -> bool:
-    return DEBRIS_PATTERN.search(text) is not None
+    return DEBRIS_PATTERN.search(MODULUS_PATTERN.sub("x", text)) is not None
 
 
 def mark_final_defects(statements: Sequence[Statement]) -> list[Statement]:

@@ -25,6 +25,7 @@ from earmark.engine.notes.english.tokens import AUXILIARIES, Token, tag_text
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.statements.context import REPORTING_WORDS
 from earmark.engine.notes.statements.fragments import read_fragment
+from earmark.engine.notes.statements.labels import Role
 from earmark.engine.notes.statements.phrasing import (
     phrase_statement,
 )
@@ -53,6 +54,8 @@ def read_sentence(text: str, position: Position) -> Reading:
     phrase = analyze_phrase(text)
     if position.previous and continues_sentence(phrase):
         return _read_continuation(phrase, position, position.previous)
+    if _continues_answer(position):
+        return join_to_previous(phrase, position) or leave_out(phrase, position)
     if report := _read_continued_report(phrase, position):
         return report
     has_own_subject = phrase.shape not in {Shape.PREDICATE, Shape.ADJECTIVE, Shape.INSTRUCTION}
@@ -76,6 +79,13 @@ def read_sentence(text: str, position: Position) -> Reading:
     if phrase.shape in {Shape.CLAUSE, Shape.EQUATION, Shape.INSTRUCTION}:
         return Reading(phrase_statement(phrase, position.context))
     return read_fragment(phrase, position)
+
+
+def _continues_answer(position: Position) -> bool:
+    """The second sentence of an answer does not answer the question by itself."""
+    context = position.context
+    is_answer = context.role is Role.QUESTION and context.labels[-1].is_required
+    return is_answer and position.continues_block and position.previous is not None
 
 
 def _is_elliptical(phrase: Phrase, position: Position) -> bool:

@@ -21,6 +21,7 @@ MAX_TERM_WORD_COUNT = 2  # "Work done" and "Heat capacity" look like verb phrase
 CONNECTIVES = WordList("example_openers", "continuation_openers", "consequence_openers")
 DESCRIPTIVE_ADJECTIVES = WordList("descriptive_adjectives")
 QUANTITY_NOUNS = WordList("quantity_nouns")
+SYMBOL_PATTERN = regex.compile(r".|(?:\p{Lu}\p{Ll}){2,}")  # "v" or "VpIp".
 SEPARATOR_PATTERN = regex.compile(
     r"(?:\([^()]*\)|“[^“”]*”|\d [-–] \d{1,4}\b(?![,.]\d| ?%| \p{Ll}))(*SKIP)(*FAIL)"
     r"| ?:[:-]? |(?<=\p{L})::?(?=\p{L})| [-–]+ | ?— ?|(?<=[\p{L}\d)]{2})[-–] (?!and |or )| = "
@@ -80,10 +81,12 @@ def _is_operator(left: str, separator: str, right: str) -> bool:
         is_comparison = COMPARATIVE_PATTERN.match(left)
         return (
             bool(is_comparison)
-            or len(left.split()[-1]) == 1
+            or SYMBOL_PATTERN.fullmatch(left.split()[-1]) is not None
             or SUBORDINATORS.occurs_in(left)
             or analyze_phrase(f"{left} = {right}").shape is Shape.EQUATION
         )
+    if DATE_PATTERN.fullmatch(left) and DATE_PATTERN.fullmatch(right):
+        return True
     operand, equals_sign, result = right.partition(" = ")
     if not regex.search(r"\p{L}{2}|\d{3}", left):
         is_symbol = regex.match(r"\p{L}\p{N}? (?:is|gives)\b", operand)

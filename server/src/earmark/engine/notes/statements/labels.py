@@ -38,7 +38,9 @@ APPOSED_ASPECTS = WordList("apposed_aspects")
 STANCES = WordList("stances")
 BELIEF_HOLDERS = WordList("belief_holders")
 NOUN_LEAD_IN_PATTERN = regex.compile(r" (?:by|of|from|with|in|on|includ\w+|contains?) $")
-PROMPT_HEADING_PATTERN = regex.compile(r"(?i)why|how|(?:why|how|who|where|what)(?: \S+){1,3}")
+PROMPT_HEADING_PATTERN = regex.compile(
+    r"(?i)why|how|who|what|(?:why|how|who|where|what)(?: \S+){1,3}"
+)
 OPENING_WORD_PATTERN = regex.compile(r"(?i)^(?:many|most|some|the|in|on) ")
 SENTENCE_SHAPES = {Shape.CLAUSE, Shape.INSTRUCTION}
 PRONOUN_PATTERN = regex.compile(r"(?i)\b(?:it|its|they|them|their|he|his|she|her|this|these)\b")

@@ -123,7 +123,7 @@ def _is_heading(block: Block, context: Context) -> bool:
     if is_marked:
         is_statement = phrase.shape in {Shape.CLAUSE, Shape.EQUATION} and not is_title_like(text)
         return not is_statement or count_words(text) < MIN_CLAUSE_HEADING_WORD_COUNT
-    has_description = regex.search(r": | [-–—] ", text)
+    has_description = regex.search(r": | [-–—=<>≤≥] ", text)
     is_predicate = (
         not line.text.endswith(":")
         and count_words(text) > 2

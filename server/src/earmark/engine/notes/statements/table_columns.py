@@ -49,9 +49,9 @@ def _has_serial_column(table: Table) -> bool:
     )
 
 
-def has_event_column(header: Sequence[str]) -> bool:
+def has_event_column(table: Table) -> bool:
     """In a timeline, the columns after the event describe the event and not its date."""
-    return TIMELINE_HEADER_PATTERN.match("|".join(header)) is not None
+    return TIMELINE_HEADER_PATTERN.match("|".join(cell.text for cell in table.header)) is not None
 
 
 def find_name_column(table: Table) -> int | None:
@@ -75,11 +75,32 @@ def find_name_column(table: Table) -> int | None:
     return 0 if not is_comparison and (len(header) > 2 or _has_mostly_names(table, 0)) else None
 
 
-def has_attribute_rows(table: Table) -> bool:
+def find_name_columns(table: Table, name_index: int | None) -> list[int]:
+    """Two columns name a row together when each has repeated values: the signs of ΔH and ΔS."""
+    if name_index is None:
+        return []
+    is_paired = len(table.header) > 2 and all(_has_repeats(table, index) for index in (0, 1))
+    is_truth_table = _has_repeats(table, 0) and all(
+        len(text) == 1 for text in _get_column(table, 0)
+    )
+    pairs = [tuple(cell.text for cell in row[:2]) for row in table.rows]
+    return (
+        [0, 1] if is_truth_table or (is_paired and len(set(pairs)) == len(pairs)) else [name_index]
+    )
+
+
+def _has_repeats(table: Table, index: int) -> bool:
+    cells = _get_column(table, index)
+    return len(set(cells)) < len(cells)
+
+
+def has_attribute_rows(table: Table, name_index: int | None) -> bool:
     """Return whether the columns name the things compared, and the rows their attributes."""
     header = [cell.text.rstrip(".:") for cell in table.header]
-    if len(header) <= 2:
+    if len(header) <= 2 or name_index is None:
         return False
+    if name_index == 1:
+        return not header[1]
     if not header[0]:
         return _rate_attributes(_get_column(table, 0)) >= _rate_attributes(header[1:])
     is_wide = len(header) > MAX_ATTRIBUTE_COUNT and not any(
@@ -95,10 +116,8 @@ def _rate_attributes(names: Sequence[str]) -> float:
 
 def _describes_rows(table: Table, index: int) -> bool:
     """A column of definitions, or of categories that repeat, does not identify a row."""
-    name, cells = table.header[index].text, _get_column(table, index)
-    return (
-        name in DESCRIBING_COLUMNS or name.lower() == "definition" or len(set(cells)) < len(cells)
-    )
+    name = table.header[index].text
+    return name in DESCRIBING_COLUMNS or name.lower() == "definition" or _has_repeats(table, index)
 
 
 def _has_mostly_names(table: Table, index: int) -> bool:

@@ -1,6 +1,6 @@
 """One statement for each cell of a table, naming its row and its column."""
 
-from collections import Counter
+from collections.abc import Sequence
 from dataclasses import replace
 
 import regex
@@ -27,6 +27,7 @@ from earmark.engine.notes.statements.sentence_reader import SentenceReader
 from earmark.engine.notes.statements.statement import Defect, Statement
 from earmark.engine.notes.statements.table_columns import (
     find_name_column,
+    find_name_columns,
     has_attribute_rows,
     has_event_column,
     remove_private_columns,
@@ -40,6 +41,7 @@ EMPTY_CELL_PATTERN = regex.compile(r"(?i)[-–—/?]*|n/a")
 DEFINITION_COLUMNS = WordList("definition_columns")
 CLASSIFIED_NOUNS = WordList("topic_head_nouns", "scope_nouns")
 DESCRIBING_COLUMNS = WordList("descriptive_aspects", "function_columns")
+VAGUE_COLUMNS = WordList("vague_columns")
 CELL_ITEM_PATTERN = regex.compile(r"; (?=\p{Lu})| ?• ?")
 GREEK_LETTER_NAMES = {"alpha", "beta", "gamma"}
 
@@ -52,42 +54,47 @@ def read_table(reader: SentenceReader, table: Table, context: Context) -> None:
     )
     context = replace(context, labels=labels)
     table = remove_private_columns(table)
-    header = [_clean_cell(cell) for cell in table.header]
     name_index = find_name_column(table)
-    corner = "".join(header[name_index or 0 :][:1])
-    is_transposed = has_attribute_rows(table) if name_index == 0 else name_index == 1 and not corner
-    row_names = Counter(
-        row[name_index].text
-        for row in table.rows
-        if name_index is not None and name_index < len(row)
-    )
+    is_transposed = has_attribute_rows(table, name_index)
+    name_columns = find_name_columns(table, name_index)
     for row in table.rows:
-        cells = dict(enumerate(row))
-        name_cell = None if name_index is None else cells.pop(name_index, None)
-        row_name = _name_row(_clean_cell(name_cell), corner) if name_cell else ""
-        if name_cell and row_names[name_cell.text] > 1 and len(name_cell.text) == 1:
-            row_name = ""  # A repeated digit identifies no row, as in a truth table.
-        row_context = context.add_heading_span(name_cell.span) if name_cell else context
-        for index, cell in cells.items():
-            column_name = "".join(header[index : index + 1])
-            cell_context = (
-                row_context.add_heading_span(table.header[index].span)
-                if column_name
-                else row_context
-            )
-            if index > 1 and has_event_column(header) and row[1]:
-                row_name, cell_context = (
-                    _clean_cell(row[1]),
-                    cell_context.add_heading_span(row[1].span),
-                )
+        for index, cell in enumerate(row):
+            name_indexes = [1] if index > 1 and has_event_column(table) else name_columns
+            if index in name_indexes:
+                continue
+            name_cells = [
+                (_get_column_name(table, i), row[i])
+                for i in name_indexes
+                if i < len(row) and row[i]
+            ]
+            row_name, column_name = _name_row(name_cells), _get_column_name(table, index)
             is_identified = (row_name or name_index is None) and (column_name or len(row) == 2)
-            _read_cell(
-                reader,
-                cell,
-                *((column_name, row_name) if is_transposed else (row_name, column_name)),
-                replace(cell_context, is_doubtful=context.is_doubtful or not is_identified),
+            heading_cells = [
+                *(name_cell for _, name_cell in name_cells),
+                *table.header[index : index + 1],
+            ]
+            cell_context = replace(
+                context,
+                heading_spans=context.heading_spans
+                + tuple(item.span for item in heading_cells if item),
+                is_doubtful=context.is_doubtful or not is_identified,
             )
+            names = (column_name, row_name) if is_transposed else (row_name, column_name)
+            _read_cell(reader, cell, *names, cell_context)
     reader.start_section()
+
+
+def _get_column_name(table: Table, index: int) -> str:
+    return _clean_cell(table.header[index]) if index < len(table.header) else ""
+
+
+def _name_row(name_cells: Sequence[tuple[str, SourceText]]) -> str:
+    """`name_cells` pairs each cell that identifies the row with the name of its column."""
+    names = [(column_name, _clean_cell(cell)) for column_name, cell in name_cells]
+    if len(names) == 1:
+        return _complete_name(names[0][1], corner=names[0][0])
+    is_truth_table = any(len(name) == 1 for _, name in names)
+    return "" if is_truth_table else " and ".join(" ".join(pair) for pair in names)
 
 
 def _clean_cell(cell: SourceText) -> str:
@@ -99,7 +106,7 @@ def _clean_cell(cell: SourceText) -> str:
     )
 
 
-def _name_row(name: str, corner: str) -> str:
+def _complete_name(name: str, corner: str) -> str:
     if DATE_PATTERN.fullmatch(name):
         return name
     if len(corner) <= 1:
@@ -171,7 +178,7 @@ def _describe_attribute(entity: str, attribute: str, value: str) -> str:
     words = attribute.split()
     if entity.startswith("“") and not value[:1].isdigit():
         return f"{capitalize_initial(value)}: {entity}"
-    if value.lower() in attribute.lower().rstrip("?").split(" or "):
+    if value.lower() in attribute.lower().rstrip("?").replace("/", " or ").split(" or "):
         return f"{entity}: {value}"
     if attribute.endswith("?"):
         return f"{entity}: {attribute} {capitalize_initial(value)}"
@@ -193,7 +200,9 @@ def _is_property(attribute: str) -> bool:
         attribute
     ):
         return False
-    return analyze_phrase(f"the {attribute}").tokens[-1].tag == "NN"
+    return (
+        attribute not in VAGUE_COLUMNS and analyze_phrase(f"the {attribute}").tokens[-1].tag == "NN"
+    )
 
 
 def _is_value(text: str) -> bool:
