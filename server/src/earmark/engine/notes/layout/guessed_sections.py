@@ -26,7 +26,7 @@ from earmark.engine.notes.layout.plain_titles import (
 
 MIN_EVIDENT_HEADING_PROBABILITY = 0.85
 MIN_HEADING_PROBABILITY = 0.6
-MIN_POSSIBLE_HEADING_PROBABILITY = 0.28
+MIN_POSSIBLE_HEADING_PROBABILITY = 0.3
 NEGLIGIBLE_PROBABILITY = 0.1
 MIN_SECTION_CONFIDENCE = 0.5
 MIN_SENTENCE_WORD_COUNT = 10
@@ -34,10 +34,10 @@ MAX_ITEM_INDEPENDENCE = 0.65
 MAX_PARALLEL_ITEM_INDEPENDENCE = 0.9  # Sibling sections tend to have equal lengths.
 # Without its heading, a belief or a disadvantage would be sung as a plain fact.
 MIN_QUALIFIED_INDEPENDENCE = 0.8
+MIN_CONTRASTED_INDEPENDENCE = 0.85
 MIN_SENTENCE_INDEPENDENCE = 0.12
 MIN_STATEMENT_INDEPENDENCE = 0.4
 MIN_FRAGMENT_INDEPENDENCE = 0.7
-COMPLETE_SHAPES = {Shape.CLAUSE, Shape.EQUATION}
 UNSUNG_HEADINGS = WordList("skipped_headings", "doubtful_headings", "working_headings")
 REPORTING_WORDS = WordList("reporting_words")
 QUALIFYING_WORDS = WordList("reporting_words", "stances", "condition_words", "belief_holders")
@@ -49,6 +49,7 @@ class Section:
     confidence: float  # That the section reaches the current line.
     item_count: int = 0
     has_aspects: bool = False
+    has_sibling: bool = False  # Its lines may be true of it and false of an earlier topic.
     is_closed: bool = False  # An independent line has followed it.
     is_qualified: bool = False  # Its items may be beliefs, conditions or disadvantages.
 
@@ -86,7 +87,8 @@ class SectionGuesser:
         self.lines: list[Line] = []
         self._section: Section | None = None
         self._topic: Section | None = None  # What a new aspect would be an aspect of.
-        self._has_topic_without_aspects = False
+        self._has_earlier_topic = False
+        self._aspect_names: set[str] = set()
         self._previous_item_count = 0
 
     def add_marked_line(self, line: Line) -> None:
@@ -122,7 +124,7 @@ class SectionGuesser:
         ):
             level = InferredLevel.ASPECT
         if level >= InferredLevel.ASPECT and self._section:
-            if not self._topic or not self._accepts_aspect(self._topic):
+            if not self._topic or not self._accepts_aspect(self._topic, line):
                 self._add_possible_heading(line, roles)
                 return
             if self._topic.is_closed:
@@ -135,33 +137,40 @@ class SectionGuesser:
         title_lemmas = get_content_lemmas(self.lines[0].text) if self.lines else set()
         return not title_lemmas.isdisjoint(get_content_lemmas(line.text))
 
-    def _accepts_aspect(self, topic: Section) -> bool:
+    def _accepts_aspect(self, topic: Section, aspect: Line) -> bool:
         """After the last of several characters, "context" is not that character's."""
         if topic.is_closed:
             return topic.heading is self.lines[0]
-        return topic.has_aspects or not topic.item_count or not self._has_topic_without_aspects
+        is_repeated = aspect.text.lower() in self._aspect_names
+        return (
+            topic.has_aspects or is_repeated or not (topic.item_count and self._has_earlier_topic)
+        )
 
     def _open_section(self, heading: Line, confidence: float) -> None:
         section = Section(
             heading, confidence, is_qualified=QUALIFYING_WORDS.occurs_in(heading.text)
         )
         if self._section is None or not _is_aspect(heading):
-            if self._topic and self._topic.item_count and not self._topic.has_aspects:
-                self._has_topic_without_aspects = True
+            if self._topic and (self._topic.item_count or self._topic.has_aspects):
+                self._has_earlier_topic = True
             self._topic = section
         elif self._topic:
             self._topic.has_aspects = True
+            self._aspect_names.add(heading.text.lower())
         is_sibling = self._section and self._section.heading.heading_level == heading.heading_level
+        section.has_sibling = self._has_earlier_topic
         self._previous_item_count = self._section.item_count if self._section and is_sibling else 0
         self._section = section
         self.lines.append(heading)
 
     def _add_possible_heading(self, line: Line, roles: RoleProbabilities) -> None:
         if roles.topic >= MIN_POSSIBLE_HEADING_PROBABILITY and not is_aspect_name(line.text):
-            self._topic = None
+            self._topic, self._has_earlier_topic = None, True
         was_qualified = self._section is not None and self._section.is_qualified
         is_qualified = was_qualified or QUALIFYING_WORDS.occurs_in(line.text)
-        self._section = Section(line, confidence=0.0, is_qualified=is_qualified)
+        self._section = Section(
+            line, 0.0, has_sibling=self._has_earlier_topic, is_qualified=is_qualified
+        )
         self.lines.append(replace(line, is_ambiguous=True))
 
     def _add_item(self, line: Line) -> None:
@@ -207,11 +216,17 @@ def _is_independent(line: Line, roles: RoleProbabilities, section: Section, prev
     if section.is_qualified and not previous.is_independent:
         is_equation = _analyze_line(line).shape is Shape.EQUATION
         return is_equation or independence >= MIN_QUALIFIED_INDEPENDENCE
-    if line.text.endswith(".") or len(line.text.split()) >= MIN_SENTENCE_WORD_COUNT:
+    is_long = len(line.text.split()) >= MIN_SENTENCE_WORD_COUNT and line.text[0].isupper()
+    if is_long or line.text.endswith("."):
         return independence >= MIN_SENTENCE_INDEPENDENCE
-    if LABEL_PATTERN.match(line.text) or _analyze_line(line).shape in COMPLETE_SHAPES:
+    shape = _analyze_line(line).shape
+    if LABEL_PATTERN.match(line.text) or shape is Shape.EQUATION:
         return independence >= MIN_STATEMENT_INDEPENDENCE
-    return independence >= MIN_FRAGMENT_INDEPENDENCE
+    if section.has_sibling and not previous.is_independent:
+        return independence >= MIN_CONTRASTED_INDEPENDENCE
+    return independence >= (
+        MIN_STATEMENT_INDEPENDENCE if shape is Shape.CLAUSE else MIN_FRAGMENT_INDEPENDENCE
+    )
 
 
 def _analyze_line(line: Line) -> Phrase:

@@ -28,6 +28,9 @@ MIN_TITLE_PROBABILITY = 0.25  # Most notes start with a title.
 MIN_NAME_PROBABILITY = 0.7
 MIN_NON_ANSWER_PROBABILITY = 0.5
 MIN_COMPARED_PROBABILITY = 0.45
+MIN_RIVALED_PROBABILITY = 0.93
+UNDECIDED_PROBABILITY = 0.5
+MAX_RIVAL_WORD_COUNT = 2
 MAX_SHORT_TITLE_WORD_COUNT = 6
 MAX_TERM_WORD_COUNT = 3
 MAX_LIST_LENGTH = 8
@@ -69,7 +72,10 @@ def adjust_heading_probability(lines: Sequence[Line], index: int, probability: f
         return 0.0
     if probability >= MIN_COMPARED_PROBABILITY and _has_compared_topic(lines, index):
         return 1.0
-    return probability**2 if _reads_as_item(text) else probability
+    if _reads_as_item(text):
+        probability **= 2
+    is_undecided = probability < MIN_RIVALED_PROBABILITY and _has_rival(lines, index)
+    return min(probability, UNDECIDED_PROBABILITY) if is_undecided else probability
 
 
 def _adjust_title_probability(text: str, probability: float) -> float:
@@ -126,12 +132,35 @@ def _is_mnemonic(lines: Sequence[Line], index: int) -> bool:
     return text == initials.upper()
 
 
+def _has_rival(lines: Sequence[Line], index: int) -> bool:
+    """Of two bare terms in a row either may be the heading, unless one has a sibling topic."""
+    line = lines[index]
+    if line.follows_blank_line or is_aspect_name(line.text) or WH_WORD_PATTERN.match(line.text):
+        return False
+    neighbors = [*lines[max(1, index - 1) : index], *lines[index + 1 : index + 2]]
+    if not any(
+        other.is_plain
+        and len(other.text.split()) <= MAX_RIVAL_WORD_COUNT
+        and not is_aspect_name(other.text)
+        for other in neighbors
+    ):
+        return False
+    groups = find_topic_groups(line.text)
+    distant_lines = _get_distant_lines(lines, index) if groups else []
+    return not any(groups & find_topic_groups(other.text) for other in distant_lines)
+
+
+def _get_distant_lines(lines: Sequence[Line], index: int) -> list[Line]:
+    """Return the lines near `index`, without that line and the two beside it."""
+    before = lines[max(0, index - SEARCH_LINE_COUNT) : max(0, index - 1)]
+    return [*before, *lines[index + 2 : index + SEARCH_LINE_COUNT]]
+
+
 def _has_compared_topic(lines: Sequence[Line], index: int) -> bool:
     """Detect "veins" where "arteries" is near it but not beside it."""
-    window = range(max(0, index - SEARCH_LINE_COUNT), min(len(lines), index + SEARCH_LINE_COUNT))
-    return is_compared_topic(lines[index].text) and any(
-        abs(other - index) > 1 and are_compared_topics(lines[index].text, lines[other].text)
-        for other in window
+    text = lines[index].text
+    return is_compared_topic(text) and any(
+        are_compared_topics(text, other.text) for other in _get_distant_lines(lines, index)
     )
 
 

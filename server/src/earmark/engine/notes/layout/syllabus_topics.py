@@ -2,14 +2,17 @@
 
 import re
 from collections import defaultdict
-from functools import cache
+from functools import cache, lru_cache
 from pathlib import Path
+
+from earmark.engine.notes.english.lexicon import LINE_CACHE_SIZE
 
 SYLLABUS_TOPICS_PATH = Path(__file__).with_name("syllabus_topics.txt")
 IGNORED_PART_PATTERN = re.compile(r"'|\([^()]*\)|\b(?:\d{4}|the|and|n)\b")
 WORD_PATTERN = re.compile(r"\w+")
 
 
+@lru_cache(maxsize=LINE_CACHE_SIZE)
 def find_topic_groups(text: str) -> frozenset[int]:
     """Return the line numbers that list `text`, ignoring case, plurals, years and a head noun."""
     groups = _load_groups()
