@@ -2,7 +2,12 @@ import pytest
 
 from earmark.engine.composition.layout import TICKS_PER_PHRASE, LineSlot
 from earmark.engine.composition.motif import Motif
-from earmark.engine.composition.rhythm import RhythmRequest, get_metric_strength, search_onset_beats
+from earmark.engine.composition.rhythm import (
+    RhythmRequest,
+    get_last_note_seconds,
+    get_metric_strength,
+    search_onset_beats,
+)
 from earmark.engine.composition.styles import Delivery
 from earmark.engine.lyrics.lines import build_line
 
@@ -13,6 +18,21 @@ TRIPLETS = "xxxxxxxxxxxx"
 def place_syllables(text, pattern=EIGHTHS, delivery=Delivery.SUNG, motif_beats=()):
     slot = LineSlot(build_line(text), -2, 0, TICKS_PER_PHRASE)
     return search_onset_beats(RhythmRequest(slot, delivery, 110, pattern, Motif(motif_beats)))
+
+
+def get_long_ending_seconds(text):
+    slot = LineSlot(build_line(text), -2, 0, TICKS_PER_PHRASE)
+    return get_last_note_seconds(
+        RhythmRequest(slot, Delivery.SUSTAINED, 110, EIGHTHS, Motif(), has_long_ending=True)
+    )
+
+
+def test_stressed_ending_is_held_longer_than_a_weak_one():
+    assert get_long_ending_seconds("degree") > get_long_ending_seconds("energy")
+
+
+def test_schwa_ending_is_held_for_half_a_second():
+    assert 0.5 <= get_long_ending_seconds("nations") < 0.55
 
 
 @pytest.mark.parametrize(

@@ -1,8 +1,14 @@
 import pytest
 
+from earmark.engine.dsp.reverb import Reverb
 from earmark.engine.dsp.signals import count_samples, create_silence
 from earmark.engine.lyrics.types import SectionKind
-from earmark.engine.mixing.vocal_chain import CHORUS_GAIN_DB, mix_vocal_stem
+from earmark.engine.mixing.vocal_chain import (
+    CHORUS_GAIN_DB,
+    REVERB_DUCKING_DB,
+    add_ducked_reverb,
+    mix_vocal_stem,
+)
 from earmark.engine.options import Genre
 from earmark.engine.output import TimedLine, TimedWord
 from earmark.engine.vocals.renderer import RenderedVocals
@@ -49,6 +55,20 @@ def test_last_word_echoes_in_the_rest_after_its_line():
 
     word, echo = slice_seconds(stem, 1.3, 1.45), slice_seconds(stem, 1.8, 1.95)
     assert -16 < measure_rms_db(echo) - measure_rms_db(word) < -10
+
+
+def test_reverb_is_ducked_under_a_line():
+    lead = create_silence(1, count_samples(4))
+    slice_seconds(lead, 1, 1.5)[:] = create_tone(VERSE_HZ, 0.5)[0]
+    tails_db = []
+    for end_ms in (1500, 2500):
+        word = TimedWord("cell", 1000, end_ms, is_key_term=False)
+        line = TimedLine(EMPTY_LINE, SectionKind.VERSE, 0, 1000, end_ms, (word,))
+        stem = lead.repeat(2, axis=0)
+        add_ducked_reverb(stem, [line], Reverb(decay_seconds=1.2), level_db=-20)
+        tails_db.append(measure_rms_db(slice_seconds(stem, 1.7, 2)))
+
+    assert tails_db[0] - tails_db[1] == pytest.approx(REVERB_DUCKING_DB, abs=0.5)
 
 
 def test_word_is_25_db_below_a_line_that_follows_at_once():

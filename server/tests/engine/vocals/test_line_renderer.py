@@ -55,6 +55,28 @@ def test_lead_sings_its_pitches(voice, pitches):
     )
 
 
+def test_moving_formants_do_not_detune_the_voice():
+    renderer = create_renderer(
+        line=build_line("We owe you a wire"),
+        note_boundaries_ms=(0, 200, 400, 600, 800, 1000, 1200),
+        pitches=(50,) * 6,
+        is_hard_tuned=True,
+    )
+
+    pitches = track_pitches(renderer, renderer.render_lead(), 0.05, 1.1)
+
+    assert np.percentile(np.abs(pitches - 50), 90) < 0.05
+
+
+def test_line_fades_out_on_its_last_vowel():
+    renderer = create_renderer(line=build_line("See so sea"))
+    lead = renderer.render_lead()
+
+    held, release = slice_take(renderer, lead, 1.5, 1.8), slice_take(renderer, lead, 1.97, 2)
+
+    assert measure_rms_db(release) < measure_rms_db(held) - 15
+
+
 def test_harmony_sings_its_own_pitches():
     renderer = create_renderer()
 

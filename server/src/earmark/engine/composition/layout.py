@@ -53,15 +53,15 @@ DELIVERY_TIMINGS = {
         preferred_stretch_ratio=1.2,
         min_interval_seconds=0.15,
         min_last_note_seconds=0.36,
-        last_vowel_seconds=0.3,
+        last_vowel_seconds=0.26,
         rest_seconds=0.22,
     ),
     Delivery.SUSTAINED: DeliveryTiming(
         min_stretch_ratio=1.1,
-        preferred_stretch_ratio=1.4,
+        preferred_stretch_ratio=1.5,
         min_interval_seconds=0.23,
         min_last_note_seconds=0.75,
-        last_vowel_seconds=0.58,
+        last_vowel_seconds=0.56,
         rest_seconds=0.22,
     ),
 }

@@ -15,6 +15,7 @@ from earmark.engine.composition.melody_model import (
 )
 from earmark.engine.composition.motif import Motif
 from earmark.engine.composition.prosody import (
+    SCHWA,
     compute_accents,
     estimate_spoken_intervals,
     mark_short_vowels,
@@ -32,12 +33,13 @@ STEP_COUNTS = np.arange(1, MAX_INTERVAL_TICKS + 1)
 MIN_CLEAR_STRETCH_RATIO = 0.78  # Faster syllables lose their consonants.
 MAX_CLEAR_STRETCH_RATIO = 1.35  # Slower ones split a word, most of all on a short vowel.
 FINAL_LENGTHENING_RATIO = 1.5
-LONG_ENDING_RATIO = 1.5
-SPEECH_CONTRAST_EXPONENT = 0.7  # Singing evens out the syllable lengths of speech.
+LONG_ENDING_RATIO = 1.25
+MAX_SCHWA_ENDING_SECONDS = 0.52  # A schwa has no quality of its own to sustain.
+SPEECH_CONTRAST_EXPONENT = 0.8  # Singing evens out the syllable lengths of speech.
 
 DURATION_WEIGHT = 5.0
 COMPRESSION_WEIGHT = 60.0
-ELONGATION_WEIGHT = 40.0
+ELONGATION_WEIGHT = 65.0
 SHORT_VOWEL_ELONGATION_RATIO = 4.0
 MODEL_WEIGHT = 0.3
 MAX_ON_PATTERN_MODEL_COST = 1.0
@@ -158,9 +160,12 @@ def get_last_note_seconds(request: RhythmRequest) -> float:
     """Return the preferred length of the last vowel and the consonants after it."""
     line = request.slot.line
     vowel_seconds = DELIVERY_TIMINGS[request.delivery].last_vowel_seconds
-    if request.has_long_ending:
+    # A weak syllable that is held for longer is heard as a word of its own.
+    if request.has_long_ending and compute_accents(line)[-1] > 0:
         vowel_seconds *= LONG_ENDING_RATIO
-    return vowel_seconds + FINAL_LENGTHENING_RATIO * sum_phone_seconds(line.syllables[-1].coda)
+    syllable = line.syllables[-1]
+    seconds = vowel_seconds + FINAL_LENGTHENING_RATIO * sum_phone_seconds(syllable.coda)
+    return min(seconds, MAX_SCHWA_ENDING_SECONDS) if syllable.vowel == SCHWA else seconds
 
 
 def compute_ending_costs(request: RhythmRequest, beats: NDArray[np.float64]) -> Costs:

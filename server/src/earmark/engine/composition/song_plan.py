@@ -12,7 +12,7 @@ from earmark.engine.composition.styles import GenreStyle, load_genre_style
 from earmark.engine.lyrics.types import Lyrics, SectionKind
 from earmark.engine.options import MAX_DURATION_SECONDS, SongOptions
 
-CHORUS_CENTRE_PITCHES = {Voice.LOWER: 53, Voice.HIGHER: 59}
+CHORUS_CENTRE_PITCHES = {Voice.LOWER: 53, Voice.HIGHER: 58}
 CENTRE_OFFSETS_SEMITONES = {SectionKind.VERSE: -4, SectionKind.BRIDGE: -2, SectionKind.CHORUS: 0}
 TONIC_OFFSETS_SEMITONES = range(-5, 2)  # From the chorus centre, so that its cadence is in range.
 MAX_DURATION_RATIO = 1.1  # Longer results come from lines overflowing their phrases.

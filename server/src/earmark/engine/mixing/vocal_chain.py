@@ -13,7 +13,9 @@ from earmark.engine.dsp.dynamics import (
     Compressor,
     apply_compressor,
     apply_gains_db,
+    count_blocks,
     create_block_curve,
+    smooth_curve,
 )
 from earmark.engine.dsp.filters import (
     Bell,
@@ -25,7 +27,7 @@ from earmark.engine.dsp.filters import (
     equalize_audio,
 )
 from earmark.engine.dsp.loudness import measure_loudness_lufs
-from earmark.engine.dsp.reverb import add_reverb
+from earmark.engine.dsp.reverb import Reverb, add_reverb
 from earmark.engine.dsp.signals import (
     Audio,
     add_clip,
@@ -42,16 +44,18 @@ from earmark.engine.output import TimedLine, TimedWord
 from earmark.engine.vocals.renderer import RenderedVocals
 
 # The source voice has a heavy fundamental, little between 0.8 and 2.5 kHz, and a peak at 4 kHz.
-VOICE_CORRECTION = (Bell(170, -3, 1.3), Bell(1000, 4, 1.2), Bell(2100, 6, 1), Bell(4000, -2, 0.5))
-LEAD_EQUALIZER = Equalizer(highpass_hz=95, bells=VOICE_CORRECTION, high_shelf=Shelf(2000, 5))
-BACKING_EQUALIZER = Equalizer(highpass_hz=180, bells=VOICE_CORRECTION, high_shelf=Shelf(2000, 3))
-COMPRESSOR = Compressor(threshold_db=-2, ratio=3, window_seconds=0.04, release_db_per_second=80)
+VOICE_CORRECTION = (Bell(170, -3, 1.3), Bell(1000, 3, 1.2), Bell(2100, 6.5, 1), Bell(4000, -2, 0.5))
+LEAD_EQUALIZER = Equalizer(highpass_hz=95, bells=VOICE_CORRECTION, high_shelf=Shelf(2000, 6))
+BACKING_EQUALIZER = Equalizer(highpass_hz=180, bells=VOICE_CORRECTION, high_shelf=Shelf(2000, 5))
+COMPRESSOR = Compressor(threshold_db=-2, ratio=2.5, window_seconds=0.04, release_db_per_second=80)
 CHORUS_GAIN_DB = 2.1
 ECHO_EQUALIZER = Equalizer(highpass_hz=350, lowpass_hz=3500)
 ECHO_PANS = (-0.6, 0.6)
 ECHO_FEEDBACK_DB = -6
 ECHO_FADE_SECONDS = 0.02
 MIN_ECHO_INTERVAL_RATIO = 0.8  # Share of a word that has passed when its echo starts.
+REVERB_DUCKING_DB = 6
+REVERB_DUCKING_SECONDS = 0.1
 
 
 def mix_vocal_stem(vocals: RenderedVocals, score: Score) -> Audio:
@@ -65,7 +69,7 @@ def mix_vocal_stem(vocals: RenderedVocals, score: Score) -> Audio:
     echo_delay = count_samples(effects.echo_beats * 60 / score.tempo_bpm)
     for line, (_, rest_end_index) in _divide_stem(stem, vocals.lines):
         _add_echoes(stem[:, :rest_end_index], line.words[-1], echo_delay, effects.echo_db)
-    add_reverb(stem, stem, effects.reverb, effects.reverb_db)
+    add_ducked_reverb(stem, vocals.lines, effects.reverb, effects.reverb_db)
     return stem
 
 
@@ -90,6 +94,24 @@ def _level_sections(stem: Audio, lines: Sequence[TimedLine]) -> None:
         loudness_lufs = measure_loudness_lufs(stem[:, start_index:end_index])
         gains_db[start_index // BLOCK_SIZE :] = target_lufs - loudness_lufs
     apply_gains_db(stem, gains_db)
+
+
+def add_ducked_reverb(
+    stem: Audio, lines: Sequence[TimedLine], reverb: Reverb, level_db: float
+) -> None:
+    """Add reverberation at `level_db` in the rests, and REVERB_DUCKING_DB lower during `lines`.
+
+    Raising the lines before the reverb and lowering them after it leaves the dry signal unchanged
+    and ducks the wet signal, without a second song-length buffer.
+    """
+    gains_db = create_block_curve(stem.shape[1])
+    for line in lines:
+        start_block = count_blocks(line.start_ms / 1000)
+        gains_db[start_block : count_blocks(line.end_ms / 1000)] = REVERB_DUCKING_DB
+    gains_db = smooth_curve(gains_db, REVERB_DUCKING_SECONDS)
+    apply_gains_db(stem, gains_db)
+    add_reverb(stem, stem, reverb, level_db - REVERB_DUCKING_DB)
+    apply_gains_db(stem, -gains_db)
 
 
 def _add_echoes(stem: Audio, word: TimedWord, delay_samples: int, level_db: float) -> None:

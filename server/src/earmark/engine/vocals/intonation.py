@@ -5,13 +5,14 @@ from collections.abc import Sequence
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
+from earmark.engine.vocals.articulation import Seconds
 from earmark.engine.vocals.smoothing import smooth_curve
 from earmark.engine.vocals.speech_model import Speech
-from earmark.engine.vocals.time_warp import Seconds, TimeWarp
+from earmark.engine.vocals.time_warp import TimeWarp
 
 PitchCurve = NDArray[np.float64]
 
-MAX_ANTICIPATION_SECONDS = 0.04
+MAX_ANTICIPATION_SECONDS = 0.05
 GLIDE_SECONDS = 0.04
 SCOOP_SEMITONES = 1.2
 SCOOP_SPAN_SECONDS = (-0.09, 0.005)

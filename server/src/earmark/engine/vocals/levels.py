@@ -7,7 +7,7 @@ from earmark.engine.vocals.smoothing import smooth_curve
 from earmark.engine.vocals.timbre import FREQUENCIES_HZ, Frames, Timbre
 
 VOWEL_LEVEL_DB = -20.0
-LEVEL_CORRECTION_RATIO = 0.7
+LEVEL_CORRECTION_RATIO = 0.6
 MAX_LEVEL_CORRECTION_DB = 12.0
 GAIN_SMOOTHING_SECONDS = 0.04
 SIBILANCE_CUTOFF_HZ = 4000

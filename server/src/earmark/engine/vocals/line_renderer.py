@@ -14,6 +14,7 @@ from earmark.engine.dsp.signals import (
     count_samples,
 )
 from earmark.engine.lyrics.types import LyricLine
+from earmark.engine.vocals.articulation import Articulation
 from earmark.engine.vocals.intonation import (
     PitchCurve,
     build_rapped_curve,
@@ -23,19 +24,22 @@ from earmark.engine.vocals.intonation import (
 )
 from earmark.engine.vocals.speech_model import FRAME_SECONDS, predict_speech
 from earmark.engine.vocals.timbre import Timbre, build_timbre
-from earmark.engine.vocals.time_warp import Articulation, build_time_warp
+from earmark.engine.vocals.time_warp import build_time_warp
 from earmark.engine.vocals.vocoder import synthesize_waveform
 
-FORMANT_RATIOS = {Voice.LOWER: 1.02, Voice.HIGHER: 1.12}
+FORMANT_RATIOS = {Voice.LOWER: 1.05, Voice.HIGHER: 1.11}
 SPEECH_STRETCH_RATIO = 1.25  # The voice model articulates slow speech more fully.
-VERSE_ARTICULATION = Articulation(vowel_weight=1.0, max_consonant_stretch_ratio=1.3)
-CHORUS_ARTICULATION = Articulation(vowel_weight=1.8, max_consonant_stretch_ratio=1.25)
+VERSE_ARTICULATION = Articulation(vowel_weight=1.0, max_consonant_stretch_ratio=1.8)
+CHORUS_ARTICULATION = Articulation(
+    vowel_weight=2.5, max_consonant_stretch_ratio=1.45, min_last_vowel_seconds=0.55
+)
 LEAD_DRIFT_CENTS = 2
 BACKING_DRIFT_CENTS = 9
 BACKING_DETUNES_CENTS = (-7, 7)  # Left and right.
 DOUBLE_GAIN_DB = -11
 HARMONY_GAIN_DB = -10
-FADE_SECONDS = 0.012
+ATTACK_SECONDS = 0.025
+RELEASE_SECONDS = 0.06  # A line that stops at once seems to end on a plosive.
 
 
 @dataclass(frozen=True)
@@ -120,6 +124,6 @@ class LineRenderer:
         take = waveform[
             np.newaxis, first_index : first_index + count_samples(line_end - take_start)
         ]
-        apply_fade_in(take, FADE_SECONDS)
-        apply_fade_out(take, FADE_SECONDS)
+        apply_fade_in(take, ATTACK_SECONDS)
+        apply_fade_out(take, RELEASE_SECONDS)
         return np.pad(take, ((0, 0), (count_samples(take_start - line_start), 0)))

@@ -27,6 +27,7 @@ class Speech:
 
     phones: tuple[str, ...]
     phone_ends: NDArray[np.float64]  # Seconds.
+    stretch_ratio: float  # Relative to the natural speaking rate.
     f0_hz: NDArray[np.float32]
     mel_cepstra: NDArray[np.float32]
     band_voicing: NDArray[np.float32]  # The periodic share of each of five frequency bands.
@@ -96,6 +97,7 @@ def run_voice_model(utterance: Any, words: Sequence[SpokenWord], stretch_ratio: 
     return Speech(
         phones=tuple(builder.phones),
         phone_ends=np.array([library.item_feat_float(item, b"end") for item in builder.segments]),
+        stretch_ratio=stretch_ratio,
         f0_hz=frames[:, 0],
         mel_cepstra=frames[:, 1:],
         band_voicing=library.val_track(
