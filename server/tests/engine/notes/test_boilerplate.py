@@ -22,6 +22,7 @@ FACTS = ["Copper conducts electricity", "Sulfur is a yellow solid"]
         ["Related articles", "Alloys and their uses", "The history of steel", "Is gold rare?"],
         ["You said:", "tell me about sulfur", "ChatGPT said:", "Of course!"],
         ["Learning objectives", "• Describe the uses of metals", "• Explain what an alloy is"],
+        ["☐ paper 2 question 4"],
         ["Let me know if you need more detail!"],
     ],
 )

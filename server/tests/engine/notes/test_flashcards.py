@@ -46,3 +46,9 @@ def test_answer_is_not_the_heading_of_the_next_numbered_question():
     )
 
     assert facts == ["Which metal is liquid? Mercury", "Which gas is lightest? Hydrogen"]
+
+
+def test_set_on_one_line_is_split_into_cards():
+    facts = read_facts("allele - a gene variant;gamete - a sex cell;zygote - a fertilised egg;")
+
+    assert facts == ["Allele: a gene variant", "Gamete: a sex cell", "Zygote: a fertilised egg"]

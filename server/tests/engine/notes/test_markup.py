@@ -20,6 +20,7 @@ FACT = "Plants store glucose as starch"
         "![A leaf](leaf.png)\nPlants store glucose as starch\nPage 1 of 2",
         "---\ntags: biology\n---\nPlants store glucose as starch",
         "Plants store glucose as {{c1::starch}}",
+        "Plants store glucose as starch\n<<Leaves.docx>>\n[insert diagram here]",
         "Plants store ==**glucose**== as _**starch**_",
         "> [!note]\n> Plants store glucose as starch",
         ">1) Plants store glucose as starch",
@@ -109,3 +110,11 @@ def test_numbers_of_counted_headings_are_dropped():
     facts = read_facts("# 1 Arteries", "# 2 Capillaries", "# 3 Veins", "- have valves")
 
     assert facts == ["Veins have valves"]
+
+
+def test_exponent_that_lost_its_superscript_is_restored():
+    assert read_facts("The charge is 1.6 × 10−19 C") == ["The charge is 1.6 × 10⁻¹⁹ C"]
+
+
+def test_product_is_not_read_as_an_exponent():
+    assert read_facts("A box holds 3 × 108 eggs") == ["A box holds 3 × 108 eggs"]

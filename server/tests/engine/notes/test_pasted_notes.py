@@ -207,3 +207,36 @@ def test_equation_after_a_gap_does_not_continue_the_list_above():
     )
 
     assert facts[-1] == "Density = mass / volume"
+
+
+def test_name_between_two_sets_of_aspects_is_their_topic():
+    facts = read_facts(
+        "Coal", "Pros:", "\tcheap", "Offshore wind farms (UK)", "Pros:", "\tno smoke is released"
+    )
+
+    assert facts[-1].startswith("Pros of offshore wind farms")
+
+
+def test_aspect_does_not_belong_to_the_section_before_it():
+    facts = read_facts(
+        "Lenses", "", "Convex", "\tfocuses light", "Concave", "\tspreads light", "Uses", "\tcameras"
+    )
+
+    assert facts[-1] == "Uses of lenses: cameras"
+
+
+def test_lower_case_lines_of_a_narrow_slide_continue_their_bullets():
+    facts = read_facts(
+        "• The new currency ended the", "inflation", "• American loans paid for new", "factories"
+    )
+
+    assert facts == [
+        "The new currency ended the inflation",
+        "American loans paid for new factories",
+    ]
+
+
+def test_line_that_starts_with_an_emoji_continues_no_bullet():
+    facts = read_facts("- Silver chloride is a white solid", "⚠️ silver nitrate stains the skin")
+
+    assert facts[0] == "Silver chloride is a white solid"

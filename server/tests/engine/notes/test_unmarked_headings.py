@@ -165,3 +165,9 @@ def test_list_after_a_lead_in_has_no_headings():
     )
 
     assert facts[0] == "Rust is caused by oxygen, water"
+
+
+def test_line_about_both_topics_is_not_given_to_the_last():
+    facts = read_facts("xylem", "carries water", "phloem", "carries sugar", "both run up the stem")
+
+    assert facts == ["Xylem carries water", "Phloem carries sugar"]

@@ -10,6 +10,7 @@ from pathlib import Path
 import regex
 
 from earmark.engine.notes.english.dates import DATE_PATTERN
+from earmark.engine.notes.layout.characters import TICK
 from earmark.engine.notes.layout.source_text import SourceText
 
 BOILERPLATE_PATH = Path(__file__).with_name("boilerplate.toml")
@@ -18,6 +19,7 @@ MAX_LINK_WORD_COUNT = 8
 MAX_HEADER_LINE_COUNT = 6
 MAX_CONTENTS_LINE_COUNT = 20
 MAX_TRAILER_LINE_COUNT = 10
+MAX_TERM_WORD_COUNT = 2
 MAX_PROMPT_LINE_COUNT = 6
 DECORATION_PATTERN = regex.compile(r"^(?:#{1,6} |[\p{So} ])+|[\p{So} ]+$|\*+")
 TAG_LINE_PATTERN = regex.compile(r"(?:#(?:[a-z]|[A-Z][a-z]+[A-Z]|\w+/)[\w/:-]* ?)++")
@@ -30,6 +32,7 @@ INTRODUCED_TOPIC_PATTERN = regex.compile(
 )
 NUMBER_PATTERN = regex.compile(r"\d{1,3}")
 FOOTER_PATTERN = regex.compile(r"(?P<name>\S+ .*\S) (?P<page>\d{1,3})")
+CHECK_BOX_PATTERN = regex.compile(r"\s*(?:☐|[-*] \[[ xX]\])")
 BULLET_PATTERN = regex.compile(r"[^\w\"“‘'(]")
 
 
@@ -47,6 +50,7 @@ def remove_boilerplate(lines: Sequence[SourceText]) -> list[SourceText]:
         *_find_objectives(filled_texts),
         *_find_contents(filled_texts),
         *_find_trailer(filled_texts),
+        *_find_tasks([lines[index].text for index in indexes]),
         *_find_timestamps(filled_texts),
         *_find_byline(filled_texts),
         *_find_prompts(filled_texts),
@@ -147,11 +151,24 @@ def _find_running_headers(
 ) -> Iterator[int]:
     """A line that repeats beside page breaks. Above bullets it is their heading, and stays."""
     edges = {0, *(index + offset for index in page_breaks for offset in (-1, 1))}
+    if texts and len(texts[0].split()) > MAX_TERM_WORD_COUNT and texts[0].isupper():
+        edges |= {index for index, text in enumerate(texts) if text == texts[0]}
     edge_counts = Counter(text for index, text in enumerate(texts) if index in edges)
     for index, text in enumerate(texts):
         heads_bullets = any(has_bullets[index + 1 : index + 2])
         if index in edges and edge_counts[text] > 1 and not heads_bullets:
             yield index
+
+
+def _find_tasks(raw_texts: Sequence[str]) -> set[int]:
+    """A few check boxes are a to-do list. Where most lines have one, it is their bullet."""
+    indexes = {index for index, text in enumerate(raw_texts) if CHECK_BOX_PATTERN.match(text)}
+    ticked_indexes = {
+        index
+        for index, text in enumerate(raw_texts)
+        if text.lstrip().startswith(TICK) and not indexes.isdisjoint((index - 1, index + 1))
+    }
+    return indexes | ticked_indexes if len(indexes) * 3 <= len(raw_texts) else set()
 
 
 def _find_timestamps(texts: Sequence[str]) -> Iterator[int]:

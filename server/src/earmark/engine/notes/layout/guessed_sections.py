@@ -4,6 +4,8 @@ A wrong heading makes a false fact. A line therefore keeps a heading only while 
 probable and no line since may be another one. Otherwise it is independent, or else ambiguous.
 """
 
+import re
+from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
@@ -14,7 +16,7 @@ from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.heading_cues import adjust_heading_probability
 from earmark.engine.notes.layout.line_features import is_unmarked
 from earmark.engine.notes.layout.line_roles import RoleProbabilities, predict_roles
-from earmark.engine.notes.layout.lines import InferredLevel, Line
+from earmark.engine.notes.layout.lines import INDENT_TOLERANCE, InferredLevel, Line
 from earmark.engine.notes.layout.plain_titles import (
     LABEL_PATTERN,
     MAX_ANALYZED_LENGTH,
@@ -38,6 +40,8 @@ MIN_CONTRASTED_INDEPENDENCE = 0.85
 MIN_SENTENCE_INDEPENDENCE = 0.12
 MIN_STATEMENT_INDEPENDENCE = 0.4
 MIN_FRAGMENT_INDEPENDENCE = 0.7
+# After compared sections, such a line is about all of them and not the last.
+SHARED_PATTERN = re.compile(r"(?i)(?:they |in |before |after )?(?:both|neither|all (?:3|three))\b")
 UNSUNG_HEADINGS = WordList("skipped_headings", "doubtful_headings", "working_headings")
 REPORTING_WORDS = WordList("reporting_words")
 QUALIFYING_WORDS = WordList("reporting_words", "stances", "condition_words", "belief_holders")
@@ -60,13 +64,14 @@ def guess_sections(lines: Sequence[Line]) -> list[Line]:
     may_have_sections = any(map(has_open_end, lines)) or any(
         can_be_heading(line.text) for line in unmarked_lines
     )
-    if len(lines) < 2 or not (unmarked_lines and may_have_sections):
-        return list(lines)
-    guesser = SectionGuesser()
-    for index, (line, roles) in enumerate(zip(lines, predict_roles(lines), strict=True)):
+    needs_model = len(lines) > 1 and bool(unmarked_lines) and may_have_sections
+    probabilities = predict_roles(lines) if needs_model else []
+    guesser = SectionGuesser(Counter(_get_name(line) for line in lines))
+    for index, line in enumerate(lines):
         next_line = lines[min(index + 1, len(lines) - 1)]
         has_children = not (is_unmarked(next_line) or next_line.heading_level)
-        if is_unmarked(line) and not (has_children or line.is_ambiguous):
+        if needs_model and is_unmarked(line) and not (has_children or line.is_ambiguous):
+            roles = probabilities[index]
             probability = adjust_heading_probability(lines, index, roles.heading)
             guesser.add_unmarked_line(line, roles, probability)
         else:
@@ -83,19 +88,22 @@ def has_open_end(heading: Line) -> bool:
 class SectionGuesser:
     """Appends each line to `lines`, in order, with what the lines before it imply."""
 
-    def __init__(self) -> None:
+    def __init__(self, name_counts: Counter[str]) -> None:
         self.lines: list[Line] = []
         self._section: Section | None = None
         self._topic: Section | None = None  # What a new aspect would be an aspect of.
         self._has_earlier_topic = False
-        self._aspect_names: set[str] = set()
+        self._name_counts = name_counts
         self._previous_item_count = 0
 
     def add_marked_line(self, line: Line) -> None:
-        if line.heading_level:
-            self._open_section(line, confidence=1.0)
-        else:
+        if not line.heading_level or line.indent > INDENT_TOLERANCE:
             self._add_item(line)
+            return
+        is_aspect = line.heading_level is InferredLevel.ASPECT and self._section is not None
+        if is_aspect and not (self._topic and self._accepts_aspect(self._topic, line)):
+            line = replace(line, heading_level=InferredLevel.TOPIC)
+        self._open_section(line, confidence=1.0)
 
     def add_unmarked_line(self, line: Line, roles: RoleProbabilities, probability: float) -> None:
         section = self._section
@@ -141,10 +149,9 @@ class SectionGuesser:
         """After the last of several characters, "context" is not that character's."""
         if topic.is_closed:
             return topic.heading is self.lines[0]
-        is_repeated = aspect.text.lower() in self._aspect_names
-        return (
-            topic.has_aspects or is_repeated or not (topic.item_count and self._has_earlier_topic)
-        )
+        if topic.has_aspects or not topic.item_count or topic.heading is self.lines[0]:
+            return True
+        return _is_aspect(topic.heading) or self._name_counts[_get_name(aspect)] > 1
 
     def _open_section(self, heading: Line, confidence: float) -> None:
         section = Section(
@@ -156,7 +163,6 @@ class SectionGuesser:
             self._topic = section
         elif self._topic:
             self._topic.has_aspects = True
-            self._aspect_names.add(heading.text.lower())
         is_sibling = self._section and self._section.heading.heading_level == heading.heading_level
         section.has_sibling = self._has_earlier_topic
         self._previous_item_count = self._section.item_count if self._section and is_sibling else 0
@@ -179,6 +185,14 @@ class SectionGuesser:
         self.lines.append(line)
 
     def _add_statement(self, line: Line, roles: RoleProbabilities, section: Section) -> None:
+        if (
+            section.has_sibling
+            and section.heading.is_guessed_heading
+            and SHARED_PATTERN.match(line.text)
+        ):
+            section.confidence = 0.0
+            self.lines.append(replace(line, is_ambiguous=True))
+            return
         is_parallel = section.item_count < self._previous_item_count
         if section.confidence >= MIN_SECTION_CONFIDENCE and _is_item(
             line, roles, section.heading, is_parallel=is_parallel
@@ -192,6 +206,10 @@ class SectionGuesser:
         self.lines.append(replace(line, is_independent=True))
         if self._topic and has_open_end(self._topic.heading):
             self._topic.is_closed = True
+
+
+def _get_name(line: Line) -> str:
+    return line.text.rstrip(":").lower()
 
 
 def _is_aspect(heading: Line) -> bool:

@@ -13,9 +13,9 @@ from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.line_features import WH_WORD_PATTERN, YEAR_END_PATTERN
 from earmark.engine.notes.layout.lines import InferredLevel, Line
 from earmark.engine.notes.layout.plain_titles import (
+    ASPECT_PATTERN,
     BELIEF_HEADING_PATTERN,
     MAX_ANALYZED_LENGTH,
-    PLOT_STAGE_PATTERN,
     can_be_heading,
     has_aspect_label,
     is_aspect_name,
@@ -41,9 +41,9 @@ CERTAIN_HEADING_PATTERN = regex.compile(
     r"(?i)for|against|common (?:misconception|mistake|error|myth)s?"
     r"|key (?:point|fact|term|word|quote|date)s|(?:exam|examiner|top)(?:'s)? tips?(?: and tricks)?"
 )
-CERTAIN_PATTERNS = (CERTAIN_HEADING_PATTERN, PLOT_STAGE_PATTERN)
+CERTAIN_PATTERNS = (CERTAIN_HEADING_PATTERN, ASPECT_PATTERN)
 TITLE_WORD_PATTERN = regex.compile(
-    r"(?i)\b(?:(?:paper|topic|unit) \d|revision|flashcards|gcse)\b|\b(?:notes|cards|stuff)$"
+    r"(?i)\b(?:(?:paper|ppr|topic|unit|ch) ?\d|revision|flashcards|gcse)\b|\b(?:notes|cards|stuff)$"
 )
 ITEM_OPENING_PATTERN = regex.compile(
     r"(?i)\d\S*%|(?:\p{L}{3,}(?<!\bear|fami|supp|ita|assemb|opo)ly|no|not|only|very|more|less|lots"
@@ -64,7 +64,11 @@ def adjust_heading_probability(lines: Sequence[Line], index: int, probability: f
         return 1.0
     if index == 0:
         return _adjust_title_probability(text, probability)
-    if _restarts_aspects(lines, index) or _heads_quantity(lines, index):
+    if (
+        _divides_sections(lines, index)
+        or _restarts_aspects(lines, index)
+        or _heads_quantity(lines, index)
+    ):
         return 1.0
     if probability < MIN_CHECKED_PROBABILITY:
         return probability
@@ -162,6 +166,16 @@ def _has_compared_topic(lines: Sequence[Line], index: int) -> bool:
     return is_compared_topic(text) and any(
         are_compared_topics(text, other.text) for other in _get_distant_lines(lines, index)
     )
+
+
+def _divides_sections(lines: Sequence[Line], index: int) -> bool:
+    """Detect a name between one section's last item and the next section's first aspect."""
+    previous = lines[index - 1]
+    precedes_aspect = any(
+        line.heading_level is InferredLevel.ASPECT for line in lines[index + 1 : index + 2]
+    )
+    follows_item = bool(previous.marker or previous.indent)
+    return precedes_aspect and follows_item and is_title_like(lines[index].text)
 
 
 def _restarts_aspects(lines: Sequence[Line], index: int) -> bool:

@@ -8,7 +8,7 @@ import regex
 from earmark.engine.notes.english.asides import is_aside
 from earmark.engine.notes.english.lead_ins import ends_mid_sentence
 from earmark.engine.notes.layout.guessed_sections import guess_sections
-from earmark.engine.notes.layout.lines import InferredLevel, Line, MarkerStyle
+from earmark.engine.notes.layout.lines import INDENT_TOLERANCE, InferredLevel, Line, MarkerStyle
 from earmark.engine.notes.layout.listed_topics import unlist_topics
 from earmark.engine.notes.layout.plain_titles import (
     SEPARATOR_PATTERN,
@@ -77,7 +77,9 @@ def _introduces_list(lines: Sequence[Line], index: int) -> bool:
         has_items = all(is_title_like(other.text) for other in lines[index + 1 : index + 3])
         is_whole = SEPARATOR_PATTERN.search(line.text) or "→" in line.text
         return bool(next_line.marker) or (has_items and not is_whole) or line.text.endswith("that")
-    has_children = next_line.marker or next_line.table or next_line.indent > line.indent + 1
+    has_children = (
+        next_line.marker or next_line.table or next_line.indent > line.indent + INDENT_TOLERANCE
+    )
     is_subtitle = next_line.heading_level and SUBTITLE_PATTERN.match(line.text)
     return bool(has_children or is_subtitle) and is_title_like(line.text)
 
@@ -119,10 +121,10 @@ def _promote_level(lines: Sequence[Line], index: int) -> Line:
     level, next_level = line.heading_level, next_line.heading_level
     if not isinstance(level, InferredLevel) or level is InferredLevel.LEAD_IN or next_line is line:
         return line
-    if next_line.indent > line.indent + 1 and not next_line.marker:
+    if next_line.indent > line.indent + INDENT_TOLERANCE and not next_line.marker:
         return line  # Indentation shows what it contains.
     is_above_heading = isinstance(next_level, InferredLevel) and next_level <= level
-    if index == 0 and (is_above_heading or _is_only_topic(lines)):
+    if index == 0 and (is_above_heading or _is_only_topic(lines) or _is_set_apart(lines)):
         return replace(line, heading_level=InferredLevel.TITLE)
     if is_above_heading:
         return replace(line, heading_level=min(level, InferredLevel.SECTION))
@@ -132,3 +134,14 @@ def _promote_level(lines: Sequence[Line], index: int) -> Line:
 def _is_only_topic(lines: Sequence[Line]) -> bool:
     topics = {line.text for line in lines if line.heading_level is InferredLevel.TOPIC}
     return topics == {lines[0].text}
+
+
+def _is_set_apart(lines: Sequence[Line]) -> bool:
+    """A gap and then an aspect that no other topic repeats make the first line the title."""
+    first_aspect = lines[1]
+    is_unique = sum(line.text == first_aspect.text for line in lines) == 1
+    return (
+        first_aspect.follows_blank_line
+        and first_aspect.heading_level is InferredLevel.ASPECT
+        and is_unique
+    )

@@ -17,7 +17,7 @@ from earmark.engine.notes.english.lexicon import (
 from earmark.engine.notes.english.phrases import Phrase, analyze_phrase, reports_quantity
 from earmark.engine.notes.english.shorthand import expand_shorthand
 from earmark.engine.notes.english.word_lists import WordList
-from earmark.engine.notes.layout.lines import Line
+from earmark.engine.notes.layout.lines import INDENT_TOLERANCE, Line
 from earmark.engine.notes.layout.plain_titles import (
     ASPECTS,
     MAX_ANALYZED_LENGTH,
@@ -93,7 +93,7 @@ def build_features(
 
 def is_unmarked(line: Line) -> bool:
     """Return whether only the wording of `line` can tell its role."""
-    return line.is_plain and not line.indent
+    return line.is_plain and line.indent <= INDENT_TOLERANCE
 
 
 def _summarize_line(line: Line, find_groups: Callable[[str], frozenset[int]]) -> LineSummary:

@@ -13,6 +13,7 @@ from earmark.engine.notes.layout.markup import remove_document_markup, remove_li
 from earmark.engine.notes.layout.source_text import SourceText
 
 TAB_WIDTH = 4
+INDENT_TOLERANCE = 1  # A stray leading space does not nest a line.
 MIN_ALIGNED_ROW_COUNT = 3
 MIN_COUNTED_STEP_COUNT = 2
 BOLD_HEADING_LEVEL = 8
@@ -54,6 +55,7 @@ class Line:
     marker: str = ""
     marker_style: MarkerStyle = MarkerStyle.NONE
     is_marker_tight: bool = False  # No space follows the marker.
+    is_decorated: bool = False  # It started with an emoji, so it continues no other line.
     heading_level: int | None = None
     is_guessed_heading: bool = False  # Only its wording suggests that it is a heading.
     is_ambiguous: bool = False  # It may be a heading, or need one that could not be identified.

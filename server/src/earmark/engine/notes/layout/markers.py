@@ -81,4 +81,4 @@ def _resolve_emoji(lines: Sequence[Line], index: int) -> Line:
 
 
 def _remove_marker(line: Line) -> Line:
-    return replace(line, marker="", marker_style=MarkerStyle.NONE)
+    return replace(line, marker="", marker_style=MarkerStyle.NONE, is_decorated=True)

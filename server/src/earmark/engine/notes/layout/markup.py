@@ -48,6 +48,11 @@ HIDDEN_PATTERN = regex.compile(
     r"|(?<=\p{Ll}{4}\.)\d{1,2}(?=[ \t]*(?:\n|\Z)| (?-i:\p{Lu}))| #(?:flash)?cards?\b[\w/-]*"
     # The marks of an exam question, the suffix of a slide title, and the tick of "✓ Yes".
     r"| ?[\[(]\d\d? marks?[\])]| ?\(cont(?:\.|'?d|inued)?\)|[✓✗] (?=(?:yes|no) *[|\t\n])"
+    # An attachment, a placeholder, and the number of an equation.
+    r"|<<[^<>\n]{1,100}\.\w{3,4}>>|\[(?:insert|add) [^\]\n]{1,60}\]"
+    r"|(?<=\S)  ++\(\d\d?\.\d\d?\)(?=\n|\Z)"
+    # The label of a textbook's box, which runs into its first sentence.
+    r"|(?<=\n)(?:exam(?:iner)?|top|study) tip (?-i:(?=\p{Lu}\p{Ll}+ \p{Ll}))"
     # Block identifiers, inline footnotes and emoji short codes.
     r"|(?<!\S)\^(?:[a-z\d-]{4,40}(?=[ \t]*(?:\n|\Z))|\[[^\n]{1,200}?\]++)"
     r"|(?<!\S):[a-z_]{3,30}:(?!\S)"
@@ -62,6 +67,15 @@ LINK_LINE_PATTERN = regex.compile(
 QUOTED_CELL = r'"(?=[^"]{0,600}(?:[\n\t]|""))((?:[^"]|""){1,900}+)"'
 QUOTED_CELL_PATTERN = regex.compile(
     rf"(?m)(?|(?<=\S\t+){QUOTED_CELL}(?=\t|$)|^{QUOTED_CELL}(?=\t))"
+)
+# Quizlet can export a whole set on one line.
+CARD_LIST_PATTERN = regex.compile(r"(?:[^;\n\t]{1,60}?(?: - |\t)[^;\n]{1,400}+(?:;(?! )|$)){3,}+")
+CARD_END_PATTERN = regex.compile(";")
+# A PDF loses the superscript of standard form: "6.63 × 10−34", "3 × 108 m/s".
+FLATTENED_EXPONENT_PATTERN = regex.compile(
+    r"(?<=\b\d(?:\.\d{1,3})? ?× ?10)"
+    r"(?:[−–-]\d\d?\b(?! ?=|\.\d)|[1-9]\d?(?= (?:m/s|kg|J|N|Hz|Pa|W|mol|m)\b)"
+    r"|(?<=6\.02\d? ?× ?10)23)"
 )
 FENCE_PATTERN = regex.compile(
     r"(?s)(```|~~~)[ \t]*(?P<language>[\w+-]*)[ \t]*\n(.{0,4000}?)(?:\1|\Z)"
@@ -121,6 +135,12 @@ def remove_document_markup(source: SourceText) -> SourceText:
     source = source.replace_matches(HIDDEN_PATTERN, "").replace_matches(LINK_LINE_PATTERN, "")
     source = source.replace_matches(FENCE_PATTERN, _mark_code_unreadable)
     source = source.replace_matches(QUOTED_CELL_PATTERN, _unquote_cell)
+    source = source.replace_matches(
+        FLATTENED_EXPONENT_PATTERN,
+        lambda exponent: format_script("^", exponent[0].replace("–", "−")),
+    )
+    if CARD_LIST_PATTERN.fullmatch(source.text.strip()):
+        source = source.replace_matches(CARD_END_PATTERN, "\n")
     source = _convert_formulae(source)
     for pattern in INLINE_WRAPPER_PATTERNS:
         source = source.unwrap_matches(pattern)

@@ -13,6 +13,7 @@ from earmark.engine.notes.layout.guessed_sections import has_open_end
 from earmark.engine.notes.layout.headings import infer_headings, is_section_heading
 from earmark.engine.notes.layout.lines import (
     BOLD_HEADING_LEVEL,
+    INDENT_TOLERANCE,
     Block,
     InferredLevel,
     Line,
@@ -30,7 +31,6 @@ from earmark.engine.notes.layout.word_runs import merge_word_runs
 from earmark.engine.notes.layout.wrapping import join_wrapped_lines
 
 MAX_DEPTH = 12
-INDENT_TOLERANCE = 1  # A stray leading space does not nest a line.
 REPORTING_WORDS = WordList("reporting_words")
 SKIPPED_HEADINGS = WordList("skipped_headings")
 STANCES = WordList("stances")
@@ -73,9 +73,9 @@ def _can_contain(ancestors: Sequence[Block], line: Line) -> bool:
         return False
     if parent.marker:
         return _can_item_contain(ancestors, line)
-    if line.follows_blank_line and (
-        _has_indented_body(ancestors[-1], line) or _starts_new_list(ancestors[-1], line)
-    ):
+    if (line.follows_blank_line or line.heading_level) and _has_indented_body(ancestors[-1], line):
+        return False
+    if line.follows_blank_line and _starts_new_list(ancestors[-1], line):
         return False
     if line.marker or line.table:
         is_closed = (parent.text.endswith(".") and not _starts_next_term(ancestors)) or (

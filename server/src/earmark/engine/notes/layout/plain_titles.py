@@ -17,16 +17,17 @@ ASPECT_MODIFIERS = WordList("aspect_modifiers")
 STANCES = WordList("stances")
 VERDICTS = WordList("true_labels", "false_labels")
 
-NON_TITLE_PATTERN = regex.compile(r'[=→"“<>?↑↓\ufffd]|[.,;]$')
+NON_TITLE_PATTERN = regex.compile(r'[=→⇌≈∝"“<>?↑↓\ufffd]|[.,;]$')
 WORD_PATTERN = regex.compile(r"[\p{L}\d]{2}")
 DEPENDENT_START_PATTERN = regex.compile(
     r"(?:[Ee]\.?g\.?|[Ss]o|[Bb]ut|bc|[Bb]ecause|[Ii]ts?|[Tt]hey"
     r"|(?i:(?:is|are|does|did|ca|wo)n'?t)) "
 )
 LABEL_PATTERN = regex.compile(r"(.{1,40}?)(?::| [-–—=]) ")
-PLOT_STAGE_PATTERN = regex.compile(
+# A stage of a plot, or an assessment objective.
+ASPECT_PATTERN = regex.compile(
     r"(?i)(?:(?:at|in|by) (?:the )?)?(?:start|beginning|middle|end) of (?:the )?"
-    r"(?:play|book|novel|novella|story|poem)"
+    r"(?:play|book|novel|novella|story|poem)|ao[1-5]|eval"
 )
 BELIEF_HEADING_PATTERN = regex.compile(
     r"(?i)(?:what|things) (?:\w+ ){1,3}(?:believed?|thought|think|claimed|blamed)\b.*"
@@ -71,7 +72,7 @@ def has_aspect_label(text: str) -> bool:
 def choose_heading_level(name: str) -> InferredLevel:
     if name in ASPECT_MODIFIERS:
         return InferredLevel.MODIFIER
-    if is_aspect_name(name.partition(" (")[0]) or PLOT_STAGE_PATTERN.fullmatch(name):
+    if is_aspect_name(name.partition(" (")[0]) or ASPECT_PATTERN.fullmatch(name):
         return InferredLevel.ASPECT
     if name.partition(":")[0] in STANCES:
         return InferredLevel.ASPECT

@@ -8,7 +8,7 @@ from pathlib import Path
 from earmark.engine.notes.english.lexicon import LINE_CACHE_SIZE
 
 SYLLABUS_TOPICS_PATH = Path(__file__).with_name("syllabus_topics.txt")
-IGNORED_PART_PATTERN = re.compile(r"'|\([^()]*\)|\b(?:\d{4}|the|and|n)\b")
+IGNORED_PART_PATTERN = re.compile(r"'|\([^()]*\)|\b(?:\d{4}|[3-9]\d$|the|and|n)\b")
 WORD_PATTERN = re.compile(r"\w+")
 
 

@@ -34,6 +34,9 @@ ENCLOSED_PATTERN = regex.compile(r'\([^()]{0,400}\)|“[^“”]{0,400}”|(?<!\
 PAGE_NUMBER_PATTERN = regex.compile(r"\d{1,2}")
 HYPHEN_END_PATTERN = regex.compile(r"\p{Ll}{2}-$")
 VERSE_LINE_PATTERN = regex.compile(r"\p{Lu}[^\d=→]*")
+WRAPPED_QUESTION_PATTERN = regex.compile(
+    r"(?:How|Why|What) (?:did|do|does|is|are|was|were) [^\n.?:]{8,}\n(?!How|Wh)\S+(?: \S+){0,2}\?"
+)
 STRANDED_PATTERN = regex.compile(r"(?r)\b(?:rid|made|aware|scared|afraid|proud|think|care) of$")
 CAPITALIZED_PATTERN = regex.compile(r"\P{L}*\p{Lu}(?!\p{Lu}+ \p{Ll})")
 ENTRY_START_PATTERN = regex.compile(
@@ -45,16 +48,20 @@ def join_wrapped_lines(lines: Sequence[Line]) -> list[Line]:
     # A page number can fall in the middle of a wrapped sentence.
     lines = _close_page_gaps(_remove_page_numbers(lines))
     wrap_width = _measure_wrap_width(lines)
+    has_narrow_wraps = _has_narrow_wraps(lines)
     joined_lines: list[Line] = []
     for paragraph in split_paragraphs(lines):
         if _is_stanza(paragraph, follows_stanza=bool(joined_lines) and joined_lines[-1].is_verse):
             joined_lines.append(_join_verse_lines(paragraph))
         else:
-            joined_lines += map(_join_lines, _group_wrapped_lines(paragraph, wrap_width))
+            groups = _group_wrapped_lines(paragraph, wrap_width, has_narrow_wraps=has_narrow_wraps)
+            joined_lines += map(_join_lines, groups)
     return joined_lines
 
 
-def _group_wrapped_lines(lines: Sequence[Line], wrap_width: int | None) -> list[list[Line]]:
+def _group_wrapped_lines(
+    lines: Sequence[Line], wrap_width: int | None, *, has_narrow_wraps: bool
+) -> list[list[Line]]:
     groups = [[lines[0]]]
     closing_index = 0
     for index, (line, next_line) in enumerate(pairwise(lines)):
@@ -65,6 +72,7 @@ def _group_wrapped_lines(lines: Sequence[Line], wrap_width: int | None) -> list[
         is_wrapped = _is_full(line, next_line, wrap_width) or _is_broken_sentence(
             line, next_line, is_continuation=len(groups[-1]) > 1
         )
+        is_wrapped = is_wrapped or (has_narrow_wraps and _is_narrow_wrap(line, next_line))
         if index >= closing_index and not is_wrapped:
             groups.append([])
         groups[-1].append(next_line)
@@ -125,13 +133,38 @@ def _measure_wrap_width(lines: Sequence[Line]) -> int | None:
     return width if is_wrapped else None
 
 
+def _has_narrow_wraps(lines: Sequence[Line]) -> bool:
+    """On slides that capitalise every item, each lower-case line continues the one before it."""
+    pairs = [pair for pair in pairwise(lines) if _starts_in_lower_case(pair[1])]
+    is_narrow = all(len(line.text) <= MIN_UNPUNCTUATED_WRAP_WIDTH for line in lines)
+    opening_count = sum(not line.text[0].islower() for line in lines)
+    has_lower_case_item = any(line.marker and line.text[0].islower() for line in lines)
+    is_capitalized = 1 < len(pairs) <= opening_count and not has_lower_case_item
+    return is_narrow and is_capitalized and all(_is_narrow_wrap(*pair) for pair in pairs)
+
+
+def _is_narrow_wrap(line: Line, next_line: Line) -> bool:
+    is_full = len(line.text) + len(next_line.text.split()[0]) >= MIN_WRAP_WIDTH
+    is_aligned = next_line.indent <= line.indent + len(line.marker) + 1
+    return (
+        is_full
+        and is_aligned
+        and _can_continue(line, next_line)
+        and _starts_in_lower_case(next_line)
+    )
+
+
 def _starts_in_lower_case(line: Line) -> bool:
     return line.is_plain and LOWER_CASE_START_PATTERN.match(line.text) is not None
 
 
 def _can_continue(line: Line, next_line: Line) -> bool:
     is_open = not (line.heading_level or line.table or SENTENCE_END_PATTERN.search(line.text))
-    return is_open and next_line.is_plain and not next_line.follows_blank_line
+    return (
+        is_open
+        and next_line.is_plain
+        and not (next_line.follows_blank_line or next_line.is_decorated)
+    )
 
 
 def _is_full(line: Line, next_line: Line, wrap_width: int | None) -> bool:
@@ -152,7 +185,9 @@ def _is_broken_sentence(line: Line, next_line: Line, *, is_continuation: bool = 
     text, next_text = line.text, next_line.text
     last_word = text.split()[-1]
     is_long = is_continuation or len(text) >= MIN_WRAP_WIDTH
-    if HYPHEN_END_PATTERN.search(last_word):
+    if HYPHEN_END_PATTERN.search(last_word) or WRAPPED_QUESTION_PATTERN.fullmatch(
+        f"{text}\n{next_text}"
+    ):
         return True
     if last_word.islower() and last_word in NON_FINAL_WORDS and "=" not in text:
         # In lower-case notes, "of" can end a line: "what it is made of".
