@@ -171,3 +171,16 @@ def test_line_about_both_topics_is_not_given_to_the_last():
     facts = read_facts("xylem", "carries water", "phloem", "carries sugar", "both run up the stem")
 
     assert facts == ["Xylem carries water", "Phloem carries sugar"]
+
+
+def test_list_of_mistakes_does_not_end_at_a_line_with_its_own_subject():
+    facts = read_facts(
+        "iron is a metal",
+        "common mistakes",
+        "weight in kg",
+        "current",
+        "heavy objects fall faster than light ones in a vacuum",
+        "speed = time / distance",
+    )
+
+    assert facts == ["Iron is a metal"]

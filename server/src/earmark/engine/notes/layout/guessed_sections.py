@@ -7,55 +7,33 @@ probable and no line since may be another one. Otherwise it is independent, or e
 import re
 from collections import Counter
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
 from earmark.engine.notes.english.lexicon import get_content_lemmas
-from earmark.engine.notes.english.phrases import Phrase, Shape, analyze_phrase, reports_quantity
-from earmark.engine.notes.english.shorthand import expand_shorthand
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.heading_cues import adjust_heading_probability
 from earmark.engine.notes.layout.line_features import is_unmarked
 from earmark.engine.notes.layout.line_roles import RoleProbabilities, predict_roles
 from earmark.engine.notes.layout.lines import INDENT_TOLERANCE, InferredLevel, Line
 from earmark.engine.notes.layout.plain_titles import (
-    LABEL_PATTERN,
-    MAX_ANALYZED_LENGTH,
     can_be_heading,
     choose_heading_level,
-    has_aspect_label,
     is_aspect_name,
 )
+from earmark.engine.notes.layout.section_items import Section, has_open_end, is_independent, is_item
 
 MIN_EVIDENT_HEADING_PROBABILITY = 0.85
 MIN_HEADING_PROBABILITY = 0.6
 MIN_POSSIBLE_HEADING_PROBABILITY = 0.3
 NEGLIGIBLE_PROBABILITY = 0.1
 MIN_SECTION_CONFIDENCE = 0.5
-MIN_SENTENCE_WORD_COUNT = 10
-MAX_ITEM_INDEPENDENCE = 0.65
-MAX_PARALLEL_ITEM_INDEPENDENCE = 0.9  # Sibling sections tend to have equal lengths.
-# Without its heading, a belief or a disadvantage would be sung as a plain fact.
-MIN_QUALIFIED_INDEPENDENCE = 0.8
-MIN_CONTRASTED_INDEPENDENCE = 0.85
-MIN_SENTENCE_INDEPENDENCE = 0.12
-MIN_STATEMENT_INDEPENDENCE = 0.4
-MIN_FRAGMENT_INDEPENDENCE = 0.7
 # After compared sections, such a line is about all of them and not the last.
 SHARED_PATTERN = re.compile(r"(?i)(?:they |in |before |after )?(?:both|neither|all (?:3|three))\b")
-UNSUNG_HEADINGS = WordList("skipped_headings", "doubtful_headings", "working_headings")
+DOUBTFUL_HEADINGS = WordList("doubtful_headings")
 REPORTING_WORDS = WordList("reporting_words")
-QUALIFYING_WORDS = WordList("reporting_words", "stances", "condition_words", "belief_holders")
-
-
-@dataclass
-class Section:
-    heading: Line  # It may be only a possible heading, with a confidence of zero.
-    confidence: float  # That the section reaches the current line.
-    item_count: int = 0
-    has_aspects: bool = False
-    has_sibling: bool = False  # Its lines may be true of it and false of an earlier topic.
-    is_closed: bool = False  # An independent line has followed it.
-    is_qualified: bool = False  # Its items may be beliefs, conditions or disadvantages.
+QUALIFYING_WORDS = WordList(
+    "reporting_words", "stances", "condition_words", "belief_holders", "doubtful_headings"
+)
 
 
 def guess_sections(lines: Sequence[Line]) -> list[Line]:
@@ -79,12 +57,6 @@ def guess_sections(lines: Sequence[Line]) -> list[Line]:
     return guesser.lines
 
 
-def has_open_end(heading: Line) -> bool:
-    """Return whether an independent line ends the section of `heading`."""
-    is_inferred = isinstance(heading.heading_level, InferredLevel)
-    return heading.is_guessed_heading or (is_inferred and heading.text.endswith(":"))
-
-
 class SectionGuesser:
     """Appends each line to `lines`, in order, with what the lines before it imply."""
 
@@ -97,6 +69,9 @@ class SectionGuesser:
         self._previous_item_count = 0
 
     def add_marked_line(self, line: Line) -> None:
+        if line.follows_blank_line and not line.heading_level and self._is_shared(line):
+            self._add_shared_line(line)
+            return
         if not line.heading_level or line.indent > INDENT_TOLERANCE:
             self._add_item(line)
             return
@@ -110,12 +85,16 @@ class SectionGuesser:
         if section and probability < MIN_EVIDENT_HEADING_PROBABILITY:
             if section.confidence and not section.item_count and _is_aspect(section.heading):
                 probability = 0.0  # An aspect has at least one item.
+            elif section.confidence and DOUBTFUL_HEADINGS.occurs_in(section.heading.text):
+                probability = 0.0  # A false heading would turn the next myth into a fact.
             elif REPORTING_WORDS.occurs_in(section.heading.text):
                 probability = min(probability, MIN_POSSIBLE_HEADING_PROBABILITY)
         if probability >= MIN_HEADING_PROBABILITY:
             self._add_heading(line, roles, probability)
         elif probability >= MIN_POSSIBLE_HEADING_PROBABILITY:
             self._add_possible_heading(line, roles)
+        elif self._is_shared(line):
+            self._add_shared_line(line)
         elif section is None:
             self.lines.append(replace(line, is_independent=True))
         else:
@@ -179,28 +158,33 @@ class SectionGuesser:
         )
         self.lines.append(replace(line, is_ambiguous=True))
 
+    def _is_shared(self, line: Line) -> bool:
+        section = self._section
+        if not (section and section.has_sibling and SHARED_PATTERN.match(line.text)):
+            return False
+        return isinstance(section.heading.heading_level, InferredLevel) and not line.text.endswith(
+            "."
+        )
+
+    def _add_shared_line(self, line: Line) -> None:
+        if self._section:
+            self._section.confidence = 0.0
+        self.lines.append(replace(line, is_ambiguous=True))
+
     def _add_item(self, line: Line) -> None:
         if self._section and not self._section.is_closed:
             self._section.item_count += 1
         self.lines.append(line)
 
     def _add_statement(self, line: Line, roles: RoleProbabilities, section: Section) -> None:
-        if (
-            section.has_sibling
-            and section.heading.is_guessed_heading
-            and SHARED_PATTERN.match(line.text)
-        ):
-            section.confidence = 0.0
-            self.lines.append(replace(line, is_ambiguous=True))
-            return
         is_parallel = section.item_count < self._previous_item_count
-        if section.confidence >= MIN_SECTION_CONFIDENCE and _is_item(
+        if section.confidence >= MIN_SECTION_CONFIDENCE and is_item(
             line, roles, section.heading, is_parallel=is_parallel
         ):
             self._add_item(line)
             return
         section.confidence = 0.0
-        if not _is_independent(line, roles, section, self.lines[-1]):
+        if not is_independent(line, roles, section, self.lines[-1]):
             self.lines.append(replace(line, is_ambiguous=True))
             return
         self.lines.append(replace(line, is_independent=True))
@@ -214,38 +198,3 @@ def _get_name(line: Line) -> str:
 
 def _is_aspect(heading: Line) -> bool:
     return (heading.heading_level or 0) >= InferredLevel.ASPECT
-
-
-def _is_item(line: Line, roles: RoleProbabilities, heading: Line, *, is_parallel: bool) -> bool:
-    if not has_open_end(heading) or heading.text.rstrip(":") in UNSUNG_HEADINGS:
-        return True
-    if roles.independence <= MAX_ITEM_INDEPENDENCE or has_aspect_label(line.text):
-        return True
-    if is_parallel and not (line.follows_blank_line or LABEL_PATTERN.match(line.text)):
-        return roles.independence <= MAX_PARALLEL_ITEM_INDEPENDENCE
-    return reports_quantity(_analyze_line(line))
-
-
-def _is_independent(line: Line, roles: RoleProbabilities, section: Section, previous: Line) -> bool:
-    """Return whether `line` is safe to sing outside `section`, which may be its own."""
-    if has_aspect_label(line.text):
-        return False
-    independence = roles.independence + (roles.detail if previous.is_independent else 0.0)
-    if section.is_qualified and not previous.is_independent:
-        is_equation = _analyze_line(line).shape is Shape.EQUATION
-        return is_equation or independence >= MIN_QUALIFIED_INDEPENDENCE
-    is_long = len(line.text.split()) >= MIN_SENTENCE_WORD_COUNT and line.text[0].isupper()
-    if is_long or line.text.endswith("."):
-        return independence >= MIN_SENTENCE_INDEPENDENCE
-    shape = _analyze_line(line).shape
-    if LABEL_PATTERN.match(line.text) or shape is Shape.EQUATION:
-        return independence >= MIN_STATEMENT_INDEPENDENCE
-    if section.has_sibling and not previous.is_independent:
-        return independence >= MIN_CONTRASTED_INDEPENDENCE
-    return independence >= (
-        MIN_STATEMENT_INDEPENDENCE if shape is Shape.CLAUSE else MIN_FRAGMENT_INDEPENDENCE
-    )
-
-
-def _analyze_line(line: Line) -> Phrase:
-    return analyze_phrase(expand_shorthand(line.text[:MAX_ANALYZED_LENGTH]))

@@ -9,7 +9,6 @@ from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import Shape, analyze_phrase
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.flashcards import join_flashcards
-from earmark.engine.notes.layout.guessed_sections import has_open_end
 from earmark.engine.notes.layout.headings import infer_headings, is_section_heading
 from earmark.engine.notes.layout.lines import (
     BOLD_HEADING_LEVEL,
@@ -25,6 +24,7 @@ from earmark.engine.notes.layout.plain_titles import (
     has_aspect_label,
     is_title_like,
 )
+from earmark.engine.notes.layout.section_items import has_open_end
 from earmark.engine.notes.layout.source_text import ELISION_MARK
 from earmark.engine.notes.layout.tables import group_tables
 from earmark.engine.notes.layout.word_runs import merge_word_runs

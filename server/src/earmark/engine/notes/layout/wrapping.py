@@ -1,4 +1,4 @@
-"""Rejoining of sentences and stanzas that were broken across lines."""
+"""Rejoining of sentences that were broken across lines."""
 
 from collections.abc import Sequence
 from dataclasses import replace
@@ -10,6 +10,7 @@ from earmark.engine.notes.english.lexicon import get_zipf_frequency, is_dictiona
 from earmark.engine.notes.english.word_lists import WordList
 from earmark.engine.notes.layout.lines import Line, split_paragraphs
 from earmark.engine.notes.layout.source_text import SourceText
+from earmark.engine.notes.layout.verse import is_stanza, join_verse_lines
 
 MIN_WRAP_WIDTH = 30
 MIN_UNPUNCTUATED_WRAP_WIDTH = 60
@@ -20,20 +21,16 @@ MIN_CONTINUED_LINE_RATIO = 0.75
 MIN_UNHYPHENATED_ZIPF = 1.5
 MAX_QUOTED_LINE_COUNT = 5
 MAX_ITEM_ENDING_WORD_COUNT = 4
-MIN_STANZA_LINE_COUNT = 3
-VERSE_WORD_COUNTS = range(3, 16)
 
 NON_FINAL_WORDS = WordList("non_final_words")
 RARELY_FINAL_WORDS = WordList("prepositions", "auxiliaries", "subordinators")
 SENTENCE_OPENERS = WordList("function_words")
-VERSE_OPENERS = WordList("verse_openers")
 SENTENCE_END_PATTERN = regex.compile(r"[.!?:][\"”’')]*$")
 LOWER_CASE_START_PATTERN = regex.compile(r"\p{Ll}+\b(?! ?[=:])|\([^()]{1,40}\)[.,](?: |$)")
 PROSE_PATTERN = regex.compile(r"[\w)”%]{2}[.?](?: \p{Lu}|$)")
 ENCLOSED_PATTERN = regex.compile(r'\([^()]{0,400}\)|“[^“”]{0,400}”|(?<!\S)"[^"]{0,400}(?<=\S)"')
 PAGE_NUMBER_PATTERN = regex.compile(r"\d{1,2}")
 HYPHEN_END_PATTERN = regex.compile(r"\p{Ll}{2}-$")
-VERSE_LINE_PATTERN = regex.compile(r"\p{Lu}[^\d=→]*")
 WRAPPED_QUESTION_PATTERN = regex.compile(
     r"(?:How|Why|What) (?:did|do|does|is|are|was|were) [^\n.?:]{8,}\n(?!How|Wh)\S+(?: \S+){0,2}\?"
 )
@@ -51,8 +48,8 @@ def join_wrapped_lines(lines: Sequence[Line]) -> list[Line]:
     has_narrow_wraps = _has_narrow_wraps(lines)
     joined_lines: list[Line] = []
     for paragraph in split_paragraphs(lines):
-        if _is_stanza(paragraph, follows_stanza=bool(joined_lines) and joined_lines[-1].is_verse):
-            joined_lines.append(_join_verse_lines(paragraph))
+        if is_stanza(paragraph, follows_stanza=bool(joined_lines) and joined_lines[-1].is_verse):
+            joined_lines.append(join_verse_lines(paragraph))
         else:
             groups = _group_wrapped_lines(paragraph, wrap_width, has_narrow_wraps=has_narrow_wraps)
             joined_lines += map(_join_lines, groups)
@@ -233,27 +230,6 @@ def _count_enclosed_lines(lines: Sequence[Line]) -> int:
         for match in ENCLOSED_PATTERN.finditer(text)
         if match.start() < len(lines[0].text)
     )
-
-
-def _is_stanza(lines: Sequence[Line], *, follows_stanza: bool) -> bool:
-    """Verse capitalises every line, including those that continue a sentence."""
-    if len(lines) < MIN_STANZA_LINE_COUNT or not all(
-        line.is_plain
-        and VERSE_LINE_PATTERN.fullmatch(line.text)
-        and len(line.text.split()) in VERSE_WORD_COUNTS
-        for line in lines
-    ):
-        return False
-    run_on_count = sum(
-        line.text.endswith((",", ";")) + VERSE_OPENERS.starts_text(next_line.text)
-        for line, next_line in pairwise(lines)
-    )
-    return follows_stanza or run_on_count * 2 >= len(lines)
-
-
-def _join_verse_lines(lines: Sequence[Line]) -> Line:
-    parts = [*(line.content.append_text(" / ") for line in lines[:-1]), lines[-1].content]
-    return replace(lines[0], content=SourceText.from_parts(parts), is_verse=True)
 
 
 def _join_lines(lines: Sequence[Line]) -> Line:
