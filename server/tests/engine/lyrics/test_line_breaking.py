@@ -94,3 +94,9 @@ def test_line_breaks_at_a_spaced_hyphen():
     divisions = list_divisions("Factory workers check every stage - faults are discovered early on")
 
     assert divisions[0] == ["Factory workers check every stage –", "faults are discovered early on"]
+
+
+def test_function_stays_with_its_argument():
+    lines = collect_possible_lines("2 sin x sin y = cos (x − y) − cos (x + y)")
+
+    assert not any(line.endswith(("sin", "cos")) for line in lines)

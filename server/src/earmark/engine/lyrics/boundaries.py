@@ -89,6 +89,8 @@ def _is_misleading_break(phrase: Phrase, index: int) -> bool:
         return True
     if right.tag == OPERATOR_TAG or (left.tag == OPERATOR_TAG and right.tag == "CD"):
         return True  # "v² = u²" is false without "+ 2as".
+    if left.is_in("function_names") and not left.suffix and not is_plain_word(right):
+        return True  # "sin" is separated from its argument.
     if right.is_in("reporting_words") and right.tag == "VBP":
         return True  # "believe life is sacred" is a command.
     if right.is_in("clause_openers") or right.tag in PREPOSITION_TAGS or is_verb(right):
