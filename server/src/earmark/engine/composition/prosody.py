@@ -10,8 +10,7 @@ from earmark.engine.speech.types import SpokenWord, Syllable
 
 PHONE_DURATIONS_PATH = Path(__file__).with_name("phone_durations.toml")
 FUNCTION_WORDS_PATH = Path(__file__).with_name("function_words.txt")
-SCHWA = "ax"
-LAX_VOWELS = (SCHWA, "ah", "eh", "ih", "uh")
+LAX_VOWELS = ("ah", "ax", "eh", "ih", "uh")
 ACCENT_BY_STRESS = {0: -1.0, 1: 1.0, 2: 0.1}
 CONTENT_MONOSYLLABLE_ACCENT = 0.6
 FUNCTION_MONOSYLLABLE_ACCENT = -0.7

@@ -15,7 +15,6 @@ from earmark.engine.composition.melody_model import (
 )
 from earmark.engine.composition.motif import Motif
 from earmark.engine.composition.prosody import (
-    SCHWA,
     compute_accents,
     estimate_spoken_intervals,
     mark_short_vowels,
@@ -34,7 +33,6 @@ MIN_CLEAR_STRETCH_RATIO = 0.78  # Faster syllables lose their consonants.
 MAX_CLEAR_STRETCH_RATIO = 1.35  # Slower ones split a word, most of all on a short vowel.
 FINAL_LENGTHENING_RATIO = 1.5
 LONG_ENDING_RATIO = 1.25
-MAX_SCHWA_ENDING_SECONDS = 0.52  # A schwa has no quality of its own to sustain.
 SPEECH_CONTRAST_EXPONENT = 0.8  # Singing evens out the syllable lengths of speech.
 
 DURATION_WEIGHT = 5.0
@@ -163,9 +161,7 @@ def get_last_note_seconds(request: RhythmRequest) -> float:
     # A weak syllable that is held for longer is heard as a word of its own.
     if request.has_long_ending and compute_accents(line)[-1] > 0:
         vowel_seconds *= LONG_ENDING_RATIO
-    syllable = line.syllables[-1]
-    seconds = vowel_seconds + FINAL_LENGTHENING_RATIO * sum_phone_seconds(syllable.coda)
-    return min(seconds, MAX_SCHWA_ENDING_SECONDS) if syllable.vowel == SCHWA else seconds
+    return vowel_seconds + FINAL_LENGTHENING_RATIO * sum_phone_seconds(line.syllables[-1].coda)
 
 
 def compute_ending_costs(request: RhythmRequest, beats: NDArray[np.float64]) -> Costs:

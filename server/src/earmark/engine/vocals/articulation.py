@@ -6,7 +6,7 @@ from itertools import pairwise
 import numpy as np
 from numpy.typing import NDArray
 
-from earmark.engine.composition.prosody import SCHWA, sum_phone_seconds
+from earmark.engine.composition.prosody import sum_phone_seconds
 from earmark.engine.vocals.phones import SONORANTS, VOWELS, get_phone_class
 
 Seconds = NDArray[np.float64]
@@ -22,7 +22,7 @@ MIN_LAST_CODA_STRETCH_RATIO = 0.8
 class Articulation:
     vowel_weight: float  # Above 1, a vowel takes a larger share of its note than in speech.
     max_consonant_stretch_ratio: float  # Relative to speech. Large ratios smear plosive bursts.
-    min_last_vowel_seconds: float = 0  # Shortens the last consonants, unless they follow a schwa.
+    min_last_vowel_seconds: float = 0  # The last consonants are shortened to leave this much.
 
 
 def limit_total(durations: Seconds, max_seconds: float) -> None:
@@ -53,12 +53,11 @@ def fit_phone_durations(
         np.isin(phones, SONORANTS), SONORANT_STRETCH_RATIO, 1
     )
     max_consonant_totals = note_durations * (1 - MIN_VOWEL_SHARE)
-    if phones[vowel_indices[-1]] != SCHWA:
-        max_last_coda_seconds = max(
-            note_durations[-1] - articulation.min_last_vowel_seconds,
-            MIN_LAST_CODA_STRETCH_RATIO * durations[vowel_indices[-1] + 1 :].sum(),
-        )
-        max_consonant_totals[-1] = min(max_consonant_totals[-1], max_last_coda_seconds)
+    max_last_coda_seconds = max(
+        note_durations[-1] - articulation.min_last_vowel_seconds,
+        MIN_LAST_CODA_STRETCH_RATIO * durations[vowel_indices[-1] + 1 :].sum(),
+    )
+    max_consonant_totals[-1] = min(max_consonant_totals[-1], max_last_coda_seconds)
     durations[vowel_indices] *= articulation.vowel_weight
     limit_total(durations[: vowel_indices[0]], MAX_LEADING_CONSONANT_SECONDS)
     for note_index, (vowel_index, end_index) in enumerate(pairwise([*vowel_indices, len(phones)])):

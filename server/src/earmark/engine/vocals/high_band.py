@@ -15,6 +15,7 @@ SOURCE_BINS = slice(*FREQUENCIES_HZ.searchsorted(TOP_BAND_HZ))  # Their mean lev
 NOISE_RESPONSE = ((7000, 7550, 16_000, 18_000), (-60, 0, -17, -60))
 SONORANT_GAIN_DB = -5
 NOISE_SAMPLE_COUNT = 2**17
+BLOCK_SIZE = 32
 
 
 @cache
@@ -35,8 +36,10 @@ def add_high_band(
 ) -> None:
     amplitudes = np.sqrt(envelope[:, SOURCE_BINS].mean(axis=1))
     amplitudes *= 10 ** (SONORANT_GAIN_DB * sonority / 20)
-    frame_indices = np.arange(len(amplitudes)) * FRAME_SECONDS * SAMPLE_RATE_HZ
+    # Whole blocks share one amplitude, which is far cheaper than interpolating every sample.
+    block_times = np.arange(0, len(samples), BLOCK_SIZE) / SAMPLE_RATE_HZ
+    gains = np.interp(block_times / FRAME_SECONDS, np.arange(len(amplitudes)), amplitudes)
     noise = np.resize(
-        np.roll(create_noise_loop(), generator.integers(NOISE_SAMPLE_COUNT)), len(samples)
+        create_noise_loop()[generator.integers(NOISE_SAMPLE_COUNT // 2) :], len(samples)
     )
-    samples += noise * np.interp(np.arange(len(samples)), frame_indices, amplitudes)
+    samples += noise * gains.astype(np.float32).repeat(BLOCK_SIZE)[: len(samples)]

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 import numpy as np
 from numpy.typing import ArrayLike, NDArray
 
+from earmark.engine.dsp.signals import convert_pitch_to_hz
 from earmark.engine.vocals.articulation import Seconds
 from earmark.engine.vocals.smoothing import smooth_curve
 from earmark.engine.vocals.speech_model import Speech
@@ -24,6 +25,10 @@ DRIFT_INTERVAL_SECONDS = 0.09
 SPOKEN_F0_RANGE_HZ = (40, 300)
 RAP_SMOOTHING_SECONDS = 0.06
 RAP_DECLINATION_REMOVAL = 0.5  # Rappers keep their pitch up to the end of a line.
+
+
+def convert_curve_to_hz(pitch_curve: PitchCurve) -> NDArray[np.float64]:
+    return convert_pitch_to_hz(0) * 2 ** (pitch_curve / 12)
 
 
 def create_drift(

@@ -22,6 +22,7 @@ from earmark.engine.vocals.intonation import (
     build_sung_curve,
     create_drift,
 )
+from earmark.engine.vocals.pitch_correction import correct_pitch
 from earmark.engine.vocals.speech_model import FRAME_SECONDS, predict_speech
 from earmark.engine.vocals.timbre import Timbre, build_timbre
 from earmark.engine.vocals.time_warp import build_time_warp
@@ -83,6 +84,8 @@ class LineRenderer:
     def render_lead(self) -> Audio:
         drift_cents = 0 if self._performance.is_hard_tuned else LEAD_DRIFT_CENTS
         pitch_curve = self._build_pitch_curve(self._performance.pitches, drift_cents)
+        if not self._performance.is_rapped:
+            pitch_curve = correct_pitch(pitch_curve, self._timbre)
         return self._render_take(pitch_curve, self._timbre, first_word_index=0)
 
     def render_doubles(self, first_word_index: int) -> Audio:

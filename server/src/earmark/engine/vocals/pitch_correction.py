@@ -7,8 +7,8 @@ of each harmonic moves too, which detunes a short vowel by tens of cents.
 from functools import cache
 
 import numpy as np
-from numpy.typing import NDArray
 
+from earmark.engine.vocals.intonation import PitchCurve, convert_curve_to_hz
 from earmark.engine.vocals.speech_model import FRAME_SECONDS
 from earmark.engine.vocals.timbre import FFT_SIZE, FREQUENCIES_HZ, Frames, Timbre
 
@@ -25,8 +25,9 @@ def build_phase_basis() -> Frames:
     return phases[:, : FREQUENCIES_HZ.searchsorted(MAX_HARMONIC_HZ)].astype(np.float32)
 
 
-def correct_pitch(f0_hz: NDArray[np.float64], timbre: Timbre) -> NDArray[np.float64]:
-    """Return the pulse rate at which the filtered harmonics have the fundamental `f0_hz`."""
+def correct_pitch(pitch_curve: PitchCurve, timbre: Timbre) -> PitchCurve:
+    """Return the pitch of the pulses whose filtered harmonics follow `pitch_curve`."""
+    f0_hz = convert_curve_to_hz(pitch_curve)
     phases = np.log(timbre.envelope) @ build_phase_basis()
     shifts_hz = np.gradient(phases, FRAME_SECONDS, axis=0) / (2 * np.pi)
     bins = np.rint(np.outer(f0_hz, HARMONIC_NUMBERS) / FREQUENCIES_HZ[1]).astype(int)
@@ -37,5 +38,5 @@ def correct_pitch(f0_hz: NDArray[np.float64], timbre: Timbre) -> NDArray[np.floa
     ratios = (timbre.sonority * f0_shifts_hz / f0_hz).clip(
         -MAX_CORRECTION_RATIO, MAX_CORRECTION_RATIO
     )
-    corrected_hz: NDArray[np.float64] = f0_hz * (1 - ratios)
-    return corrected_hz
+    corrected_curve: PitchCurve = pitch_curve + 12 * np.log2(1 - ratios)
+    return corrected_curve
