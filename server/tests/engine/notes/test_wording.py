@@ -133,3 +133,9 @@ def test_reminder_with_no_first_person_is_dropped(reminder):
     assert read_facts("Lithium burns with a crimson flame.", "", reminder) == [
         "Lithium burns with a crimson flame"
     ]
+
+
+def test_pair_of_opposite_arrows_is_not_read_as_a_trend():
+    facts = read_facts("An orbital holds two electrons.", "", "- Full 1s orbital: ↑↓")
+
+    assert facts == ["An orbital holds two electrons"]

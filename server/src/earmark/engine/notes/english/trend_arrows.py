@@ -3,6 +3,7 @@
 import regex
 
 from earmark.engine.notes.english.lexicon import FUNCTION_WORDS, is_plural_noun
+from earmark.engine.notes.layout.source_text import UNREADABLE_MARK
 
 ADJECTIVES = {"↑": "higher", "↓": "lower"}
 PARTICLES = {"↑": "up", "↓": "down"}
@@ -16,6 +17,8 @@ def expand_trend_arrows(text: str) -> str:
 
 
 def _expand_arrow(match: regex.Match[str]) -> str:
+    if "↑" in match[0] and "↓" in match[0]:
+        return UNREADABLE_MARK  # A pair of electrons, or a change in either direction.
     before, arrow, after = match["before"], match["arrow"], match["after"]
     has_subject = before and before not in FUNCTION_WORDS and before not in {"causes", "means"}
     has_object = after[:1].isalpha() and after not in FUNCTION_WORDS
