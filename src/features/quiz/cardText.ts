@@ -4,6 +4,7 @@ import type { QuizCardWord } from '../../api/generated';
 const STEM_LENGTH = 4;
 const TOKEN_SEPARATOR_PATTERN = /[\s"'‘’“”(),.:;!?/–-]+/;
 const PUNCTUATED_TERM_PATTERN = /^(“?)(.+?)([”,.:;?]*(?: [–→])?)$/;
+const BRACKETED_TERM_PATTERN = /^(\()([^()]+)(\)[,.:;?]*)$/;
 
 /** Joins neighbouring words of the same kind, so that a term of several words is one blank. */
 export function groupWords(words: QuizCardWord[]): QuizCardWord[] {
@@ -22,7 +23,9 @@ export function groupWords(words: QuizCardWord[]): QuizCardWord[] {
 /** Separates the sentence's punctuation from a key term, so that a blank does not hide it. */
 export function splitPunctuation(text: string) {
   const [, prefix = '', term = text, suffix = ''] =
-    text.match(PUNCTUATED_TERM_PATTERN) ?? [];
+    text.match(BRACKETED_TERM_PATTERN) ??
+    text.match(PUNCTUATED_TERM_PATTERN) ??
+    [];
   return { prefix, term, suffix };
 }
 

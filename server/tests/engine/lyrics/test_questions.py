@@ -92,3 +92,9 @@ def test_acronym_is_asked_for_its_expansion_and_not_the_reverse():
     texts = list_texts("{CPU}: central processing unit", kind=FactKind.DEFINITION)
 
     assert texts == ["what does CPU mean? central processing unit"]
+
+
+def test_predicate_is_not_asked_for_as_a_meaning():
+    texts = list_texts("{TVA}: built dams in the valley", kind=FactKind.DEFINITION)
+
+    assert not any("mean?" in text for text in texts)

@@ -117,3 +117,15 @@ def test_every_item_keeps_the_purpose_above_it():
 @pytest.mark.parametrize("line", ["VpIp = VsIs (if efficient)", "June 1948 - May 1949"])
 def test_symbol_between_two_like_things_is_not_a_label(line):
     assert read_facts("# Topic X", f"- {line}")[0].endswith(line)
+
+
+def test_term_that_ends_in_a_generic_word_stays_whole():
+    assert read_facts("blue notes: flattened thirds and sevenths") == [
+        "Blue notes: flattened thirds and sevenths"
+    ]
+
+
+def test_label_that_its_predicate_repeats_is_not_the_subject():
+    assert read_facts("Efficiency: increases efficiency through competition") == [
+        "Efficiency: increases efficiency through competition"
+    ]

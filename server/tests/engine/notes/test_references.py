@@ -91,3 +91,9 @@ def test_question_about_an_unnamed_thing_is_left_out():
     assert read_facts("What is potable water? Safe to drink", "Is it pure? No") == [
         "What is potable water? Safe to drink"
     ]
+
+
+def test_fronted_reason_is_not_attached_to_the_sentence_before_it():
+    facts = read_facts("Crooks is the stable buck. Because he is Black, he sleeps apart.")
+
+    assert "buck, because" not in " ".join(facts)

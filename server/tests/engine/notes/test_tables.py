@@ -201,3 +201,9 @@ def test_row_is_named_by_two_columns_when_neither_identifies_it():
     )
 
     assert facts[0] == "ΔH negative and ΔS positive: Feasible? Always"
+
+
+def test_columns_around_a_both_column_are_separate_lists():
+    facts = read_facts("| Deviant | Both | Criminal |", "|-|-|-|", "| Lying | Murder | Speeding |")
+
+    assert facts[2] == "Criminal: speeding"

@@ -18,6 +18,8 @@ it.each([
   ['Osmosis:', { prefix: '', term: 'Osmosis', suffix: ':' }],
   ['“evil”,', { prefix: '“', term: 'evil', suffix: '”,' }],
   ['serfs –', { prefix: '', term: 'serfs', suffix: ' –' }],
+  ['(NADP),', { prefix: '(', term: 'NADP', suffix: '),' }],
+  ['(x+1)(x−1)', { prefix: '', term: '(x+1)(x−1)', suffix: '' }],
   ['3.14', { prefix: '', term: '3.14', suffix: '' }],
   ['O(n)', { prefix: '', term: 'O(n)', suffix: '' }],
 ])('separates only sentence punctuation from %s', (text, expected) => {

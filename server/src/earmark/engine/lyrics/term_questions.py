@@ -30,6 +30,7 @@ from earmark.engine.notes.types import FactKind
 
 MAX_LABEL_TOKEN_COUNT = 3
 MAX_DESCRIPTION_TOKEN_COUNT = 10
+PREDICATE_TAGS = ("VBD", "VBN", "VBZ", "MD")
 MASS_NOUN_SUFFIXES = ("tion", "sion", "sis", "ism", "ing", "ity", "ance", "ogy", "energy")
 
 
@@ -48,6 +49,8 @@ def _ask_for_meaning(statement: Statement) -> Iterator[Exchange]:
     if definition is None or may_be_person(definition[0]):
         return
     term, meaning = decapitalize_phrase(definition[0]), definition[1]
+    if statement.label and meaning[0].tag in PREDICATE_TAGS:
+        return  # "TVA: built dams" says what the term did, and not what it means.
     opening = statement.phrase[: -len(meaning)]
     copula = _choose_copula(term, meaning) if statement.label else opening[-1].key
     if copula in ("is", "are"):

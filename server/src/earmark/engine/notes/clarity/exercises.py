@@ -37,6 +37,7 @@ WORD_PROBLEM_PATTERN = regex.compile(
     r"(?:An? |\p{Lu}\p{Ll}+ \w+s an? |\d[\d.]* \w+ of ).*\d ?(?:m|kg|N|J|g|V|Hz|m/s|cm|mol|W|Ω)\b"
     r".*\d ?(?:m|kg|N|J|g|V|A|Hz|m/s|cm|mol|s|W|Ω)\b"
 )
+NAME_PATTERN = regex.compile(r"\p{L}\p{Ll}{3}|[→⇌]|sin|cos|tan")
 WORD_PATTERN = regex.compile(r"\p{L}\p{Ll}{2}|\p{Lu}{3}|[=→⇌]")
 CODE_PATTERN = regex.compile(
     r"\b\p{Ll}{3,}\p{Lu}\p{Ll}{2,}\b(?![A-Z])|\b(?:push|pop|print|input|range|len|new)\(|\w\.\p{Ll}{2,}\("
@@ -124,3 +125,10 @@ def is_unnamed_algebra(evidence: Evidence) -> bool:
     return (
         "=" in text and text.count("(") > 1 and not regex.search(r"\p{L}{4}|sin|cos|tan|log", text)
     )
+
+
+def is_later_equation(evidence: Evidence) -> bool:
+    """The first wordless equation under a heading is its formula; the next often rearrange it."""
+    phrase = evidence.phrase
+    is_wordless = phrase.shape is Shape.EQUATION and not NAME_PATTERN.search(phrase.text)
+    return is_wordless and evidence.section_index > 0 and not evidence.statement.tested_term

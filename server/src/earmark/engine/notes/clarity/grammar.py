@@ -7,10 +7,11 @@ from earmark.engine.notes.english.lexicon import count_words
 from earmark.engine.notes.english.phrases import SUBORDINATORS, Shape
 
 MAX_SHORT_WORD_COUNT = 4
+MAX_QUOTATION_WORD_COUNT = 25
 MIN_DEFINITION_WORD_COUNT = 5
 OPEN_END_PATTERN = regex.compile(
     r"(?r)(?: (?:the|an?|(?<!for )(?:and|or)|but|which|because|its|their|than|if|[Ww]he[nr]e?"
-    r"|[Hh]owever|is then)|[=/])$"
+    r"|[Hh]owever|is then|is \w+ this)|[=/])$"
 )
 LETTER_END_PATTERN = regex.compile(r"(?i)(?:[=+(].*|vitamin|group|type|hepatitis|class|grade) a$")
 GOVERNING_END_PATTERN = regex.compile(r"(?r) (?:of|by|with|is|are|was|were)$")
@@ -122,3 +123,9 @@ def is_title_line(evidence: Evidence) -> bool:
     is_first = evidence.section_index == 0 and not evidence.statement.context.heading_spans
     is_short = count_words(evidence.text) <= MAX_SHORT_WORD_COUNT
     return is_first and is_short and evidence.is_fragment and not evidence.prefix
+
+
+def is_quoted_paragraph(evidence: Evidence) -> bool:
+    """Several quoted sentences with no speaker or comment are a source, and not a key quotation."""
+    is_long = evidence.word_count > MAX_QUOTATION_WORD_COUNT and ". " in evidence.text
+    return is_long and not any(map(str.isalpha, evidence.unquoted_text))

@@ -25,7 +25,8 @@ CONTRASTIVE_SUBJECT_PATTERN = regex.compile(
     r"(?: \p{Ll}+){0,2}(?: and \p{Ll}+ \p{Ll}+)?(?<! law| stage| step)"
 )
 POINTER_PATTERN = regex.compile(
-    r"(?i)\b(?:the same (?:thing|manner)|earlier$|aforementioned|as seen on the|does the same$"
+    r"(?i)\b(?:the same (?:thing|manner)|earlier(?=,|$)|aforementioned"
+    r"|as seen on the|does the same$"
     r"|(?:process|equation|information|formula) (?:above|below)|the (?:diagram|flowchart)"
     r"|following (?:equation|formula|diagram|table)|(?:using|by) the (?:equation|formula)$"
     r"|the (?:two|three|four)(?= (?:is|are|were|have)\b|$)|^don't do it|as a result$)\b"

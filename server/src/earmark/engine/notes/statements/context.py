@@ -51,7 +51,7 @@ SCOPE_PATTERN = regex.compile(
 )
 HEADING_SEPARATOR_PATTERN = regex.compile(r": | [-–—|] (?!\d)")
 GENERIC_SUFFIX_PATTERN = regex.compile(
-    r"(?i)(?: (?:revision|notes|knowledge organiser|definition|summary|overview|recap"
+    r"(?i)(?: (?:revision|notes|knowledge organiser|summary|overview|recap"
     r"|(?:paper|unit|topic) \d+))+$"
 )
 GENERIC_PREFIX_PATTERN = regex.compile(r"^(?:I?GCSE|AQA|OCR|Edexcel|Key) ")
@@ -152,7 +152,9 @@ def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_inline: 
         not is_inline and (LESSON_DATE_PATTERN.fullmatch(name) or is_aside(name))
     ):
         return context
-    name = _remove_generic_words(name if is_inline else SYNONYM_PATTERN.sub("", name))
+    if not is_inline:
+        name = GENERIC_SUFFIX_PATTERN.sub("", SYNONYM_PATTERN.sub("", name))
+    name = _remove_generic_words(name)
     if (
         name.lower() in {"", "where"}
         or name in DESCRIPTIVE_ASPECTS
@@ -192,8 +194,9 @@ def _remove_generic_words(name: str) -> str:
     remainder = GENERIC_HEADINGS.remove_occurrences(name)
     if remainder != name and not get_content_lemmas(remainder):
         return ""
-    suffixless_name = GENERIC_SUFFIX_PATTERN.sub("", name)
-    return GENERIC_PREFIX_PATTERN.sub("", suffixless_name)
+    return (
+        GENERIC_PREFIX_PATTERN.sub("", name).removesuffix(" definition").removesuffix(" Definition")
+    )
 
 
 def _changes_meaning(name: str) -> bool:

@@ -8,6 +8,7 @@ from earmark.engine.notes.english.casing import capitalize_initial, lowercase_in
 from earmark.engine.notes.english.dates import DATE_PATTERN
 from earmark.engine.notes.english.lexicon import (
     count_words,
+    get_content_lemmas,
     get_verb_tags,
     get_word_classes,
     is_only_verb,
@@ -151,6 +152,10 @@ def _join_to_subject(phrase: Phrase, context: Context, *, is_inline: bool) -> st
         and body.startswith(("can ", "can't "))
     ):
         return None  # The subject may be a person: "Transplant", then "can live normally".
+    if phrase.verb and get_content_lemmas(subject) <= get_content_lemmas(
+        " ".join(body.split()[:2])
+    ):
+        return None  # The label only names the point: "Efficiency: increases efficiency".
     is_noun = is_noun_subject(subject)
     if agrees_with_subject(phrase, subject):
         is_safe = body.split()[0] in AUXILIARIES or (is_noun and _has_certain_verb(phrase))

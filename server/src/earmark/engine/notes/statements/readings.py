@@ -24,6 +24,7 @@ MAX_JOINED_WORD_COUNT = 34
 CONTINUATION_OPENERS = WordList("continuation_openers", "example_openers")
 DETACHABLE_OPENERS = WordList("consequence_openers", "detachable_openers")
 CAPITALIZED_CONJUNCTION_PATTERN = regex.compile(r"(?:AND|OR)\b")
+FRONTED_PRONOUN_PATTERN = regex.compile(r"(?:Because|Although|Unless) [^,]+, (?:he|she|it|they) ")
 FRONTED_PHRASE_PATTERN = regex.compile(r"\S+ [^,]+, ")
 
 
@@ -40,8 +41,9 @@ def continues_sentence(phrase: Phrase) -> bool:
     if phrase.shape is Shape.CLAUSE and phrase.text.lower().startswith("like "):
         return False  # "Like poles repel".
     is_fronted = phrase.shape is Shape.CLAUSE and FRONTED_PHRASE_PATTERN.match(phrase.text)
+    has_subject = phrase.subject or FRONTED_PRONOUN_PATTERN.match(phrase.text)
     return DETACHABLE_OPENERS.starts_text(phrase.text) or (
-        CONTINUATION_OPENERS.starts_text(phrase.text) and not (is_fronted and phrase.subject)
+        CONTINUATION_OPENERS.starts_text(phrase.text) and not (is_fronted and has_subject)
     )
 
 

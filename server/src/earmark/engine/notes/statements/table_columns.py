@@ -63,7 +63,7 @@ def find_name_column(table: Table) -> int | None:
         return 1  # The attributes stand between the two things compared.
     if len(header) == 1 or LIST_COLUMNS.starts_text(header[0]) or header[0].lower() == "for":
         return None
-    if are_compared_topics(*header[:2]):
+    if are_compared_topics(*header[:2]) or header[1].lower() == "both":
         return None
     if SYMBOL_HEADER_PATTERN.match("|".join(header)):
         return 1

@@ -42,6 +42,7 @@ CONJUNCTION = r"(?:,? (?:and|or|\+|&) )"
 LIST_PATTERN = regex.compile(
     rf"(?<!\S){ITEM}(?:(?:, {ITEM})+{CONJUNCTION}{ITEM}|(?:, {ITEM}){{2,}})"
 )
+LONG_LIST_PATTERN = regex.compile(rf"(?<!\S){ITEM}(?:, {ITEM}){{5,}}")
 PAIR_PATTERN = regex.compile(rf"(?<!\S)\S+{CONJUNCTION}\S+|(?<=: ){ITEM}, {ITEM}$")
 EXAMPLE_PATTERN = regex.compile(
     r"\b(?:such as|[Ff]or example|for instance|including|(?<=, )like)\b"
@@ -80,6 +81,7 @@ class CueIndex:
             (LATER_SENTENCES_PATTERN, LATER_SENTENCE_PENALTY),
         )
         opening_clause = OPENING_CLAUSE_PATTERN.search(text)
+        self._long_list = LONG_LIST_PATTERN.search(text)
         self._lists = [
             *_find_regions(text, (PAIR_PATTERN, PAIR_PENALTY)),
             *_find_regions(
@@ -101,12 +103,16 @@ class CueIndex:
             and candidate.start in self._clause_starts
             and DEFINITION_PATTERN.match(self._text, candidate.end) is not None
         )
+        is_in_long_list = self._long_list is not None and candidate.overlaps(
+            *self._long_list.span()
+        )
         list_penalties = (penalty for *span, penalty in self._lists if candidate.overlaps(*span))
         return (
             score
             + DEFINED_SUBJECT_BONUS * is_defined
             + END_FOCUS_BONUS * candidate.start / len(self._text)
             - max(list_penalties, default=0)
+            - LIST_PENALTY * is_in_long_list
         )
 
 
