@@ -84,3 +84,13 @@ def test_title_of_a_section_is_not_blanked():
 
 def test_condition_over_an_arrow_is_not_part_of_the_products():
     assert get_key_terms("2AgCl → (sunlight) 2Ag + Cl₂") == ["2Ag + Cl₂"]
+
+
+def test_second_of_two_comparatives_is_blanked():
+    notes = "Heavier objects feel a greater downwards pull, and light ones a small downwards pull."
+
+    assert get_key_terms(notes) == ["greater"]
+
+
+def test_subject_is_blanked_when_its_verb_is_only_a_passive():
+    assert get_key_terms("Oxygen is released as a by-product.") == ["Oxygen"]

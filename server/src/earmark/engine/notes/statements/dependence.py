@@ -20,7 +20,7 @@ TOPIC_NOUNS = WordList("topic_nouns", "person_nouns")
 ARTICLE_PATTERN = regex.compile(r"(?i)(?:the|an?) ")
 SOURCE_PATTERN = regex.compile(r"(?i)\b(?:theory|model|approach)$")
 DEFINING_VERB_PATTERN = regex.compile(
-    r"(?:is|are|was|were) (?:an?|the(?! same)|all the|when|where|how|defined as)\b"
+    r"(?:is|are|was|were) (?:an?|the(?! same| opposite)|all the|when|where|how|defined as)\b"
     r"|means?\b|refers? to\b|is \w+ing \w+ed by\b"
     r"|are (?:\S+ ){1,3}(?:that|which|in which|who)\b"
 )

@@ -41,7 +41,9 @@ QUANTITY_PATTERN = regex.compile(
 )
 NEXT_WORD_PATTERN = regex.compile(r" (per cent|\p{L}+)")
 # The items that follow can be counted: "two types of wave: transverse and longitudinal".
-ENUMERATED_COUNT_PATTERN = regex.compile(r"(?: [^\s.:]+){1,5}(?::|, \S+ and )")
+ENUMERATED_COUNT_PATTERN = regex.compile(
+    r"(?: [^\s.:]+){1,5}(?::|, \S+ and |(?:, \S+(?: \S+)?){2,}, and )"
+)
 SMALL_COUNT_PATTERN = regex.compile(r"\d|\p{L}+")
 # A chapter and verse, a time of day or an operand.
 REFERENCE_PATTERN = regex.compile(r"\d+:\d\d\b|(?<=[+−×÷*] )|\S+ [+−×÷*] ")

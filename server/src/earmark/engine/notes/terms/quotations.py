@@ -20,7 +20,7 @@ NOUN_BONUS = 0.4
 MODIFIER_PENALTY = 1.5
 GENERIC_NOUN_PENALTY = 1.0
 NAME_PENALTY = 0.6
-SCARE_QUOTE_PENALTY = 0.5  # One quoted word is often only a figure of speech.
+SCARE_QUOTE_PENALTY = 1.0  # One quoted word is often only a figure of speech.
 TITLE_PATTERN = regex.compile(r"(?:(?:\p{Lu}\S+|of|the|and|in) ){1,5}\p{Lu}\S+")
 QUOTATION_PATTERN = regex.compile(r"(?<=“)[^“”]+?(?=[,.!?]*”)")
 
