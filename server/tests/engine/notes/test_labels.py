@@ -129,3 +129,16 @@ def test_label_that_its_predicate_repeats_is_not_the_subject():
     assert read_facts("Efficiency: increases efficiency through competition") == [
         "Efficiency: increases efficiency through competition"
     ]
+
+
+def test_subheading_that_recurs_keeps_the_heading_above_it():
+    facts = read_facts(
+        "# Carbonates",
+        "- Reactive metals:",
+        "  - no decomposition",
+        "# Nitrates",
+        "- Reactive metals:",
+        "  - nitrite and oxygen form",
+    )
+
+    assert facts[0] == "Carbonates, reactive metals: no decomposition"

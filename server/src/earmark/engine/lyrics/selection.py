@@ -14,8 +14,8 @@ from earmark.engine.lyrics.syntax import (
 from earmark.engine.lyrics.tokens import Phrase, count_syllables
 from earmark.engine.notes.types import Fact, FactKind
 
-MIN_WORDS_PER_SECOND, MAX_WORDS_PER_SECOND = 0.75, 3.5
-SHORT_NOTES_WORDS_PER_SECOND = 1.2
+MIN_WORDS_PER_SECOND, MAX_WORDS_PER_SECOND = 0.5, 3.5
+SHORT_NOTES_WORDS_PER_SECOND = 1.0
 MAX_CLEAR_WEAKNESS = 0.2
 NO_TERM_WEAKNESS = 0.15
 OPENING_FACT_COUNT = 5
@@ -39,7 +39,7 @@ LENGTH_EXPONENT = 0.7  # A fact of twice the length teaches less than twice as m
 def preselect_facts(facts: Sequence[Fact], max_seconds: int) -> dict[int, Fact]:
     """Map indexes to the facts worth analysing: up to about three songs' worth of clear ones.
 
-    Weak facts are added, least weak first, only to fill one song. Short notes keep all of theirs.
+    Weak facts are added, least weak first, only up to half a song. Short notes keep all of theirs.
     """
     weaknesses = [fact.doubt + NO_TERM_WEAKNESS * (not fact.has_subject_term) for fact in facts]
     is_short = sum(map(_count_fact_words, facts)) <= SHORT_NOTES_WORDS_PER_SECOND * max_seconds

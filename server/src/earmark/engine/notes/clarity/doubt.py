@@ -40,6 +40,7 @@ SIGN_WEIGHTS: dict[Callable[[Evidence], bool], float] = {
     references.has_unattributed_slur: DECISIVE,
     references.points_elsewhere: DECISIVE,
     references.has_loose_demonstrative: 1.0,
+    references.has_uncertain_antecedent: 0.9,
     references.continues_story: 0.5,
     references.has_undefined_variable: 0.5,
     references.has_definite_subject: 0.8,

@@ -119,3 +119,10 @@ def has_unattributed_slur(evidence: Evidence) -> bool:
 def has_loose_question(evidence: Evidence) -> bool:
     """Detect "Why does it work?" with no heading in front of it."""
     return LOOSE_QUESTION_PATTERN.match(evidence.prefix) is not None
+
+
+def has_uncertain_antecedent(evidence: Evidence) -> bool:
+    """A "This" that follows several items may mean all of them, and not only the last."""
+    first = evidence.statement.unjoined
+    is_joined = first is not None and evidence.text.startswith(". This ", len(first.text))
+    return is_joined and evidence.section_index > 0 and evidence.statement.context.is_listed

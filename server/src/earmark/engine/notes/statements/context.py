@@ -74,6 +74,7 @@ class Context:
     is_flat: bool = False  # No bullet or indent shows where the heading's section ends.
     is_parallel: bool = False  # A distant line starts alike, so each continues its own topic.
     is_listed: bool = False  # The passage is a list item under a heading.
+    repeated_headings: frozenset[str] = frozenset()  # Each is under several outer headings.
     is_later_step: bool = False  # The first step of its sequence has the labels.
 
     @property
@@ -174,6 +175,8 @@ def _enter_name(context: Context, name: str, *, is_contrasted: bool, is_inline: 
     label = Label(name, role, is_required, is_contrasted)
     is_nested = context.is_listed if is_inline else bool(context.subject)
     if role is Role.TOPIC and is_nested and _is_description(name):
+        return context.add_label(replace(label, is_fragment=True))
+    if role is Role.TOPIC and context.labels and name.lower() in context.repeated_headings:
         return context.add_label(replace(label, is_fragment=True))
     if name in STANCES:
         context = _leave_stance(context)

@@ -75,6 +75,17 @@ def find_parallel_texts(blocks: Sequence[Block]) -> set[str]:
     }
 
 
+def find_repeated_headings(blocks: Sequence[Block]) -> frozenset[str]:
+    """Find subheadings such as "Group 1" under both "Carbonates" and "Nitrates"."""
+    counts: Counter[str] = Counter()
+    parents = list(blocks)
+    while parents:
+        headings = [child for child in parents.pop().children if child.children]
+        counts.update({heading.line.text.rstrip(":").lower() for heading in headings})
+        parents += headings
+    return frozenset(name for name, count in counts.items() if count > 1)
+
+
 def has_sign_markers(blocks: Sequence[Block]) -> bool:
     markers = {block.line.marker for block in blocks}
     return "+" in markers and len(markers & SIGN_LABELS.keys()) > 1

@@ -30,6 +30,7 @@ from earmark.engine.notes.statements.labels import Label, Role
 from earmark.engine.notes.statements.lists import (
     enter_marker,
     find_parallel_texts,
+    find_repeated_headings,
     has_sign_markers,
     is_ordered_list,
     merge_short_items,
@@ -60,7 +61,7 @@ VERSE_BREAK_PATTERN = regex.compile(r"(?<=[.;!?]) (?:/ )?|(?<=^[^/]*/[^/]*,) / "
 def read_outline(blocks: Sequence[Block]) -> list[Statement]:
     """Return a statement for every passage of `blocks`, readable or not, in order."""
     reader = SentenceReader()
-    _read_blocks(reader, blocks, Context())
+    _read_blocks(reader, blocks, Context(repeated_headings=find_repeated_headings(blocks)))
     return mark_final_defects(reader.statements)
 
 
