@@ -3,7 +3,7 @@
 import math
 import tomllib
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cache
 from itertools import product
 from pathlib import Path
@@ -20,13 +20,14 @@ SHAPES_PATH = Path(__file__).with_name("melodic_shapes.toml")
 CELL_NOTE_COUNT = 4
 CELL_SPANS = (2, 3)  # In scale steps.
 SEMITONES_PER_STEP = 12 / 7
+CHORUS_CONTOUR_JITTER_SEMITONES = 2.5
 
 
 @dataclass(frozen=True)
 class MelodicShape:
     cell: Sequence[int]  # Scale steps.
     cell_note_beats: float
-    contours: Mapping[PhraseRole, Sequence[int]]
+    contours: Mapping[PhraseRole, Sequence[float]]
 
     def compute_offsets(self, role: PhraseRole, onset_beats: Sequence[float]) -> list[float]:
         """Return each note's target in semitones from the centre pitch.
@@ -68,3 +69,18 @@ def choose_melodic_shape(kind: SectionKind, random: Random) -> MelodicShape:
         cell_note_beats=random.choice(choices["cell_note_beats"]),
         contours={role: random.choice(choices[role]) for role in PhraseRole if role in choices},
     )
+
+
+def choose_chorus_shape(random: Random) -> MelodicShape:
+    """Return a chorus shape with a random offset added to each contour point.
+
+    With only the listed contours, the best-of-many chorus search converges on the same few
+    melodies for different seeds.
+    """
+    shape = choose_melodic_shape(SectionKind.CHORUS, random)
+    jitter = CHORUS_CONTOUR_JITTER_SEMITONES
+    contours = {
+        role: [semitones + random.uniform(-jitter, jitter) for semitones in contour]
+        for role, contour in shape.contours.items()
+    }
+    return replace(shape, contours=contours)

@@ -8,7 +8,11 @@ from random import Random
 import numpy as np
 
 from earmark.engine.composition.layout import LineSlot, SectionLayout, lay_out_section
-from earmark.engine.composition.melodic_shape import MelodicShape, choose_melodic_shape
+from earmark.engine.composition.melodic_shape import (
+    MelodicShape,
+    choose_chorus_shape,
+    choose_melodic_shape,
+)
 from earmark.engine.composition.melody import MelodyRequest, search_pitches
 from earmark.engine.composition.memorability import score_memorability
 from earmark.engine.composition.motif import select_motif
@@ -71,7 +75,7 @@ class ToplineWriter:
         kind = SectionKind.CHORUS
         rhythms = [self._write_rhythm(kind, layout, pattern) for pattern in self._chorus_rhythms]
         candidates = [
-            self._write_pitches(unpitched, choose_melodic_shape(kind, self._random))
+            self._write_pitches(unpitched, choose_chorus_shape(self._random))
             for unpitched in rhythms
             for _ in range(CHORUS_SHAPE_COUNT)
         ]
