@@ -184,6 +184,14 @@ def test_trap_chorus_is_hard_tuned():
     assert {line.section for line in lines if line.is_hard_tuned} == {SectionKind.CHORUS}
 
 
+@pytest.mark.parametrize("genre", Genre)
+def test_only_choruses_of_rapped_genres_are_stacked(genre):
+    lines = compose_example(genre).vocal_lines
+
+    expected = {SectionKind.CHORUS} if genre in RAPPED_GENRES else set()
+    assert {line.section for line in lines if line.is_stacked} == expected
+
+
 def test_musical_theatre_verse_is_a_duet():
     lines = get_section_lines(compose_example(Genre.MUSICAL_THEATRE), FIRST_VERSE)
 

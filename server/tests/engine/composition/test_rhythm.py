@@ -20,15 +20,21 @@ def place_syllables(text, pattern=EIGHTHS, delivery=Delivery.SUNG, motif_beats=(
     return search_onset_beats(RhythmRequest(slot, delivery, 110, pattern, Motif(motif_beats)))
 
 
-def get_long_ending_seconds(text):
+def get_long_ending_seconds(text, delivery=Delivery.SUSTAINED):
     slot = LineSlot(build_line(text), -2, 0, TICKS_PER_PHRASE)
     return get_last_note_seconds(
-        RhythmRequest(slot, Delivery.SUSTAINED, 110, EIGHTHS, Motif(), has_long_ending=True)
+        RhythmRequest(slot, delivery, 110, EIGHTHS, Motif(), has_long_ending=True)
     )
 
 
 def test_stressed_ending_is_held_longer_than_a_weak_one():
     assert get_long_ending_seconds("degree") > get_long_ending_seconds("energy")
+
+
+def test_stacked_ending_is_shorter_than_a_sustained_one_but_lasts_half_a_second():
+    stacked_seconds = get_long_ending_seconds("degree", Delivery.STACKED)
+
+    assert 0.5 <= stacked_seconds < get_long_ending_seconds("degree", Delivery.SUSTAINED)
 
 
 @pytest.mark.parametrize(

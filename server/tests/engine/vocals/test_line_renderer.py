@@ -5,6 +5,7 @@ import pytest
 
 from earmark.engine.composition.score import Voice
 from earmark.engine.lyrics.lines import build_line
+from earmark.engine.lyrics.types import LineRole
 from earmark.engine.output import SAMPLE_RATE_HZ
 from earmark.engine.vocals.line_renderer import LineRenderer, Performance
 from earmark.engine.vocals.vocoder import pyworld
@@ -149,3 +150,19 @@ def test_left_and_right_doubles_are_different_takes():
     left, right = create_renderer().render_doubles(first_word_index=0)
 
     assert np.corrcoef(left, right)[0, 1] < 0.5
+
+
+def test_stacked_doubles_are_louder_than_regular_doubles():
+    stacked = create_renderer(is_stacked=True).render_doubles(first_word_index=0)
+    regular = create_renderer().render_doubles(first_word_index=0)
+
+    assert measure_rms_db(stacked) > measure_rms_db(regular) + 3
+
+
+def test_stacked_hook_has_longer_consonants_than_other_stacked_lines():
+    line = build_line("See so far")
+    hook = create_renderer(is_stacked=True, line=replace(line, role=LineRole.HOOK))
+    statement = create_renderer(is_stacked=True, line=line)
+
+    # "so" starts at its consonant, before the same vowel onset in both lines.
+    assert hook.word_boundaries[1] < statement.word_boundaries[1]

@@ -16,7 +16,9 @@ COST_BY_INTERVAL_SEMITONES = {3: 0.0, 4: 0.0, 5: 1.5, 6: 20.0, 7: 2.5, 8: 2.0, 9
 
 def get_first_doubled_word_index(line: LyricLine, delivery: Delivery) -> int | None:
     """Double a whole chorus line, the last word of a rapped line, and nothing of other lines."""
-    return {Delivery.SUSTAINED: 0, Delivery.RAPPED: len(line.words) - 1}.get(delivery)
+    if delivery.is_chorus:
+        return 0
+    return len(line.words) - 1 if delivery is Delivery.RAPPED else None
 
 
 def choose_harmony_pitches(

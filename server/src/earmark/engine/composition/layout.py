@@ -1,7 +1,7 @@
 """Assignment of a section's lines to time slots. A tick is a sixteenth note."""
 
 import math
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import StrEnum
 
 from earmark.engine.composition.prosody import compute_accents, estimate_spoken_intervals
@@ -33,6 +33,7 @@ class DeliveryTiming:
     min_last_note_seconds: float
     last_vowel_seconds: float
     rest_seconds: float  # Includes the first consonants of the next line.
+    long_ending_ratio: float = 1  # Lengthens the last vowel of a hook or of a whole chorus.
 
     @property
     def min_tail_seconds(self) -> float:
@@ -63,8 +64,12 @@ DELIVERY_TIMINGS = {
         min_last_note_seconds=0.75,
         last_vowel_seconds=0.56,
         rest_seconds=0.22,
+        long_ending_ratio=1.25,
     ),
 }
+DELIVERY_TIMINGS[Delivery.STACKED] = replace(
+    DELIVERY_TIMINGS[Delivery.SUSTAINED], last_vowel_seconds=0.53, long_ending_ratio=1
+)
 
 
 @dataclass(frozen=True)
@@ -104,7 +109,7 @@ def count_required_ticks(line: LyricLine, delivery: Delivery, tempo_bpm: float) 
 
 
 def get_line_start_tick(free_tick: int, tick_count: int, delivery: Delivery, pacing: Pacing) -> int:
-    is_chorus = delivery is Delivery.SUSTAINED
+    is_chorus = delivery.is_chorus
     if pacing is Pacing.COMPACT:
         return round_up(free_tick, TICKS_PER_BAR if is_chorus else TICKS_PER_BEAT)
     start_tick = round_up(free_tick, TICKS_PER_BAR if is_chorus else TICKS_PER_BAR // 2)
@@ -127,7 +132,7 @@ def lay_out_section(
         tick_count = count_required_ticks(line, delivery, tempo_bpm)
         pickup_ticks = PICKUP_TICKS if compute_accents(line)[0] < 0 else 0
         # A hook always gets its pickup, so that it has the same rhythm each time.
-        reserved_ticks = pickup_ticks if delivery is Delivery.SUSTAINED else 0
+        reserved_ticks = pickup_ticks if delivery.is_chorus else 0
         start_tick = get_line_start_tick(
             free_tick + reserved_ticks, tick_count - pickup_ticks, delivery, pacing
         )

@@ -64,6 +64,7 @@ def build_vocal_lines(
                 voice=phrase.voice,
                 is_rapped=delivery is Delivery.RAPPED,
                 is_hard_tuned=is_chorus and plan.style.is_hard_tuned,
+                is_stacked=delivery is Delivery.STACKED,
                 first_doubled_word_index=get_first_doubled_word_index(line, delivery),
                 harmony_pitches=tuple(pitch + semitones for pitch in harmony),
             )

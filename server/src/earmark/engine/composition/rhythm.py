@@ -32,7 +32,6 @@ STEP_COUNTS = np.arange(1, MAX_INTERVAL_TICKS + 1)
 MIN_CLEAR_STRETCH_RATIO = 0.78  # Faster syllables lose their consonants.
 MAX_CLEAR_STRETCH_RATIO = 1.35  # Slower ones split a word, most of all on a short vowel.
 FINAL_LENGTHENING_RATIO = 1.5
-LONG_ENDING_RATIO = 1.25
 SPEECH_CONTRAST_EXPONENT = 0.8  # Singing evens out the syllable lengths of speech.
 
 DURATION_WEIGHT = 5.0
@@ -157,10 +156,11 @@ def compute_model_costs(request: RhythmRequest, steps: NDArray[np.int64]) -> Cos
 def get_last_note_seconds(request: RhythmRequest) -> float:
     """Return the preferred length of the last vowel and the consonants after it."""
     line = request.slot.line
-    vowel_seconds = DELIVERY_TIMINGS[request.delivery].last_vowel_seconds
+    timing = DELIVERY_TIMINGS[request.delivery]
+    vowel_seconds = timing.last_vowel_seconds
     # A weak syllable that is held for longer is heard as a word of its own.
     if request.has_long_ending and compute_accents(line)[-1] > 0:
-        vowel_seconds *= LONG_ENDING_RATIO
+        vowel_seconds *= timing.long_ending_ratio
     return vowel_seconds + FINAL_LENGTHENING_RATIO * sum_phone_seconds(line.syllables[-1].coda)
 
 

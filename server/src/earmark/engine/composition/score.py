@@ -64,6 +64,7 @@ class VocalLine:
     voice: Voice
     is_rapped: bool
     is_hard_tuned: bool = False
+    is_stacked: bool = False  # The doubles and the harmony are close to the lead in level.
     first_doubled_word_index: int | None = None  # Doubles run from this word to the line's end.
     harmony_pitches: tuple[int, ...] = ()  # Empty, or one MIDI note number for each of `notes`.
 

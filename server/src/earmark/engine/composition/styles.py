@@ -17,6 +17,11 @@ class Delivery(StrEnum):
     RAPPED = "rapped"
     SUNG = "sung"
     SUSTAINED = "sustained"  # Sung with longer vowels and held phrase endings.
+    STACKED = "stacked"  # As SUSTAINED, with shorter endings and louder backing takes.
+
+    @property
+    def is_chorus(self) -> bool:
+        return self in (Delivery.SUSTAINED, Delivery.STACKED)
 
 
 @dataclass(frozen=True)
@@ -34,7 +39,7 @@ class GenreStyle:
 
     def get_delivery(self, kind: SectionKind) -> Delivery:
         if kind is SectionKind.CHORUS:
-            return Delivery.SUSTAINED
+            return Delivery.STACKED if self.has_rapped_verses else Delivery.SUSTAINED
         return Delivery.RAPPED if self.has_rapped_verses else Delivery.SUNG
 
 

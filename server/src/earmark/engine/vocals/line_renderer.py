@@ -1,6 +1,6 @@
 """Rendering of one line: its lead take, doubles and harmony."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import accumulate
 
 import numpy as np
@@ -13,7 +13,7 @@ from earmark.engine.dsp.signals import (
     convert_db_to_gain,
     count_samples,
 )
-from earmark.engine.lyrics.types import LyricLine
+from earmark.engine.lyrics.types import LineRole, LyricLine
 from earmark.engine.vocals.articulation import Articulation
 from earmark.engine.vocals.intonation import (
     PitchCurve,
@@ -34,13 +34,29 @@ VERSE_ARTICULATION = Articulation(vowel_weight=1.0, max_consonant_stretch_ratio=
 CHORUS_ARTICULATION = Articulation(
     vowel_weight=2.5, max_consonant_stretch_ratio=1.45, min_last_vowel_seconds=0.55
 )
+STACKED_ARTICULATION = replace(CHORUS_ARTICULATION, min_last_vowel_seconds=0.53)
+STACKED_HOOK_ARTICULATION = replace(
+    STACKED_ARTICULATION, vowel_weight=1.6, max_consonant_stretch_ratio=1.8
+)
 LEAD_DRIFT_CENTS = 2
-BACKING_DRIFT_CENTS = 9
-BACKING_DETUNES_CENTS = (-7, 7)  # Left and right.
-DOUBLE_GAIN_DB = -11
-HARMONY_GAIN_DB = -10
 ATTACK_SECONDS = 0.025
 RELEASE_SECONDS = 0.06  # A line that stops at once seems to end on a plosive.
+
+
+@dataclass(frozen=True)
+class BackingStyle:
+    double_gain_db: float
+    harmony_gain_db: float
+    detune_cents: float  # The left take is flat by this much, and the right take sharp.
+    drift_cents: float
+
+
+REGULAR_BACKING = BackingStyle(
+    double_gain_db=-11, harmony_gain_db=-10, detune_cents=7, drift_cents=9
+)
+STACKED_BACKING = BackingStyle(
+    double_gain_db=-6, harmony_gain_db=-7, detune_cents=14, drift_cents=14
+)
 
 
 @dataclass(frozen=True)
@@ -54,6 +70,14 @@ class Performance:
     is_chorus: bool
     is_rapped: bool
     is_hard_tuned: bool
+    is_stacked: bool = False
+
+
+def get_articulation(performance: Performance) -> Articulation:
+    if performance.is_stacked:
+        is_hook = performance.line.role is LineRole.HOOK
+        return STACKED_HOOK_ARTICULATION if is_hook else STACKED_ARTICULATION
+    return CHORUS_ARTICULATION if performance.is_chorus else VERSE_ARTICULATION
 
 
 def count_word_phones(line: LyricLine) -> list[int]:
@@ -69,12 +93,13 @@ class LineRenderer:
     def __init__(self, performance: Performance, generator: np.random.Generator) -> None:
         self._performance = performance
         self._generator = generator
+        self._backing = STACKED_BACKING if performance.is_stacked else REGULAR_BACKING
         words = [spoken for word in performance.line.words for spoken in word.spoken_words]
         self._speech = predict_speech(words, SPEECH_STRETCH_RATIO)
         self._warp = build_time_warp(
             self._speech,
             np.array(performance.note_boundaries_ms) / 1000,
-            CHORUS_ARTICULATION if performance.is_chorus else VERSE_ARTICULATION,
+            get_articulation(performance),
         )
         self._timbre = build_timbre(self._speech, self._warp, FORMANT_RATIOS[performance.voice])
         phone_indices = list(accumulate(count_word_phones(performance.line), initial=0))
@@ -90,19 +115,19 @@ class LineRenderer:
 
     def render_doubles(self, first_word_index: int) -> Audio:
         takes = self._render_stereo_pair(self._performance.pitches, self._timbre, first_word_index)
-        return takes * convert_db_to_gain(DOUBLE_GAIN_DB)
+        return takes * convert_db_to_gain(self._backing.double_gain_db)
 
     def render_harmony(self, pitches: tuple[int, ...]) -> Audio:
         timbre = build_timbre(self._speech, self._warp, FORMANT_RATIOS[Voice.HIGHER])
         takes = self._render_stereo_pair(pitches, timbre, first_word_index=0)
-        return takes * convert_db_to_gain(HARMONY_GAIN_DB)
+        return takes * convert_db_to_gain(self._backing.harmony_gain_db)
 
     def _render_stereo_pair(
         self, pitches: tuple[int, ...], timbre: Timbre, first_word_index: int
     ) -> Audio:
         curves = [
-            self._build_pitch_curve(pitches, BACKING_DRIFT_CENTS) + detune_cents / 100
-            for detune_cents in BACKING_DETUNES_CENTS
+            self._build_pitch_curve(pitches, self._backing.drift_cents) + detune_cents / 100
+            for detune_cents in (-self._backing.detune_cents, self._backing.detune_cents)
         ]
         return np.vstack([self._render_take(curve, timbre, first_word_index) for curve in curves])
 

@@ -41,6 +41,7 @@ def describe_performance(score: Score, vocal_line: VocalLine) -> Performance:
         is_chorus=vocal_line.section is SectionKind.CHORUS,
         is_rapped=vocal_line.is_rapped,
         is_hard_tuned=vocal_line.is_hard_tuned,
+        is_stacked=vocal_line.is_stacked,
     )
 
 
