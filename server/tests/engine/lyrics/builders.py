@@ -1,6 +1,7 @@
 """Builds the writer's inputs directly, so that its tests do not depend on the notes parser."""
 
 from earmark.engine.lyrics.statements import prepare_statements
+from earmark.engine.lyrics.types import SectionKind
 from earmark.engine.lyrics.writer import write_parsed_lyrics
 from earmark.engine.notes.types import Fact, FactKind, ParsedNotes, Passage
 from earmark.engine.options import Genre, LengthOption, SongOptions
@@ -29,3 +30,11 @@ def write_song(facts, title="", genre=Genre.POP, length=LengthOption.STANDARD, i
 def list_lines(lyrics, kind=None):
     sections = [section for section in lyrics.sections if kind in (None, section.kind)]
     return [line for section in sections for line in section.lines]
+
+
+def list_choruses(lyrics):
+    return [section for section in lyrics.sections if section.kind is SectionKind.CHORUS]
+
+
+def list_texts(lyrics):
+    return [line.text for line in list_lines(lyrics)]

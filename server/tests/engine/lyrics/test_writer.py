@@ -2,33 +2,22 @@ from dataclasses import replace
 from itertools import pairwise, product
 
 import pytest
-from hypothesis import given, settings
-from hypothesis import strategies as st
 
 from earmark.engine.composition.duration import estimate_duration_seconds
 from earmark.engine.composition.layout import Pacing
 from earmark.engine.lyrics.rhyme import score_couplets
 from earmark.engine.lyrics.types import LineRole, SectionKind
-from earmark.engine.lyrics.writer import SongLyricWriter
-from earmark.engine.notes.types import FactKind, UnusableNotesError, UnusableNotesReason
-from earmark.engine.options import MAX_DURATION_SECONDS, Genre, LengthOption, SongOptions
-from earmark.engine.screening.screener import TextScreener
-from tests.engine.lyrics.builders import build_fact, list_lines, write_song
+from earmark.engine.notes.types import FactKind
+from earmark.engine.options import MAX_DURATION_SECONDS, Genre, LengthOption
+from tests.engine.lyrics.builders import (
+    build_fact,
+    list_choruses,
+    list_lines,
+    list_texts,
+    write_song,
+)
+from tests.engine.lyrics.sample_facts import FACTS, MANY_FACTS
 
-FACTS = [
-    build_fact("A {hormone} is a chemical messenger in the blood", FactKind.DEFINITION),
-    build_fact("The pancreas makes {insulin}"),
-    build_fact("{Insulin} lowers the level of glucose in the blood"),
-    build_fact("{Adrenaline} prepares the body for fight or flight"),
-    build_fact("The thyroid gland produces {thyroxine}"),
-    build_fact("The {pituitary} gland controls many other glands"),
-    build_fact("Body temperature is kept at {37°C}"),
-    build_fact("{Glucagon} turns glycogen into glucose when the level is too low"),
-]
-MANY_FACTS = [
-    build_fact(f"Sample {number} contains a small amount of {{{metal}}} in the water")
-    for number, metal in product(range(1, 16), ["copper", "zinc", "silver", "iron", "tin"])
-]
 LABELLED_FACTS = [
     build_fact(f"Advantages of wind power: {advantage}")
     for advantage in (
@@ -39,16 +28,6 @@ LABELLED_FACTS = [
         "remote islands can make their own {electricity}",
     )
 ]
-NOTES_LINES = [fact.text for fact in FACTS]
-OPTIONS = SongOptions("Hormones", Genre.POP, LengthOption.STANDARD, seed=0)
-
-
-def list_choruses(lyrics):
-    return [section for section in lyrics.sections if section.kind is SectionKind.CHORUS]
-
-
-def list_texts(lyrics):
-    return [line.text for line in list_lines(lyrics)]
 
 
 def list_verse_fact_indexes(lyrics):
@@ -228,14 +207,6 @@ def test_bridge_does_not_repeat_the_question_of_a_verse(genre):
     assert len(set(questions)) == len(questions)
 
 
-def test_chorus_of_a_grave_topic_does_not_name_it_twice_in_a_row():
-    facts = [build_fact("The Somme offensive began in {1916} and lasted five months"), *FACTS]
-
-    chorus = list_choruses(write_song(facts, "The Somme offensive", is_sensitive=True))[0]
-
-    assert [line.role for line in chorus.lines][-2:] == [LineRole.STATEMENT, LineRole.HOOK]
-
-
 def test_bridge_asks_only_about_facts_already_sung():
     *earlier_sections, bridge, _ = write_song(MANY_FACTS).sections
 
@@ -252,90 +223,9 @@ def test_every_occurrence_of_the_key_term_is_marked():
     assert {word.text for word in words if word.is_key_term} == {"Energy", "energy"}
 
 
-@pytest.mark.parametrize(
-    ("title", "is_sensitive"), [("Famine", True), ("Genocide", False), ("Hitler", False)]
-)
-def test_grave_topic_has_no_echoes_or_chants(title, is_sensitive):
-    lyrics = write_song(FACTS + MANY_FACTS, title, Genre.TRAP, is_sensitive=is_sensitive)
-
-    added_lines = [
-        line for line in list_lines(lyrics) if line.role in (LineRole.HOOK, LineRole.ECHO)
-    ]
-
-    assert {line.text for line in added_lines} == {title}
-
-
-def test_reported_hateful_claim_is_sung_once_and_only_in_a_verse():
-    claim = build_fact("Posters called the refugees “{vermin}”", importance=1, is_repeatable=False)
-    lyrics = write_song([claim, build_fact("The posters appeared in 1938")], is_sensitive=True)
-
-    kinds = [s.kind for s in lyrics.sections for line in s.lines if "vermin" in line.text.lower()]
-
-    assert kinds == [SectionKind.VERSE]
-
-
-def test_fact_that_depends_on_a_swear_word_is_omitted():
-    fact = build_fact("Wood is a shit conductor")
-
-    assert write_song([*FACTS, fact]).omitted_passages == (fact.passage,)
-
-
-def test_notes_whose_facts_cannot_be_sung_are_refused():
-    with pytest.raises(UnusableNotesError, match=UnusableNotesReason.NO_FACTS):
-        write_song([build_fact("Wood is a shit conductor")])
-
-
-def test_seed_does_not_change_the_lyrics():
-    notes = "\n".join(fact.text for fact in MANY_FACTS)
-    first, second = (SongOptions("Metals", Genre.POP, LengthOption.SHORT, seed) for seed in (1, 2))
-
-    writer = SongLyricWriter()
-
-    assert writer.write_lyrics(notes, first) == writer.write_lyrics(notes, second)
-
-
-@settings(derandomize=True, deadline=None, max_examples=15)
-@given(
-    st.sampled_from(["\n", "\r\n", "\n\n", "  \n"]),
-    st.sampled_from(["", "- ", "* ", "• "]),
-    st.sampled_from([" ", "  ", "\u00a0"]),
-)
-def test_line_endings_bullets_and_spacing_do_not_change_the_lyrics(line_ending, bullet, space):
-    notes = line_ending.join(bullet + line.replace(" ", space) for line in NOTES_LINES)
-    expected = SongLyricWriter().write_lyrics("\n".join(NOTES_LINES), OPTIONS)
-
-    assert list_texts(SongLyricWriter().write_lyrics(notes, OPTIONS)) == list_texts(expected)
-
-
-@settings(derandomize=True, deadline=None, max_examples=60)
-@given(
-    st.lists(st.sampled_from([*NOTES_LINES, *"\n:=?(“ "]) | st.text(max_size=8), max_size=10),
-    st.text(max_size=20),
-)
-def test_any_text_gives_verses_and_a_chorus_or_a_named_refusal(parts, title):
-    options = SongOptions(title, Genre.ROCK, LengthOption.SHORT, seed=0)
-
-    try:
-        lyrics = SongLyricWriter().write_lyrics("".join(parts), options)
-    except UnusableNotesError as error:
-        assert error.reason in UnusableNotesReason
-    else:
-        assert {s.kind for s in lyrics.sections} >= {SectionKind.VERSE, SectionKind.CHORUS}
-
-
 def test_doubtful_fact_stays_out_of_the_chorus():
     facts = [replace(fact, doubt=0.5 * ("nsulin" in fact.text)) for fact in FACTS]
 
     chorus = list_choruses(write_song(facts, title="Glucose"))[0]
 
     assert not any("nsulin" in line.text for line in chorus.lines)
-
-
-@pytest.mark.parametrize("genre", Genre)
-def test_lyrics_pass_screening_when_their_notes_do(genre):
-    notes = "Gunpowder is made of charcoal and sulfur\nDynamite was patented in 1867\n"
-    options = SongOptions("Explosives", genre, LengthOption.STANDARD, seed=0)
-
-    texts = list_texts(SongLyricWriter().write_lyrics(notes, options))
-
-    assert not TextScreener().screen_text(notes + "\n".join(texts)).is_blocked

@@ -13,6 +13,7 @@ from earmark.engine.lyrics.hooks import Hook
 from earmark.engine.lyrics.question_bank import QuestionBank
 from earmark.engine.lyrics.rhyme import score_couplets
 from earmark.engine.lyrics.selection import (
+    SHORT_NOTES_WORDS_PER_SECOND,
     compute_value,
     list_earlier_steps,
     rank_statements,
@@ -26,7 +27,6 @@ from earmark.engine.lyrics.verse_search import VerseSearch
 from earmark.engine.options import MAX_DURATION_SECONDS, SongOptions
 
 MAX_SYLLABLES_PER_SECOND = 3.5  # No song sings its distinct facts faster than this.
-SHORT_NOTES_WORDS_PER_SECOND = 1.0  # About 800 characters for a Standard song.
 SHORTLIST_SYLLABLES_PER_SECOND = 4.0
 MIN_VERSE_SYLLABLE_COUNT = 45  # With fewer, the verses also sing the facts of the chorus.
 MAX_LINE_COST = 24.0

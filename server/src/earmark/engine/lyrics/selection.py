@@ -15,7 +15,7 @@ from earmark.engine.lyrics.tokens import Phrase, count_syllables
 from earmark.engine.notes.types import Fact, FactKind
 
 MIN_WORDS_PER_SECOND, MAX_WORDS_PER_SECOND = 0.5, 3.5
-SHORT_NOTES_WORDS_PER_SECOND = 1.0
+SHORT_NOTES_WORDS_PER_SECOND = 1.0  # About 800 characters for a Standard song.
 MAX_CLEAR_WEAKNESS = 0.2
 NO_TERM_WEAKNESS = 0.15
 OPENING_FACT_COUNT = 5
